@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { pageOf, pageQuerySchema } from "../api/paging";
+import { daySchema, idSchema, instantSchema } from "../api/values";
+import { textSchema } from "../text/text";
+
+export const CONTENT_KINDS = ["talk", "short_talk", "meditation", "book", "article"] as const;
+export const contentKindSchema = z.enum(CONTENT_KINDS);
+export type ContentKind = z.infer<typeof contentKindSchema>;
+
+export function isAudioKind(kind: ContentKind): boolean {
+  return kind !== "book" && kind !== "article";
+}
+
+export const contentStatusSchema = z.enum(["draft", "published", "unpublished"]);
+export type ContentStatus = z.infer<typeof contentStatusSchema>;
+
+const translation = z.string().nullable();
+
+/** A topic or speaker as it is stored (`name`), with the form that each language shows. */
+export const labelSchema = z.object({ name: z.string(), nameSi: z.string(), nameEn: z.string() });
+export type Label = z.infer<typeof labelSchema>;
+
+/** What a list row needs. It leaves the long texts out to save the listener's data. */
+export const contentSummarySchema = z.object({
+  id: idSchema,
+  kind: contentKindSchema,
+  titleSi: translation,
+  titleEn: translation,
+  speaker: z.string(),
+  speakerSi: z.string(),
+  speakerEn: z.string(),
+  topics: z.array(z.string()),
+  durationSec: z.int().nullable(),
+  mediaKey: z.string().nullable(),
+  mediaBytes: z.int().nullable(),
+  coverKey: z.string().nullable(),
+  seriesId: idSchema.nullable(),
+  seriesPosition: z.int().nullable(),
+  givenOn: daySchema.nullable(),
+  publishedAt: instantSchema,
+});
+export type ContentSummary = z.infer<typeof contentSummarySchema>;
+
+export const contentItemSchema = contentSummarySchema.extend({
+  status: contentStatusSchema,
+  descriptionSi: translation,
+  descriptionEn: translation,
+  /** An article's Markdown. A book's is in its media file: see `bookFileSchema`. */
+  bodySi: translation,
+  bodyEn: translation,
+  topicLabels: z.array(labelSchema),
+});
+export type ContentItem = z.infer<typeof contentItemSchema>;
+
+/** The JSON file behind a book's `mediaKey`. */
+export const bookFileSchema = z.object({ bodySi: translation, bodyEn: translation });
+export type BookFile = z.infer<typeof bookFileSchema>;
+
+export const seriesSchema = z.object({
+  id: idSchema,
+  titleSi: translation,
+  titleEn: translation,
+  descriptionSi: translation,
+  descriptionEn: translation,
+  items: z.array(contentSummarySchema),
+});
+export type Series = z.infer<typeof seriesSchema>;
+
+export const SEARCH_LIMITS = { min: 0, max: 200 };
+
+export const topicsQuerySchema = z.object({ kind: contentKindSchema.optional() });
+export type TopicsQuery = z.infer<typeof topicsQuerySchema>;
+
+export const contentQuerySchema = pageQuerySchema.extend({
+  kind: contentKindSchema.optional(),
+  q: textSchema(SEARCH_LIMITS).optional(),
+  topic: textSchema(SEARCH_LIMITS).optional(),
+});
+export type ContentQuery = z.infer<typeof contentQuerySchema>;
+
+export const contentPageSchema = pageOf(contentSummarySchema);
+export const topicPageSchema = pageOf(labelSchema);

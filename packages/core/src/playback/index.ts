@@ -1,0 +1,3 @@
+export * from "./listeningTime";
+export * from "./resume";
+export * from "./speed";
