@@ -1,0 +1,34 @@
+import { Injectable } from "@nestjs/common";
+import { roleIncludes } from "@savana/core";
+import { Database } from "../database/database";
+import { forbidden, unauthorized } from "../http/refusal";
+import type { AccessRule, Caller } from "./access";
+import { AccessTokens } from "./accessTokens";
+
+@Injectable()
+export class AccessService {
+  constructor(
+    private readonly tokens: AccessTokens,
+    private readonly database: Database,
+  ) {}
+
+  /** Returns who is calling, or refuses with 401 or 403. */
+  async admit(rule: AccessRule, authorization: string | undefined): Promise<Caller | undefined> {
+    if (rule === "anyone" || (rule === "guest" && authorization === undefined)) return undefined;
+
+    const caller = await this.identify(authorization ?? "");
+    if (!caller) throw unauthorized();
+    if (rule !== "guest" && !roleIncludes(caller.role, rule)) throw forbidden();
+    return caller;
+  }
+
+  private async identify(authorization: string): Promise<Caller | undefined> {
+    const userId = await this.tokens.read(authorization.replace(/^Bearer /i, ""));
+    if (!userId) return undefined;
+    return this.database.firstRow<Caller>(
+      `SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
+       FROM users WHERE id = $1`,
+      [userId],
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import { type DynamicModule, Module } from "@nestjs/common";
+import { AccessModule } from "./access/access.module";
+import { AccountsModule } from "./accounts/accounts.module";
+import { CommunityModule } from "./community/community.module";
+import { ContentModule } from "./content/content.module";
+import { EditorModule } from "./editor/editor.module";
+import { HealthController } from "./health/health.controller";
+import { MediaModule } from "./media/media.module";
+import type { Log } from "./platform/log";
+import { PlatformModule } from "./platform/platform.module";
+import type { Settings } from "./platform/settings";
+import { QuotesModule } from "./quotes/quotes.module";
+import { SharingModule } from "./sharing/sharing.module";
+import { SyncModule } from "./sync/sync.module";
+
+@Module({
+  imports: [
+    AccessModule,
+    AccountsModule,
+    CommunityModule,
+    ContentModule,
+    EditorModule,
+    MediaModule,
+    QuotesModule,
+    SharingModule,
+    SyncModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {
+  static with(settings: Settings, log: Log): DynamicModule {
+    return { module: AppModule, imports: [PlatformModule.with(settings, log)] };
+  }
+}

@@ -1,0 +1,116 @@
+import { Injectable } from "@nestjs/common";
+import {
+  type ContentItem,
+  type ContentKind,
+  type ContentQuery,
+  type ContentSummary,
+  INNER_MATCH_PENALTY,
+  type Label,
+  type Series,
+} from "@savana/core";
+import { Database } from "../database/database";
+import { SqlValues } from "../database/sql";
+import { ITEM_WITH_SPEAKER, JOIN_SPEAKER, SUMMARY_COLUMNS } from "./contentSql";
+
+const TOPIC_COLUMNS = `
+  topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
+const JOIN_TOPIC_LABEL = `LEFT JOIN labels label ON label.type = 'topic' AND label.name = topic`;
+
+function filterConditions({ kind, topic }: ContentQuery, values: SqlValues): string[] {
+  const conditions = ["status = 'published'"];
+  if (kind) conditions.push(`kind = ${values.add(kind)}`);
+  if (topic) conditions.push(`topics @> ARRAY[${values.add(topic)}]`);
+  return conditions;
+}
+
+@Injectable()
+export class ContentRepository {
+  constructor(private readonly database: Database) {}
+
+  list(query: ContentQuery, after?: [listedAt: string, id: string]): Promise<ContentSummary[]> {
+    const values = new SqlValues();
+    const conditions = filterConditions(query, values);
+    if (after) {
+      conditions.push(`(listed_at, id) < (${values.add(after[0])}, ${values.add(after[1])})`);
+    }
+    return this.database.rows(
+      `SELECT ${SUMMARY_COLUMNS} FROM ${ITEM_WITH_SPEAKER}
+       WHERE ${conditions.join(" AND ")}
+       ORDER BY listed_at DESC, id DESC LIMIT ${values.add(query.limit + 1)}`,
+      values.list,
+    );
+  }
+
+  /** Terms hold only letters and digits, so none of them can act as a LIKE wildcard. */
+  search(
+    terms: string[],
+    query: ContentQuery,
+    after?: [rank: number, id: string],
+  ): Promise<(ContentSummary & { rank: number })[]> {
+    const values = new SqlValues();
+    const rank = `search_title_length + CASE
+      WHEN ' ' || search_key LIKE ${values.add(`% ${terms[0]}%`)} THEN 0 ELSE ${INNER_MATCH_PENALTY} END`;
+    const conditions = [
+      ...filterConditions(query, values),
+      ...terms.map((term) => `search_key LIKE ${values.add(`%${term}%`)}`),
+    ];
+    if (after) {
+      conditions.push(`(${rank}, id) > (${values.add(after[0])}, ${values.add(after[1])})`);
+    }
+    return this.database.rows(
+      `SELECT ${SUMMARY_COLUMNS}, rank
+       FROM (
+         SELECT *, ${rank} AS rank FROM content_items WHERE ${conditions.join(" AND ")}
+         ORDER BY rank, id LIMIT ${values.add(query.limit + 1)}
+       ) item ${JOIN_SPEAKER}
+       ORDER BY rank, id`,
+      values.list,
+    );
+  }
+
+  item(id: string): Promise<ContentItem | undefined> {
+    return this.database.firstRow(
+      `SELECT ${SUMMARY_COLUMNS}, status,
+         description_si AS "descriptionSi", description_en AS "descriptionEn",
+         CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
+         CASE WHEN kind = 'article' THEN body_en END AS "bodyEn",
+         (SELECT coalesce(json_agg(labelled), '[]') FROM (
+            SELECT ${TOPIC_COLUMNS}
+            FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, place) ${JOIN_TOPIC_LABEL}
+            ORDER BY place
+          ) labelled) AS "topicLabels"
+       FROM ${ITEM_WITH_SPEAKER} WHERE id = $1 AND status = 'published'`,
+      [id],
+    );
+  }
+
+  /** The topics in use, most used first. */
+  topics(kind: ContentKind | undefined): Promise<Label[]> {
+    return this.database.rows(
+      `SELECT ${TOPIC_COLUMNS}
+       FROM (
+         SELECT topic, count(*) AS uses FROM content_items, unnest(topics) AS topic
+         WHERE status = 'published' AND kind = coalesce($1, kind) GROUP BY topic
+       ) used ${JOIN_TOPIC_LABEL}
+       ORDER BY uses DESC, topic`,
+      [kind],
+    );
+  }
+
+  seriesHeading(id: string): Promise<Omit<Series, "items">> {
+    return this.database.oneRow(
+      `SELECT id, title_si AS "titleSi", title_en AS "titleEn",
+         description_si AS "descriptionSi", description_en AS "descriptionEn"
+       FROM series WHERE id = $1`,
+      [id],
+    );
+  }
+
+  seriesItems(seriesId: string): Promise<ContentSummary[]> {
+    return this.database.rows(
+      `SELECT ${SUMMARY_COLUMNS} FROM ${ITEM_WITH_SPEAKER}
+       WHERE series_id = $1 AND status = 'published' ORDER BY series_position, listed_at, id`,
+      [seriesId],
+    );
+  }
+}

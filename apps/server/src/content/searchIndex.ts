@@ -1,0 +1,29 @@
+import { searchEntry } from "@savana/core";
+import type { Sql } from "../database/sql";
+
+interface SearchableItem {
+  id: string;
+  titles: (string | null)[];
+  names: string[];
+}
+
+/** Call it, in the same transaction, after changing items' titles, speaker, topics or labels. */
+export async function refreshSearchKeys(sql: Sql, itemIds: string[]): Promise<void> {
+  const items = await sql.rows<SearchableItem>(
+    `SELECT id, ARRAY[title_si, title_en] AS titles,
+       speaker || topics || ARRAY(
+         SELECT shown FROM labels, unnest(ARRAY[name_si, name_en]) AS shown
+         WHERE shown IS NOT NULL
+           AND ((type = 'speaker' AND name = speaker) OR (type = 'topic' AND name = ANY (topics)))
+       ) AS names
+     FROM content_items WHERE id = ANY ($1)`,
+    [itemIds],
+  );
+  const entries = items.map(({ id, titles, names }) => ({ id, ...searchEntry(titles, names) }));
+  await sql.run(
+    `UPDATE content_items item SET search_key = entry.key, search_title_length = entry."titleLength"
+     FROM json_to_recordset($1) AS entry (id uuid, key text, "titleLength" integer)
+     WHERE item.id = entry.id`,
+    [JSON.stringify(entries)],
+  );
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+/** Audio, a cover, or a book's text. */
+export type MediaExtension = "mp3" | "jpg" | "json";
+
+export interface StoredMedia {
+  key: string;
+  bytes: number;
+}
+
+export function isMediaKey(text: string): boolean {
+  return /^[\w-]{1,80}\.(mp3|jpg|json)$/.test(text);
+}
+
+/** A key is a file's name in the media folder. Its bytes never change: new bytes get a new key. */
+export function newMediaKey(extension: MediaExtension): string {
+  return `${randomUUID()}.${extension}`;
+}
+
+export async function storeMedia(
+  mediaDirectory: string,
+  extension: MediaExtension,
+  content: Uint8Array | string,
+): Promise<StoredMedia> {
+  const key = newMediaKey(extension);
+  await mkdir(mediaDirectory, { recursive: true });
+  await writeFile(path.join(mediaDirectory, key), content, { flush: true });
+  return { key, bytes: Buffer.byteLength(content) };
+}

@@ -1,0 +1,36 @@
+import { expect, test } from "vitest";
+import { insertItem } from "./support/builders";
+import { startTestServer } from "./support/testServer";
+
+const { url, database, guest } = await startTestServer();
+
+test("is healthy while the database answers", async () => {
+  expect((await guest.get("/health")).status).toBe(200);
+});
+
+test("answers an unknown address in the one error shape", async () => {
+  expect(await guest.get("/nowhere")).toMatchObject({ status: 404, body: { code: "not_found" } });
+});
+
+test("answers an unchanged list with 304", async () => {
+  const tag = (await guest.get("/content")).headers.get("etag");
+  const reply = await fetch(`${url}/content`, { headers: { "if-none-match": tag } });
+  expect(reply.status).toBe(304);
+});
+
+test("sends a list again once it has changed", async () => {
+  const tag = (await guest.get("/content")).headers.get("etag");
+  await insertItem(database);
+  const reply = await fetch(`${url}/content`, { headers: { "if-none-match": tag } });
+  expect(reply.status).toBe(200);
+});
+
+test("compresses a page of JSON", async () => {
+  await Promise.all(Array.from({ length: 10 }, () => insertItem(database)));
+  expect((await guest.get("/content")).headers.get("content-encoding")).toBe("gzip");
+});
+
+test("describes its routes in OpenAPI from their schemas", async () => {
+  const { parameters } = (await guest.get("/openapi.json")).body.paths["/content"].get;
+  expect(parameters.map((parameter) => parameter.name)).toContain("topic");
+});

@@ -1,0 +1,16 @@
+import { defineConfig } from "vite";
+
+// Vite builds the server because it emits the decorator metadata that Nest's injector reads.
+export default defineConfig({
+  build: {
+    ssr: true,
+    target: "node20",
+    sourcemap: true,
+    rolldownOptions: {
+      input: { main: "src/main.ts" },
+      // paths.ts finds the package's folders from one level below it.
+      output: { chunkFileNames: "[name].js" },
+    },
+  },
+  ssr: { noExternal: ["@savana/core"] },
+});
