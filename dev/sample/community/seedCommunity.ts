@@ -1,0 +1,5 @@
+import type { Sql } from "../../../apps/server/src/database/sql";
+
+export function seedCommunity(_sql: Sql): Promise<void> {
+  return Promise.resolve();
+}
