@@ -1,1 +1,9 @@
-export {};
+export * from "./comments";
+export * from "./counts";
+export * from "./inbox";
+export * from "./members";
+export * from "./moderation";
+export * from "./posts";
+export * from "./reactions";
+export * from "./reports";
+export * from "./status";

@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { pageOf } from "../api/paging";
+import { idSchema, instantSchema } from "../api/values";
+import { authorSchema } from "./members";
+import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
+
+/** A comment on my post, a reply to me, or what was decided about my post. */
+export const inboxKindSchema = z.enum(["comment", "reply", ...MODERATION_ACTIONS]);
+export type InboxKind = z.infer<typeof inboxKindSchema>;
+
+/** A row of `GET /inbox`, newest first. */
+export const inboxEntrySchema = z.object({
+  id: z.int(),
+  kind: inboxKindSchema,
+  postId: idSchema,
+  /** A removed post cannot be opened. */
+  postStatus: discussionStatusSchema,
+  /** The post's title, or else its body. Null while it is hidden or removed. */
+  postText: z.string().nullable(),
+  /** Null in a decision. */
+  comment: z.object({ id: idSchema, author: authorSchema, body: z.string() }).nullable(),
+  isRead: z.boolean(),
+  createdAt: instantSchema,
+});
+export type InboxEntry = z.infer<typeof inboxEntrySchema>;
+export const inboxPageSchema = pageOf(inboxEntrySchema);
+
+/** `POST /inbox/read` names the newest entry seen, so that one arriving meanwhile stays unread. */
+export const markReadSchema = z.object({ upToId: z.int().min(0) });
+export type MarkRead = z.infer<typeof markReadSchema>;

@@ -1,0 +1,94 @@
+import { z } from "zod";
+import { roleSchema } from "../accounts/profile";
+import { pageOf, pageQuerySchema } from "../api/paging";
+import { idSchema, instantSchema } from "../api/values";
+import { authorSchema, memberSchema } from "./members";
+import { reportReasonSchema, targetSchema } from "./reports";
+import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
+
+const writing = { title: z.string().nullable(), body: z.string() };
+
+/** It holds the text as it was when reported, and never the reporter. */
+const filedReportSchema = z.object({
+  reason: reportReasonSchema,
+  note: z.string().nullable(),
+  ...writing,
+  createdAt: instantSchema,
+});
+export type FiledReport = z.infer<typeof filedReportSchema>;
+
+const authorRecordSchema = z.object({
+  role: roleSchema,
+  memberSince: instantSchema,
+  approvedPosts: z.int(),
+  /** Their posts and comments that are hidden or removed now. */
+  hiddenItems: z.int(),
+  removedItems: z.int(),
+  suspensions: z.int(),
+  suspendedUntil: instantSchema.nullable(),
+});
+export type AuthorRecord = z.infer<typeof authorRecordSchema>;
+
+/** A row of `GET /moderation/queue` (longest wait first) or `/moderation/items` (newest first). */
+export const moderationItemSchema = targetSchema.extend({
+  postId: idSchema,
+  status: discussionStatusSchema,
+  author: authorSchema,
+  /** Null for a deleted account. */
+  authorRecord: authorRecordSchema.nullable(),
+  ...writing,
+  createdAt: instantSchema,
+  editedAt: instantSchema.nullable(),
+  waitingSince: instantSchema.nullable(),
+  /** For a comment: its post's title (or else body), and the comment that it answers. */
+  context: z.object({ postText: z.string(), answeredText: z.string().nullable() }).nullable(),
+  openReportCount: z.int(),
+  /** The latest ten: the open ones while the item waits, and afterwards the resolved ones. */
+  reports: z.array(filedReportSchema),
+});
+export type ModerationItem = z.infer<typeof moderationItemSchema>;
+export const moderationPageSchema = pageOf(moderationItemSchema);
+
+export const moderationItemsQuerySchema = pageQuerySchema.extend({
+  status: discussionStatusSchema.extract(["hidden", "removed"]),
+});
+export type ModerationItemsQuery = z.infer<typeof moderationItemsQuerySchema>;
+
+/** `POST /moderation/actions`. It is refused with 409 `text_changed` or `status_changed`. */
+export const decisionSchema = targetSchema.extend({
+  action: z.enum(MODERATION_ACTIONS),
+  /** As the moderator saw it. Leaving it out says that the text had never been edited. */
+  editedAt: instantSchema.nullish(),
+});
+export type Decision = z.infer<typeof decisionSchema>;
+
+export const decisionResultSchema = targetSchema.extend({ status: discussionStatusSchema });
+export type DecisionResult = z.infer<typeof decisionResultSchema>;
+
+/** Null days is permanent. */
+export const SUSPENSION_DAYS = [7, 30, null] as const;
+
+/** `POST /moderation/suspensions`. `DELETE /moderation/suspensions/{userId}` lifts one. */
+export const newSuspensionSchema = z.object({ userId: idSchema, days: z.literal(SUSPENSION_DAYS) });
+export type NewSuspension = z.infer<typeof newSuspensionSchema>;
+
+/** A row of `GET /moderation/suspensions`, soonest end first. */
+export const suspendedMemberSchema = memberSchema.extend({ suspendedUntil: instantSchema });
+export type SuspendedMember = z.infer<typeof suspendedMemberSchema>;
+export const suspendedMemberPageSchema = pageOf(suspendedMemberSchema);
+
+/** A row of `GET /moderation/history`, newest first. */
+export const historyEntrySchema = z.object({
+  id: z.int(),
+  action: z.enum([...MODERATION_ACTIONS, "auto_hide", "suspend", "lift_suspension"]),
+  /** Null when reports hid the item. */
+  moderator: authorSchema.nullable(),
+  /** The author, or the member suspended. */
+  member: authorSchema,
+  /** Null for a suspension. `text` is the title or else the body, and null once deleted. */
+  target: targetSchema.extend({ postId: idSchema, text: z.string().nullable() }).nullable(),
+  suspendedUntil: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export const historyPageSchema = pageOf(historyEntrySchema);
