@@ -1,1 +1,3 @@
+export * from "./limits";
 export * from "./profile";
+export * from "./signIn";

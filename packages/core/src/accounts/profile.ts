@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idSchema, instantSchema } from "../api/values";
-import { languageSchema } from "../text/language";
+import { type Language, languageSchema } from "../text/language";
+import { textSchema } from "../text/text";
 
 /** In rising order: each role may do all that the ones before it may. */
 export const ROLES = ["listener", "moderator", "editor"] as const;
@@ -26,3 +27,16 @@ export const profileSchema = z.object({
   createdAt: instantSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+export const DISPLAY_NAME_LIMITS = { min: 2, max: 40 };
+export const displayNameSchema = textSchema(DISPLAY_NAME_LIMITS);
+
+/** A new account's name. Others can see it, so it is never made from the address. */
+export const NEUTRAL_NAMES: Record<Language, string> = { si: "දහම් මිතුරෙක්", en: "Dhamma friend" };
+
+/** A field that is left out stays as it is. A null `reminderTime` switches the reminder off. */
+export const profileChangesSchema = profileSchema
+  .pick({ language: true, reminderTime: true, wifiOnly: true })
+  .extend({ displayName: displayNameSchema })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;

@@ -1,1 +1,3 @@
-export {};
+export * from "./milestones";
+export * from "./streak";
+export * from "./totals";

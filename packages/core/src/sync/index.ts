@@ -1,1 +1,5 @@
+export * from "../api/fieldProblems";
+export * from "./merge";
+export * from "./pull";
+export * from "./push";
 export * from "./records";

@@ -1,0 +1,58 @@
+import { type DailyTotals, practiceOn, practiceSeconds } from "./totals";
+
+/** A day counts towards a streak from this much listening and meditation together. */
+export const DAILY_GOAL_SEC = 300;
+
+const MS_IN_A_DAY = 24 * 60 * 60 * 1000;
+
+export interface Streak {
+  current: number;
+  best: number;
+  secondsNeededToday: number;
+}
+
+/** Counted days in a row, from one day number to another. */
+interface Run {
+  first: number;
+  last: number;
+}
+
+// A bare date parses as midnight in UTC, where no clock change makes a day longer or shorter.
+function dayNumber(day: string): number {
+  return Date.parse(day) / MS_IN_A_DAY;
+}
+
+function findRuns(totals: DailyTotals): Run[] {
+  const countedDays = Array.from(totals)
+    .filter(([, time]) => practiceSeconds(time) >= DAILY_GOAL_SEC)
+    .map(([day]) => dayNumber(day))
+    .sort((first, second) => first - second);
+
+  const runs: Run[] = [];
+  for (const day of countedDays) {
+    const run = runs.at(-1);
+    if (run?.last === day - 1) run.last = day;
+    else runs.push({ first: day, last: day });
+  }
+  return runs;
+}
+
+function longest(runs: Run[]): number {
+  return runs.reduce((best, { first, last }) => Math.max(best, last - first + 1), 0);
+}
+
+export function bestStreak(totals: DailyTotals): number {
+  return longest(findRuns(totals));
+}
+
+export function streakOn(totals: DailyTotals, today: string): Streak {
+  const runs = findRuns(totals);
+  const yesterday = dayNumber(today) - 1;
+  // After flying west, a day that is tomorrow here may have been counted already.
+  const tomorrow = dayNumber(today) + 1;
+  return {
+    current: longest(runs.filter(({ first, last }) => last >= yesterday && first <= tomorrow)),
+    best: longest(runs),
+    secondsNeededToday: Math.max(0, DAILY_GOAL_SEC - practiceSeconds(practiceOn(totals, today))),
+  };
+}
