@@ -1,0 +1,11 @@
+import { MEDITATIONS } from "./meditations";
+import { RETREAT_TALKS } from "./rainsRetreat";
+import { SHORT_TALKS } from "./shortTalks";
+import { TALKS } from "./talks";
+
+export const SAMPLE_ITEMS = {
+  ...RETREAT_TALKS,
+  ...TALKS,
+  ...SHORT_TALKS,
+  ...MEDITATIONS,
+};
