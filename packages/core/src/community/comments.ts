@@ -10,6 +10,9 @@ export const COMMENT_LIMITS: TextLimits = { min: 1, max: 1000 };
 /** How many of its replies a thread brings with it. */
 export const REPLIES_WITH_THREAD = 3;
 
+/** How many replies come before and after one that is asked for by its id. */
+export const REPLIES_EACH_SIDE = 2;
+
 /** The composer's form, and the body of `PATCH /comments/{id}`. */
 export const commentFormSchema = z.object({ body: textSchema(COMMENT_LIMITS) });
 export type CommentForm = z.infer<typeof commentFormSchema>;

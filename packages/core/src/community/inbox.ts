@@ -8,6 +8,25 @@ import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
 export const inboxKindSchema = z.enum(["comment", "reply", ...MODERATION_ACTIONS]);
 export type InboxKind = z.infer<typeof inboxKindSchema>;
 
+export interface InboxNotice {
+  userId: string;
+  kind: InboxKind;
+}
+
+/** Each person hears of a new comment once, and its writer not at all. */
+export function whoHearsOfComment(
+  writerId: string,
+  postAuthorId: string | null,
+  answeredAuthorId?: string | null,
+): InboxNotice[] {
+  const notices: InboxNotice[] = [];
+  if (answeredAuthorId) notices.push({ userId: answeredAuthorId, kind: "reply" });
+  if (postAuthorId && postAuthorId !== answeredAuthorId) {
+    notices.push({ userId: postAuthorId, kind: "comment" });
+  }
+  return notices.filter(({ userId }) => userId !== writerId);
+}
+
 /** A row of `GET /inbox`, newest first. */
 export const inboxEntrySchema = z.object({
   id: z.int(),

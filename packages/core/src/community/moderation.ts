@@ -6,6 +6,8 @@ import { authorSchema, memberSchema } from "./members";
 import { reportReasonSchema, targetSchema } from "./reports";
 import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
 
+export const REPORTS_WITH_ITEM = 10;
+
 const writing = { title: z.string().nullable(), body: z.string() };
 
 /** It holds the text as it was when reported, and never the reporter. */
@@ -43,7 +45,7 @@ export const moderationItemSchema = targetSchema.extend({
   /** For a comment: its post's title (or else body), and the comment that it answers. */
   context: z.object({ postText: z.string(), answeredText: z.string().nullable() }).nullable(),
   openReportCount: z.int(),
-  /** The latest ten: the open ones while the item waits, and afterwards the resolved ones. */
+  /** The latest few: the open ones while the item waits, and afterwards the resolved ones. */
   reports: z.array(filedReportSchema),
 });
 export type ModerationItem = z.infer<typeof moderationItemSchema>;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { pageOf, pageQuerySchema } from "../api/paging";
 import { idSchema, instantSchema, secondsSchema } from "../api/values";
-import { contentSummarySchema } from "../content/schemas";
+import { type ContentSummary, contentSummarySchema, isAudioKind } from "../content/schemas";
 import { type TextLimits, textSchema } from "../text/text";
 import { authorSchema } from "./members";
 import { reactionStateSchema } from "./reactions";
@@ -48,6 +48,18 @@ export function postContentAfter(changes: PostChanges, before = NO_CONTENT): Pos
   const keptMoment = linkedItemId === before.linkedItemId ? before.linkedPositionSec : null;
   const { linkedPositionSec = keptMoment } = changes;
   return { title: title || null, body, linkedItemId, linkedPositionSec };
+}
+
+export type LinkableItem = Pick<ContentSummary, "kind" | "durationSec">;
+
+/** The field at fault in a post's link, given the published item that it names, if there is one. */
+export function linkProblem(
+  { linkedItemId, linkedPositionSec }: PostContent,
+  item: LinkableItem | undefined,
+): keyof PostContent | undefined {
+  if (linkedItemId === null) return linkedPositionSec === null ? undefined : "linkedPositionSec";
+  if (!item || !isAudioKind(item.kind)) return "linkedItemId";
+  return (linkedPositionSec ?? 0) > (item.durationSec ?? 0) ? "linkedPositionSec" : undefined;
 }
 
 export const postSchema = z.object({

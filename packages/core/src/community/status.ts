@@ -9,12 +9,13 @@ export type DiscussionStatus = z.infer<typeof discussionStatusSchema>;
 export const MODERATION_ACTIONS = ["approve", "hide", "restore", "remove"] as const;
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
-export type StatusEvent = ModerationAction | "auto_hide" | "edit_while_held" | "delete";
+export type StatusEvent = ModerationAction | "auto_hide" | "edit_while_held";
 
 export const APPROVALS_TO_POST_FREELY = 3;
 export const REPORTERS_TO_HIDE = 3;
 
 // Approving what is visible, or hiding what is hidden, settles its reports and leaves it as it is.
+// An author may delete whatever they can read, and nothing leads back from "deleted".
 const STATUS_CHANGES: Record<StatusEvent, Partial<Record<DiscussionStatus, DiscussionStatus>>> = {
   approve: { pending: "visible", visible: "visible", hidden: "visible" },
   hide: { pending: "hidden", visible: "hidden", hidden: "hidden" },
@@ -22,7 +23,6 @@ const STATUS_CHANGES: Record<StatusEvent, Partial<Record<DiscussionStatus, Discu
   remove: { pending: "removed", visible: "removed", hidden: "removed" },
   auto_hide: { visible: "hidden" },
   edit_while_held: { visible: "pending" },
-  delete: { pending: "deleted", visible: "deleted", hidden: "deleted" },
 };
 
 /** Undefined where the event does not apply to that status. */

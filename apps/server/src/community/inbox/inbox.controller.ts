@@ -1,0 +1,45 @@
+import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
+import {
+  type CountReply,
+  countReplySchema,
+  type InboxEntry,
+  inboxPageSchema,
+  type MarkRead,
+  markReadSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from "@savana/core";
+import { Access, type Caller, CurrentCaller } from "../../access/access";
+import { Replies } from "../../http/openApi";
+import { InboxRepository } from "./inbox.repository";
+
+@Controller("inbox")
+@Access("listener")
+export class InboxController {
+  constructor(private readonly inbox: InboxRepository) {}
+
+  @Get()
+  @Replies(inboxPageSchema)
+  list(
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @CurrentCaller() caller: Caller,
+  ): Promise<Page<InboxEntry>> {
+    return this.inbox.page(caller.id, query);
+  }
+
+  @Get("unread")
+  @Replies(countReplySchema)
+  countUnread(@CurrentCaller() caller: Caller): Promise<CountReply> {
+    return this.inbox.countUnread(caller.id);
+  }
+
+  @Post("read")
+  @HttpCode(204)
+  markRead(
+    @Body({ schema: markReadSchema }) { upToId }: MarkRead,
+    @CurrentCaller() caller: Caller,
+  ): Promise<void> {
+    return this.inbox.markRead(caller.id, upToId);
+  }
+}

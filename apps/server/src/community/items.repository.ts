@@ -1,0 +1,98 @@
+import { Injectable } from "@nestjs/common";
+import type { DiscussionStatus, Target } from "@savana/core";
+import type { Caller } from "../access/access";
+import { Database } from "../database/database";
+import type { Sql } from "../database/sql";
+import { conflict, notFound } from "../http/refusal";
+import { isReadable } from "./communitySql";
+
+/** A post or a comment. */
+export interface DiscussionItem extends Target {
+  postId: string;
+  authorId: string | null;
+  status: DiscussionStatus;
+  title: string | null;
+  body: string;
+  editedAt: string | null;
+  isWaiting: boolean;
+}
+
+const TABLES = { post: "posts", comment: "comments" } as const;
+
+export function postTarget(id: string): Target {
+  return { targetType: "post", targetId: id };
+}
+
+export function commentTarget(id: string): Target {
+  return { targetType: "comment", targetId: id };
+}
+
+/** What posts and comments have in common. */
+@Injectable()
+export class ItemsRepository {
+  constructor(private readonly database: Database) {}
+
+  /**
+   * Runs `work` in a transaction that holds the lock of the item's post, or refuses with 404 if the
+   * caller may not read the post or the item. Every change under a post goes through here, so they
+   * happen one at a time and each sees what the one before it left.
+   */
+  change<Result>(
+    target: Target,
+    caller: Caller,
+    work: (sql: Sql, item: DiscussionItem) => Promise<Result>,
+  ): Promise<Result> {
+    const values = [caller.id, target.targetType, target.targetId];
+    return this.database.transaction(async (sql) => {
+      const post = await sql.firstRow(
+        `SELECT id FROM posts post
+         WHERE id = (SELECT post_id FROM discussion_items WHERE type = $2 AND id = $3)
+           AND ${isReadable("post", caller)}
+         FOR NO KEY UPDATE`,
+        values,
+      );
+      const item = await sql.firstRow<DiscussionItem>(
+        `SELECT type AS "targetType", id AS "targetId", post_id AS "postId", author_id AS "authorId",
+           status, title, body, edited_at AS "editedAt", waiting_since IS NOT NULL AS "isWaiting"
+         FROM discussion_items item WHERE type = $2 AND id = $3 AND ${isReadable("item", caller)}`,
+        values,
+      );
+      if (!post || !item) throw notFound();
+      return work(sql, item);
+    });
+  }
+
+  /** Whether the caller has made this item already. An id that is someone else's is refused. */
+  async isRepeat({ targetType, targetId }: Target, caller: Caller): Promise<boolean> {
+    const earlier = await this.database.firstRow<{ authorId: string | null }>(
+      `SELECT author_id AS "authorId" FROM ${TABLES[targetType]} WHERE id = $1`,
+      [targetId],
+    );
+    if (earlier && earlier.authorId !== caller.id) throw conflict("id_taken", "Use a new id.");
+    return earlier !== undefined;
+  }
+
+  /** An item that is waiting already keeps its place in the queue. */
+  async setStatus(
+    sql: Sql,
+    { targetType, targetId }: Target,
+    { status, isWaiting }: Pick<DiscussionItem, "status" | "isWaiting">,
+  ): Promise<void> {
+    await sql.run(
+      `UPDATE ${TABLES[targetType]} SET status = $2,
+         status_changed_at = CASE WHEN status = $2 THEN status_changed_at ELSE now() END,
+         waiting_since = CASE WHEN $3 THEN coalesce(waiting_since, now()) END
+       WHERE id = $1`,
+      [targetId, status, isWaiting],
+    );
+  }
+
+  /** Each edit gets a later stamp than the last, since a moderator's approval names one. */
+  async markEdited(sql: Sql, { targetType, targetId }: Target): Promise<void> {
+    await sql.run(
+      `UPDATE ${TABLES[targetType]}
+       SET edited_at = greatest(now(), edited_at + interval '1 millisecond') WHERE id = $1`,
+      [targetId],
+    );
+  }
+}

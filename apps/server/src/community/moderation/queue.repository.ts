@@ -1,0 +1,85 @@
+import { Injectable } from "@nestjs/common";
+import {
+  type CountReply,
+  type ModerationItem,
+  type ModerationItemsQuery,
+  moderationPageSchema,
+  type Page,
+  type PageQuery,
+  REPORTS_WITH_ITEM,
+} from "@savana/core";
+import { Database } from "../../database/database";
+import { SqlValues } from "../../database/sql";
+import { authorOf } from "../communitySql";
+import { pageByMoment, type Placed, toPageByPlace } from "../paging";
+
+const AUTHOR_RECORD = `
+  SELECT json_build_object(
+    'role', member.role,
+    'memberSince', member.created_at,
+    'approvedPosts', (SELECT count(*) FROM posts WHERE author_id = member.id AND was_approved),
+    'hiddenItems', (SELECT count(*) FROM discussion_items WHERE author_id = member.id AND status = 'hidden'),
+    'removedItems', (SELECT count(*) FROM discussion_items WHERE author_id = member.id AND status = 'removed'),
+    'suspensions', (SELECT count(*) FROM moderation_history WHERE member_id = member.id AND action = 'suspend'),
+    'suspendedUntil', CASE WHEN member.suspended_until > now() THEN member.suspended_until END
+  ) FROM users member WHERE member.id = item.author_id`;
+
+const COMMENT_CONTEXT = `
+  SELECT json_build_object(
+    'postText', coalesce(post.title, post.body),
+    'answeredText', (SELECT body FROM comments WHERE id = item.answered_id AND status <> 'deleted')
+  ) FROM posts post WHERE post.id = item.post_id AND item.type = 'comment'`;
+
+const REPORTS_ON_ITEM = "reports WHERE target_type = item.type AND target_id = item.id";
+
+const LATEST_REPORTS = `
+  SELECT coalesce(json_agg(report), '[]') FROM (
+    SELECT reason, note, title, body, created_at AS "createdAt"
+    FROM ${REPORTS_ON_ITEM} AND (status = 'open' OR item.waiting_since IS NULL)
+    ORDER BY created_at DESC LIMIT ${REPORTS_WITH_ITEM}
+  ) report`;
+
+const ITEM_COLUMNS = `
+  item.type AS "targetType", item.id AS "targetId", item.post_id AS "postId", item.status,
+  ${authorOf("item.author_id")} AS author, (${AUTHOR_RECORD}) AS "authorRecord",
+  item.title, item.body, item.created_at AS "createdAt", item.edited_at AS "editedAt",
+  item.waiting_since AS "waitingSince", (${COMMENT_CONTEXT}) AS context,
+  (SELECT count(*) FROM ${REPORTS_ON_ITEM} AND status = 'open') AS "openReportCount",
+  (${LATEST_REPORTS}) AS reports`;
+
+@Injectable()
+export class QueueRepository {
+  constructor(private readonly database: Database) {}
+
+  waiting(query: PageQuery): Promise<Page<ModerationItem>> {
+    return this.page("item.waiting_since", "ASC", query);
+  }
+
+  withheld(query: ModerationItemsQuery): Promise<Page<ModerationItem>> {
+    return this.page("item.status_changed_at", "DESC", query);
+  }
+
+  countWaiting(): Promise<CountReply> {
+    return this.database.oneRow(
+      "SELECT count(*) FROM discussion_items WHERE waiting_since IS NOT NULL",
+    );
+  }
+
+  /** The items that have this moment, in its order. */
+  private async page(
+    moment: string,
+    direction: "ASC" | "DESC",
+    query: PageQuery & Partial<ModerationItemsQuery>,
+  ): Promise<Page<ModerationItem>> {
+    const values = new SqlValues();
+    const rows = await this.database.rows<Placed<ModerationItem, unknown>>(
+      `SELECT ${ITEM_COLUMNS}, json_build_array(${moment}, item.id) AS place
+       FROM discussion_items item
+       WHERE ${moment} IS NOT NULL ${query.status ? `AND item.status = ${values.add(query.status)}` : ""}
+       ${pageByMoment([moment, "item.id", direction], query, values)}`,
+      values.list,
+    );
+    // Parsing puts the moments that came inside JSON into the API's form.
+    return moderationPageSchema.parse(toPageByPlace<ModerationItem>(rows, query.limit));
+  }
+}
