@@ -28,6 +28,7 @@ async function storeContent(
     const audio = await storeMedia(mediaDirectory, "mp3", joinRecording(name, item, recording));
     return { mediaKey: audio.key, mediaBytes: audio.bytes, durationSec: recording.durationSec };
   }
+  // A book or an article has a text in each language that it has a title in.
   const bodies: BookFile = {
     bodySi: item.titleSi ? await readText(name, "si") : null,
     bodyEn: item.titleEn ? await readText(name, "en") : null,

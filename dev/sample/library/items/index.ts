@@ -1,3 +1,5 @@
+import { ARTICLES } from "./articles";
+import { BOOKS } from "./books";
 import { MEDITATIONS } from "./meditations";
 import { RETREAT_TALKS } from "./rainsRetreat";
 import { SHORT_TALKS } from "./shortTalks";
@@ -8,4 +10,6 @@ export const SAMPLE_ITEMS = {
   ...TALKS,
   ...SHORT_TALKS,
   ...MEDITATIONS,
+  ...BOOKS,
+  ...ARTICLES,
 };
