@@ -1,1 +1,6 @@
-export {};
+export * from "./items";
+export * from "./members";
+export * from "./names";
+export * from "./publishing";
+export * from "./quotes";
+export * from "./recordings";

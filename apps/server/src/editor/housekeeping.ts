@@ -1,0 +1,29 @@
+import { Injectable, type OnApplicationBootstrap } from "@nestjs/common";
+import { Jobs } from "../platform/jobs";
+import { ItemsRepository } from "./items/items.repository";
+import { RecordingsRepository } from "./recordings/recordings.repository";
+import { Uploads } from "./recordings/uploads";
+
+const QUEUE = "editor-housekeeping";
+const HOURLY = "17 * * * *";
+
+@Injectable()
+export class Housekeeping implements OnApplicationBootstrap {
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly items: ItemsRepository,
+    private readonly recordings: RecordingsRepository,
+    private readonly uploads: Uploads,
+  ) {}
+
+  async onApplicationBootstrap(): Promise<void> {
+    await this.jobs.createQueue(QUEUE);
+    await this.jobs.schedule(QUEUE, HOURLY);
+    await this.jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () => this.tidy());
+  }
+
+  async tidy(): Promise<void> {
+    await this.items.foldSecondsHeard();
+    await this.uploads.removeAbandoned(await this.recordings.allIds());
+  }
+}

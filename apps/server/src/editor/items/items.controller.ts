@@ -1,0 +1,90 @@
+import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Put, Query } from "@nestjs/common";
+import {
+  type BulkChange,
+  bulkChangeSchema,
+  type BulkResult,
+  bulkResultSchema,
+  type EditorItem,
+  editorItemSchema,
+  editorPageSchema,
+  type EditorQuery,
+  editorQuerySchema,
+  type EditorSummary,
+  type ItemChange,
+  itemChangeSchema,
+  MOST_COVER_BYTES,
+  type NewItem,
+  newItemSchema,
+  type Page,
+} from "@savana/core";
+import { Access } from "../../access/access";
+import { IdParam } from "../../http/idParam";
+import { Replies } from "../../http/openApi";
+import { LargeBody, MOST_TEXT_BYTES } from "../largeBodies";
+import { BulkChanges } from "./bulkChanges";
+import { ItemsService } from "./items.service";
+import { resizeCover } from "./resizeCover";
+
+@Controller("editor/content")
+@Access("editor")
+export class ItemsController {
+  constructor(
+    private readonly items: ItemsService,
+    private readonly bulkChanges: BulkChanges,
+  ) {}
+
+  @Get()
+  @Replies(editorPageSchema)
+  list(@Query({ schema: editorQuerySchema }) query: EditorQuery): Promise<Page<EditorSummary>> {
+    return this.items.list(query);
+  }
+
+  @Get(":id")
+  @Replies(editorItemSchema)
+  item(@IdParam() id: string): Promise<EditorItem> {
+    return this.items.item(id);
+  }
+
+  @Post()
+  @LargeBody(MOST_TEXT_BYTES)
+  @Replies(editorItemSchema)
+  create(@Body({ schema: newItemSchema }) item: NewItem): Promise<EditorItem> {
+    return this.items.create(item);
+  }
+
+  @Patch(":id")
+  @LargeBody(MOST_TEXT_BYTES)
+  @Replies(editorItemSchema)
+  update(
+    @IdParam() id: string,
+    @Body({ schema: itemChangeSchema }) change: ItemChange,
+  ): Promise<EditorItem> {
+    return this.items.update(id, change);
+  }
+
+  @Patch()
+  @Replies(bulkResultSchema)
+  updateMany(@Body({ schema: bulkChangeSchema }) change: BulkChange): Promise<BulkResult> {
+    return this.bulkChanges.apply(change);
+  }
+
+  @Delete(":id")
+  @HttpCode(204)
+  delete(@IdParam() id: string): Promise<void> {
+    return this.items.delete(id);
+  }
+
+  /** The body is the picture's bytes. */
+  @Put(":id/cover")
+  @LargeBody(MOST_COVER_BYTES)
+  @HttpCode(204)
+  async setCover(@IdParam() id: string, @Body() picture: unknown): Promise<void> {
+    await this.items.setCover(id, await resizeCover(picture));
+  }
+
+  @Delete(":id/cover")
+  @HttpCode(204)
+  removeCover(@IdParam() id: string): Promise<void> {
+    return this.items.setCover(id, null);
+  }
+}

@@ -1,0 +1,96 @@
+import { rename, rm } from "node:fs/promises";
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from "@nestjs/common";
+import { Database } from "../../database/database";
+import type { Sql } from "../../database/sql";
+import { newMediaKey } from "../../media/mediaFiles";
+import { Jobs } from "../../platform/jobs";
+import { Log } from "../../platform/log";
+import { ItemFiles } from "../items/itemFiles";
+import { ItemsService } from "../items/items.service";
+import { ConversionError, convertToMp3, LONGEST_STEP_SEC } from "./ffmpeg";
+import { RecordingsRepository, type StoredRecording } from "./recordings.repository";
+import { Uploads } from "./uploads";
+
+const QUEUE = "convert-recording";
+const JOB_OPTIONS = {
+  expireInSeconds: 3 * LONGEST_STEP_SEC,
+  retryLimit: 10,
+  retryDelay: 5,
+  retryBackoff: true,
+};
+
+/**
+ * Converts one recording at a time on each instance. A job may run twice, even at once: only the
+ * run that moves its recording out of "converting" is kept.
+ */
+@Injectable()
+export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly shutdown = new AbortController();
+  private workerId = "";
+
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly database: Database,
+    private readonly repository: RecordingsRepository,
+    private readonly uploads: Uploads,
+    private readonly items: ItemsService,
+    private readonly files: ItemFiles,
+    private readonly log: Log,
+  ) {}
+
+  async onApplicationBootstrap(): Promise<void> {
+    await this.jobs.createQueue(QUEUE);
+    // The job that a crash cut short would come back only when it expires, hours from now.
+    for (const recording of await this.repository.allConverting()) {
+      await this.enqueue(this.database, recording);
+    }
+    this.workerId = await this.jobs.work<StoredRecording>(QUEUE, async (jobs) => {
+      for (const job of jobs) await this.run(job.data);
+    });
+  }
+
+  onModuleDestroy(): void {
+    this.shutdown.abort();
+  }
+
+  /** The job is committed with the rest of the caller's transaction. */
+  async enqueue(sql: Sql, recording: StoredRecording): Promise<void> {
+    await this.jobs.send(QUEUE, recording, {
+      ...JOB_OPTIONS,
+      db: { executeSql: async (text, values) => ({ rows: await sql.rows(text, values) }) },
+    });
+  }
+
+  /** Spares a committed job the wait for the next poll. */
+  wake(): void {
+    this.jobs.notifyWorker(this.workerId);
+  }
+
+  private async run(recording: StoredRecording): Promise<void> {
+    if (!(await this.repository.isConverting(recording.id))) return;
+    try {
+      await this.convert(recording);
+    } catch (error) {
+      if (this.shutdown.signal.aborted) throw error;
+      const failure = error instanceof ConversionError ? error.failure : "unknown";
+      if (failure === "unknown") this.log.error("A conversion failed", error, { ...recording });
+      await this.repository.markFailed(recording.id, failure);
+    }
+  }
+
+  private async convert({ id, itemId }: StoredRecording): Promise<void> {
+    const mediaKey = newMediaKey("mp3");
+    // Written among the uploads, where housekeeping finds what a crash leaves behind.
+    const unfinished = this.uploads.pathOf(mediaKey);
+    try {
+      const audio = await convertToMp3(this.uploads.pathOf(id), unfinished, this.shutdown.signal);
+      await this.items.rewrite(itemId, async (item, sql) => {
+        if (!(await this.repository.markReady(sql, id))) return item;
+        await rename(unfinished, this.files.pathOf(mediaKey));
+        return { ...item, ...audio, mediaKey };
+      });
+    } finally {
+      await rm(unfinished, { force: true });
+    }
+  }
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from "node:crypto";
+import { readdir, rm, stat } from "node:fs/promises";
+import path from "node:path";
+import { Injectable } from "@nestjs/common";
+import { MOST_RECORDING_BYTES } from "@savana/core";
+import { FileStore } from "@tus/file-store";
+import { Server } from "@tus/server";
+import type { FastifyReply } from "fastify";
+import { Log } from "../../platform/log";
+import { Settings } from "../../platform/settings";
+
+const ABANDONED_AFTER_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Resumable uploads (tus.io). They stream into the originals folder, and are kept there. */
+@Injectable()
+export class Uploads {
+  private readonly store: FileStore;
+  private readonly server: Server;
+
+  constructor(settings: Settings, log: Log) {
+    this.store = new FileStore({ directory: path.join(settings.mediaDirectory, "originals") });
+    this.server = new Server({
+      path: "/editor/uploads",
+      datastore: this.store,
+      maxSize: MOST_RECORDING_BYTES,
+      namingFunction: () => randomUUID(),
+      relativeLocation: true,
+      allowedOrigins: [],
+      disableTerminationForFinishedUploads: true,
+      // The protocol's own refusals are plain objects. An Error is ours, and may name our paths.
+      onResponseError: (_request, error) => {
+        if (!(error instanceof Error)) return undefined;
+        log.error("An upload failed", error);
+        return { status_code: 500, body: "The server failed." };
+      },
+    });
+  }
+
+  async answer(reply: FastifyReply): Promise<void> {
+    void reply.hijack();
+    await this.server.handle(reply.request.raw, reply.raw);
+  }
+
+  pathOf(name: string): string {
+    return path.join(this.store.directory, name);
+  }
+
+  async isFinished(uploadId: string): Promise<boolean> {
+    const upload = await this.store.getUpload(uploadId).catch(() => undefined);
+    return upload !== undefined && upload.offset === upload.size;
+  }
+
+  /** Deletes what belongs to no recording and has not been touched for two weeks. */
+  async removeAbandoned(recordingIds: Set<string>): Promise<void> {
+    for (const name of await readdir(this.store.directory)) {
+      if (recordingIds.has(path.parse(name).name)) continue;
+      const { mtimeMs } = await stat(this.pathOf(name));
+      if (Date.now() - mtimeMs > ABANDONED_AFTER_MS) await rm(this.pathOf(name));
+    }
+  }
+}

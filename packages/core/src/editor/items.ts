@@ -1,0 +1,122 @@
+import { z } from "zod";
+import { pageOf, pageQuerySchema } from "../api/paging";
+import { daySchema, idSchema, instantSchema, secondsSchema } from "../api/values";
+import {
+  contentItemSchema,
+  contentKindSchema,
+  contentStatusSchema,
+  contentSummarySchema,
+  SEARCH_LIMITS,
+} from "../content/schemas";
+import { textSchema } from "../text/text";
+import { translationSchema, versionSchema } from "./fields";
+import { NAME_MAX, TITLE_MAX } from "./names";
+import { PUBLISHING_GAPS } from "./publishing";
+import { recordingSchema } from "./recordings";
+
+export const DESCRIPTION_MAX = 5000;
+export const BODY_MAX = 2_000_000;
+export const MOST_TOPICS = 20;
+export const MOST_COVER_BYTES = 20 * 1024 * 1024;
+export const MOST_ITEMS_AT_ONCE = 100;
+
+/** What an editor fills in. */
+export const itemFieldsSchema = z.object({
+  kind: contentKindSchema,
+  titleSi: translationSchema(TITLE_MAX),
+  titleEn: translationSchema(TITLE_MAX),
+  descriptionSi: translationSchema(DESCRIPTION_MAX),
+  descriptionEn: translationSchema(DESCRIPTION_MAX),
+  bodySi: translationSchema(BODY_MAX),
+  bodyEn: translationSchema(BODY_MAX),
+  speaker: textSchema({ min: 0, max: NAME_MAX }),
+  topics: z
+    .array(textSchema({ min: 1, max: NAME_MAX }))
+    .max(MOST_TOPICS, "too_long")
+    .overwrite((topics) => [...new Set(topics)]),
+  givenOn: daySchema.nullable(),
+  seriesId: idSchema.nullable(),
+  /** Null puts the item at the end of its series. */
+  seriesPosition: z.int().min(1).max(9999).nullable(),
+});
+export type ItemFields = z.infer<typeof itemFieldsSchema>;
+
+export const BLANK_ITEM_FIELDS: Omit<ItemFields, "kind"> = {
+  titleSi: null,
+  titleEn: null,
+  descriptionSi: null,
+  descriptionEn: null,
+  bodySi: null,
+  bodyEn: null,
+  speaker: "",
+  topics: [],
+  givenOn: null,
+  seriesId: null,
+  seriesPosition: null,
+};
+
+export const itemChangeSchema = itemFieldsSchema
+  .extend({
+    status: contentStatusSchema,
+    publishedAt: instantSchema.nullable(),
+    /** An MP3 that is in the media folder already. An upload sets this and its length itself. */
+    mediaKey: z.string().nullable(),
+    durationSec: secondsSchema.nullable(),
+    version: versionSchema,
+  })
+  .partial();
+export type ItemChange = z.infer<typeof itemChangeSchema>;
+
+export const newItemSchema = itemChangeSchema
+  .omit({ version: true })
+  .extend({ id: idSchema.optional(), kind: contentKindSchema });
+export type NewItem = z.infer<typeof newItemSchema>;
+
+export const editorSummarySchema = contentSummarySchema.extend({
+  status: contentStatusSchema,
+  /** When it was first published. Null for an item that listeners have never seen. */
+  publishedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+  version: versionSchema,
+  lacksTranslation: z.boolean(),
+  minutesHeard: z.int(),
+  recording: recordingSchema.nullable(),
+  /** Links that work before the item is published, for a day at least. */
+  audioUrl: z.string().nullable(),
+  coverUrl: z.string().nullable(),
+});
+export type EditorSummary = z.infer<typeof editorSummarySchema>;
+export const editorPageSchema = pageOf(editorSummarySchema);
+
+export const editorItemSchema = contentItemSchema
+  .omit({ topicLabels: true })
+  .extend(editorSummarySchema.shape);
+export type EditorItem = z.infer<typeof editorItemSchema>;
+
+export const editorQuerySchema = pageQuerySchema.extend({
+  q: textSchema(SEARCH_LIMITS).optional(),
+  kind: contentKindSchema.optional(),
+  status: contentStatusSchema.optional(),
+  missing: z.literal("translation").optional(),
+});
+export type EditorQuery = z.infer<typeof editorQuerySchema>;
+
+/** One change for many items. They join a series in the order that they are listed. */
+export const bulkChangeSchema = z.object({
+  items: z
+    .array(z.object({ id: idSchema, version: versionSchema.optional() }))
+    .max(MOST_ITEMS_AT_ONCE, "too_long"),
+  speaker: textSchema({ min: 1, max: NAME_MAX }).optional(),
+  addTopic: textSchema({ min: 1, max: NAME_MAX }).optional(),
+  seriesId: idSchema.optional(),
+  status: contentStatusSchema.optional(),
+});
+export type BulkChange = z.infer<typeof bulkChangeSchema>;
+
+const skipReasonSchema = z.enum([...PUBLISHING_GAPS, "changed", "topics"]);
+export type SkipReason = z.infer<typeof skipReasonSchema>;
+
+export const bulkResultSchema = z.object({
+  skipped: z.array(z.object({ id: idSchema, reasons: z.array(skipReasonSchema) })),
+});
+export type BulkResult = z.infer<typeof bulkResultSchema>;

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { pageOf } from "../api/paging";
+import { daySchema } from "../api/values";
+import { quoteSchema } from "../quotes/schemas";
+import { textSchema } from "../text/text";
+import { translationSchema, versionSchema } from "./fields";
+
+export const QUOTE_TEXT_MAX = 1000;
+export const QUOTE_SOURCE_MAX = 200;
+export const MOST_QUOTES_AT_ONCE = 1000;
+
+export const quoteFieldsSchema = z
+  .object({
+    showOn: daySchema,
+    textSi: translationSchema(QUOTE_TEXT_MAX).default(null),
+    textEn: translationSchema(QUOTE_TEXT_MAX).default(null),
+    source: textSchema({ min: 1, max: QUOTE_SOURCE_MAX }),
+  })
+  .refine((quote) => quote.textSi ?? quote.textEn, { path: ["textSi"], error: "required" });
+export type QuoteFields = z.infer<typeof quoteFieldsSchema>;
+
+export const quoteChangeSchema = quoteFieldsSchema.safeExtend({
+  version: versionSchema.optional(),
+});
+export type QuoteChange = z.infer<typeof quoteChangeSchema>;
+
+export const editorQuoteSchema = quoteSchema.extend({ version: versionSchema });
+export type EditorQuote = z.infer<typeof editorQuoteSchema>;
+export const editorQuotePageSchema = pageOf(editorQuoteSchema);
+
+/** A month, such as "2027-01". */
+export const quoteMonthSchema = z.object({
+  month: z.string().refine((month) => daySchema.safeParse(`${month}-01`).success),
+});
+export type QuoteMonth = z.infer<typeof quoteMonthSchema>;
+
+export const quoteDaysSchema = z.object({
+  days: z.array(daySchema).max(MOST_QUOTES_AT_ONCE, "too_long"),
+});
+export type QuoteDays = z.infer<typeof quoteDaysSchema>;
+
+export const quoteImportSchema = z.object({
+  quotes: z.array(quoteFieldsSchema).max(MOST_QUOTES_AT_ONCE, "too_long"),
+});
+export type QuoteImport = z.infer<typeof quoteImportSchema>;

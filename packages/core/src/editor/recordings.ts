@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { idSchema } from "../api/values";
+import { contentKindSchema } from "../content/schemas";
+import { textSchema } from "../text/text";
+
+export const MOST_RECORDING_BYTES = 2 * 1024 ** 3;
+
+const conversionFailureSchema = z.enum([
+  "not_audio",
+  "empty",
+  "too_long",
+  "ffmpeg_missing",
+  "unknown",
+]);
+export type ConversionFailure = z.infer<typeof conversionFailureSchema>;
+
+/** An item's latest upload. Until it is ready, the item keeps the audio that it had. */
+export const recordingSchema = z.object({
+  fileName: z.string(),
+  state: z.enum(["converting", "ready", "failed"]),
+  failure: conversionFailureSchema.nullable(),
+});
+export type Recording = z.infer<typeof recordingSchema>;
+
+/** Gives a finished upload to an item, or without `itemId` to a new draft of `kind`. */
+export const newRecordingSchema = z.object({
+  uploadId: idSchema,
+  fileName: textSchema({ min: 1, max: 255 }),
+  itemId: idSchema.optional(),
+  kind: contentKindSchema.exclude(["book", "article"]).optional(),
+});
+export type NewRecording = z.infer<typeof newRecordingSchema>;
