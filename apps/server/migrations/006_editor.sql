@@ -29,12 +29,22 @@ CREATE TABLE seconds_heard (
 
 CREATE INDEX seconds_heard_by_item ON seconds_heard (item_id);
 
-CREATE FUNCTION count_seconds_heard() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION count_listening() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO seconds_heard VALUES (NEW.item_id, NEW.seconds - coalesce(OLD.seconds, 0));
   RETURN NULL;
 END
 $$;
 
-CREATE TRIGGER count_seconds_heard AFTER INSERT OR UPDATE OF seconds ON listening_logs
-  FOR EACH ROW EXECUTE FUNCTION count_seconds_heard();
+CREATE TRIGGER count_listening AFTER INSERT OR UPDATE OF seconds ON listening_logs
+  FOR EACH ROW EXECUTE FUNCTION count_listening();
+
+CREATE FUNCTION count_guided_meditation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO seconds_heard VALUES (NEW.item_id, NEW.actual_sec - coalesce(OLD.actual_sec, 0));
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER count_guided_meditation AFTER INSERT OR UPDATE OF actual_sec ON meditation_sessions
+  FOR EACH ROW WHEN (NEW.item_id IS NOT NULL) EXECUTE FUNCTION count_guided_meditation();

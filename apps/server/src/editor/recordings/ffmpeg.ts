@@ -28,7 +28,8 @@ interface Probe {
 const ONLY_AUDIO_FILES = "-format_whitelist mp3,mov,wav,flac,ogg,amr,asf -protocol_whitelist file";
 // Phones seek inexactly in a variable bitrate.
 const CONSTANT_BITRATE_MP3 = "-map_metadata -1 -map_chapters -1 -c:a libmp3lame -b:a 64k -f mp3";
-const TO_MONO = "aformat=channel_layouts=mono";
+// The sample format is named because a mix of channels is 3 dB louder in floats than in integers.
+const TO_MONO = "aformat=sample_fmts=dbl:sample_rates=44100:channel_layouts=mono";
 const PEAK_LIMITER = "alimiter=limit=0.84:level=false";
 
 const TARGET_LUFS = -16;
@@ -117,7 +118,7 @@ export async function convertToMp3(
   if (seconds > LONGEST_SEC) throw new ConversionError("too_long");
 
   const gain = lufs <= SILENCE_LUFS ? 0 : Math.min(TARGET_LUFS - lufs, MOST_GAIN_DB);
-  const filters = `${TO_MONO},aresample=44100,volume=${gain.toFixed(1)}dB,${PEAK_LIMITER}`;
+  const filters = `${TO_MONO},volume=${gain.toFixed(1)}dB,${PEAK_LIMITER}`;
   const options = `-v error -map 0:a:0 -af ${filters} ${CONSTANT_BITRATE_MP3}`;
   await run("ffmpeg", source, [...options.split(" "), target], signal);
 

@@ -1,0 +1,263 @@
+import { randomUUID } from "node:crypto";
+import sharp from "sharp";
+import { describe, expect, test } from "vitest";
+import { Housekeeping } from "../src/editor/housekeeping";
+import { storeMedia } from "../src/media/mediaFiles";
+import { insertItem, insertRow } from "./support/builders";
+import { startTestServer } from "./support/testServer";
+
+const { url, app, settings, database, guest, member } = await startTestServer();
+const editor = await member("editor");
+
+async function create(fields = {}) {
+  const article = { kind: "article", titleEn: "On patience", bodyEn: "Wait a little.", ...fields };
+  return (await editor.post("/editor/content", article)).body;
+}
+
+const change = (item, fields) => editor.patch(`/editor/content/${item.id}`, fields);
+const load = async (item) => (await editor.get(`/editor/content/${item.id}`)).body;
+const idsAt = async (client, path) => (await client.get(path)).body.items.map((item) => item.id);
+
+test.each([
+  ["a guest", 401, async () => ({})],
+  ["a listener", 403, () => member("listener")],
+  ["a moderator", 403, () => member("moderator")],
+])("%s gets %i on every editor route, uploads included", async (_who, status, signIn) => {
+  const { accessToken } = await signIn();
+  const { paths } = (await guest.get("/openapi.json")).body;
+  const routes = Object.keys(paths).filter((path) => path.startsWith("/editor"));
+  expect(routes).toContain("/editor/uploads/{id}");
+
+  for (const path of routes) {
+    for (const method of Object.keys(paths[path])) {
+      const reply = await fetch(url + path.replace("{id}", randomUUID()), {
+        method: method.toUpperCase(),
+        headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
+      });
+      expect(reply.status, `${method} ${path}`).toBe(status);
+    }
+  }
+});
+
+describe("publishing", () => {
+  test("listeners see an item only while it is published", async () => {
+    const article = await create();
+    const seen = [];
+    for (const status of ["draft", "published", "unpublished"]) {
+      await change(article, { status });
+      seen.push((await guest.get(`/content/${article.id}`)).status);
+    }
+    expect(seen).toEqual([404, 200, 404]);
+  });
+
+  test("says exactly what a talk is missing", async () => {
+    const talk = await create({ kind: "talk", bodyEn: null });
+    const { status, body } = await change(talk, { status: "published" });
+    expect([status, body.fields]).toEqual([422, { speaker: "required", mediaKey: "required" }]);
+  });
+
+  test("refuses a Sinhala body typed in an old font", async () => {
+    const article = await create({ bodySi: "nqÿka jykafia" });
+    const { body } = await change(article, { status: "published" });
+    expect(body.fields).toEqual({ bodySi: "invalid" });
+  });
+
+  test("refuses to take the last title from a published item", async () => {
+    const article = await create({ status: "published" });
+    expect((await change(article, { titleEn: " " })).status).toBe(422);
+  });
+
+  test("an item published again keeps its place in the library", async () => {
+    const article = await create({ status: "published", publishedAt: "2020-05-07T00:00:00.000Z" });
+    await change(article, { status: "unpublished" });
+    const { body } = await change(article, { status: "published" });
+    expect(body.publishedAt).toBe("2020-05-07T00:00:00.000Z");
+  });
+
+  test("takes an MP3 that is in the media folder already, and no other file", async () => {
+    const { key } = await storeMedia(settings.mediaDirectory, "mp3", "twelve bytes");
+    const talk = { kind: "talk", speaker: "A monk", durationSec: 60, status: "published" };
+    expect(await create({ ...talk, mediaKey: key })).toMatchObject({ mediaBytes: 12 });
+    expect((await create({ ...talk, mediaKey: "no.mp3" })).fields).toEqual({ mediaKey: "invalid" });
+  });
+
+  test("takes back an item whole, as it was sent", async () => {
+    const book = await create({ kind: "book", status: "published" });
+    const { body } = await change(book, book);
+    expect(body).toEqual({ ...book, version: book.version + 1 });
+  });
+
+  test("a long book's new text reaches phones under a new key", async () => {
+    const book = await create({ kind: "book", status: "published" });
+    const bodySi = "සතිය".repeat(200_000);
+    const { body: changed } = await change(book, { bodySi });
+    const { body: file } = await guest.get(`/media/${changed.mediaKey}`);
+    expect(changed.mediaKey).not.toBe(book.mediaKey);
+    expect(file).toEqual({ bodySi, bodyEn: book.bodyEn });
+  });
+
+  test("deletes a draft, but nothing that was ever published", async () => {
+    const [draft, seen] = [await create(), await create({ status: "published" })];
+    await change(seen, { status: "draft", publishedAt: null });
+    expect((await editor.delete(`/editor/content/${draft.id}`)).status).toBe(204);
+    expect((await editor.delete(`/editor/content/${seen.id}`)).body.code).toBe("was_published");
+  });
+
+  test("of two editors who save the same version at once, one is refused", async () => {
+    const article = await create();
+    const save = (titleEn) => change(article, { titleEn, version: article.version });
+    const replies = await Promise.all([save("First"), save("Second")]);
+    expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409]);
+  });
+});
+
+describe("covers", () => {
+  const putCover = (item, body, type) =>
+    fetch(`${url}/editor/content/${item.id}/cover`, {
+      method: "PUT",
+      headers: { authorization: `Bearer ${editor.accessToken}`, "content-type": type },
+      body,
+    });
+
+  test("resizes a large picture for phones", async () => {
+    const article = await create();
+    const canvas = { width: 3000, height: 2000, channels: 3, background: "orange" };
+    await putCover(article, await sharp({ create: canvas }).png().toBuffer(), "image/png");
+    const cover = await fetch(url + (await load(article)).coverUrl);
+    const { format, width, height } = await sharp(await cover.arrayBuffer()).metadata();
+    expect([format, width, height]).toEqual(["jpeg", 800, 800]);
+  });
+
+  test.each([
+    ["text", "image/png", "not a picture"],
+    ["an SVG", "image/svg+xml", '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+    ["a file's name", "text/plain", "cover.png"],
+  ])("refuses %s as a cover", async (_name, type, body) => {
+    expect((await putCover(await create(), body, type)).status).toBe(422);
+  });
+});
+
+describe("the list", () => {
+  test("finds a Sinhala draft from Latin letters", async () => {
+    const draft = await create({ titleSi: "සතිපට්ඨාන සූත්‍රය" });
+    expect(await idsAt(editor, "/editor/content?q=sathipattana&status=draft")).toEqual([draft.id]);
+  });
+
+  test("finds what is missing a translation", async () => {
+    const titles = { titleEn: "Equanimity", titleSi: "උපේක්ෂාව" };
+    const half = await create(titles);
+    await create({ ...titles, bodySi: "මඳක් ඉවසන්න." });
+    const found = await idsAt(editor, "/editor/content?q=equanimity&missing=translation");
+    expect(found).toEqual([half.id]);
+  });
+
+  test("adds up the minutes heard as logs grow, before and after housekeeping", async () => {
+    const talk = await insertItem(database);
+    const listener = await member();
+    const log = { id: randomUUID(), itemId: talk.id, day: "2027-01-03" };
+    for (const seconds of [120, 300, 300]) {
+      await listener.post("/sync/push", { listeningLogs: [{ ...log, seconds }] });
+    }
+    await editor.post("/sync/push", { listeningLogs: [{ ...log, id: randomUUID(), seconds: 60 }] });
+
+    expect((await load(talk)).minutesHeard).toBe(6);
+    await app.get(Housekeeping).tidy();
+    expect((await load(talk)).minutesHeard).toBe(6);
+  });
+});
+
+describe("many items at once", () => {
+  test("gives them a speaker, a topic and places in a series in the order listed", async () => {
+    const heading = { titleSi: null, titleEn: "Vesak", descriptionSi: null, descriptionEn: null };
+    const { id: seriesId } = (await editor.post("/editor/series", heading)).body;
+    const items = [await create({ topics: ["Virtue"] }), await create()];
+    await editor.patch("/editor/content", { items, speaker: "A nun", addTopic: "Joy", seriesId });
+    expect(await Promise.all(items.map(load))).toMatchObject([
+      { speaker: "A nun", topics: ["Virtue", "Joy"], seriesId, seriesPosition: 1 },
+      { speaker: "A nun", topics: ["Joy"], seriesId, seriesPosition: 2 },
+    ]);
+  });
+
+  test("publishes those that are ready, and says why not the others", async () => {
+    const items = [await create({ bodyEn: null }), await create(), await create()];
+    await change(items[1], { titleEn: "Changed meanwhile" });
+    const { body } = await editor.patch("/editor/content", { items, status: "published" });
+    expect(body.skipped).toEqual([
+      { id: items[0].id, reasons: ["body"] },
+      { id: items[1].id, reasons: ["changed"] },
+    ]);
+    expect((await load(items[2])).status).toBe("published");
+  });
+});
+
+describe("labels", () => {
+  const label = (name) => ({ type: "topic", name, nameSi: "කරුණාව", nameEn: name, version: 0 });
+
+  test("a topic's new Sinhala name is shown and searched", async () => {
+    const article = await create({ topics: ["Compassion"], status: "published" });
+    await editor.put("/editor/labels", label("Compassion"));
+    expect(await idsAt(guest, "/content?q=karunawa")).toEqual([article.id]);
+    expect((await guest.get(`/content/${article.id}`)).body.topicLabels[0].nameSi).toBe("කරුණාව");
+  });
+
+  test("a save from an older copy changes nothing", async () => {
+    await editor.put("/editor/labels", { ...label("Calm"), nameSi: "සමථය" });
+    expect((await editor.put("/editor/labels", label("Calm"))).status).toBe(409);
+    const { labels } = (await editor.get("/editor/names")).body;
+    expect(labels.find(({ name }) => name === "Calm").nameSi).toBe("සමථය");
+  });
+});
+
+describe("quotes", () => {
+  const quote = (showOn) => ({ showOn, textEn: "Be a lamp.", source: "DN 16" });
+  const daysIn = async (month) =>
+    (await editor.get(`/editor/quotes?month=${month}`)).body.items.map(({ showOn }) => showOn);
+
+  test("a month holds its own days only", async () => {
+    const quotes = ["2027-01-31", "2027-02-01", "2027-02-28", "2027-03-01"].map(quote);
+    await editor.post("/editor/quotes/import", { quotes });
+    expect(await daysIn("2027-02")).toEqual(["2027-02-01", "2027-02-28"]);
+  });
+
+  test("a day holds one quote", async () => {
+    await editor.post("/editor/quotes", quote("2027-04-01"));
+    expect((await editor.post("/editor/quotes", quote("2027-04-01"))).body.code).toBe("day_taken");
+  });
+
+  test("an import that meets a taken day saves nothing", async () => {
+    await insertRow(database, "quotes", quote("2027-05-02"));
+    const quotes = ["2027-05-01", "2027-05-02"].map(quote);
+    expect((await editor.post("/editor/quotes/import", { quotes })).status).toBe(409);
+    expect(await daysIn("2027-05")).toEqual(["2027-05-02"]);
+  });
+
+  test("a save from an older copy changes nothing", async () => {
+    const { body: saved } = await editor.post("/editor/quotes", quote("2027-06-01"));
+    await editor.put(`/editor/quotes/${saved.id}`, { ...saved, showOn: "2027-06-02" });
+    expect((await editor.put(`/editor/quotes/${saved.id}`, saved)).body.code).toBe("changed");
+    expect(await daysIn("2027-06")).toEqual(["2027-06-02"]);
+  });
+});
+
+describe("members", () => {
+  test("finds a member by part of the address, in any letter case", async () => {
+    const { id } = await member("listener", { email: "temple_office@example.org" });
+    await member("listener", { email: "temple.office@example.org" });
+    expect(await idsAt(editor, "/editor/members?q=LE_Office")).toEqual([id]);
+  });
+
+  test("the last editor cannot be demoted", async () => {
+    const reply = await editor.patch(`/editor/members/${editor.id}`, { role: "moderator" });
+    expect(reply).toMatchObject({ status: 409, body: { code: "last_editor" } });
+  });
+
+  test("two editors who demote each other at once leave one editor", async () => {
+    const other = await member("listener");
+    await editor.patch(`/editor/members/${other.id}`, { role: "editor" });
+    await Promise.all([
+      editor.patch(`/editor/members/${other.id}`, { role: "listener" }),
+      other.patch(`/editor/members/${editor.id}`, { role: "listener" }),
+    ]);
+    expect(await database.rows("SELECT id FROM users WHERE role = 'editor'")).toHaveLength(1);
+  });
+});
