@@ -7,13 +7,13 @@ import {
   type PullQuery,
   pullQuerySchema,
   type PullReply,
+  type PushReply,
   type PushRequest,
   pushRequestSchema,
-  readPushedList,
+  readPush,
   RECORD_KINDS,
   recordKey,
   type RecordKind,
-  type Rejection,
   type SyncChange,
   type SyncRecords,
   toPullReply,
@@ -84,31 +84,30 @@ export function syncArea(state: FakeState): FakeArea {
     return account;
   }
 
-  function pushList(account: AccountRecords, kind: RecordKind, request: PushRequest): Rejection[] {
-    const { records, rejected } = readPushedList(kind, request);
+  function push(account: AccountRecords, request: PushRequest): PushReply {
+    const { records, rejected } = readPush(request);
     const others = [...accounts.values()].filter((other) => other !== account);
-    for (const record of records) {
-      const id = recordKey(record);
-      if (record.itemId !== null && !state.items.has(record.itemId)) {
-        rejected.push({ kind, id, code: "unknown_item" });
-      } else if ("id" in record && others.some((other) => other.find(kind, id))) {
-        rejected.push({ kind, id, code: "id_taken" });
-      } else {
-        account.merge(kind, record);
+    for (const kind of RECORD_KINDS) {
+      for (const record of records[kind]) {
+        const id = recordKey(record);
+        if (record.itemId !== null && !state.items.has(record.itemId)) {
+          rejected.push({ kind, id, code: "unknown_item" });
+        } else if ("id" in record && others.some((other) => other.find(kind, id))) {
+          rejected.push({ kind, id, code: "id_taken" });
+        } else {
+          account.merge(kind, record);
+        }
       }
     }
-    return rejected;
+    account.awardMilestones();
+    return { rejected };
   }
 
   return {
     routes: [
-      route("POST /sync/push", "listener", ({ caller, body }) => {
-        const request = parse(pushRequestSchema, body);
-        const account = recordsOf(caller.id);
-        const rejected = RECORD_KINDS.flatMap((kind) => pushList(account, kind, request));
-        account.awardMilestones();
-        return { rejected };
-      }),
+      route("POST /sync/push", "listener", ({ caller, body }) =>
+        push(recordsOf(caller.id), parse(pushRequestSchema, body)),
+      ),
       route("GET /sync/pull", "listener", ({ caller, query }) =>
         recordsOf(caller.id).pull(parse(pullQuerySchema, query)),
       ),

@@ -3,11 +3,13 @@ import { errorBodySchema } from "../api/errors";
 import { toFieldProblems } from "../api/fieldProblems";
 import { daySchema } from "../api/values";
 import {
+  emptyRecordLists,
   meditationSessionSchema,
   noteSchema,
   RECORD_KINDS,
   RECORD_SCHEMAS,
   type RecordKind,
+  type RecordLists,
   type SyncRecords,
 } from "./records";
 
@@ -16,7 +18,7 @@ export const PUSH_BATCH_SIZE = 80;
 
 export const MOST_RECORDS_IN_A_LIST = 2000;
 
-// Records are checked one at a time by `readPushedList`, so that a bad one never blocks the rest.
+// Records are checked one at a time by `readPush`, so that a bad one never blocks the rest.
 const pushedListSchema = z.array(z.unknown()).max(MOST_RECORDS_IN_A_LIST, "too_long").optional();
 
 export const pushRequestSchema = z.object({
@@ -56,22 +58,22 @@ const sentKeySchema = z.union([
   z.object({ itemId: z.string() }).transform(({ itemId }) => itemId),
 ]);
 
-/** Parts one list of a push into the records to store and the ones to report. */
-export function readPushedList<Kind extends RecordKind>(
-  kind: Kind,
-  request: PushRequest,
-): { records: SyncRecords[Kind][]; rejected: Rejection[] } {
-  const records: SyncRecords[Kind][] = [];
+/** Parts a push into the records to store and the ones to report. */
+export function readPush(request: PushRequest): { records: RecordLists; rejected: Rejection[] } {
+  const records = emptyRecordLists();
   const rejected: Rejection[] = [];
-  for (const sent of request[kind] ?? []) {
+
+  function read<Kind extends RecordKind>(kind: Kind, sent: unknown): void {
     const result = PUSHED_SCHEMAS[kind].safeParse(sent);
     if (result.success) {
-      records.push(result.data);
+      records[kind].push(result.data);
     } else {
       const id = sentKeySchema.safeParse(sent).data ?? null;
       const fields = toFieldProblems(result.error.issues);
       rejected.push({ kind, id, code: "invalid_input", fields });
     }
   }
+
+  for (const kind of RECORD_KINDS) request[kind]?.forEach((sent) => read(kind, sent));
   return { records, rejected };
 }

@@ -1,0 +1,54 @@
+import { Injectable } from "@nestjs/common";
+import { type Language, NEUTRAL_NAMES, type Profile, type ProfileChanges } from "@savana/core";
+import { Database } from "../database/database";
+
+const PROFILE_COLUMNS = `
+  id, email, display_name AS "displayName", language, role,
+  CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil",
+  to_char(reminder_time, 'HH24:MI') AS "reminderTime", wifi_only AS "wifiOnly",
+  created_at AS "createdAt"`;
+
+@Injectable()
+export class AccountRepository {
+  constructor(private readonly database: Database) {}
+
+  findById(id: string): Promise<Profile | undefined> {
+    return this.database.firstRow(`SELECT ${PROFILE_COLUMNS} FROM users WHERE id = $1`, [id]);
+  }
+
+  findByEmail(email: string): Promise<Profile | undefined> {
+    return this.database.firstRow(`SELECT ${PROFILE_COLUMNS} FROM users WHERE email = $1`, [email]);
+  }
+
+  /** Gives nothing when the address has an account already. */
+  createIfMissing(email: string, language: Language): Promise<Profile | undefined> {
+    return this.database.firstRow(
+      `INSERT INTO users (email, language, display_name) VALUES ($1, $2, $3)
+       ON CONFLICT (email) DO NOTHING RETURNING ${PROFILE_COLUMNS}`,
+      [email, language, NEUTRAL_NAMES[language]],
+    );
+  }
+
+  update(id: string, changes: ProfileChanges): Promise<Profile | undefined> {
+    const { displayName, language, wifiOnly, reminderTime } = changes;
+    return this.database.firstRow(
+      `UPDATE users SET
+         display_name = coalesce($2, display_name),
+         language = coalesce($3, language),
+         wifi_only = coalesce($4, wifi_only),
+         reminder_time = CASE WHEN $5 THEN $6 ELSE reminder_time END
+       WHERE id = $1 RETURNING ${PROFILE_COLUMNS}`,
+      [id, displayName, language, wifiOnly, reminderTime !== undefined, reminderTime],
+    );
+  }
+
+  /** Foreign keys remove or anonymise everything else. Returns whether there was an account. */
+  async delete(email: string): Promise<boolean> {
+    const deleted = await this.database.run(
+      `WITH codes AS (DELETE FROM sign_in_codes WHERE email = $1)
+       DELETE FROM users WHERE email = $1`,
+      [email],
+    );
+    return deleted > 0;
+  }
+}

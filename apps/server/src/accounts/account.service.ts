@@ -1,0 +1,47 @@
+import { Injectable } from "@nestjs/common";
+import type { CodeVerify, Profile, ProfileChanges, SignInReply } from "@savana/core";
+import { unauthorized } from "../http/refusal";
+import { AccountRepository } from "./account.repository";
+import { CodeService } from "./code.service";
+import { TokenService } from "./token.service";
+
+/** Another phone may delete the account between the access check and the work. */
+function stillThere(profile: Profile | undefined): Profile {
+  if (!profile) throw unauthorized();
+  return profile;
+}
+
+@Injectable()
+export class AccountService {
+  constructor(
+    private readonly repository: AccountRepository,
+    private readonly codes: CodeService,
+    private readonly tokens: TokenService,
+  ) {}
+
+  async signIn(attempt: CodeVerify, ipAddress: string): Promise<SignInReply> {
+    const language = await this.codes.redeem(attempt, ipAddress);
+    const created = await this.repository.createIfMissing(attempt.email, language);
+    const profile = created ?? stillThere(await this.repository.findByEmail(attempt.email));
+    return { ...(await this.tokens.issue(profile.id)), profile, isNewAccount: Boolean(created) };
+  }
+
+  async profile(id: string): Promise<Profile> {
+    return stillThere(await this.repository.findById(id));
+  }
+
+  async change(id: string, changes: ProfileChanges): Promise<Profile> {
+    return stillThere(await this.repository.update(id, changes));
+  }
+
+  async delete(id: string): Promise<void> {
+    const { email } = await this.profile(id);
+    await this.repository.delete(email);
+  }
+
+  /** For someone who no longer has the app. Returns whether the address had an account. */
+  async deleteWithCode(attempt: CodeVerify, ipAddress: string): Promise<boolean> {
+    await this.codes.redeem(attempt, ipAddress);
+    return this.repository.delete(attempt.email);
+  }
+}

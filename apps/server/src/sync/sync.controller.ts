@@ -1,0 +1,39 @@
+import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
+import {
+  type PullQuery,
+  pullQuerySchema,
+  type PullReply,
+  pullReplySchema,
+  type PushReply,
+  pushReplySchema,
+  type PushRequest,
+  pushRequestSchema,
+} from "@savana/core";
+import { Access, type Caller, CurrentCaller } from "../access/access";
+import { Replies } from "../http/openApi";
+import { SyncService } from "./sync.service";
+
+@Controller("sync")
+@Access("listener")
+export class SyncController {
+  constructor(private readonly sync: SyncService) {}
+
+  @Post("push")
+  @HttpCode(200)
+  @Replies(pushReplySchema)
+  push(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: pushRequestSchema }) request: PushRequest,
+  ): Promise<PushReply> {
+    return this.sync.push(caller.id, request);
+  }
+
+  @Get("pull")
+  @Replies(pullReplySchema)
+  pull(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: pullQuerySchema }) query: PullQuery,
+  ): Promise<PullReply> {
+    return this.sync.pull(caller.id, query);
+  }
+}
