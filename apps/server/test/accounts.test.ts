@@ -1,0 +1,253 @@
+import { execFile } from "node:child_process";
+import { randomInt, randomUUID } from "node:crypto";
+import path from "node:path";
+import { promisify } from "node:util";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { ExpiryJob } from "../src/accounts/expiry.job";
+import { Mailer } from "../src/platform/mailer";
+import { insertItem } from "./support/builders";
+import { createClient } from "./support/client";
+import { mailedCode } from "./support/mailedCode";
+import { aLog, aNote, aPosition, aReadingPlace, aSitting } from "./support/records";
+import { startTestServer } from "./support/testServer";
+
+vi.mock("node:crypto", async (importOriginal) => {
+  const crypto = await importOriginal();
+  return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
+});
+
+const { url, app, settings, database, inbox, logLines, guest, member } = await startTestServer();
+
+const anAddress = () => `${randomUUID()}@example.org`;
+const ask = (email, language?) => guest.post("/auth/code/request", { email, language });
+const requestCode = (email, language?) => mailedCode(inbox, email, () => ask(email, language));
+const verify = (email, code) => guest.post("/auth/code/verify", { email, code });
+const signIn = async (email) => (await verify(email, await requestCode(email))).body;
+
+async function passTime(interval) {
+  for (const table of ["sign_in_codes", "refresh_tokens"]) {
+    await database.run(`UPDATE ${table} SET expires_at = expires_at - $1::interval`, [interval]);
+  }
+  await database.run(
+    "UPDATE rate_limits SET expire = expire - extract(epoch FROM $1::interval) * 1000",
+    [interval],
+  );
+}
+
+/** Every row of every table, as text. */
+async function everythingStored() {
+  return (await database.oneRow("SELECT schema_to_xml('public', false, false, '') AS rows")).rows;
+}
+
+function breakMail(reason) {
+  const send = vi.spyOn(app.get(Mailer), "send").mockRejectedValue(new Error(reason));
+  onTestFinished(() => send.mockRestore());
+  return () => send.mockRestore();
+}
+
+describe("the mail", () => {
+  test("a code such as 004217 keeps its zeros in the subject, the text and the HTML", async () => {
+    const email = anAddress();
+    vi.mocked(randomInt).mockReturnValueOnce(4217);
+    await requestCode(email);
+
+    const [{ subject, text, html }] = inbox.mailsTo(email);
+    for (const part of [subject, text, html]) expect(part).toContain("004217");
+    expect((await verify(email, "004217")).status).toBe(200);
+  });
+
+  test("is in the language asked for, or else in the account's", async () => {
+    const { email } = await member("listener", { language: "en" });
+    await requestCode(email, "si");
+    await requestCode(email);
+    expect(inbox.mailsTo(email).map((mail) => mail.subject)).toEqual([
+      expect.stringContaining("පිවිසීමේ කේතය"),
+      expect.stringContaining("sign-in code"),
+    ]);
+  });
+
+  test("a mail server that is down gives 503, spends no quota and ends no code", async () => {
+    const email = anAddress();
+    const code = await requestCode(email);
+    const mendMail = breakMail("connect ECONNREFUSED");
+    for (let attempt = 0; attempt < 6; attempt += 1) {
+      expect(await ask(email)).toMatchObject({ status: 503, body: { code: "mail_unavailable" } });
+    }
+    mendMail();
+
+    expect((await ask(email)).status).toBe(204);
+    expect((await verify(email, code)).status).toBe(200);
+  });
+});
+
+describe("as time passes", () => {
+  test.each([
+    ["9 minutes", 200],
+    ["10 minutes", 401],
+  ])("a code that is %s old gets %i", async (age, status) => {
+    const email = anAddress();
+    const code = await requestCode(email);
+    await passTime(age);
+    expect((await verify(email, code)).status).toBe(status);
+  });
+
+  test("an address gets thirty wrong tries a day", async () => {
+    const email = anAddress();
+    for (let tries = 1; tries <= 30; tries += 1) {
+      expect((await verify(email, "000000")).status).toBe(401);
+      if (tries % 5 === 0) await passTime("1 hour");
+    }
+    const { status, headers } = await verify(email, await requestCode(email));
+    expect(status).toBe(429);
+    expect(Math.round(headers.get("retry-after") / 3600)).toBe(18);
+  });
+
+  test("a phone stays signed in for a year after its last refresh", async () => {
+    let { refreshToken } = await signIn(anAddress());
+    const statuses = [];
+    for (const unused of ["11 months", "11 months", "13 months"]) {
+      await passTime(unused);
+      const { status, body } = await guest.post("/auth/refresh", { refreshToken });
+      refreshToken = body.refreshToken;
+      statuses.push(status);
+    }
+    expect(statuses).toEqual([200, 200, 401]);
+  });
+
+  test("the clean-up deletes expired codes and tokens, and no others", async () => {
+    await Promise.all([signIn(anAddress()), requestCode(anAddress())]);
+    await passTime("2 years");
+    const { profile } = await signIn(anAddress());
+    await requestCode(profile.email);
+
+    await app.get(ExpiryJob).run();
+
+    expect(await database.rows("SELECT email FROM sign_in_codes")).toEqual([
+      { email: profile.email },
+    ]);
+    expect(await database.rows("SELECT user_id FROM refresh_tokens")).toEqual([
+      { user_id: profile.id },
+    ]);
+  });
+});
+
+describe("privacy", () => {
+  test("codes and refresh tokens are stored only as hashes", async () => {
+    const email = anAddress();
+    const { refreshToken } = await signIn(email);
+    const code = await requestCode(email);
+    const stored = await everythingStored();
+    expect(stored).toContain(email);
+    expect(stored).not.toMatch(new RegExp(`${refreshToken}|\\b${code}\\b`));
+  });
+
+  test("a deleted account leaves its id and its address in no table", async () => {
+    const [account, { id: itemId }] = [await member(), await insertItem(database)];
+    await signIn(account.email);
+    await requestCode(account.email);
+    await account.post("/sync/push", {
+      notes: [aNote(itemId)],
+      listeningLogs: [aLog(itemId, { seconds: 3600 })],
+      meditationSessions: [aSitting()],
+      playbackStates: [aPosition(itemId)],
+      readingPositions: [aReadingPlace(itemId)],
+    });
+
+    await account.delete("/account");
+
+    expect(await everythingStored()).not.toMatch(new RegExp(`${account.id}|${account.email}`));
+  });
+
+  test("the log holds no address, code, token or note text, even when things fail", async () => {
+    const email = anAddress();
+    const code = await requestCode(email);
+    const { accessToken, refreshToken } = (await verify(email, code)).body;
+    const note = aNote((await insertItem(database)).id, {
+      text: "a private worry",
+      positionSec: 13,
+    });
+    await database.run("ALTER TABLE notes ADD CONSTRAINT failing CHECK (position_sec <> 13)");
+    breakMail(`550 <${email}>: no such mailbox`);
+
+    await ask(email);
+    await createClient(url, accessToken).post("/sync/push", { notes: [note] });
+
+    const log = logLines.join("");
+    expect(log).toMatch(/no such mailbox.*failing/s);
+    expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
+    for (const secret of [email, accessToken, refreshToken, note.text])
+      expect(log).not.toContain(secret);
+  });
+});
+
+describe("the deletion page", () => {
+  async function submit(action, fields) {
+    const reply = await fetch(url + action, { method: "POST", body: new URLSearchParams(fields) });
+    return { status: reply.status, page: await reply.text() };
+  }
+  const askOnPage = (email) => mailedCode(inbox, email, () => submit("/delete-account", { email }));
+
+  test("is a plain form in both languages", async () => {
+    const { body } = await guest.get("/delete-account");
+    expect(body).toMatch(/ගිණුම මකන්න.*Delete your account.*<form/s);
+    expect(body).not.toContain("<script");
+  });
+
+  test("deletes the account with the code from a mail that says so", async () => {
+    const { email, get } = await member();
+    const { page } = await submit("/delete-account/confirm", {
+      email,
+      code: await askOnPage(email),
+    });
+
+    expect(inbox.mailsTo(email)[0].subject).toContain("ගිණුම මැකීමේ කේතය");
+    expect(page).toContain("Your account has been deleted");
+    expect((await get("/account")).status).toBe(401);
+  });
+
+  test("keeps the account and asks again after a wrong code", async () => {
+    const { email, get } = await member();
+    const { page } = await submit("/delete-account/confirm", { email, code: "000000" });
+    expect(page).toMatch(/name="code".*wrong or has expired/s);
+    expect((await get("/account")).status).toBe(200);
+  });
+
+  test("tells only the address's owner that it has no account", async () => {
+    const email = anAddress();
+    const { page } = await submit("/delete-account/confirm", {
+      email,
+      code: await askOnPage(email),
+    });
+    expect(page).toContain("This address has no account");
+  });
+
+  test("shows a mistyped address again as text", async () => {
+    const { status, page } = await submit("/delete-account", { email: '"><b>' });
+    expect(status).toBe(422);
+    expect(page).toContain('value="&quot;&gt;&lt;b&gt;"');
+  });
+});
+
+describe("set-role", () => {
+  const script = path.join(import.meta.dirname, "../src/set-role.ts");
+  const setRole = (...values) =>
+    promisify(execFile)(process.execPath, ["--import", "tsx", script, ...values], {
+      env: { ...process.env, DATABASE_URL: settings.databaseUrl },
+    });
+
+  test("changes a role from the very next request", async () => {
+    const account = await member();
+    await setRole(account.email.toUpperCase(), "moderator");
+    expect((await account.get("/account")).body.role).toBe("moderator");
+  });
+
+  test("makes the account when there is none", async () => {
+    const email = anAddress();
+    await setRole(email, "editor");
+    expect((await signIn(email)).profile.role).toBe("editor");
+  });
+
+  test("answers an unknown role with its usage", async () => {
+    await expect(setRole(anAddress(), "abbot")).rejects.toThrow("<listener|moderator|editor>");
+  });
+});

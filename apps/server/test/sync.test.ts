@@ -1,0 +1,81 @@
+import { afterEach, expect, test, vi } from "vitest";
+import { insertItem } from "./support/builders";
+import { aLog, aNote, aPosition, at } from "./support/records";
+import { startTestServer } from "./support/testServer";
+
+const { database, member } = await startTestServer();
+const talk = await insertItem(database);
+
+afterEach(() => vi.restoreAllMocks());
+
+test("a phone that pulls while others push misses nothing", async () => {
+  const account = await member();
+  const pushes = Array.from({ length: 60 }, (_, index) => ({
+    notes: Array.from({ length: index % 2 ? 1 : 30 }, () => aNote(talk.id)),
+    listeningLogs: [aLog(talk.id)],
+  }));
+  const idsIn = ({ notes, listeningLogs }) => [...notes, ...listeningLogs].map(({ id }) => id);
+  const pulled = [];
+  let page = { since: "0", hasMore: false };
+  const pull = async () => {
+    page = (await account.get(`/sync/pull?since=${page.since}`)).body;
+    pulled.push(...idsIn(page));
+  };
+
+  const waiting = [...pushes];
+  const phones = Array.from({ length: 6 }, async () => {
+    while (waiting.length > 0) await account.post("/sync/push", waiting.pop());
+  });
+  while (waiting.length > 0) await pull();
+  await Promise.all(phones);
+  do await pull();
+  while (page.hasMore);
+
+  expect(pulled.sort()).toEqual(pushes.flatMap(idsIn).sort());
+});
+
+test("positions pushed at once end at the latest", async () => {
+  const account = await member();
+  const positions = Array.from({ length: 20 }, (_, minute) =>
+    aPosition(talk.id, { positionSec: 100 - minute, updatedAt: at(minute) }),
+  ).reverse();
+
+  await Promise.all(
+    positions.map((sent) => account.post("/sync/push", { playbackStates: [sent] })),
+  );
+
+  expect((await account.get("/sync/pull")).body.playbackStates).toMatchObject([positions[0]]);
+});
+
+test("pushes that race with a deletion get 200 or 401, and leave nothing behind", async () => {
+  const account = await member();
+  const pushUntilRefused = async () => {
+    const records = { notes: [aNote(talk.id)], listeningLogs: [aLog(talk.id, { seconds: 4000 })] };
+    const { status } = await account.post("/sync/push", records);
+    return status === 200 ? pushUntilRefused() : status;
+  };
+
+  const phones = Array.from({ length: 6 }, pushUntilRefused);
+  expect((await account.delete("/account")).status).toBe(204);
+
+  expect(await Promise.all(phones)).toEqual(Array(6).fill(401));
+  expect(await database.rows("SELECT FROM notes WHERE user_id = $1", [account.id])).toEqual([]);
+});
+
+test("a deleted note keeps no text in the database", async () => {
+  const account = await member();
+  const note = aNote(talk.id);
+  await account.post("/sync/push", { notes: [note] });
+  await account.post("/sync/push", { notes: [{ ...note, updatedAt: at(1), deletedAt: at(1) }] });
+  expect(await database.rows("SELECT text FROM notes WHERE id = $1", [note.id])).toEqual([
+    { text: "" },
+  ]);
+});
+
+test("a position takes one statement after the access check", async () => {
+  const account = await member();
+  const statements = vi.spyOn(database.pool, "query");
+  await account.post("/sync/push", { playbackStates: [aPosition(talk.id)] });
+  const ours = statements.mock.calls.filter(([{ values }]) => values.includes(account.id));
+  expect(ours).toHaveLength(2);
+});

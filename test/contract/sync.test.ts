@@ -1,0 +1,194 @@
+import { randomUUID } from "node:crypto";
+import { emptyRecordLists, MOST_RECORDS_IN_A_LIST, PUSH_BATCH_SIZE } from "@savana/core";
+import { beforeEach, describe, expect, test } from "vitest";
+import {
+  aLog,
+  aNote,
+  aPosition,
+  aReadingPlace,
+  aSitting,
+  at,
+} from "../../apps/server/test/support/records";
+import { startBackends } from "./backends";
+import { syncingPhone } from "./syncingPhone";
+
+const { backends } = await startBackends();
+
+describe.each(backends)("$name", ({ member, addItem, unpublish }) => {
+  let account, phone, secondPhone, talkId;
+  beforeEach(async () => {
+    account = await member();
+    [phone, secondPhone] = [syncingPhone(account), syncingPhone(account)];
+    talkId = (await addItem()).id;
+  });
+
+  describe("pulling", () => {
+    test("all five kinds reach the second phone whole", async () => {
+      const [note, position] = [aNote(talkId, { text: "අනිත්‍ය" }), aPosition(talkId)];
+      const others = {
+        listeningLogs: [aLog(talkId)],
+        meditationSessions: [aSitting()],
+        readingPositions: [aReadingPlace(talkId)],
+      };
+      await phone.push({ ...others, notes: [note], playbackStates: [position] });
+
+      expect(await secondPhone.pull()).toEqual({
+        ...others,
+        notes: [{ ...note, itemTitleSi: null, itemTitleEn: "A talk" }],
+        playbackStates: [{ ...position, kind: "talk" }],
+        milestones: [],
+        since: expect.any(String),
+        hasMore: false,
+      });
+    });
+
+    test("a note written offline last week reaches a phone that pulled yesterday", async () => {
+      await phone.push({ notes: [aNote(talkId, { updatedAt: at(10_000) })] });
+      await secondPhone.pull();
+      const oldNote = aNote(talkId, { updatedAt: at(0) });
+      await phone.push({ notes: [oldNote] });
+      expect((await secondPhone.pull()).notes).toMatchObject([oldNote]);
+    });
+
+    test("pages bring each record once, across kinds", async () => {
+      const notes = [aNote(talkId), aNote(talkId), aNote(talkId)];
+      const listeningLogs = [aLog(talkId), aLog(talkId), aLog(talkId)];
+      await phone.push({ notes, listeningLogs });
+
+      const pages = [await phone.pull(2), await phone.pull(2), await phone.pull(2)];
+
+      expect(pages.map((page) => page.hasMore)).toEqual([true, true, false]);
+      expect(pages.flatMap((page) => page.notes)).toMatchObject(notes);
+      expect(pages.flatMap((page) => page.listeningLogs)).toEqual(listeningLogs);
+    });
+
+    test("a cursor from before a restored backup starts again from the beginning", async () => {
+      await phone.push({ notes: [aNote(talkId)] });
+      expect((await account.get("/sync/pull?since=9000")).body.notes).toHaveLength(1);
+    });
+
+    test("a phone's clock is refused as a cursor", async () => {
+      expect((await account.get(`/sync/pull?since=${at(0)}`)).status).toBe(422);
+    });
+
+    test("a note keeps the title of an unpublished talk, and never tells a draft's", async () => {
+      const draft = await addItem({ status: "draft" });
+      await unpublish(talkId);
+      await phone.push({ notes: [aNote(talkId), aNote(draft.id)] });
+      expect((await phone.pull()).notes.map((note) => note.itemTitleEn)).toEqual(["A talk", null]);
+    });
+  });
+
+  describe("merging", () => {
+    test("a note and a 200 s log pushed three times, two at once, are one note and 200 s", async () => {
+      const records = { notes: [aNote(talkId)], listeningLogs: [aLog(talkId, { seconds: 200 })] };
+      const rejected = await Promise.all([phone.push(records), phone.push(records)]);
+      rejected.push(await phone.push(records));
+      expect(rejected.flat()).toEqual([]);
+      expect(await secondPhone.pull()).toMatchObject(records);
+    });
+
+    test("a repeated push gives other phones nothing to pull", async () => {
+      const records = { notes: [aNote(talkId)], playbackStates: [aPosition(talkId)] };
+      await phone.push(records);
+      await secondPhone.pull();
+      await phone.push(records);
+      expect(await secondPhone.pull()).toMatchObject(emptyRecordLists());
+    });
+
+    test("a write that loses brings the winner with the pusher's next pull", async () => {
+      const winner = aNote(talkId, { text: "later", updatedAt: at(2) });
+      await secondPhone.push({ notes: [winner] });
+      await phone.pull();
+      await phone.push({ notes: [{ ...winner, text: "earlier", updatedAt: at(1) }] });
+      expect((await phone.pull()).notes).toMatchObject([winner]);
+    });
+
+    test("a second listen moves the position and leaves the talk completed", async () => {
+      await phone.push({ playbackStates: [aPosition(talkId, { completed: true })] });
+      await phone.push({
+        playbackStates: [aPosition(talkId, { positionSec: 5, updatedAt: at(1) })],
+      });
+      expect((await phone.pull()).playbackStates).toMatchObject([
+        { positionSec: 5, completed: true },
+      ]);
+    });
+
+    test("a stamp in the future is cut to now", async () => {
+      await phone.push({ notes: [aNote(talkId, { updatedAt: "2999-01-01T00:00:00Z" })] });
+      const [{ updatedAt }] = (await phone.pull()).notes;
+      expect(Date.parse(updatedAt)).toBeLessThanOrEqual(Date.now());
+    });
+
+    test("a deletion travels without the note's text, and an older edit does not undo it", async () => {
+      const note = aNote(talkId);
+      await phone.push({ notes: [{ ...note, updatedAt: at(2), deletedAt: at(2) }] });
+      await secondPhone.push({ notes: [{ ...note, updatedAt: at(1) }] });
+      expect((await secondPhone.pull()).notes).toMatchObject([{ text: "", deletedAt: at(2) }]);
+    });
+
+    test("a sitting without a day counts on the date written in its end", async () => {
+      const sitting = aSitting({ day: undefined, endedAt: "2025-03-04T05:00:00+05:30" });
+      await phone.push({ meditationSessions: [sitting] });
+      expect((await phone.pull()).meditationSessions).toMatchObject([
+        { day: "2025-03-04", endedAt: "2025-03-03T23:30:00.000Z" },
+      ]);
+    });
+  });
+
+  describe("refusing", () => {
+    test.each([
+      ["text", "required", " "],
+      ["text", "too_long", "අ".repeat(2001)],
+      ["text", "invalid", "a\u0000b"],
+      ["positionSec", "invalid", 2 ** 31],
+      ["updatedAt", "invalid", "0000-01-01T00:00:00Z"],
+    ])("a note whose %s is %s is reported and blocks nothing", async (field, problem, value) => {
+      const [bad, good] = [aNote(talkId, { [field]: value }), aNote(talkId)];
+      expect(await phone.push({ notes: [bad, good] })).toEqual([
+        { kind: "notes", id: bad.id, code: "invalid_input", fields: { [field]: problem } },
+      ]);
+      expect((await phone.pull()).notes).toMatchObject([good]);
+    });
+
+    test("something that is no record at all is reported without an id", async () => {
+      expect(await phone.push({ meditationSessions: [null] })).toMatchObject([{ id: null }]);
+    });
+
+    test("a record of an unknown item is reported and blocks nothing", async () => {
+      const [bad, good] = [aPosition(randomUUID()), aPosition(talkId)];
+      expect(await phone.push({ playbackStates: [bad, good] })).toEqual([
+        { kind: "playbackStates", id: bad.itemId, code: "unknown_item" },
+      ]);
+      expect((await phone.pull()).playbackStates).toMatchObject([good]);
+    });
+
+    test("another account can neither change a record nor receive it", async () => {
+      const note = aNote(talkId);
+      const stranger = syncingPhone(await member());
+      await phone.push({ notes: [note] });
+
+      const rejected = await stranger.push({
+        notes: [{ ...note, text: "mine", updatedAt: at(1) }],
+      });
+
+      expect(rejected).toEqual([{ kind: "notes", id: note.id, code: "id_taken" }]);
+      expect((await stranger.pull()).notes).toEqual([]);
+      expect((await phone.pull()).notes).toMatchObject([note]);
+    });
+
+    test("a list past the limit is refused whole", async () => {
+      const notes = Array(MOST_RECORDS_IN_A_LIST + 1).fill({});
+      expect(await account.post("/sync/push", { notes })).toMatchObject({
+        status: 422,
+        body: { fields: { notes: "too_long" } },
+      });
+    });
+
+    test("a full batch of the largest notes is not refused", async () => {
+      const text = "\u0001".repeat(2000);
+      const notes = Array.from({ length: PUSH_BATCH_SIZE }, () => aNote(talkId, { text }));
+      expect(await phone.push({ notes })).toEqual([]);
+    });
+  });
+});
