@@ -1,8 +1,10 @@
 export * from "./accounts";
 export * from "./api/errors";
+export * from "./api/fieldProblems";
 export * from "./api/paging";
 export * from "./api/values";
 export * from "./community";
+export * from "./content/scenes";
 export * from "./content/schemas";
 export * from "./editor";
 export * from "./playback";
@@ -11,5 +13,6 @@ export * from "./quotes";
 export * from "./search/matching";
 export * from "./search/searchKey";
 export * from "./sync";
+export * from "./text/format";
 export * from "./text/language";
 export * from "./text/text";

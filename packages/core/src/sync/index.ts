@@ -1,4 +1,3 @@
-export * from "../api/fieldProblems";
 export * from "./merge";
 export * from "./pull";
 export * from "./push";
