@@ -56,6 +56,7 @@ test("pushes that race with a deletion get 200 or 401, and leave nothing behind"
   };
 
   const phones = Array.from({ length: 6 }, pushUntilRefused);
+  while ((await account.get("/sync/pull")).body.notes.length === 0);
   expect((await account.delete("/account")).status).toBe(204);
 
   expect(await Promise.all(phones)).toEqual(Array(6).fill(401));

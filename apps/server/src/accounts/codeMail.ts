@@ -22,7 +22,7 @@ const WORDING: Record<Language, Record<CodePurpose, Wording>> = {
   },
   en: {
     signIn: {
-      heading: "Your Savana sign-in code",
+      heading: "Your sign-in code for Savana",
       instruction: "Enter this code to sign in.",
     },
     deletion: {
@@ -59,7 +59,7 @@ export function codeMail(code: string, purpose: CodePurpose, language: Language)
 <body style="margin: 0; background: #FFF7EB">
 <table role="presentation" width="100%" cellpadding="20" cellspacing="0" bgcolor="#FFF7EB"><tr><td align="center">
   <table role="presentation" width="100%" cellspacing="0"
-    style="max-width: 480px; color: #242526; font: 17px/1.6 Inter, 'Noto Sans Sinhala', Arial, sans-serif">
+    style="max-width: 480px; color: #242526; font: 17px/1.6 Inter, Arial, 'Noto Sans Sinhala', sans-serif">
     <tr><td style="padding: 8px 4px 16px; color: #8A5512; font-weight: 600">සවන · Savana</td></tr>
     <tr><td style="padding: 24px; border-radius: 20px; background: #FFFFFF">
       <h1 style="margin: 0; font: 700 26px/1.35 'Abhaya Libre', 'Noto Serif', Georgia, serif">${heading}</h1>

@@ -14,7 +14,7 @@ function paragraphs({ si, en }: Phrase): string {
 
 function field(label: Phrase, attributesHtml: string, problem: ErrorBody | undefined): string {
   const labelled = (moreHtml: string): string =>
-    `<label>${inBoth(label, " · ")}<input required ${attributesHtml} ${moreHtml}></label>`;
+    `<label>${inBoth(label, "<br>")}<input required ${attributesHtml} ${moreHtml}></label>`;
   if (!problem) return labelled("");
   return `${labelled('autofocus aria-describedby="problem"')}
     <p id="problem" class="problem" role="alert">${inBoth(describeProblem(problem), "<br>")}</p>`;
