@@ -1,7 +1,7 @@
 import { type PullReply, type PushRequest, pushReplySchema, type Rejection } from "@savana/core";
 import type { Client } from "../../apps/server/test/support/client";
 
-interface SyncingPhone {
+export interface SyncingPhone {
   push(request: PushRequest): Promise<Rejection[]>;
   /** One page of what has changed since this phone's last pull. */
   pull(limit?: number): Promise<PullReply>;
