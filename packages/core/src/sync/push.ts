@@ -10,7 +10,6 @@ import {
   RECORD_SCHEMAS,
   type RecordKind,
   type RecordLists,
-  type SyncRecords,
 } from "./records";
 
 /** A push of this many records in all fits the 1 MiB limit, even when each is a full-length note. */
