@@ -177,3 +177,15 @@ END $$;
 -- A comment's row goes only when its post is deleted, and then nobody reads the counts.
 CREATE TRIGGER count_comment AFTER INSERT OR UPDATE OF status ON comments
   FOR EACH ROW EXECUTE FUNCTION count_comment();
+
+-- Deleting an account locks the member and then their posts, while answering them locks a post and
+-- then the member. So that the two cannot deadlock, a deletion first waits for the community's
+-- writers and holds off new ones until it is done. Reading goes on.
+CREATE FUNCTION pause_community_writes() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  LOCK TABLE posts IN EXCLUSIVE MODE;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER pause_community_writes BEFORE DELETE ON users
+  FOR EACH STATEMENT EXECUTE FUNCTION pause_community_writes();

@@ -12,6 +12,7 @@ import {
   report,
   writeComment,
   writePost,
+  writeReply,
 } from "./support/community";
 import { startCommunityServer } from "./support/communityServer";
 
@@ -321,6 +322,18 @@ describe("a deleted account", () => {
     await react(reader, post, "sadhu");
     await deleteAccount(reader);
     expect((await open(post)).reactions.sadhu).toBe(0);
+  });
+
+  test("fails nobody who is answering it at that moment", async () => {
+    const post = await writePost(moderator);
+    const leaving = await members(15);
+    const comments = await Promise.all(leaving.map((each) => writeComment(each, post)));
+    await Promise.all(leaving.map((each) => react(each, post, "sadhu")));
+
+    const answers = comments.map((comment) => writeReply(moderator, comment));
+    await Promise.race(answers);
+    await Promise.all([...answers, ...leaving.map(deleteAccount)]);
+    expect(await open(post)).toMatchObject({ reactions: { sadhu: 0 }, commentCount: 30 });
   });
 
   test("does not open its pending post to guests", async () => {
