@@ -31,6 +31,16 @@ const POST_COLUMNS = `
 
 const IS_IN_FEED = `post.status = 'visible' AND ${isNotBlocked("post.author_id")}`;
 
+const USUAL_PAGE_SIZE = 20;
+
+/**
+ * PostgreSQL plans a query afresh each time while its LIMIT is a parameter, which doubles its work
+ * for the feed. So the page that nearly everyone asks for has its limit in the text.
+ */
+function fixedRowLimit({ mine, linkedItemId, limit }: PostsQuery): string | undefined {
+  return limit === USUAL_PAGE_SIZE && !mine && !linkedItemId ? `${USUAL_PAGE_SIZE + 1}` : undefined;
+}
+
 function toPost(row: Post): Post {
   if (!row.linkedItem) return { ...row, linkedItemId: null, linkedPositionSec: null };
   // Inside JSON, PostgreSQL writes a moment in its own time zone.
@@ -56,7 +66,7 @@ export class PostsRepository {
       `SELECT ${POST_COLUMNS} FROM posts post
        WHERE ${mine ? `post.author_id = $1 AND ${isReadable("post", reader)}` : IS_IN_FEED}
          ${linkedItemId ? `AND post.linked_item_id = ${values.add(linkedItemId)}` : ""}
-       ${pageByMoment([moment, "post.id", "DESC"], query, values)}`,
+       ${pageByMoment([moment, "post.id", "DESC"], query, values, fixedRowLimit(query))}`,
       values.list,
     );
     const posts = rows.map(toPost);
