@@ -1,5 +1,7 @@
 import { COMMENT_PLACEHOLDER, inboxPageSchema, threadPageSchema } from "@savana/core";
 import { beforeEach, describe, expect, test } from "vitest";
+import { COMMENT_LIMIT } from "../src/community/limits";
+import { RateLimits } from "../src/platform/rateLimits";
 import {
   decide,
   everyItem,
@@ -11,7 +13,7 @@ import {
 } from "./support/community";
 import { startCommunityServer } from "./support/communityServer";
 
-const { database, guest, member, members, moderator, publish } = await startCommunityServer();
+const { app, database, guest, member, members, moderator, publish } = await startCommunityServer();
 
 let author, asker, helper, post;
 beforeEach(async () => {
@@ -56,6 +58,14 @@ describe("comments", () => {
     await Promise.all([1, 2, 3].map(() => asker.post("/comments", comment)));
     expect(await commentCount()).toBe(1);
     expect(await inboxKinds(author)).toEqual(["comment", "approve"]);
+  });
+
+  test("past the hourly limit are refused", async () => {
+    const limits = app.get(RateLimits);
+    await Promise.all(
+      Array.from({ length: COMMENT_LIMIT.uses }, () => limits.spend(COMMENT_LIMIT, asker.id)),
+    );
+    expect((await asker.post("/comments", newComment(post))).status).toBe(429);
   });
 
   test("are marked when edited", async () => {

@@ -1,5 +1,6 @@
 import { historyPageSchema, PERMANENT_SUSPENSION } from "@savana/core";
 import { beforeEach, describe, expect, test, vi } from "vitest";
+import { REPORT_LIMIT } from "../src/community/limits";
 import { RemindersService } from "../src/community/reminders/reminders.service";
 import { Mailer } from "../src/platform/mailer";
 import {
@@ -77,6 +78,12 @@ describe("reports", () => {
 
   test("of one's own words are refused", async () => {
     expect((await report(author, post)).body.code).toBe("own_content");
+  });
+
+  test("past the hourly limit are refused", async () => {
+    const reporter = await member();
+    await Promise.all(Array.from({ length: REPORT_LIMIT.uses }, () => report(reporter, post)));
+    expect((await report(reporter, post)).status).toBe(429);
   });
 
   test("never tell anyone who made them", async () => {

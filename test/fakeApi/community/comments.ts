@@ -104,6 +104,7 @@ export function commentRoutes(store: Store): Route[] {
     route("GET /comments/:id", "guest", ({ id, caller }) => {
       const comment = store.open("comment", id, caller);
       if (!store.isShown(comment, caller)) refuse(404, "not_found");
+      if (comment.post) store.openPost(comment.post.id, caller);
       return threadAround(store, comment, caller);
     }),
     route("GET /comments/:id/replies", "guest", ({ id, query, caller }) => {
