@@ -1,0 +1,55 @@
+import colors from "@savana/theme/colors.json";
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+import widgetPlugins from "./plugins/widgets.json";
+
+const APPLICATION_ID = "org.savana.app";
+
+const config: ExpoConfig = {
+  name: "Savana",
+  slug: "savana",
+  scheme: "savana",
+  version,
+  platforms: ["android", "ios"],
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { UIBackgroundModes: ["audio"], CFBundleLocalizations: ["si", "en"] },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Notes are private, so they stay out of the phone's cloud backup. An account syncs them.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: colors.accent,
+    },
+    permissions: ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_MEDIA_PLAYBACK", "WAKE_LOCK"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  plugins: [
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: colors.accent },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: colors.progress }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "./plugins/withLargerStorage",
+    ...(widgetPlugins as [string, unknown][]),
+  ],
+};
+
+export default config;

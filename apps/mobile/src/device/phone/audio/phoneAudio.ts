@@ -1,0 +1,51 @@
+import TrackPlayer, { Event } from "react-native-track-player";
+import type { AudioEngine } from "../../audio";
+import type { Lifecycle } from "../../device";
+import { PhoneTrack } from "./phoneTrack";
+import { setUpPlayer } from "./playerSetUp";
+
+function forwardEvents(current: () => PhoneTrack | undefined): void {
+  const on = TrackPlayer.addEventListener;
+  on(Event.PlaybackProgressUpdated, ({ position }) => current()?.onProgress(position));
+  on(Event.PlaybackState, ({ state }) => current()?.onState(state));
+  on(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
+    if (!playWhenReady) void current()?.onToldToStop();
+  });
+  on(Event.RemoteDuck, (event) => current()?.onInterruption(event));
+
+  on(Event.RemotePlay, () => current()?.report({ type: "playPressed" }));
+  on(Event.RemotePause, () => current()?.report({ type: "pausePressed" }));
+  on(Event.RemoteStop, () => current()?.report({ type: "pausePressed" }));
+  on(Event.RemoteSeek, ({ position }) =>
+    current()?.report({ type: "seekPressed", toSec: position }),
+  );
+  on(Event.RemoteJumpForward, ({ interval }) =>
+    current()?.report({ type: "skipPressed", bySec: interval }),
+  );
+  on(Event.RemoteJumpBackward, ({ interval }) =>
+    current()?.report({ type: "skipPressed", bySec: -interval }),
+  );
+}
+
+/** Call it once, while the entry file runs: Android looks for the playback task from then on. */
+export function createPhoneAudio(lifecycle: Lifecycle): AudioEngine {
+  let current: PhoneTrack | undefined;
+  let playerReady: Promise<void> | undefined;
+
+  // Android runs this task each time its service starts, so the listeners are added outside it.
+  // The task never finishes, because React Native stops timers in the background when none runs.
+  TrackPlayer.registerPlaybackService(() => () => new Promise(() => undefined));
+  forwardEvents(() => current);
+
+  return {
+    load(track, listener) {
+      playerReady ??= setUpPlayer(lifecycle).catch((error: unknown) => {
+        playerReady = undefined;
+        throw error;
+      });
+      current?.giveWay();
+      current = new PhoneTrack(track, listener, playerReady);
+      return current;
+    },
+  };
+}

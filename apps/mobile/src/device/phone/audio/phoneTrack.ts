@@ -1,0 +1,151 @@
+import TrackPlayer, {
+  PitchAlgorithm,
+  type RemoteDuckEvent,
+  State,
+} from "react-native-track-player";
+import type { AudioEvent, AudioListener, LoadedTrack, Track, TrackCaption } from "../../audio";
+import { playerOptions } from "./playerSetUp";
+import { SeekGuard } from "./seekGuard";
+
+const MISSES_BEFORE_SEEKING_AGAIN = 3;
+// iOS can report the pause that a call causes just before it reports the call.
+const INTERRUPTION_LAG_MS = 2000;
+
+/** One track's time in react-native-track-player. */
+export class PhoneTrack implements LoadedTrack {
+  private phase: "loading" | "loaded" | "over" = "loading";
+  private readonly loading: Promise<void>;
+  private seek: SeekGuard;
+  private missedTicks = 0;
+  private wantsToPlay = true;
+  private pausedAtMs: number | null = null;
+
+  constructor(
+    private readonly track: Track,
+    private readonly listener: AudioListener,
+    playerReady: Promise<void>,
+  ) {
+    this.seek = new SeekGuard(track.startSec);
+    this.loading = playerReady.then(() => this.load()).catch(() => this.report({ type: "failed" }));
+    this.play();
+    this.setCaption(track);
+  }
+
+  play(): void {
+    this.wantsToPlay = true;
+    this.pausedAtMs = null;
+    this.command(() => TrackPlayer.play());
+  }
+
+  pause(): void {
+    this.wantsToPlay = false;
+    this.command(() => TrackPlayer.pause());
+  }
+
+  seekTo(positionSec: number): void {
+    this.seek = new SeekGuard(positionSec);
+    this.missedTicks = 0;
+    this.command(() => TrackPlayer.seekTo(positionSec));
+  }
+
+  setSpeed(speed: number): void {
+    this.command(() => TrackPlayer.setRate(speed));
+  }
+
+  setVolume(volume: number): void {
+    this.command(() => TrackPlayer.setVolume(volume));
+  }
+
+  /** Unlike `load`, this call resolves a bundled picture, although its types say only string. */
+  setCaption({ title, artist, artwork }: TrackCaption): void {
+    const caption = { title, artist, artwork: artwork as string, duration: this.track.durationSec };
+    // A caption that cannot be shown is no reason to stop the talk.
+    this.command(() => TrackPlayer.updateMetadataForTrack(0, caption).catch(() => undefined));
+  }
+
+  stop(): void {
+    if (this.phase === "over") return;
+    this.phase = "over";
+    // It is refused only when the player was never set up, and then nothing is playing.
+    TrackPlayer.reset().catch(() => undefined);
+  }
+
+  giveWay(): void {
+    this.report({ type: "replaced" });
+    this.phase = "over";
+  }
+
+  report(event: AudioEvent): void {
+    if (this.phase !== "over") this.listener(event);
+  }
+
+  onProgress(positionSec: number): void {
+    if (this.phase !== "loaded") return;
+    if (this.seek.accepts(positionSec)) return this.report({ type: "progress", positionSec });
+    this.missedTicks += 1;
+    if (this.missedTicks >= MISSES_BEFORE_SEEKING_AGAIN) this.seekTo(this.seek.targetSec);
+  }
+
+  async onState(state: State): Promise<void> {
+    if (state === State.Error) return this.report({ type: "failed" });
+    // Until then, states still describe the track before this one.
+    if (this.phase !== "loaded") return;
+
+    if (state === State.Playing && this.wantsToPlay) {
+      this.pausedAtMs = null;
+      this.report({ type: "playing" });
+    } else if (state === State.Buffering && this.wantsToPlay && this.pausedAtMs === null) {
+      this.report({ type: "buffering" });
+    } else if (state === State.Ended) {
+      this.report({ type: "ended", positionSec: await this.readPosition() });
+    }
+  }
+
+  /** When headphones are unplugged, iOS sends only this event and no change of state. */
+  async onToldToStop(): Promise<void> {
+    if (this.phase !== "loaded") return;
+    const seekBefore = this.seek;
+    const positionSec = await this.readPosition();
+    // Events can arrive late, so ask whether this one still holds.
+    if (await TrackPlayer.getPlayWhenReady()) return;
+    this.pausedAtMs ??= Date.now();
+    const hasSought = this.seek !== seekBefore;
+    this.report({ type: "paused", positionSec: hasSought ? this.seek.targetSec : positionSec });
+  }
+
+  /** After a call iOS plays again, even what was paused before the call. */
+  onInterruption({ paused: hasBegun }: RemoteDuckEvent): void {
+    const silentForMs = Date.now() - (this.pausedAtMs ?? Date.now());
+    if (hasBegun && silentForMs > INTERRUPTION_LAG_MS) this.wantsToPlay = false;
+    if (!hasBegun && !this.wantsToPlay) this.pause();
+  }
+
+  private async load(): Promise<void> {
+    const { url, title, artist, durationSec: duration, startSec, speed, seekable } = this.track;
+    const steps = [
+      // Paused first, or the new track would sound from 0 until its seek lands.
+      () => TrackPlayer.pause(),
+      () => TrackPlayer.updateOptions(playerOptions(seekable)),
+      () =>
+        TrackPlayer.load({ url, title, artist, duration, pitchAlgorithm: PitchAlgorithm.Voice }),
+      () => TrackPlayer.seekTo(startSec),
+      () => TrackPlayer.setRate(speed),
+      () => TrackPlayer.setVolume(1),
+    ];
+    for (const step of steps) {
+      if (this.phase === "loading") await step();
+    }
+    if (this.phase === "loading") this.phase = "loaded";
+  }
+
+  private command(call: () => Promise<unknown>): void {
+    this.loading
+      .then(() => (this.phase === "loaded" ? call() : undefined))
+      .catch(() => this.report({ type: "failed" }));
+  }
+
+  private async readPosition(): Promise<number> {
+    const { position } = await TrackPlayer.getProgress();
+    return this.seek.accepts(position) ? position : this.seek.targetSec;
+  }
+}

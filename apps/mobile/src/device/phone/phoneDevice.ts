@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { Linking, Share } from "react-native";
+import type { Device } from "../device";
+import { createPhoneAudio } from "./audio/phoneAudio";
+import { createPhoneFiles } from "./phoneFiles";
+import { phoneLifecycle } from "./phoneLifecycle";
+import { createPhoneNetwork } from "./phoneNetwork";
+import { createPhonePictures } from "./phonePictures";
+import { createPhoneReminders } from "./phoneReminders";
+import { phoneSecrets } from "./phoneSecrets";
+import { createPhoneSittingAids } from "./phoneSittingAids";
+import { createPhoneWidgets } from "./phoneWidgets";
+
+export function createPhoneDevice(): Device {
+  return {
+    audio: createPhoneAudio(phoneLifecycle),
+    storage: AsyncStorage,
+    secrets: phoneSecrets,
+    files: createPhoneFiles(),
+    network: createPhoneNetwork(),
+    lifecycle: phoneLifecycle,
+    sittingAids: createPhoneSittingAids(),
+    reminders: createPhoneReminders(),
+    widgets: createPhoneWidgets(),
+    pictures: createPhonePictures(),
+    newId: randomUUID,
+    tapLightly: () => void impactAsync(ImpactFeedbackStyle.Light),
+    shareText: async (message) => void (await Share.share({ message })),
+    openUrl: (url) => Linking.openURL(url),
+  };
+}

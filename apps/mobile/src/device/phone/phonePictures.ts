@@ -1,0 +1,5 @@
+import type { Pictures } from "../pictures";
+
+export function createPhonePictures(): Pictures {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SittingAids } from "../sittingAids";
+
+export function createPhoneSittingAids(): SittingAids {
+  return {};
+}

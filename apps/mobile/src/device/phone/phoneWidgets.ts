@@ -1,0 +1,5 @@
+import type { Widgets } from "../widgets";
+
+export function createPhoneWidgets(): Widgets {
+  return {};
+}

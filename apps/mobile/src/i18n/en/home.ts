@@ -1,0 +1,17 @@
+export const onboarding = {
+  tagline: "Listen. Sit. Reflect.",
+};
+
+export const home = {
+  morning: "Good morning",
+  afternoon: "Good afternoon",
+  evening: "Good evening",
+  continueListening: "Continue listening",
+  newTalks: "New talks",
+  newArticles: "New articles",
+};
+
+export const settings = {
+  title: "Settings",
+  language: "Language",
+};

@@ -1,0 +1,17 @@
+export const player = {
+  play: "Play",
+  pause: "Pause",
+  skipBack: "Back 15 seconds",
+  skipForward: "Forward 15 seconds",
+  open: "Open the player: {{title}}",
+  close: "Close the player",
+  position: "Position in the talk",
+  positionOf: "{{position}} of {{duration}}",
+  speed: "Playback speed",
+  speedNow: "Playback speed: {{speed}}×",
+  buffering: "Loading…",
+  cannotPlay: "Can't play right now",
+  cannotPlayHint: "Your place is safe.",
+  about: "About",
+  noDescription: "This talk has no description.",
+};

@@ -1,0 +1,3 @@
+import type * as english from "../en/about";
+
+export const about: typeof english.about = {};

@@ -1,0 +1,3 @@
+import type * as english from "../en/community";
+
+export const community: typeof english.community = {};

@@ -1,0 +1,3 @@
+import type * as english from "../en/daily";
+
+export const daily: typeof english.daily = {};

@@ -1,0 +1,19 @@
+import type * as english from "../en/home";
+
+export const onboarding: typeof english.onboarding = {
+  tagline: "අසන්න. වඩන්න. මෙනෙහි කරන්න.",
+};
+
+export const home: typeof english.home = {
+  morning: "සුබ උදෑසනක්",
+  afternoon: "සුබ දහවලක්",
+  evening: "සුබ සන්ධ්‍යාවක්",
+  continueListening: "දිගටම ශ්‍රවණය කරන්න",
+  newTalks: "අලුත් දේශනා",
+  newArticles: "අලුත් ලිපි",
+};
+
+export const settings: typeof english.settings = {
+  title: "සැකසුම්",
+  language: "භාෂාව",
+};

@@ -1,0 +1,23 @@
+import type * as english from "../en/library";
+
+export const library: typeof english.library = {
+  title: "පුස්තකාලය",
+  search: "මාතෘකාව හෝ නම සොයන්න",
+  kinds: {
+    talk: "දේශනා",
+    short_talk: "කෙටි දේශනා",
+    meditation: "භාවනා",
+    book: "පොත්",
+    article: "ලිපි",
+  },
+  allTopics: "සියල්ල",
+  empty: "තවම කිසිවක් පළ කර නැත",
+  emptyHint: "ආරාමයෙන් පළ කරන අලුත් දහම් කරුණු මෙහි දිස් වනු ඇත.",
+  checkAgain: "නැවත බලන්න",
+  noMatches: "ගැළපෙන කිසිවක් නැත",
+  noMatchesHint: "වචන අඩුවෙන් යොදන්න, නැතහොත් වෙනත් කොටසක බලන්න. ඉංග්‍රීසි අකුරෙන් සිංහල ලිවීමට ද පුළුවන.",
+  showAll: "සියල්ල පෙන්වන්න",
+  completed: "අසා අවසන්",
+  playItem: "{{title}} ශ්‍රවණය කරන්න",
+  pauseItem: "{{title}}: විරාමය",
+};

@@ -1,0 +1,3 @@
+import type * as english from "../en/practice";
+
+export const practice: typeof english.practice = {};
