@@ -1,0 +1,35 @@
+import { type ErrorBody, errorBodySchema } from "@savana/core";
+import { type AxiosError } from "axios";
+
+export class ApiError extends Error {
+  readonly code: string;
+  readonly fields: ErrorBody["fields"];
+  readonly retryAfterSec?: number;
+
+  /** `status` is null when no reply came from our server. */
+  constructor(
+    readonly status: number | null,
+    body: ErrorBody,
+  ) {
+    super(body.message);
+    this.code = body.code;
+    this.fields = body.fields;
+    this.retryAfterSec = body.retryAfterSec;
+  }
+}
+
+export function unreachable(): ApiError {
+  return new ApiError(null, { code: "unreachable", message: "Our server did not answer." });
+}
+
+/** A reply that is not in our error shape came from a proxy or a Wi-Fi login page, not from us. */
+export function toApiError(error: AxiosError): ApiError {
+  const { data: body } = errorBodySchema.safeParse(error.response?.data);
+  if (error.response && body) return new ApiError(error.response.status, body);
+  if (error.code !== "ETIMEDOUT") return unreachable();
+  return new ApiError(null, { code: "timeout", message: "Our server took too long." });
+}
+
+export function hasStatus(error: unknown, status: number | null): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}

@@ -1,0 +1,73 @@
+import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { z } from "zod";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredCollection } from "../../stores/storage/storedCollection";
+
+const MOST_CHARACTERS = 300_000;
+const MOST_CHARACTERS_EACH = 100_000;
+
+const savedQuerySchema = z.object({ hash: z.string(), json: z.string(), savedAtMs: z.number() });
+type SavedQuery = z.infer<typeof savedQuerySchema>;
+
+const pagedSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+function withFirstPageOnly(data: unknown): unknown {
+  const { data: paged } = pagedSchema.safeParse(data);
+  if (!paged) return data;
+  return { pages: paged.pages.slice(0, 1), pageParams: paged.pageParams.slice(0, 1) };
+}
+
+interface SavedQueryOptions<Data> {
+  queryKey: QueryKey;
+  meta: { isSaved: true };
+  initialData: () => Data | undefined;
+  initialDataUpdatedAt: number;
+}
+
+/** Keeps the latest replies on the phone, so that screens draw without waiting for the network. */
+export class SavedQueries {
+  private readonly saved: StoredCollection<SavedQuery>;
+
+  constructor(queryClient: QueryClient, ownerStorage: StorageArea) {
+    this.saved = ownerStorage.collection("queries", savedQuerySchema);
+    queryClient.getQueryCache().subscribe((event) => {
+      const hasNewData = event.type === "updated" && event.action.type === "success";
+      if (hasNewData && event.query.meta?.isSaved) this.save(event.query as Query);
+    });
+  }
+
+  /** Spread into a query's options. It then starts from its saved reply, and saves each new one. */
+  options<Data>(queryKey: QueryKey): SavedQueryOptions<Data> {
+    return {
+      queryKey,
+      meta: { isSaved: true },
+      initialDataUpdatedAt: 0,
+      initialData: () => {
+        const saved = this.saved.get(hashKey(queryKey));
+        return saved && (JSON.parse(saved.json) as Data);
+      },
+    };
+  }
+
+  forget(queryKey: QueryKey): void {
+    this.saved.remove([hashKey(queryKey)]);
+  }
+
+  private save({ queryHash: hash, state }: Query): void {
+    const json = JSON.stringify(withFirstPageOnly(state.data));
+    if (json.length > MOST_CHARACTERS_EACH) return this.saved.remove([hash]);
+    this.saved.put(hash, { hash, json, savedAtMs: Date.now() });
+    this.dropOldest();
+  }
+
+  private dropOldest(): void {
+    const newestFirst = this.saved
+      .all()
+      .sort((first, second) => second.savedAtMs - first.savedAtMs);
+    let characters = 0;
+    for (const { hash, json } of newestFirst) {
+      characters += json.length;
+      if (characters > MOST_CHARACTERS) this.saved.remove([hash]);
+    }
+  }
+}
