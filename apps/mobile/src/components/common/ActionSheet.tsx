@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ListRow, type ListRowProps } from "./ListRow";
+import { Sheet } from "./Sheet";
+
+export type SheetAction = Pick<
+  ListRowProps,
+  "label" | "hint" | "icon" | "isDestructive" | "onPress"
+>;
+
+interface ActionSheetProps {
+  title: string;
+  actions: SheetAction[];
+  onClose(): void;
+}
+
+/** A menu. Choosing an action closes it. */
+export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View className="px-1">
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            {...action}
+            trailing={null}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from "@react-native-vector-icons/material-design-icons";
+import type { ReactNode } from "react";
+import { type ColorName, colors } from "../../constants/colors";
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: ColorName;
+  /** Only for an icon that says something which no text beside it does. */
+  label?: string;
+}
+
+export function Icon({ name, size = 24, tone = "ink", label }: IconProps): ReactNode {
+  const meaning = label ? ({ role: "img", "aria-label": label } as const) : { "aria-hidden": true };
+  return <MaterialDesignIcons name={name} size={size} color={colors[tone]} {...meaning} />;
+}

@@ -1,0 +1,67 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, RefreshControl, View } from "react-native";
+import { colors } from "../../constants/colors";
+import type { PagedItems } from "../../hooks/usePagedQuery";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { Button } from "./Button";
+import { ErrorState } from "./ErrorState";
+import { SkeletonRows } from "./SkeletonRows";
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
+  list: PagedItems<Item>;
+  empty: ReactElement;
+  skeleton?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+function ListEnd({ list }: { list: PagedItems<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (!list.hasMore) return <View className="h-4" />;
+  return (
+    <View className="h-20 items-center justify-center">
+      {list.error ? (
+        <Button
+          variant="soft"
+          size="small"
+          icon="refresh"
+          label={t("common.retry")}
+          onPress={list.loadMore}
+        />
+      ) : (
+        <ActivityIndicator color={colors.progress} aria-label={t("common.loading")} />
+      )}
+    </View>
+  );
+}
+
+/** An endless list with pull to refresh, and its loading, empty and error states. */
+export function PagedList<Item>({
+  list,
+  empty,
+  skeleton = <SkeletonRows />,
+  ...props
+}: PagedListProps<Item>): ReactNode {
+  const pullToRefresh = usePullToRefresh(list.refresh);
+  const notLoaded = list.error ? (
+    <ErrorState error={list.error} onRetry={list.refresh} />
+  ) : (
+    skeleton
+  );
+  return (
+    <FlashList
+      data={list.items ?? []}
+      ListEmptyComponent={list.items ? empty : notLoaded}
+      ListFooterComponent={<ListEnd list={list} />}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+      // Otherwise rows that a refresh adds at the top would stay hidden above the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}

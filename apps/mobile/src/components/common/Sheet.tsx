@@ -1,0 +1,93 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactNode, use, useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useServices } from "../../hooks/useServices";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+// The library's own parts carry English labels for screen readers. Ours have the Close button.
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="rounded-t-sheet bg-surface" />;
+}
+
+function Handle(): ReactNode {
+  return <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line" />;
+}
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open for as long as it is rendered. It has no side padding of its own. Put
+ * typing on a screen and not in a sheet, where the keyboard leaves too little room.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { device, overlays } = useServices();
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const sheet = useRef<BottomSheetModal>(null);
+  const onBackPress = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.present();
+    overlays.countOpenSheet(1);
+    const releaseBackButton = device.lifecycle.onBackPress(() => onBackPress());
+    return () => {
+      overlays.countOpenSheet(-1);
+      releaseBackButton();
+    };
+  }, [device, overlays]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // It also slides away after being unmounted, and by then another sheet may be open.
+      onDismiss={() => sheet.current && onClose()}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title}
+      stackBehavior="push"
+      topInset={insets.top + 16}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}>
+        <View className="flex-row items-center pb-1 pl-gutter pr-2">
+          <Text variant="heading" role="heading" className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" tone="muted" label={t("common.close")} onPress={onClose} />
+        </View>
+        {/* A sheet is drawn outside its screen, so it is handed that screen's navigation. */}
+        <NavigationContext value={navigation}>{children}</NavigationContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,29 @@
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { useServices } from "../../hooks/useServices";
+import { Text } from "./Text";
+
+/** Draws `overlays.toast` at the top, where neither the keyboard nor the mini player covers it. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const toast = useStore(useServices().overlays.store, (overlays) => overlays.toast);
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      className="absolute inset-x-0 items-center px-gutter"
+      style={{ top: insets.top + 12, pointerEvents: "none" }}
+    >
+      <View className="rounded-control bg-ink px-4 py-3">
+        <Text role="alert" variant="secondary" tone="surface" className="text-center">
+          {toast}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { type ContentSummary, inLanguage, isAudioKind } from "@savana/core";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useOpenItem } from "../../hooks/library/useOpenItem";
+import { useLanguage } from "../../hooks/useLanguage";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { DownloadBadge } from "../downloads/DownloadBadge";
+import { ReadingFacts } from "../reader/ReadingFacts";
+import { Cover } from "./Cover";
+import { PlayItemButton } from "./PlayItemButton";
+import { TalkFacts } from "./TalkFacts";
+
+interface ItemRowProps {
+  item: ContentSummary;
+  /** In place of opening the item's page. */
+  onPress?(): void;
+  /** In place of the play button. */
+  trailing?: ReactNode;
+}
+
+export function ItemRow({ item, onPress, trailing }: ItemRowProps): ReactNode {
+  const language = useLanguage();
+  const openItem = useOpenItem();
+  const isAudio = isAudioKind(item.kind);
+  return (
+    <View className="flex-row items-center gap-2 px-gutter py-2">
+      <Touchable
+        onPress={onPress ?? (() => openItem(item))}
+        className="flex-1 flex-row items-center gap-3.5"
+      >
+        <Cover item={item} className="h-20 w-20 rounded-thumbnail" />
+        <View className="flex-1 gap-0.5">
+          <Text strong numberOfLines={3}>
+            {inLanguage(item, "title", language)}
+          </Text>
+          {item.speaker !== "" && (
+            <Text variant="secondary" tone="muted" numberOfLines={2}>
+              {inLanguage(item, "speaker", language)}
+            </Text>
+          )}
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            {isAudio ? <TalkFacts item={item} /> : <ReadingFacts item={item} />}
+            <DownloadBadge item={item} />
+          </View>
+        </View>
+      </Touchable>
+      {trailing === undefined ? isAudio && <PlayItemButton item={item} /> : trailing}
+    </View>
+  );
+}

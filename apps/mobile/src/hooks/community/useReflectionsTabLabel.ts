@@ -1,0 +1,3 @@
+export function useReflectionsTabLabel(_itemId: string): string {
+  return "";
+}

@@ -1,0 +1,3 @@
+export function useHasUnread(): boolean {
+  return false;
+}

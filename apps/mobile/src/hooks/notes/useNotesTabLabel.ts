@@ -1,0 +1,3 @@
+export function useNotesTabLabel(_itemId: string): string {
+  return "";
+}

@@ -1,0 +1,59 @@
+import type { Page } from "@savana/core";
+import { type InfiniteData, type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useServices } from "./useServices";
+
+export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>;
+
+/** What `PagedList` draws. */
+export interface PagedItems<Item> {
+  /** Undefined until the first page is here. */
+  items: Item[] | undefined;
+  error: Error | null;
+  hasMore: boolean;
+  loadMore(): void;
+  refresh(): Promise<unknown>;
+}
+
+interface PagedQuery<Item> {
+  queryKey: QueryKey;
+  fetchPage(cursor: string | undefined): Promise<Page<Item>>;
+  /** Keeps the first page on the phone, to show at the next start and offline. */
+  isSaved?: boolean;
+  enabled?: boolean;
+}
+
+export function usePagedQuery<Item>({
+  queryKey,
+  fetchPage,
+  isSaved,
+  enabled,
+}: PagedQuery<Item>): PagedItems<Item> {
+  const { queryClient, savedQueries } = useServices();
+  const query = useInfiniteQuery<Page<Item>, Error, Pages<Item>, QueryKey, string | undefined>({
+    queryKey,
+    ...(isSaved && savedQueries.options<Pages<Item>>(queryKey)),
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+
+  return {
+    items,
+    error: query.error,
+    hasMore: query.hasNextPage,
+    loadMore() {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    refresh() {
+      // Back to one page first, or every page scrolled through would be fetched again.
+      queryClient.setQueryData<Pages<Item>>(
+        queryKey,
+        (data) => data && { pages: data.pages.slice(0, 1), pageParams: [undefined] },
+      );
+      return query.refetch();
+    },
+  };
+}

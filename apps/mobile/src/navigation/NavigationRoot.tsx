@@ -1,0 +1,40 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactNode, useEffect, useState } from "react";
+import { colors } from "../constants/colors";
+import { useServices } from "../hooks/useServices";
+import { useStoredValue } from "../hooks/useStored";
+import { openLink } from "./links";
+import type { RootRoutes } from "./routes";
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+
+export function NavigationRoot({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  const hasOnboarded = useStoredValue(services.settings.hasOnboarded);
+
+  useEffect(() => {
+    if (!isReady || !hasOnboarded) return;
+    return services.device.lifecycle.onLink((url) => openLink(url, navigation, services));
+  }, [isReady, hasOnboarded, navigation, services]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={() => {
+        setIsReady(true);
+        hideSplashScreen();
+      }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Scene } from "../../components/common/Scene";
+import { Screen } from "../../components/common/Screen";
+import { Text } from "../../components/common/Text";
+import { QuoteCard } from "../../components/daily/QuoteCard";
+import { NewItems } from "../../components/home/NewItems";
+import { ContinueListening } from "../../components/listening/ContinueListening";
+import { StreakPill } from "../../components/progress/StreakPill";
+import { ContinueReading } from "../../components/reader/ContinueReading";
+import { useNow } from "../../hooks/useNow";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useServices } from "../../hooks/useServices";
+
+const FIRST_LIGHT_HOUR = 5;
+const NIGHTFALL_HOUR = 18;
+const SCROLL_BEFORE_COVERING = 16;
+
+function partOfDay(hour: number): "morning" | "afternoon" | "evening" {
+  if (hour < 12) return "morning";
+  return hour < 17 ? "afternoon" : "evening";
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { queryClient } = useServices();
+  const insets = useSafeAreaInsets();
+  const pullToRefresh = usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: ["content"] }),
+  );
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hour = useNow((nowMs) => new Date(nowMs).getHours());
+  const isNight = hour < FIRST_LIGHT_HOUR || hour >= NIGHTFALL_HOUR;
+
+  return (
+    <Screen isFullBleed isDark={isNight && !isScrolled}>
+      <ScrollView
+        contentContainerClassName="pb-4"
+        refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={insets.top} />}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > SCROLL_BEFORE_COVERING)
+        }
+        scrollEventThrottle={50}
+      >
+        <View
+          className="min-h-[330px] items-start gap-2 px-gutter pb-24"
+          style={{ paddingTop: insets.top + 20 }}
+        >
+          <Scene name={isNight ? "moon" : "dawn"} className="absolute inset-0" />
+          <Text variant="display" role="heading" tone={isNight ? "surface" : "ink"}>
+            {t(`home.${partOfDay(hour)}`)}
+          </Text>
+          <StreakPill />
+        </View>
+        <QuoteCard />
+        <ContinueListening />
+        <ContinueReading />
+        <NewItems kind="talk" title={t("home.newTalks")} />
+        <NewItems kind="article" title={t("home.newArticles")} isOptional />
+      </ScrollView>
+      {/* Once the scene has moved, rows would otherwise run under the clock and the battery. */}
+      {isScrolled && (
+        <View className="absolute inset-x-0 top-0 bg-surface" style={{ height: insets.top }} />
+      )}
+    </Screen>
+  );
+}
