@@ -1,0 +1,5 @@
+import type { Pictures } from "../../src/device/pictures";
+
+export function createFakePictures(): Pictures {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Reminders } from "../../src/device/reminders";
+
+export function createFakeReminders(): Reminders {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SittingAids } from "../../src/device/sittingAids";
+
+export function createFakeSittingAids(): SittingAids {
+  return {};
+}

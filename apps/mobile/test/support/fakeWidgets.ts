@@ -1,0 +1,5 @@
+import type { Widgets } from "../../src/device/widgets";
+
+export function createFakeWidgets(): Widgets {
+  return {};
+}

@@ -1,0 +1,50 @@
+import type { ContentItem } from "@savana/core";
+import type { Player } from "../../src/services/playback/player";
+import { startPhone, type TestPhone } from "./testPhone";
+import { pass } from "./time";
+
+interface Listener {
+  phone: TestPhone;
+  player: Player;
+  /** An hour long. */
+  talk: ContentItem;
+}
+
+export function savePlace(phone: TestPhone, talk: ContentItem, positionSec: number): void {
+  const { clock, records } = phone.services;
+  records.playbackStates.save({
+    itemId: talk.id,
+    positionSec,
+    completed: false,
+    updatedAt: clock.stamp(),
+  });
+}
+
+/** A phone on which a talk was left at `positionSec`, and is not loaded. */
+export async function stoppedAt(
+  positionSec: number,
+  fields: Partial<ContentItem> = {},
+): Promise<Listener> {
+  const phone = await startPhone();
+  const talk = phone.server.addItem(fields);
+  savePlace(phone, talk, positionSec);
+  return { phone, player: phone.services.playback.player, talk };
+}
+
+export async function playingAt(
+  positionSec: number,
+  fields: Partial<ContentItem> = {},
+): Promise<Listener> {
+  const listener = await stoppedAt(positionSec, fields);
+  listener.player.play(listener.talk, positionSec);
+  await pass();
+  return listener;
+}
+
+export function savedSec(phone: TestPhone, talk: ContentItem): number | undefined {
+  return phone.services.records.playbackStates.get(talk.id)?.positionSec;
+}
+
+export function loggedSec(phone: TestPhone): number {
+  return phone.services.records.listeningLogs.all().reduce((sum, log) => sum + log.seconds, 0);
+}

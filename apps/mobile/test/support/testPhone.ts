@@ -1,0 +1,154 @@
+import { randomUUID } from "node:crypto";
+import type { Language } from "@savana/core";
+import { createFakeApi, type FakeApi, type FakeRequest } from "../../../../test/fakeApi";
+import type { Device, NetworkState } from "../../src/device/device";
+import { type Services, startServices } from "../../src/services/services";
+import { Signal } from "../../src/stores/signal";
+import { FakeAudio } from "./fakeAudio";
+import { createFakeFiles } from "./fakeFiles";
+import { createFakeHttp, type Wire } from "./fakeHttp";
+import { createFakePictures } from "./fakePictures";
+import { createFakeReminders } from "./fakeReminders";
+import { createFakeSittingAids } from "./fakeSittingAids";
+import { createFakeSecrets, createFakeStorage } from "./fakeStorage";
+import { createFakeWidgets } from "./fakeWidgets";
+import { pass } from "./time";
+
+const NETWORKS = {
+  wifi: { isConnected: true, isMetered: false },
+  mobileData: { isConnected: true, isMetered: true },
+  none: { isConnected: false, isMetered: true },
+};
+
+/** What lasts only from one start of the app until it is killed. */
+class Run {
+  isAlive = true;
+  readonly network = new Signal<NetworkState>();
+  readonly foreground = new Signal<boolean>();
+  readonly links = new Signal<string>();
+  readonly backPresses = new Signal();
+
+  /** Once the app is killed, whatever its leftover timers ask of `part` is never done. */
+  whileAlive<Part extends object>(part: Part): Part {
+    const neverDone = (): Promise<never> => new Promise(() => undefined);
+    return new Proxy(part, {
+      get: (target, key) => (this.isAlive ? Reflect.get(target, key) : neverDone),
+    });
+  }
+}
+
+export interface PhoneOptions {
+  /** Give two phones the same one to let them sync. */
+  server?: FakeApi;
+  language?: Language;
+  /** Leaves onboarding to be done. */
+  isFreshInstall?: boolean;
+}
+
+/** The app's real services on a pretend phone, talking to the in-memory API. */
+export class TestPhone {
+  services!: Services;
+  readonly audio = new FakeAudio();
+  readonly stored = new Map<string, string>();
+  readonly storedSecrets = new Map<string, string>();
+  readonly storage = createFakeStorage(this.stored);
+  readonly secrets = createFakeSecrets(this.storedSecrets);
+  readonly files = createFakeFiles();
+  readonly sittingAids = createFakeSittingAids();
+  readonly reminders = createFakeReminders();
+  readonly widgets = createFakeWidgets();
+  readonly pictures = createFakePictures();
+  readonly requests: FakeRequest[] = [];
+  readonly sharedTexts: string[] = [];
+  readonly openedUrls: string[] = [];
+  lightTaps = 0;
+  /** Replace it to drop, delay, repeat or garble requests. */
+  wire: Wire = (request) => this.server.handle(request);
+
+  private network = NETWORKS.wifi;
+  private isForeground = true;
+  private run = new Run();
+
+  constructor(readonly server: FakeApi) {}
+
+  /** Ends the app at once, with no chance to save. */
+  kill(): void {
+    this.run.isAlive = false;
+    this.audio.unload();
+  }
+
+  async restart(): Promise<void> {
+    this.kill();
+    const run = (this.run = new Run());
+    const line = run.whileAlive({ send: (request: FakeRequest) => this.send(request) });
+    this.services = await startServices(
+      this.deviceFor(run),
+      createFakeHttp((request) => line.send(request)),
+    );
+    await pass();
+  }
+
+  setNetwork(kind: keyof typeof NETWORKS): void {
+    this.network = NETWORKS[kind];
+    this.audio.canStream = this.network.isConnected;
+    this.run.network.send(this.network);
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
+    this.run.foreground.send(isForeground);
+  }
+
+  openLink(url: string): void {
+    this.run.links.send(url);
+  }
+
+  pressBack(): void {
+    this.run.backPresses.send();
+  }
+
+  private send: Wire = async (request) => {
+    if (!this.network.isConnected) throw new Error("No network");
+    this.requests.push(request);
+    return this.wire(request);
+  };
+
+  private deviceFor(run: Run): Device {
+    return {
+      audio: run.whileAlive({ load: this.audio.load.bind(this.audio) }),
+      storage: run.whileAlive(this.storage),
+      secrets: run.whileAlive(this.secrets),
+      files: run.whileAlive(this.files),
+      sittingAids: run.whileAlive(this.sittingAids),
+      reminders: run.whileAlive(this.reminders),
+      widgets: run.whileAlive(this.widgets),
+      pictures: this.pictures,
+      network: {
+        watch: (listener) => {
+          listener(this.network);
+          return run.network.subscribe(listener);
+        },
+      },
+      lifecycle: {
+        isForeground: () => this.isForeground,
+        onForegroundChange: (listener) => run.foreground.subscribe(listener),
+        onBackPress: (listener) => run.backPresses.subscribe(listener),
+        onLink: (listener) => run.links.subscribe(listener),
+      },
+      newId: randomUUID,
+      tapLightly: () => void (this.lightTaps += 1),
+      shareText: async (text) => void this.sharedTexts.push(text),
+      openUrl: async (url) => void this.openedUrls.push(url),
+    };
+  }
+}
+
+export async function startPhone(options: PhoneOptions = {}): Promise<TestPhone> {
+  const phone = new TestPhone(options.server ?? createFakeApi());
+  await phone.restart();
+  if (!options.isFreshInstall) {
+    phone.services.settings.language.set(options.language ?? "en");
+    phone.services.settings.hasOnboarded.set(true);
+  }
+  return phone;
+}
