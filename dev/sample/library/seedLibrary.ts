@@ -6,7 +6,7 @@ import { SAMPLE_ITEMS } from "./items";
 import { RAINS_RETREAT } from "./items/rainsRetreat";
 import type { SampleItem } from "./items/sampleItem";
 import { SPEAKERS, TOPICS } from "./labels";
-import quotes from "./quotes.json";
+import quotes from "./quotes.json" with { type: "json" };
 import { storeItemFiles } from "./storeItemFiles";
 
 /** In days from today. The gaps give an editor something to fill. */

@@ -6,7 +6,7 @@ export const HTML_TYPE = "text/html; charset=utf-8";
 const STYLE = `
   * { box-sizing: border-box }
   body { margin: 0; padding: 20px; background: #FFF7EB; color: #242526;
-    font: 17px/1.6 Inter, "Noto Sans Sinhala", system-ui, sans-serif }
+    font: 17px/1.6 Inter, system-ui, "Noto Sans Sinhala", sans-serif }
   header, main { max-width: 560px; margin: 0 auto }
   header { padding: 8px 4px 16px; color: #8A5512; font-weight: 600 }
   main { padding: 24px; border-radius: 20px; background: #FFFFFF; overflow-wrap: anywhere }

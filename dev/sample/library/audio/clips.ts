@@ -1,6 +1,6 @@
 import path from "node:path";
 import type { Language } from "@savana/core";
-import scripts from "./scripts.json";
+import scripts from "./scripts.json" with { type: "json" };
 
 // Every clip is a bare run of MP3 frames of one size, each complete in itself. So clips can be
 // joined at any frame, and a recording's duration follows from its size.

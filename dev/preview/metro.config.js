@@ -1,0 +1,1 @@
+module.exports = require("@savana/mobile/createMetroConfig")(__dirname);

@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Device, Secrets } from "@savana/mobile/src/device/device";
+import { createBrowserAudio } from "./browserAudio";
+import { createBrowserFiles } from "./browserFiles";
+import { browserLifecycle } from "./browserLifecycle";
+import { browserNetwork } from "./browserNetwork";
+import { createBrowserPictures } from "./browserPictures";
+import { createBrowserReminders } from "./browserReminders";
+import { createBrowserSittingAids } from "./browserSittingAids";
+import { createBrowserWidgets } from "./browserWidgets";
+
+const browserSecrets: Secrets = {
+  get: (key) => AsyncStorage.getItem(`secret:${key}`),
+  set: (key, value) => AsyncStorage.setItem(`secret:${key}`, value),
+  remove: (key) => AsyncStorage.removeItem(`secret:${key}`),
+};
+
+export function createBrowserDevice(): Device {
+  return {
+    audio: createBrowserAudio(),
+    storage: AsyncStorage,
+    secrets: browserSecrets,
+    files: createBrowserFiles(),
+    network: browserNetwork,
+    lifecycle: browserLifecycle,
+    sittingAids: createBrowserSittingAids(),
+    reminders: createBrowserReminders(),
+    widgets: createBrowserWidgets(),
+    pictures: createBrowserPictures(),
+    newId: () => crypto.randomUUID(),
+    tapLightly: () => undefined,
+    shareText: async (text) => void window.prompt("A phone would now offer to share this:", text),
+    openUrl: async (url) => void window.open(url, "_blank", "noopener"),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Files } from "@savana/mobile/src/device/files";
+
+export function createBrowserFiles(): Files {
+  return {};
+}

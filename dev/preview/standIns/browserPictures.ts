@@ -1,0 +1,5 @@
+import type { Pictures } from "@savana/mobile/src/device/pictures";
+
+export function createBrowserPictures(): Pictures {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Reminders } from "@savana/mobile/src/device/reminders";
+
+export function createBrowserReminders(): Reminders {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SittingAids } from "@savana/mobile/src/device/sittingAids";
+
+export function createBrowserSittingAids(): SittingAids {
+  return {};
+}
