@@ -18,6 +18,8 @@ dayjs.locale(SINHALA_LOCALE, undefined, true);
 const PATTERNS = {
   date: { en: "D MMMM YYYY", si: "YYYY MMMM D" },
   dayAndMonth: { en: "D MMMM", si: "MMMM D" },
+  month: { en: "MMMM", si: "MMMM" },
+  monthAndYear: { en: "MMMM YYYY", si: "YYYY MMMM" },
   time: { en: "h:mm a", si: "a h:mm" },
   weekday: { en: "dddd", si: "dddd" },
   shortWeekday: { en: "ddd", si: "ddd" },
