@@ -21,7 +21,7 @@ export interface PhoneOptions {
 
 export interface Sound {
   positionSec: number;
-  startedAtSec: number | null;
+  startedAtSec: number;
   speed: number;
   isPlaying: boolean;
   url: string;
@@ -33,6 +33,10 @@ export const PHONES_PHOTOGRAPHED = [
   { language: "si", width: 390 },
   { language: "si", width: 320 },
 ] as const;
+
+const NOTE_WHERE_AUDIO_STARTS = `addEventListener("playing", ({ target }) => {
+  target.dataset.startedAtSec ??= Math.floor(target.currentTime);
+}, { capture: true });`;
 
 /** The app in Chromium, driven as a person would drive it. */
 export class Phone {
@@ -53,6 +57,7 @@ export class Phone {
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 32, bottom: 16 } });
 
     await page.addInitScript(`window.savanaApiUrl = "${options.apiUrl}"`);
+    await page.addInitScript(NOTE_WHERE_AUDIO_STARTS);
     if (!options.isFreshInstall) {
       await page.addInitScript(`
         localStorage["phone/hasOnboarded/value"] ??= "true";
@@ -100,8 +105,7 @@ export class Phone {
       const isPlaying = !audio.paused && audio.readyState >= audio.HAVE_FUTURE_DATA;
       return {
         positionSec: audio.currentTime,
-        startedAtSec:
-          audio.played.length > 0 ? Math.round(audio.played.start(audio.played.length - 1)) : null,
+        startedAtSec: Number(audio.dataset.startedAtSec),
         speed: audio.playbackRate,
         isPlaying,
         url: audio.currentSrc,
