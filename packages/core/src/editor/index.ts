@@ -4,5 +4,3 @@ export * from "./names";
 export * from "./publishing";
 export * from "./quotes";
 export * from "./recordings";
-export * from "../content/scenes";
-export * from "../text/format";

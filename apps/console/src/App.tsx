@@ -1,0 +1,47 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { createBrowserRouter, Navigate, RouterProvider } from "react-router";
+import { Frame } from "./components/frame/Frame";
+import { SignInAgainDialog } from "./components/signIn/SignInAgainDialog";
+import { CrashPage } from "./pages/CrashPage";
+import { LibraryPage } from "./pages/LibraryPage";
+import { MembersPage } from "./pages/MembersPage";
+import { NamesPage } from "./pages/NamesPage";
+import { SignInPage } from "./pages/SignInPage";
+import { queryClient } from "./services/queryClient";
+import { useSession } from "./stores/session";
+
+const router = createBrowserRouter(
+  [
+    {
+      Component: Frame,
+      HydrateFallback: Frame,
+      ErrorBoundary: CrashPage,
+      children: [
+        { index: true, Component: LibraryPage },
+        {
+          path: "items/:id",
+          lazy: { Component: async () => (await import("./pages/ItemPage")).ItemPage },
+        },
+        {
+          path: "quotes",
+          lazy: { Component: async () => (await import("./pages/QuotesPage")).QuotesPage },
+        },
+        { path: "names", Component: NamesPage },
+        { path: "members", Component: MembersPage },
+        { path: "*", element: <Navigate to="/" replace /> },
+      ],
+    },
+  ],
+  { basename: "/console" },
+);
+
+export function App(): ReactElement {
+  const { profile, tokens } = useSession();
+  return (
+    <QueryClientProvider client={queryClient}>
+      {profile ? <RouterProvider key={profile.id} router={router} /> : <SignInPage />}
+      {profile && !tokens && <SignInAgainDialog email={profile.email} />}
+    </QueryClientProvider>
+  );
+}

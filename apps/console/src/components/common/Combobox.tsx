@@ -1,0 +1,108 @@
+import clsx from "clsx";
+import { type KeyboardEvent, type ReactElement, type ReactNode, useState } from "react";
+import type { ControlProps } from "./Field";
+
+export interface Suggestion {
+  key: string;
+  content: ReactNode;
+  onChoose: () => void;
+}
+
+interface ComboboxProps extends ControlProps {
+  placeholder: string;
+  suggest: (typed: string) => Suggestion[];
+  /** Shows the suggestions in the flow of the page, as suits a small dialog. */
+  isAlwaysOpen?: boolean;
+  /** What has been chosen so far, shown inside the box. */
+  children: ReactNode;
+}
+
+function reveal(option: HTMLElement | null): void {
+  option?.scrollIntoView({ block: "nearest" });
+}
+
+/** A box that suggests as one types, after the WAI-ARIA combobox pattern. */
+export function Combobox({
+  suggest,
+  isAlwaysOpen,
+  children,
+  ...input
+}: ComboboxProps): ReactElement {
+  const [typed, setTyped] = useState("");
+  const [isOpened, setIsOpened] = useState(false);
+  const [activeIndex, setActiveIndex] = useState(0);
+  const suggestions = isOpened || isAlwaysOpen ? suggest(typed) : [];
+  const active = suggestions[activeIndex];
+
+  function show(text: string, isOpen: boolean): void {
+    setTyped(text);
+    setIsOpened(isOpen);
+    setActiveIndex(0);
+  }
+
+  function choose(suggestion: Suggestion): void {
+    suggestion.onChoose();
+    show("", false);
+  }
+
+  function followKey(event: KeyboardEvent): void {
+    // A Sinhala input method uses these keys while it builds a letter.
+    if (event.nativeEvent.isComposing) return;
+    if (event.key === "ArrowDown" && !active) show(typed, true);
+    else if (event.key === "ArrowDown") setActiveIndex((activeIndex + 1) % suggestions.length);
+    else if (event.key === "ArrowUp") setActiveIndex(Math.max(0, activeIndex - 1));
+    else if (event.key === "Enter" && active) choose(active);
+    else if (event.key === "Escape" && isOpened) show("", false);
+    else return;
+    event.preventDefault();
+  }
+
+  return (
+    <div className="relative">
+      <div className="field flex flex-wrap items-center gap-x-1.5 px-1.5 py-0 -outline-offset-1 outline-accentText has-[input:focus]:outline has-[input:focus]:outline-2">
+        {children}
+        <input
+          {...input}
+          role="combobox"
+          autoComplete="off"
+          aria-autocomplete="list"
+          aria-expanded={suggestions.length > 0}
+          aria-controls={`${input.id}-list`}
+          aria-activedescendant={active && `${input.id}-${activeIndex}`}
+          value={typed}
+          onChange={(event) => show(event.target.value, true)}
+          onClick={() => setIsOpened(true)}
+          onBlur={() => setIsOpened(false)}
+          onKeyDown={followKey}
+          className="h-[46px] w-8 grow text-ellipsis bg-transparent px-2.5 !outline-none placeholder:text-muted"
+        />
+      </div>
+      <ul
+        id={`${input.id}-list`}
+        role="listbox"
+        aria-label={input.placeholder}
+        tabIndex={-1}
+        // The box must keep the focus, or the list would close before the click arrives.
+        onMouseDown={(event) => event.preventDefault()}
+        className={clsx(
+          "mt-1.5 max-h-64 overflow-y-auto rounded-control bg-surface empty:hidden",
+          !isAlwaysOpen && "absolute inset-x-0 z-20 p-1.5 shadow-raised",
+        )}
+      >
+        {suggestions.map((suggestion, index) => (
+          <li
+            key={suggestion.key}
+            id={`${input.id}-${index}`}
+            ref={suggestion === active ? reveal : undefined}
+            role="option"
+            aria-selected={suggestion === active}
+            onClick={() => choose(suggestion)}
+            className="flex min-h-target cursor-pointer flex-wrap content-center items-center gap-x-2 rounded-thumbnail px-3 py-1 hover:bg-grouped aria-selected:bg-soft"
+          >
+            {suggestion.content}
+          </li>
+        ))}
+      </ul>
+    </div>
+  );
+}

@@ -1,0 +1,48 @@
+import { mdiImage } from "@mdi/js";
+import { type EditorItem, sceneFor } from "@savana/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useChange } from "../../hooks/useChange";
+import { removeCover, setCover } from "../../services/api/itemsApi";
+import { ErrorAlert } from "../common/Alert";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { FileButton } from "../common/FileButton";
+import { Scene } from "../common/Scene";
+
+export function CoverCard({ item }: { item: EditorItem }): ReactElement {
+  const { t } = useTranslation();
+  const changing = useChange("items", (picture: File | null) =>
+    picture ? setCover(item.id, picture) : removeCover(item.id),
+  );
+
+  return (
+    <Card title={t("cover.title")}>
+      <div className="flex flex-wrap items-center gap-4">
+        <Scene
+          name={sceneFor(item.id)}
+          coverUrl={item.coverUrl}
+          className="size-28 rounded-control"
+        />
+        <div className="flex grow basis-60 flex-wrap gap-x-2 gap-y-3">
+          <p className="w-full text-secondary text-muted">{t("cover.hint")}</p>
+          <FileButton
+            variant="soft"
+            icon={mdiImage}
+            accept="image/jpeg,image/png,image/webp"
+            isBusy={changing.isPending}
+            onFiles={([picture]) => changing.mutate(picture)}
+          >
+            {t("cover.choose")}
+          </FileButton>
+          {item.coverUrl && (
+            <Button disabled={changing.isPending} onClick={() => changing.mutate(null)}>
+              {t("common.remove")}
+            </Button>
+          )}
+        </div>
+      </div>
+      <ErrorAlert error={changing.error} />
+    </Card>
+  );
+}

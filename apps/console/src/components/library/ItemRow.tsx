@@ -1,0 +1,82 @@
+import {
+  type EditorSummary,
+  formatClock,
+  formatDate,
+  inLanguage,
+  isAudioKind,
+  sceneFor,
+} from "@savana/core";
+import clsx from "clsx";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Link, useLocation } from "react-router";
+import { useLanguage, useTitleOf } from "../../hooks/useLanguage";
+import { Scene } from "../common/Scene";
+import { ItemBadges } from "./ItemBadges";
+
+interface ItemRowProps {
+  item: EditorSummary;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function ItemRow({ item, isSelected, onToggle }: ItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { search } = useLocation();
+  const title = useTitleOf()(item);
+  const facts = [
+    t(`kind.${item.kind}`),
+    inLanguage(item, "speaker", language),
+    item.durationSec && formatClock(item.durationSec),
+    formatDate(item.givenOn ?? item.publishedAt ?? item.createdAt, language),
+  ];
+
+  return (
+    <li
+      className={clsx(
+        "flex items-center rounded-control",
+        isSelected ? "bg-faint" : "hover:bg-grouped",
+      )}
+    >
+      <label className="grid w-target shrink-0 cursor-pointer place-items-center self-stretch">
+        <input
+          type="checkbox"
+          aria-label={t("library.select", { title })}
+          checked={isSelected}
+          onChange={onToggle}
+          className="size-5 accent-accent"
+        />
+      </label>
+      <Link
+        to={{ pathname: `/items/${item.id}`, search }}
+        className="flex min-w-0 grow items-center gap-3 rounded-control py-2.5 pr-3 sm:gap-4"
+      >
+        <Scene
+          name={sceneFor(item.id)}
+          coverUrl={item.coverUrl}
+          className="size-14 rounded-thumbnail max-md:self-start"
+        />
+        <div className="flex min-w-0 grow flex-wrap items-center gap-x-4 gap-y-1 md:flex-nowrap">
+          <div className="w-full min-w-0">
+            <p className="line-clamp-2 font-semibold">{title}</p>
+            <p className="text-secondary text-muted">{facts.filter(Boolean).join(" · ")}</p>
+          </div>
+          <div className="flex max-w-full shrink-0 flex-wrap gap-1.5 md:max-w-72 md:flex-row-reverse">
+            <ItemBadges item={item} />
+          </div>
+          <p className="shrink-0 text-caption text-muted md:w-20 md:text-right">
+            {isAudioKind(item.kind) && item.publishedAt && (
+              <>
+                <span className="text-body font-semibold tabular-nums text-ink md:block">
+                  {item.minutesHeard.toLocaleString(language)}
+                </span>{" "}
+                {t("library.minutesHeard")}
+              </>
+            )}
+          </p>
+        </div>
+      </Link>
+    </li>
+  );
+}

@@ -1,0 +1,115 @@
+import { mdiClose, mdiPlus } from "@mdi/js";
+import { normaliseText, searchEntry, searchItems } from "@savana/core";
+import { type ReactElement, useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../hooks/useLanguage";
+import { type NameChoice, type NameType, useNameOf, useNames } from "../../hooks/useNames";
+import { Combobox, type Suggestion } from "../common/Combobox";
+import { Field, type FieldProps } from "../common/Field";
+import { Icon } from "../common/Icon";
+import { BothNames } from "./BothNames";
+import { NameDialog } from "./NameDialog";
+
+interface NameFieldProps extends FieldProps {
+  type: NameType;
+  /** What a field of one name holds when none is chosen. A field that holds a list needs none. */
+  blank?: "" | null;
+  isAlwaysOpen?: boolean;
+  onChange?: () => void;
+}
+
+function Chip({ text, onRemove }: { text: string; onRemove: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <button
+      type="button"
+      aria-label={t("common.removeNamed", { name: text })}
+      onClick={onRemove}
+      className="group max-w-full rounded-full py-1.5 text-left"
+    >
+      <span className="flex min-h-[34px] items-center gap-1.5 rounded-sheet bg-selected px-3 text-secondary font-semibold text-onAccent group-hover:bg-accent">
+        <span className="min-w-0">{text}</span>
+        <Icon path={mdiClose} size={16} />
+      </span>
+    </button>
+  );
+}
+
+function isNamed({ nameSi, nameEn }: NameChoice, text: string): boolean {
+  return [nameSi, nameEn].some((name) => name?.toLowerCase() === text.toLowerCase());
+}
+
+/** Picks speakers, topics or a series from those in use, in either language, or adds a new one. */
+export function NameField({
+  type,
+  blank,
+  isAlwaysOpen,
+  onChange,
+  ...props
+}: NameFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController<Record<string, string | string[] | null>>({ name: props.name });
+  const choices = useNames().data?.filter((choice) => choice.type === type) ?? [];
+  const nameOf = useNameOf(useLanguage());
+  const [newName, setNewName] = useState<string>();
+  const chosen = [field.value || []].flat();
+
+  function setChosen(values: string[]): void {
+    field.onChange(Array.isArray(field.value) ? values : (values.at(-1) ?? blank));
+    onChange?.();
+  }
+
+  function suggest(typed: string): Suggestion[] {
+    const text = normaliseText(typed);
+    const others = choices.filter(({ value }) => !chosen.includes(value));
+    const matches = text
+      ? searchItems(others, text, ({ nameSi, nameEn }) => searchEntry([nameSi, nameEn]))
+      : others;
+    const suggestions = matches.map((choice) => ({
+      key: choice.value,
+      content: <BothNames choice={choice} />,
+      onChoose: () => setChosen([...chosen, choice.value]),
+    }));
+    if (!text || choices.some((choice) => isNamed(choice, text))) return suggestions;
+
+    const content = (
+      <span className="flex items-center gap-2 font-semibold text-accentText">
+        <Icon path={mdiPlus} />
+        {t("names.addNamed", { name: text })}
+      </span>
+    );
+    return [...suggestions, { key: "", content, onChoose: () => setNewName(text) }];
+  }
+
+  return (
+    <>
+      <Field {...props}>
+        {(control) => (
+          <Combobox
+            {...control}
+            placeholder={chosen.length > 0 ? "" : t("names.findOrAdd")}
+            suggest={suggest}
+            isAlwaysOpen={isAlwaysOpen}
+          >
+            {chosen.map((value) => (
+              <Chip
+                key={value}
+                text={nameOf(type, value)}
+                onRemove={() => setChosen(chosen.filter((each) => each !== value))}
+              />
+            ))}
+          </Combobox>
+        )}
+      </Field>
+      {newName && (
+        <NameDialog
+          type={type}
+          typed={newName}
+          onSaved={(value) => setChosen([...chosen, value])}
+          onClose={() => setNewName(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { mdiAlertCircle, mdiCheckCircle, mdiClockOutline, mdiClose, mdiUpload } from "@mdi/js";
+import { formatBytes } from "@savana/core";
+import clsx from "clsx";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type QueuedUpload, removeUploads, resumeUploads } from "../../stores/uploads";
+import { Button, IconButton } from "../common/Button";
+import { Icon } from "../common/Icon";
+
+const FAILED = { icon: mdiAlertCircle, color: "text-danger" };
+const LOOKS = {
+  waiting: { icon: mdiClockOutline, color: "text-muted" },
+  sending: { icon: mdiUpload, color: "text-accentText" },
+  sent: { icon: mdiCheckCircle, color: "text-done" },
+  stopped: FAILED,
+  tooLarge: FAILED,
+  notAudio: FAILED,
+};
+
+export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
+  const { t } = useTranslation();
+  const { file, state, sentBytes } = upload;
+  const { icon, color } = LOOKS[state];
+  const percent = Math.round((100 * sentBytes) / (file.size || 1));
+
+  return (
+    <li className="flex items-center gap-3 py-1.5">
+      <Icon path={icon} className={color} />
+      <div className="min-w-0 grow">
+        <p className="truncate font-semibold">{file.name}</p>
+        <p className={clsx("text-secondary", color)}>
+          {state === "sending"
+            ? t("uploads.progress", { sent: formatBytes(sentBytes), total: formatBytes(file.size) })
+            : t(`uploads.${state}`)}
+        </p>
+        {state === "sending" && (
+          <div
+            role="progressbar"
+            aria-label={file.name}
+            aria-valuenow={percent}
+            className="mt-1 h-1.5 rounded-full bg-selected"
+          >
+            <div className="h-full rounded-full bg-progress" style={{ width: `${percent}%` }} />
+          </div>
+        )}
+      </div>
+      {state === "stopped" && (
+        <Button variant="soft" onClick={resumeUploads}>
+          {t("common.retry")}
+        </Button>
+      )}
+      <IconButton
+        icon={mdiClose}
+        label={t("common.removeNamed", { name: file.name })}
+        onClick={() => removeUploads(({ id }) => id === upload.id)}
+      />
+    </li>
+  );
+}

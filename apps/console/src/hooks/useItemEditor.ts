@@ -1,0 +1,97 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  type ContentStatus,
+  type EditorItem,
+  type ItemFields,
+  itemFieldsSchema,
+} from "@savana/core";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  type Edits,
+  editsBetween,
+  type FieldName,
+  fieldsOf,
+  namesIn,
+  pickFields,
+} from "../services/items/edits";
+import { type Save, saveEdits, type SaveOutcome } from "../services/items/saveEdits";
+import { showToast } from "../stores/toast";
+import { keepUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
+
+export interface ItemEditor {
+  form: UseFormReturn<ItemFields>;
+  values: ItemFields;
+  hasEdits: boolean;
+  /** False if this browser could not store the edits for a reload. */
+  areEditsKept: boolean;
+  saving: UseMutationResult<SaveOutcome, Error, Save>;
+  save(status?: ContentStatus): Promise<void>;
+  discard(): void;
+  /** Ends a clash: takes the other editor's side in these fields, and saves the rest. */
+  settle(theirs: EditorItem, yielded: FieldName[]): void;
+}
+
+function useKeptEdits(base: EditorItem, edits: Edits): boolean {
+  const [areKept, setAreKept] = useState(true);
+  useEffect(() => {
+    const before = pickFields(base, namesIn(edits));
+    keepUnsavedWork(base.id, { version: base.version, before, changes: edits }).then(
+      () => setAreKept(true),
+      () => setAreKept(false),
+    );
+  }, [base, edits]);
+  return areKept;
+}
+
+/** The form holds `base`, the item as the editor last saw it on the server, plus their edits. */
+export function useItemEditor(item: EditorItem, unsaved?: UnsavedWork | null): ItemEditor {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const [base, setBase] = useState({
+    ...item,
+    ...unsaved?.before,
+    version: unsaved?.version ?? item.version,
+  });
+  const form = useForm<ItemFields>({
+    resolver: zodResolver(itemFieldsSchema),
+    defaultValues: { ...fieldsOf(item), ...unsaved?.changes },
+  });
+  const values = useWatch({ control: form.control }) as ItemFields;
+  const edits = useMemo(() => editsBetween(base, values), [base, values]);
+  const areEditsKept = useKeptEdits(base, edits);
+
+  function startFrom(latest: EditorItem, keptEdits: Edits): void {
+    setBase(latest);
+    form.reset({ ...fieldsOf(latest), ...keptEdits });
+  }
+
+  const saving = useMutation({
+    mutationFn: saveEdits,
+    onSuccess: ({ latest, clashes }, sent) => {
+      queryClient.setQueryData(["items", latest.id], latest);
+      if (clashes.length > 0) return;
+      const typedMeanwhile = editsBetween({ ...sent.base, ...sent.edits }, form.getValues());
+      startFrom(latest, typedMeanwhile);
+      showToast(t(sent.status && sent.status !== "draft" ? `item.${sent.status}` : "common.saved"));
+    },
+  });
+
+  return {
+    form,
+    values,
+    hasEdits: namesIn(edits).length > 0,
+    areEditsKept,
+    saving,
+    save: (status) => form.handleSubmit(() => saving.mutate({ base, edits, status }))(),
+    discard: () => startFrom(item, {}),
+    settle(theirs, yielded) {
+      const keptNames = namesIn(edits).filter((name) => !yielded.includes(name));
+      const keptEdits = pickFields(edits, keptNames);
+      startFrom(theirs, keptEdits);
+      saving.mutate({ base: theirs, edits: keptEdits, status: saving.variables?.status });
+    },
+  };
+}

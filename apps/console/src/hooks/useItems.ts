@@ -1,0 +1,38 @@
+import type { EditorItem, EditorSummary } from "@savana/core";
+import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { listItems, loadItem } from "../services/api/itemsApi";
+import { readUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
+import type { Filters } from "./useFilters";
+import { POLL_MS, usePagedList } from "./usePagedList";
+
+function isConverting(item?: EditorSummary): boolean {
+  return item?.recording?.state === "converting";
+}
+
+export function useItems(filters: Filters): UseInfiniteQueryResult<EditorSummary[]> {
+  return usePagedList(
+    ["items", filters],
+    (page) => listItems({ ...filters, ...page }),
+    isConverting,
+  );
+}
+
+/** Never cached: a form must start from what the server has now. */
+export function useItem(id: string): UseQueryResult<EditorItem> {
+  return useQuery({
+    queryKey: ["items", id],
+    queryFn: () => loadItem(id),
+    gcTime: 0,
+    refetchInterval: ({ state }) => (isConverting(state.data) ? POLL_MS : false),
+  });
+}
+
+export function useUnsavedWork(id: string): UseQueryResult<UnsavedWork | null> {
+  return useQuery({
+    queryKey: ["unsaved work", id],
+    queryFn: async () => (await readUnsavedWork(id)) ?? null,
+    gcTime: 0,
+    staleTime: Infinity,
+    retry: false,
+  });
+}

@@ -1,0 +1,46 @@
+import JSZip from "jszip";
+import { expect, test, vi } from "vitest";
+import { readDocument } from "./readDocument";
+
+// The build that the console ships. The library's Node build takes its input another way.
+vi.mock("mammoth", async () => (await import("mammoth/mammoth.browser.js")).default);
+
+const read = (name, content, language = "en") => readDocument(new File([content], name), language);
+
+function wordFile(paragraphs) {
+  const namespace = "http://schemas.openxmlformats.org/wordprocessingml/2006/main";
+  const document = `<w:document xmlns:w="${namespace}"><w:body>${paragraphs}</w:body></w:document>`;
+  return new JSZip().file("word/document.xml", document).generateAsync({ type: "uint8array" });
+}
+
+test("keeps a Word document's headings and emphasis", async () => {
+  const file = await wordFile(`
+    <w:p><w:pPr><w:pStyle w:val="Heading1"/></w:pPr><w:r><w:t>මෛත්‍රිය</w:t></w:r></w:p>
+    <w:p><w:r><w:rPr><w:i/></w:rPr><w:t>Mettā</w:t></w:r></w:p>`);
+  expect(await read("Book.DOCX", file, "si")).toBe("# මෛත්‍රිය\n\n*Mettā*");
+});
+
+test("reads Markdown as Windows saves it", async () => {
+  expect(await read("a.md", "\uFEFF# Title\r\n\r\nText\r\n")).toBe("# Title\n\nText");
+});
+
+test("takes nothing in plain text as Markdown", async () => {
+  expect(await read("a.txt", "Verses\n\n    183. Do *no* evil")).toBe(
+    "Verses\n\n183\\. Do \\*no\\* evil",
+  );
+});
+
+test.each([
+  ["a PDF", "pdf", "a.pdf", "%PDF-1.7"],
+  ["an old Word file", "not_a_document", "a.doc", "text"],
+  ["a damaged Word file", "bad_docx", "a.docx", "text"],
+  ["a blank file", "no_text", "a.txt", " \n"],
+  ["Latin-1 text", "not_utf8", "a.txt", Buffer.from("paññā", "latin1")],
+  ["UTF-16 text", "not_utf8", "a.txt", Buffer.from("Patience", "utf16le")],
+])("refuses %s as %s", async (_what, code, name, content) => {
+  await expect(read(name, content)).rejects.toMatchObject({ code });
+});
+
+test("refuses a Sinhala text typed in an old font", async () => {
+  await expect(read("a.txt", "nqÿka jykafia", "si")).rejects.toMatchObject({ code: "old_font" });
+});

@@ -1,0 +1,72 @@
+import { lacksSinhalaLetters, type QuoteFields, quoteFieldsSchema } from "@savana/core";
+import { type DayOrder, provenOrder, readDay } from "./readDay";
+import type { SheetRow } from "./readSheet";
+
+export type RowProblem =
+  | "broken"
+  | "noDate"
+  | "badDate"
+  | "ambiguousDate"
+  | "repeatedDay"
+  | "takenDay"
+  | "noText"
+  | "noSource"
+  | "tooLong"
+  | "unreadable"
+  | "notSinhala";
+
+/** A row has either a quote to save, or a problem that keeps it out. */
+export interface CheckedRow extends SheetRow {
+  /** The day that it names, or the two that it could name. */
+  days: string[];
+  quote?: QuoteFields;
+  problem?: RowProblem;
+}
+
+function daysOf(row: SheetRow, order: DayOrder | undefined): string[] {
+  const readings = readDay(row.cells.showOn);
+  const chosen = order && readings[order];
+  if (chosen) return [chosen];
+  return [...new Set(Object.values(readings))].filter(Boolean);
+}
+
+function check(row: SheetRow, days: string[]): Pick<CheckedRow, "quote" | "problem"> {
+  if (row.isBroken) return { problem: "broken" };
+  if (days.length === 0) return { problem: row.cells.showOn ? "badDate" : "noDate" };
+  if (days.length > 1) return { problem: "ambiguousDate" };
+
+  const { data: quote, error } = quoteFieldsSchema.safeParse({ ...row.cells, showOn: days[0] });
+  if (quote) return lacksSinhalaLetters(quote.textSi) ? { problem: "notSinhala" } : { quote };
+  if (!row.cells.textSi && !row.cells.textEn) return { problem: "noText" };
+  if (!row.cells.source) return { problem: "noSource" };
+  return { problem: error.issues[0]?.message === "too_long" ? "tooLong" : "unreadable" };
+}
+
+function leaveOut(row: CheckedRow, problem: RowProblem): CheckedRow {
+  return { ...row, quote: undefined, problem };
+}
+
+/** `chosenOrder` is the editor's answer where the sheet's own dates do not settle it. */
+export function checkRows(rows: SheetRow[], chosenOrder?: DayOrder): CheckedRow[] {
+  const order = chosenOrder ?? provenOrder(rows.map((row) => readDay(row.cells.showOn)));
+  const filledDays = new Set<string>();
+  return rows.map((row) => {
+    const days = daysOf(row, order);
+    const checked = { ...row, days, ...check(row, days) };
+    if (!checked.quote) return checked;
+    if (filledDays.has(checked.quote.showOn)) return leaveOut(checked, "repeatedDay");
+    filledDays.add(checked.quote.showOn);
+    return checked;
+  });
+}
+
+export function leaveOutTakenDays(rows: CheckedRow[], takenDays: string[]): CheckedRow[] {
+  const taken = new Set(takenDays);
+  return rows.map((row) =>
+    row.quote && taken.has(row.quote.showOn) ? leaveOut(row, "takenDay") : row,
+  );
+}
+
+export function quotesIn(rows: CheckedRow[]): QuoteFields[] {
+  return rows.flatMap((row) => row.quote ?? []);
+}

@@ -1,0 +1,67 @@
+import { daySchema, formatDate, LANGUAGES } from "@savana/core";
+import dayjs from "dayjs";
+
+export type DayOrder = "dayFirst" | "monthFirst";
+
+/** The day that a cell names in each order. Where the order does not matter, both are the same. */
+export type DayReadings = Partial<Record<DayOrder, string>>;
+
+const TIME_OF_DAY = /[T ]+\d{1,2}:\d\d.*$/;
+// A cell that has lost its date format holds the days since this one.
+const SPREADSHEET_DAY_ZERO = "1899-12-30";
+const SERIAL_NUMBER = /^[3-6]\d{4}$/;
+const YEAR_FIRST = /^(\d{4})(?:\W+(\d\d?)\W+(\d\d?)\.?|(\d\d)(\d\d))$/;
+// A short year is last only between slashes: 27.02.03 could well be 2027.
+const YEAR_LAST = /^(\d\d?)\W+(\d\d?)(?:\W+(\d{4})\.?|\/(\d\d))$/;
+
+function toDay(year = "", month = "", day = ""): string | undefined {
+  const fullYear = year.length === 2 ? `20${year}` : year;
+  return daySchema.safeParse(`${fullYear}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`).data;
+}
+
+function numbersIn(text: string, pattern: RegExp): string[] | undefined {
+  return pattern.exec(text)?.slice(1).filter(Boolean);
+}
+
+const MONTH_NAMES = Array.from({ length: 12 }, (_names, month) =>
+  LANGUAGES.map((language) => formatDate(new Date(2000, month), language, "month").toLowerCase()),
+);
+
+/** From 1 to 12, or 0 for a word that begins no month's name. */
+function monthNamed(word: string): number {
+  return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+}
+
+/** Such as "3rd Feb 2027", "Wednesday, February 3, 2027" or "2027 පෙබරවාරි 3". */
+function readNamedMonth(text: string): string | undefined {
+  const words = text.toLowerCase().match(/[\p{L}\p{M}\u200D]{3,}/gu) ?? [];
+  const month = words.map(monthNamed).find(Boolean);
+  const [first, second, extra] = text.match(/\d+/g) ?? [];
+  if (!month || extra) return undefined;
+  const [year, day] = first?.length === 4 ? [first, second] : [second, first];
+  return toDay(year, String(month), day);
+}
+
+function readCertainDay(text: string): string | undefined {
+  if (SERIAL_NUMBER.test(text)) {
+    return dayjs(SPREADSHEET_DAY_ZERO).add(Number(text), "day").format("YYYY-MM-DD");
+  }
+  const numbers = numbersIn(text, YEAR_FIRST);
+  return numbers ? toDay(...numbers) : readNamedMonth(text);
+}
+
+export function readDay(cell: string): DayReadings {
+  const text = cell.replace(TIME_OF_DAY, "");
+  const [first, second, year] = numbersIn(text, YEAR_LAST) ?? [];
+  if (year) return { dayFirst: toDay(year, second, first), monthFirst: toDay(year, first, second) };
+  const day = readCertainDay(text);
+  return { dayFirst: day, monthFirst: day };
+}
+
+/** The order that a sheet's own dates prove, as 25/03/2027 does, unless others disagree. */
+export function provenOrder(readings: DayReadings[]): DayOrder | undefined {
+  const provesDayFirst = readings.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
+  const provesMonthFirst = readings.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
+  if (provesDayFirst === provesMonthFirst) return undefined;
+  return provesDayFirst ? "dayFirst" : "monthFirst";
+}

@@ -1,0 +1,26 @@
+import type { ItemFields } from "@savana/core";
+import { createStore, del, get, set } from "idb-keyval";
+import { useSession } from "./session";
+
+export interface UnsavedWork {
+  /** The version that the editor began from, and what the changed fields held in it. */
+  version: number;
+  before: Partial<ItemFields>;
+  changes: Partial<ItemFields>;
+}
+
+// IndexedDB, because one book can fill localStorage.
+const store = createStore("savana-console", "unsaved-work");
+
+function keyOf(itemId: string): string {
+  return `${useSession.getState().profile?.id}/${itemId}`;
+}
+
+export function readUnsavedWork(itemId: string): Promise<UnsavedWork | undefined> {
+  return get(keyOf(itemId), store);
+}
+
+export function keepUnsavedWork(itemId: string, work: UnsavedWork): Promise<void> {
+  const hasChanges = Object.keys(work.changes).length > 0;
+  return hasChanges ? set(keyOf(itemId), work, store) : del(keyOf(itemId), store);
+}

@@ -1,0 +1,88 @@
+import { MOST_RECORDING_BYTES } from "@savana/core";
+import { create } from "zustand";
+import { sendRecording, type UploadTarget } from "../services/api/uploadApi";
+import { extensionOf } from "../services/files/readText";
+import { queryClient } from "../services/queryClient";
+
+export const AUDIO_EXTENSIONS = ".mp3,.m4a,.wav,.flac,.ogg,.oga,.opus,.amr,.wma";
+
+export interface QueuedUpload {
+  id: number;
+  file: File;
+  target: UploadTarget;
+  state: "waiting" | "sending" | "sent" | "stopped" | "tooLarge" | "notAudio";
+  sentBytes: number;
+  cancellation: AbortController;
+}
+
+export const useUploads = create<{ uploads: QueuedUpload[] }>(() => ({ uploads: [] }));
+
+let lastId = 0;
+
+export function isUnderWay({ state }: QueuedUpload): boolean {
+  return state === "waiting" || state === "sending";
+}
+
+function setUploads(change: (uploads: QueuedUpload[]) => QueuedUpload[]): void {
+  useUploads.setState(({ uploads }) => ({ uploads: change(uploads) }));
+}
+
+function update(id: number, fields: Partial<QueuedUpload>): void {
+  setUploads((all) => all.map((upload) => (upload.id === id ? { ...upload, ...fields } : upload)));
+}
+
+/** One at a time: on a slow link, the first talks can then be worked on while the rest arrive. */
+async function sendNext(): Promise<void> {
+  const { uploads } = useUploads.getState();
+  const next = uploads.find(({ state }) => state === "waiting");
+  if (!next || uploads.some(({ state }) => state === "sending")) return;
+
+  update(next.id, { state: "sending" });
+  try {
+    await sendRecording(next.file, next.target, {
+      signal: next.cancellation.signal,
+      onProgress: (sentBytes) => update(next.id, { sentBytes }),
+    });
+    await queryClient.invalidateQueries({ queryKey: ["items"] });
+    update(next.id, { state: "sent" });
+  } catch {
+    update(next.id, { state: "stopped" });
+  }
+  await sendNext();
+}
+
+function firstStateOf(file: File): QueuedUpload["state"] {
+  if (!AUDIO_EXTENSIONS.split(",").includes(extensionOf(file))) return "notAudio";
+  return file.size > MOST_RECORDING_BYTES ? "tooLarge" : "waiting";
+}
+
+export function addUploads(files: File[], target: UploadTarget): void {
+  const added = files.map((file) => ({
+    id: (lastId += 1),
+    file,
+    target,
+    state: firstStateOf(file),
+    sentBytes: 0,
+    cancellation: new AbortController(),
+  }));
+  setUploads((uploads) => [...uploads, ...added]);
+  void sendNext();
+}
+
+export function resumeUploads(): void {
+  for (const { id, state } of useUploads.getState().uploads) {
+    if (state === "stopped") update(id, { state: "waiting" });
+  }
+  void sendNext();
+}
+
+export function removeUploads(isRemoved: (upload: QueuedUpload) => boolean): void {
+  for (const upload of useUploads.getState().uploads.filter(isRemoved)) upload.cancellation.abort();
+  setUploads((uploads) => uploads.filter((upload) => !isRemoved(upload)));
+}
+
+export function warnBeforeLeavingUploads(): void {
+  window.addEventListener("beforeunload", (event) => {
+    if (useUploads.getState().uploads.some(isUnderWay)) event.preventDefault();
+  });
+}
