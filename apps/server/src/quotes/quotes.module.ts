@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { QuotesController } from "./quotes.controller";
+import { QuotesRepository } from "./quotes.repository";
 
-@Module({})
+@Module({ controllers: [QuotesController], providers: [QuotesRepository] })
 export class QuotesModule {}

@@ -1,1 +1,2 @@
+export * from "./dailyQuote";
 export * from "./schemas";

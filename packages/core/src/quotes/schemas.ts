@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { pageOf } from "../api/paging";
 import { daySchema, idSchema } from "../api/values";
 
 export const quoteSchema = z.object({
@@ -9,3 +10,8 @@ export const quoteSchema = z.object({
   showOn: daySchema,
 });
 export type Quote = z.infer<typeof quoteSchema>;
+export const quotePageSchema = pageOf(quoteSchema);
+
+/** `date` is the phone's local day. Without it, the server takes its own. */
+export const quoteQuerySchema = z.object({ date: daySchema.optional() });
+export type QuoteQuery = z.infer<typeof quoteQuerySchema>;
