@@ -1,16 +1,30 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
+import { parseAppLink } from "@savana/core";
 import type { Services } from "../services/services";
 import type { RootRoutes } from "./routes";
 
-const PLAYBACK_NOTIFICATION = "trackplayer://notification.click";
+type Navigation = NavigationContainerRef<RootRoutes>;
 
-/** Acts on a link that opened the app. */
-export function openLink(
-  url: string,
-  navigation: NavigationContainerRef<RootRoutes>,
-  services: Services,
-): void {
-  const { item } = services.playback.player.store.getState();
-  if (url === PLAYBACK_NOTIFICATION && item)
-    navigation.navigate("Player", { itemId: item.id, item });
+function openHome(navigation: Navigation): void {
+  const home = { screen: "HomeTab", params: { screen: "Home", pop: true } } as const;
+  navigation.navigate("Tabs", home, { pop: true });
+}
+
+/** Acts on a link that opened the app. Only a widget's Play button starts any sound. */
+export function openLink(url: string, navigation: Navigation, services: Services): void {
+  const link = parseAppLink(url);
+  if (!link) return;
+  if (link.to === "talk") {
+    return navigation.navigate("Player", { itemId: link.itemId, atSec: link.atSec });
+  }
+  // The notification is the sitting's then, and playing a talk would end it.
+  if (navigation.getCurrentRoute()?.name === "Sitting") return;
+
+  const { player, recentTalks } = services.playback;
+  const item = player.store.getState().item ?? recentTalks.last();
+  if (link.to === "home" || !item) return openHome(navigation);
+
+  if (link.to === "play") player.play(item);
+  if (link.to === "pause") player.pause();
+  navigation.navigate("Player", { itemId: item.id, item });
 }

@@ -1,3 +1,4 @@
+export * from "./links";
 export * from "./listeningTime";
 export * from "./resume";
 export * from "./speed";

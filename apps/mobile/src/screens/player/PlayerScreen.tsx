@@ -10,7 +10,7 @@ import { useContentItem } from "../../hooks/library/useContentItem";
 import { useServices } from "../../hooks/useServices";
 
 /** `item` is what the opener knows already, so that the page draws without waiting. */
-type PlayerParams = { itemId: string; item?: ContentSummary };
+type PlayerParams = { itemId: string; item?: ContentSummary; atSec?: number };
 
 export function PlayerScreen({ route: { params } }: StaticScreenProps<PlayerParams>): ReactNode {
   const { recentTalks } = useServices().playback;
