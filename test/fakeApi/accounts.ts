@@ -18,6 +18,8 @@ export type FakeMember = Profile & Tokens;
 interface AccountHelpers {
   /** A new listener, signed in already, unless `fields` say otherwise. */
   addMember(fields?: Partial<Profile>): FakeMember;
+  /** The server's own copy, so that a test can change its role or suspension. */
+  findMember(email: string | undefined): Profile | undefined;
   /** The code in the last mail to this address. */
   lastCodeFor(email: string): string;
   /** Every access token issued so far gets 401 from now on. Refresh tokens stay good. */
@@ -66,9 +68,13 @@ export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
     return { accessToken: issueAccessToken(memberId), refreshToken };
   }
 
+  function findMember(email: string | undefined): Profile | undefined {
+    return [...state.members.values()].find((member) => member.email === email);
+  }
+
   function verify({ email, code }: CodeVerify): SignInReply {
     const language = codes.redeem({ email, code });
-    const known = [...state.members.values()].find((member) => member.email === email);
+    const known = findMember(email);
     const profile =
       known ?? addProfile({ email, language, displayName: NEUTRAL_NAMES[language] }, state);
     return { ...startSignIn(profile.id), profile, isNewAccount: !known };
@@ -112,6 +118,7 @@ export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
         const profile = addProfile(fields, state);
         return { ...profile, ...startSignIn(profile.id) };
       },
+      findMember,
       lastCodeFor: codes.lastCodeFor,
       expireAccessTokens: () => state.accessTokens.clear(),
       endSignIns() {

@@ -1,35 +1,83 @@
 import {
-  type ListeningLog,
-  listeningLogSchema,
-  type MeditationSession,
-  meditationSessionSchema,
-  type Note,
-  noteSchema,
-  type PlaybackState,
-  playbackStateSchema,
-  type ReadingPosition,
-  readingPositionSchema,
+  type EarnedMilestone,
+  earnedMilestoneSchema,
+  mergeRecords,
+  RECORD_SCHEMAS,
+  type RecordKind,
+  type SyncRecords,
 } from "@savana/core";
 import type { StorageArea } from "./storage/storageArea";
-import { SyncedRecords } from "./syncedRecords";
+import type { StoredCollection } from "./storage/storedCollection";
+import { type RecordLayout, SyncedRecords } from "./syncedRecords";
 
-export interface Records {
-  notes: SyncedRecords<Note>;
-  listeningLogs: SyncedRecords<ListeningLog>;
-  meditationSessions: SyncedRecords<MeditationSession>;
-  playbackStates: SyncedRecords<PlaybackState>;
-  readingPositions: SyncedRecords<ReadingPosition>;
+export type RecordsByKind = { [Kind in RecordKind]: SyncedRecords<SyncRecords[Kind]> };
+
+export interface Records extends RecordsByKind {
+  /** By code. The phone awards them and a pull brings the server's, but none is ever pushed. */
+  milestones: StoredCollection<EarnedMilestone>;
 }
 
-const byId = <Value extends { id: string }>(record: Value): string => record.id;
-const byItem = <Value extends { itemId: string }>(record: Value): string => record.itemId;
+type Layouts = { [Kind in RecordKind]: Omit<RecordLayout<SyncRecords[Kind]>, "schema" | "merge"> };
+
+const LAYOUTS: Layouts = {
+  notes: {
+    name: "notes",
+    keyField: "id",
+    fields: [
+      "itemId",
+      "positionSec",
+      "text",
+      "createdAt",
+      "updatedAt",
+      "deletedAt",
+      "itemTitleSi",
+      "itemTitleEn",
+    ],
+    isHistory: true,
+  },
+  listeningLogs: {
+    name: "logs",
+    keyField: "id",
+    fields: ["itemId", "seconds", "day"],
+    isHistory: true,
+  },
+  meditationSessions: {
+    name: "sittings",
+    keyField: "id",
+    fields: ["itemId", "plannedSec", "actualSec", "endedAt", "day"],
+    isHistory: true,
+  },
+  playbackStates: {
+    name: "places",
+    keyField: "itemId",
+    fields: ["positionSec", "completed", "updatedAt", "kind"],
+  },
+  readingPositions: { name: "reading", keyField: "itemId", fields: ["locator", "updatedAt"] },
+};
+
+export function earlierAward(
+  held: EarnedMilestone | undefined,
+  incoming: EarnedMilestone,
+): EarnedMilestone {
+  return held && held.earnedAt <= incoming.earnedAt ? held : incoming;
+}
 
 export function createRecords(storage: StorageArea): Records {
+  function recordsOf<Kind extends RecordKind>(kind: Kind): SyncedRecords<SyncRecords[Kind]> {
+    const layout: Omit<RecordLayout<SyncRecords[Kind]>, "schema" | "merge"> = LAYOUTS[kind];
+    return new SyncedRecords<SyncRecords[Kind]>(storage, {
+      ...layout,
+      schema: RECORD_SCHEMAS[kind],
+      merge: (held, incoming) => mergeRecords(kind, held, incoming),
+    });
+  }
+
   return {
-    notes: new SyncedRecords(storage, "notes", noteSchema, byId),
-    listeningLogs: new SyncedRecords(storage, "logs", listeningLogSchema, byId),
-    meditationSessions: new SyncedRecords(storage, "sittings", meditationSessionSchema, byId),
-    playbackStates: new SyncedRecords(storage, "places", playbackStateSchema, byItem),
-    readingPositions: new SyncedRecords(storage, "reading", readingPositionSchema, byItem),
+    notes: recordsOf("notes"),
+    listeningLogs: recordsOf("listeningLogs"),
+    meditationSessions: recordsOf("meditationSessions"),
+    playbackStates: recordsOf("playbackStates"),
+    readingPositions: recordsOf("readingPositions"),
+    milestones: storage.collection("awards", earnedMilestoneSchema, { merge: earlierAward }),
   };
 }

@@ -1,28 +1,73 @@
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
+import { Signal } from "./signal";
 import type { StorageArea } from "./storage/storageArea";
-import type { StoredCollection } from "./storage/storedCollection";
+import type { CollectionOptions, StoredCollection } from "./storage/storedCollection";
 
 /** The queue is a mark on the record, so one write both saves a change and queues it. */
 export interface SyncEntry<Value> {
   record: Value;
   queued?: true;
+  /** The server would not take this version, so it is on this phone only. */
+  refused?: true;
+}
+
+export interface RecordLayout<Value> {
+  name: string;
+  schema: z.ZodType<Value>;
+  keyField: keyof Value & string;
+  /** The other fields, in the order they are stored in. A new one goes at the end. */
+  fields: (keyof Value & string)[];
+  isHistory?: boolean;
+  merge(held: Value | undefined, incoming: Value): Value;
+}
+
+const MARKS = { synced: 0, queued: 1, refused: 2 };
+
+/** A record is stored as its mark and its values. Field names would double years of history. */
+function listFormat<Value>({
+  keyField,
+  fields,
+}: RecordLayout<Value>): CollectionOptions<SyncEntry<Value>>["format"] {
+  return {
+    pack({ record, queued, refused }) {
+      const settledMark = refused ? MARKS.refused : MARKS.synced;
+      return [queued ? MARKS.queued : settledMark, ...fields.map((field) => record[field])];
+    },
+    unpack(packed, key) {
+      const list = packed as unknown[];
+      const record: Record<string, unknown> = { [keyField]: key };
+      // JSON turns a missing value into null, and the schema turns it back where null is meant.
+      fields.forEach((field, place) => (record[field] = list[place + 1] ?? undefined));
+      if (list[0] === MARKS.queued) return { record, queued: true };
+      return list[0] === MARKS.refused ? { record, refused: true } : { record };
+    },
+  };
 }
 
 /** One kind of record that is written on the phone first and synced afterwards. */
 export class SyncedRecords<Value> {
   readonly entries: StoredCollection<SyncEntry<Value>>;
   readonly store: StoreApi<ReadonlyMap<string, SyncEntry<Value>>>;
+  /** Sent for each change made on this phone, and never for one that a sync or a merge brings. */
+  readonly saved = new Signal<Value>();
 
   constructor(
     ownerStorage: StorageArea,
-    name: string,
-    schema: z.ZodType<Value>,
-    readonly keyOf: (record: Value) => string,
+    private readonly layout: RecordLayout<Value>,
   ) {
-    const entrySchema = z.object({ record: schema, queued: z.literal(true).optional() });
-    this.entries = ownerStorage.collection<SyncEntry<Value>>(name, entrySchema);
+    const mark = z.literal(true).optional();
+    const entrySchema = z.object({ record: layout.schema, queued: mark, refused: mark });
+    this.entries = ownerStorage.collection<SyncEntry<Value>>(layout.name, entrySchema, {
+      format: listFormat(layout),
+      isHistory: layout.isHistory,
+      merge: (held, { record }) => ({ record: layout.merge(held?.record, record), queued: true }),
+    });
     this.store = this.entries.store;
+  }
+
+  keyOf(record: Value): string {
+    return String(record[this.layout.keyField]);
   }
 
   get(key: string): Value | undefined {
@@ -33,8 +78,40 @@ export class SyncedRecords<Value> {
     return this.entries.all().map((entry) => entry.record);
   }
 
+  marked(mark: "queued" | "refused"): Value[] {
+    const entries = this.entries.all().filter((entry) => entry[mark]);
+    return entries.map((entry) => entry.record);
+  }
+
   /** Saves a change made on this phone, and queues it. */
   save(record: Value): void {
     this.entries.put(this.keyOf(record), { record, queued: true });
+    this.saved.send(record);
+  }
+
+  /** Takes pushed versions off the queue. A record that has changed again since stays on it. */
+  settle(pushed: Value[], refusedKeys: (string | null)[]): void {
+    const unchanged = pushed.filter((record) => this.get(this.keyOf(record)) === record);
+    this.write(
+      unchanged.map((record) =>
+        refusedKeys.includes(this.keyOf(record)) ? { record, refused: true } : { record },
+      ),
+    );
+  }
+
+  /** A pulled record replaces this phone's, unless a write of it is queued: then the two merge. */
+  takeIn(pulled: Value[]): void {
+    const changed = pulled.flatMap((record): SyncEntry<Value>[] => {
+      const held = this.entries.get(this.keyOf(record));
+      const entry = held?.queued
+        ? { ...held, record: this.layout.merge(record, held.record) }
+        : { record };
+      return held && this.entries.toJson(held) === this.entries.toJson(entry) ? [] : [entry];
+    });
+    this.write(changed);
+  }
+
+  private write(entries: SyncEntry<Value>[]): void {
+    this.entries.putMany(entries.map((entry) => [this.keyOf(entry.record), entry]));
   }
 }

@@ -34,6 +34,10 @@ export const displayNameSchema = textSchema(DISPLAY_NAME_LIMITS);
 /** A new account's name. Others can see it, so it is never made from the address. */
 export const NEUTRAL_NAMES: Record<Language, string> = { si: "දහම් මිතුරෙක්", en: "Dhamma friend" };
 
+export function isNeutralName(displayName: string): boolean {
+  return Object.values(NEUTRAL_NAMES).includes(displayName);
+}
+
 /** A field that is left out stays as it is. A null `reminderTime` switches the reminder off. */
 export const profileChangesSchema = profileSchema
   .pick({ language: true, reminderTime: true, wifiOnly: true })

@@ -1,5 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
+import { isNeutralName } from "@savana/core";
 import type { ReactNode } from "react";
+import { NameStep } from "../../components/account/NameStep";
+import { useProfile } from "../../hooks/account/useProfile";
 
 export function DisplayNameScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const name = useProfile()?.displayName ?? "";
+  return (
+    <NameStep initialName={isNeutralName(name) ? "" : name} onSaved={() => navigation.goBack()} />
+  );
 }

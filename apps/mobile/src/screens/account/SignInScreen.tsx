@@ -1,5 +1,48 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AddressStep } from "../../components/account/AddressStep";
+import { CodeStep } from "../../components/account/CodeStep";
+import { NameStep } from "../../components/account/NameStep";
+import { Button } from "../../components/common/Button";
+import { useServices } from "../../hooks/useServices";
 
 export function SignInScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account, settings } = useServices();
+  const [step, setStep] = useState<"address" | "code" | "name">("address");
+  const [email, setEmail] = useState("");
+
+  // However the screen is left: going back from the name is still a sign-in.
+  useEffect(() => () => account.releaseHeldAction(), [account]);
+
+  function close(): void {
+    if (settings.hasOnboarded.get()) navigation.goBack();
+    else settings.hasOnboarded.set(true);
+  }
+
+  function askForCode(sentTo: string): void {
+    setEmail(sentTo);
+    setStep("code");
+  }
+
+  switch (step) {
+    case "address":
+      return <AddressStep initialEmail={email} onCodeSent={askForCode} />;
+    case "code":
+      return (
+        <CodeStep
+          email={email}
+          onChangeAddress={() => setStep("address")}
+          onSignedIn={({ isNewAccount }) => (isNewAccount ? setStep("name") : close())}
+        />
+      );
+    case "name":
+      return (
+        <NameStep initialName="" onSaved={close}>
+          <Button label={t("account.nameLater")} variant="plain" size="small" onPress={close} />
+        </NameStep>
+      );
+  }
 }

@@ -1,20 +1,45 @@
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError, isCancel } from "axios";
-import type { z } from "zod";
+import { z } from "zod";
 import { Signal } from "../../stores/signal";
 import type { Clock } from "../clock";
-import { ApiError, toApiError, unreachable } from "./apiError";
+import { ApiError, hasStatus, signInEnded, toApiError, unreachable } from "./apiError";
 
 const DEFAULTS = { timeout: 15_000, transitional: { clarifyTimeoutError: true } };
+
+// These answer everyone alike, so they are never told who asks.
+const PUBLIC_ROUTES = /^\/(auth|content|health|media|quotes|series|topics)\b/;
+
+/** The body of a 204. A Wi-Fi login page is not empty, so it is never taken for one. */
+export const noContentSchema = z.literal("");
+
+export interface Credentials {
+  accessToken(): Promise<string>;
+  /** Gives a token in place of one that the server has refused. */
+  renew(refused: string): Promise<string>;
+}
+
+/** One owner's stay in the app. The guest has no credentials. */
+interface Caller {
+  credentials: Credentials | null;
+}
 
 /** The one way to our server. It checks every reply against its schema, and fails with `ApiError`. */
 export class ApiClient {
   /** After each request: whether our server answered and was able to serve. */
   readonly reached = new Signal<boolean>();
+  /** Sent for a 403, which means that the account's role or suspension has changed. */
+  readonly forbidden = new Signal();
+  private caller: Caller = { credentials: null };
 
   constructor(
     readonly http: AxiosInstance,
     private readonly clock: Clock,
   ) {}
+
+  /** Requests still under way for the last owner then fail, so no reply of theirs reaches the next. */
+  callAs(credentials: Credentials | null): void {
+    this.caller = { credentials };
+  }
 
   urlOf(path: string): string {
     return this.http.getUri({ url: path });
@@ -24,7 +49,38 @@ export class ApiClient {
     return this.request({ url: path, params }, schema);
   }
 
-  async request<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
+  request<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
+    if (PUBLIC_ROUTES.test(request.url ?? "")) return this.send(request, schema);
+    const { caller } = this;
+    return this.sendAs(caller, request, schema).finally(() => this.requirePresent(caller));
+  }
+
+  private async sendAs<Reply>(
+    caller: Caller,
+    request: AxiosRequestConfig,
+    schema: z.ZodType<Reply>,
+  ): Promise<Reply> {
+    if (!caller.credentials) return this.send(request, schema);
+    const sendWith = (token: string): Promise<Reply> => {
+      this.requirePresent(caller);
+      const headers = { ...request.headers, authorization: `Bearer ${token}` };
+      return this.send({ ...request, headers }, schema);
+    };
+
+    const token = await caller.credentials.accessToken();
+    try {
+      return await sendWith(token);
+    } catch (error) {
+      if (!hasStatus(error, 401)) throw error;
+      return sendWith(await caller.credentials.renew(token));
+    }
+  }
+
+  private requirePresent(caller: Caller): void {
+    if (caller !== this.caller) throw signInEnded();
+  }
+
+  private async send<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
     try {
       const response = await this.http.request({ ...DEFAULTS, ...request });
       const reply = schema.safeParse(response.data);
@@ -36,6 +92,7 @@ export class ApiClient {
       const error = isAxiosError(thrown) && !isCancel(thrown) ? toApiError(thrown) : thrown;
       if (error instanceof ApiError) {
         this.reached.send(error.status !== null && error.code !== "unavailable");
+        if (error.status === 403) this.forbidden.send();
       }
       throw error;
     }

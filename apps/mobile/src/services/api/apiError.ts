@@ -22,6 +22,13 @@ export function unreachable(): ApiError {
   return new ApiError(null, { code: "unreachable", message: "Our server did not answer." });
 }
 
+export function signInEnded(): ApiError {
+  return new ApiError(401, {
+    code: "unauthorized",
+    message: "Whoever asked is not signed in now.",
+  });
+}
+
 /** A reply that is not in our error shape came from a proxy or a Wi-Fi login page, not from us. */
 export function toApiError(error: AxiosError): ApiError {
   const { data: body } = errorBodySchema.safeParse(error.response?.data);

@@ -2,6 +2,7 @@ import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/
 import { z } from "zod";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
+import { isPersonal } from "./personalQueries";
 
 const MOST_CHARACTERS = 300_000;
 const MOST_CHARACTERS_EACH = 100_000;
@@ -29,7 +30,9 @@ export class SavedQueries {
   private readonly saved: StoredCollection<SavedQuery>;
 
   constructor(queryClient: QueryClient, ownerStorage: StorageArea) {
-    this.saved = ownerStorage.collection("queries", savedQuerySchema);
+    this.saved = ownerStorage.collection("queries", savedQuerySchema, {
+      merge: (held, guests) => (isPersonal(JSON.parse(guests.hash) as QueryKey) ? held : guests),
+    });
     queryClient.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === "updated" && event.action.type === "success";
       if (hasNewData && event.query.meta?.isSaved) this.save(event.query as Query);

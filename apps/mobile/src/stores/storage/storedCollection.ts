@@ -1,10 +1,21 @@
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+export type StoredEntry = [key: string, json: string];
+
 /** Where a collection's changes go. */
 export interface CollectionWriter {
-  write(entries: [key: string, json: string][]): void;
+  write(entries: StoredEntry[]): void;
   erase(keys: string[]): void;
+}
+
+export interface CollectionOptions<Value> {
+  /** What the account keeps when a guest's record moves to it. Without this, the guest's wins. */
+  merge?(held: Value | undefined, guests: Value): Value | undefined;
+  /** It grows by the day, so at start it is read after the rest, while the app is already drawn. */
+  isHistory?: boolean;
+  /** A shorter form to store in place of the value itself. */
+  format?: { pack(value: Value): unknown; unpack(packed: unknown, key: string): unknown };
 }
 
 /**
@@ -12,21 +23,25 @@ export interface CollectionWriter {
  * One that cannot be read back therefore costs none of the others.
  */
 export class StoredCollection<Value> {
-  readonly store: StoreApi<ReadonlyMap<string, Value>> = createStore<ReadonlyMap<string, Value>>(
-    () => new Map(),
-  );
+  private values: ReadonlyMap<string, Value> = new Map();
+  // Its state is read from `values`, so that every collection can change owner before any announces.
+  readonly store: StoreApi<ReadonlyMap<string, Value>> = {
+    ...createStore(() => this.values),
+    getState: () => this.values,
+  };
 
   constructor(
     private readonly schema: z.ZodType<Value>,
     private readonly writer: CollectionWriter,
+    readonly options: CollectionOptions<Value>,
   ) {}
 
   get(key: string): Value | undefined {
-    return this.store.getState().get(key);
+    return this.values.get(key);
   }
 
   all(): Value[] {
-    return Array.from(this.store.getState().values());
+    return Array.from(this.values.values());
   }
 
   put(key: string, value: Value): void {
@@ -34,31 +49,71 @@ export class StoredCollection<Value> {
   }
 
   putMany(entries: [key: string, value: Value][]): void {
-    if (entries.length === 0) return;
-    const next = new Map(this.store.getState());
-    for (const [key, value] of entries) next.set(key, value);
-    this.writer.write(entries.map(([key, value]) => [key, JSON.stringify(value)]));
-    this.store.setState(next, true);
+    this.write(entries);
+    this.announce();
   }
 
   remove(keys: string[]): void {
     if (keys.length === 0) return;
-    const next = new Map(this.store.getState());
+    const next = new Map(this.values);
     for (const key of keys) next.delete(key);
+    this.values = next;
     this.writer.erase(keys);
-    this.store.setState(next, true);
+    this.announce();
+  }
+
+  /** Tells the store's listeners, if anything has changed since they were last told. */
+  announce(): void {
+    this.store.setState(this.values, true);
   }
 
   /** Replaces what is in memory with what was read from the phone. */
-  restore(entries: [key: string, json: string][]): void {
-    const restored = new Map<string, Value>();
+  restore(entries: StoredEntry[]): void {
+    this.values = this.parse(entries);
+  }
+
+  /** Restores an account's records, and merges the guest's, which were in memory, into them. */
+  restoreAndMerge(entries: StoredEntry[]): void {
+    const { merge = (_held, guests) => guests } = this.options;
+    const guestEntries = Array.from(this.values);
+    this.restore(entries);
+    this.write(
+      guestEntries.flatMap<[string, Value]>(([key, guests]) => {
+        const merged = merge(this.get(key), guests);
+        return merged === undefined ? [] : [[key, merged]];
+      }),
+    );
+  }
+
+  /** Adds records that were read late. One that was written meanwhile is newer, and stays. */
+  fillIn(older: Iterable<[string, Value]>): void {
+    this.values = new Map([...older, ...this.values]);
+  }
+
+  parse(entries: StoredEntry[]): Map<string, Value> {
+    const { format } = this.options;
+    const parsed = new Map<string, Value>();
     for (const [key, json] of entries) {
       try {
-        restored.set(key, this.schema.parse(JSON.parse(json)));
+        const stored: unknown = JSON.parse(json);
+        parsed.set(key, this.schema.parse(format ? format.unpack(stored, key) : stored));
       } catch {
         // An unreadable record is left where it is, in case a later release can read it.
       }
     }
-    this.store.setState(restored, true);
+    return parsed;
+  }
+
+  toJson(value: Value): string {
+    const { format } = this.options;
+    return JSON.stringify(format ? format.pack(value) : value);
+  }
+
+  private write(entries: [key: string, value: Value][]): void {
+    if (entries.length === 0) return;
+    const next = new Map(this.values);
+    for (const [key, value] of entries) next.set(key, value);
+    this.values = next;
+    this.writer.write(entries.map(([key, value]) => [key, this.toJson(value)]));
   }
 }

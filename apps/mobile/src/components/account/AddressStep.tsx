@@ -1,0 +1,59 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { codeRequestSchema } from "@savana/core";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../hooks/useServices";
+import { Button } from "../common/Button";
+import { TextField } from "../common/TextField";
+import { AccountPage } from "./AccountPage";
+import { RequestProblem } from "./RequestProblem";
+
+interface AddressStepProps {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+}
+
+export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const request = useMutation({ mutationFn: (email: string) => account.requestCode(email) });
+  const submit = handleSubmit(({ email }) => {
+    if (!request.isPending) request.mutate(email, { onSuccess: () => onCodeSent(email) });
+  });
+
+  return (
+    <AccountPage
+      title={t("account.signIn")}
+      scene="lotus"
+      heading={t("signIn.addressHeading")}
+      message={t("signIn.addressMessage")}
+    >
+      <TextField
+        control={control}
+        name="email"
+        label={t("signIn.email")}
+        invalidMessage={t("signIn.invalidEmail")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onSubmitEditing={() => void submit()}
+      />
+      <RequestProblem error={request.error} />
+      <Button
+        label={t("signIn.sendCode")}
+        isBusy={request.isPending}
+        onPress={() => void submit()}
+      />
+    </AccountPage>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { errorMessage } from "../../i18n/errorMessage";
+import { ApiError } from "../../services/api/apiError";
+import { Text } from "../common/Text";
+
+/** Why the last request failed, in a line above the button that tries again. */
+export function RequestProblem({ error }: { error: Error | null }): ReactNode {
+  const { t, i18n } = useTranslation();
+  if (!error) return null;
+  const code = error instanceof ApiError && error.code;
+  return (
+    <Text role="alert" aria-live="polite" variant="secondary" tone="danger">
+      {code === "wrong_code" || code === "mail_unavailable"
+        ? t(`signIn.${code}`)
+        : errorMessage(error, i18n)}
+    </Text>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatDate } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { useStore } from "zustand";
+import { colors } from "../../constants/colors";
+import { useUnsynced } from "../../hooks/account/useUnsynced";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useNow } from "../../hooks/useNow";
+import { useServices } from "../../hooks/useServices";
+import { useStoredValue } from "../../hooks/useStored";
+import { Icon } from "../common/Icon";
+import { ListRow } from "../common/ListRow";
+
+function useLastSynced(): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const syncedAtMs = useStoredValue(useServices().account.sync.lastSyncedAtMs);
+  const today = useNow((nowMs) => formatDate(nowMs, language));
+  if (syncedAtMs === null) return t("sync.never");
+  const date = formatDate(syncedAtMs, language);
+  const time = formatDate(syncedAtMs, language, "time");
+  return date === today ? t("sync.lastToday", { time }) : t("sync.lastOn", { date });
+}
+
+/** When the account last synced and what is waiting. Pressing it syncs now. */
+export function SyncRow(): ReactNode {
+  const { t } = useTranslation();
+  const { account, connection, overlays } = useServices();
+  const status = useStore(account.sync.status);
+  const isOnline = useIsOnline();
+  const lastSynced = useLastSynced();
+  const { waitingNotes, waitingOthers, refused } = useUnsynced();
+  const isWaiting = waitingNotes + waitingOthers > 0;
+
+  const lines = [
+    waitingNotes > 0 && t("sync.waitingNotes", { count: waitingNotes }),
+    waitingOthers > 0 && t("sync.waitingOthers", { count: waitingOthers }),
+    refused > 0 && t("sync.refused", { count: refused }),
+    lastSynced,
+  ];
+
+  async function syncNow(): Promise<void> {
+    await account.sync.now();
+    if (!connection.isOnline) overlays.toast(t("errors.unreachable"));
+    else if (account.sync.status.getState() === "failed") overlays.toast(t("errors.unavailable"));
+  }
+
+  const waitingLabel = isOnline ? t("sync.waiting") : t("sync.waitingForConnection");
+  return (
+    <ListRow
+      icon={isWaiting ? "cloud-clock-outline" : "cloud-check-outline"}
+      label={isWaiting ? waitingLabel : t("sync.saved")}
+      hint={lines.filter(Boolean).join("\n")}
+      trailing={
+        status === "syncing" ? (
+          <ActivityIndicator color={colors.progress} aria-label={t("sync.syncing")} />
+        ) : (
+          <Icon name="refresh" tone="muted" label={t("sync.now")} />
+        )
+      }
+      onPress={() => void syncNow()}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { type Tokens, tokensSchema } from "@savana/core";
+import { z } from "zod";
+import type { Secrets } from "../../device/device";
+import { refreshTokens, revokeTokens } from "../api/accountApi";
+import type { ApiClient, Credentials } from "../api/apiClient";
+import { hasStatus, signInEnded } from "../api/apiError";
+
+const KEY = "tokens";
+const storedSchema = tokensSchema.extend({ accountId: z.string() });
+
+export function storeTokens(secrets: Secrets, accountId: string, tokens: Tokens): Promise<void> {
+  return secrets.set(KEY, JSON.stringify(storedSchema.parse({ ...tokens, accountId })));
+}
+
+/** One that cannot be removed does no harm: only the phone's own storage says who is signed in. */
+export async function forgetTokens(secrets: Secrets): Promise<void> {
+  await secrets.remove(KEY).catch(() => undefined);
+}
+
+interface SessionParts {
+  accountId: string;
+  api: ApiClient;
+  secrets: Secrets;
+  /** The server refused the refresh token, or the phone no longer has one. */
+  onLost(): void;
+}
+
+/** One account's tokens, from signing in or starting the app until it leaves. */
+export class Session implements Credentials {
+  private tokens: Tokens | null = null;
+  private refreshing: Promise<Tokens> | null = null;
+  private hasEnded = false;
+
+  constructor(private readonly parts: SessionParts) {}
+
+  async accessToken(): Promise<string> {
+    return (await this.heldTokens()).accessToken;
+  }
+
+  /** Requests refused together share one refresh, and one refused late takes its result. */
+  async renew(refused: string): Promise<string> {
+    const { accessToken, refreshToken } = await this.heldTokens();
+    if (accessToken !== refused) return accessToken;
+    this.refreshing ??= this.refresh(refreshToken).finally(() => (this.refreshing = null));
+    return (await this.refreshing).accessToken;
+  }
+
+  /** The server is told if it can be reached. If not, it holds a token that nobody has any more. */
+  end(): void {
+    this.hasEnded = true;
+    if (this.tokens) revokeTokens(this.parts.api, this.tokens.refreshToken).catch(() => undefined);
+    this.tokens = null;
+  }
+
+  /** A keychain that fails to answer signs nobody out. The next request asks it again. */
+  private async heldTokens(): Promise<Tokens> {
+    if (this.tokens) return this.tokens;
+    const json = await this.parts.secrets.get(KEY);
+    this.requireOpen();
+    const stored = storedSchema.safeParse(JSON.parse(json ?? "null")).data;
+    if (stored?.accountId !== this.parts.accountId) return this.lose();
+    return (this.tokens ??= stored);
+  }
+
+  /** The new token is stored before it is used, since using it ends the old one. */
+  private async refresh(refreshToken: string): Promise<Tokens> {
+    const { accountId, api, secrets } = this.parts;
+    const tokens = await refreshTokens(api, refreshToken).catch((error: unknown) => {
+      this.requireOpen();
+      if (hasStatus(error, 401)) return this.lose();
+      throw error;
+    });
+    this.requireOpen();
+    await storeTokens(secrets, accountId, tokens);
+    this.requireOpen();
+    return (this.tokens = tokens);
+  }
+
+  private requireOpen(): void {
+    if (this.hasEnded) throw signInEnded();
+  }
+
+  private lose(): never {
+    this.hasEnded = true;
+    this.tokens = null;
+    this.parts.onLost();
+    throw signInEnded();
+  }
+}
