@@ -6,6 +6,9 @@ import type { ApiClient } from "./api/apiClient";
 
 const FIRST_PROBE_MS = 2000;
 const SLOWEST_PROBE_MS = 30_000;
+// A little longer than a request may take.
+const TRUST_AN_ANSWER_MS = 20_000;
+const FORGET_A_FAILURE_MS = 60_000;
 const healthSchema = z.object({ status: z.literal("ok") });
 
 interface ConnectionState extends NetworkState {
@@ -13,6 +16,10 @@ interface ConnectionState extends NetworkState {
   isOnline: boolean;
 }
 
+/**
+ * Screens change with `isOnline`, so it must not flap. Only an answer from our server turns it on.
+ * A request lost just after an answer turns it off only if the probe that follows is lost too.
+ */
 export class Connection {
   // Metered until the phone says otherwise, so that no download starts on a guess.
   readonly store = createStore<ConnectionState>(() => ({
@@ -20,7 +27,11 @@ export class Connection {
     isMetered: true,
     isOnline: true,
   }));
+  /** The server answers again after any failure, so what failed is worth trying again. */
   readonly cameOnline = new Signal();
+  private hasFailed = false;
+  private answeredAtMs = 0;
+  private failedAtMs = 0;
   private probeTimer?: ReturnType<typeof setTimeout>;
   private probeDelayMs = FIRST_PROBE_MS;
 
@@ -28,14 +39,10 @@ export class Connection {
     device: Device,
     private readonly api: ApiClient,
   ) {
-    api.reached.subscribe((wasReached) => this.setOnline(wasReached));
-    device.network.watch((network) => {
-      const wasConnected = this.store.getState().isConnected;
-      this.store.setState(network);
-      if (network.isConnected !== wasConnected) this.setOnline(network.isConnected);
-    });
+    api.reached.subscribe((wasReached) => (wasReached ? this.onAnswer() : this.onFailure()));
+    device.network.watch((network) => this.onNetwork(network));
     device.lifecycle.onForegroundChange((isForeground) => {
-      if (isForeground && !this.isOnline) void this.check();
+      if (isForeground && this.hasFailed) void this.check();
     });
   }
 
@@ -43,18 +50,39 @@ export class Connection {
     return this.store.getState().isOnline;
   }
 
-  /** Asks the server now. The answer arrives through `api.reached`. */
+  /** Asks the server now. Once it resolves, `isOnline` holds the answer. */
   async check(): Promise<void> {
+    this.answeredAtMs = 0;
     await this.api.get("/health", healthSchema).catch(() => undefined);
   }
 
-  private setOnline(isOnline: boolean): void {
-    if (isOnline) this.stopProbing();
-    else if (this.store.getState().isConnected) this.probeLater();
+  private onNetwork(network: NetworkState): void {
+    this.store.setState({ ...network, isOnline: this.isOnline && network.isConnected });
+    this.stopProbing();
+    this.probeDelayMs = FIRST_PROBE_MS;
+    if (!network.isConnected) this.hasFailed = true;
+    else if (this.hasFailed) void this.check();
+  }
 
-    if (isOnline === this.isOnline) return;
-    this.store.setState({ isOnline });
-    if (isOnline) this.cameOnline.send();
+  private onAnswer(): void {
+    this.answeredAtMs = Date.now();
+    if (!this.hasFailed) return;
+    this.hasFailed = false;
+    this.stopProbing();
+    this.store.setState({ isOnline: true });
+    this.cameOnline.send();
+  }
+
+  private onFailure(): void {
+    const nowMs = Date.now();
+    if (nowMs - this.failedAtMs > FORGET_A_FAILURE_MS) this.probeDelayMs = FIRST_PROBE_MS;
+    this.failedAtMs = nowMs;
+    this.hasFailed = true;
+    const { isConnected } = this.store.getState();
+    if (isConnected) this.probeLater();
+    if (!isConnected || nowMs - this.answeredAtMs > TRUST_AN_ANSWER_MS) {
+      this.store.setState({ isOnline: false });
+    }
   }
 
   private probeLater(): void {
@@ -68,6 +96,5 @@ export class Connection {
   private stopProbing(): void {
     clearTimeout(this.probeTimer);
     this.probeTimer = undefined;
-    this.probeDelayMs = FIRST_PROBE_MS;
   }
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useRevealSelected } from "../../hooks/useRevealSelected";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -15,9 +16,11 @@ export function UnderlineTabs<Key extends string>({
   selected,
   onSelect,
 }: UnderlineTabsProps<Key>): ReactNode {
+  const { scroller, onChoiceLayout } = useRevealSelected(selected);
   return (
     <View role="tablist" className="border-b border-control">
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -29,6 +32,7 @@ export function UnderlineTabs<Key extends string>({
             role="tab"
             aria-selected={key === selected}
             onPress={() => onSelect(key)}
+            onLayout={(event) => onChoiceLayout(key, event)}
             className="min-w-target px-2.5"
           >
             <View

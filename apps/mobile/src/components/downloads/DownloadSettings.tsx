@@ -1,5 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatBytes } from "@savana/core";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useDownloads } from "../../hooks/downloads/useDownloads";
+import { useServices } from "../../hooks/useServices";
+import { useStoredValue } from "../../hooks/useStored";
+import { ListRow } from "../common/ListRow";
+import { RowGroup } from "../common/RowGroup";
+import { ToggleRow } from "../common/ToggleRow";
 
 export function DownloadSettings(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { wifiOnly } = useServices().settings;
+  const size = useDownloads((downloads) => formatBytes(downloads.usedBytes()));
+  return (
+    <RowGroup title={t("downloads.title")}>
+      <ToggleRow
+        icon="wifi"
+        label={t("downloads.wifiOnly")}
+        hint={t("downloads.wifiOnlyHint")}
+        isOn={useStoredValue(wifiOnly)}
+        onChange={(isOn) => wifiOnly.set(isOn)}
+      />
+      <ListRow
+        icon="tray-arrow-down"
+        label={t("downloads.manage")}
+        hint={t("downloads.used", { size })}
+        onPress={() => navigation.navigate("Downloads")}
+      />
+    </RowGroup>
+  );
 }

@@ -1,13 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ContentKind, ContentSummary } from "@savana/core";
 import type { ReactNode } from "react";
 import { useLibrary } from "../../hooks/library/useLibrary";
+import { useOpenLibrary } from "../../hooks/library/useOpenLibrary";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import type { PagedItems } from "../../hooks/usePagedQuery";
 import { ErrorState } from "../common/ErrorState";
 import { SectionHeading } from "../common/SectionHeading";
 import { SkeletonRows } from "../common/SkeletonRows";
 import { ItemRow } from "../library/ItemRow";
 import { NothingPublished } from "../library/NothingPublished";
+import { DownloadedItems } from "./DownloadedItems";
 
 const ROWS_SHOWN = 4;
 
@@ -25,19 +27,16 @@ interface NewItemsProps {
   isOptional?: boolean;
 }
 
+/** Nothing is new while offline, so the downloads take the place of the shelves. */
 export function NewItems({ kind, title, isOptional }: NewItemsProps): ReactNode {
-  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const openLibrary = useOpenLibrary();
   const list = useLibrary({ kind });
-  if (isOptional && !list.items?.length) return null;
-
-  const openLibrary = (): void =>
-    navigation.navigate("Tabs", {
-      screen: "LibraryTab",
-      params: { screen: "Library", params: { kind }, pop: true },
-    });
+  if (isOptional && (!isOnline || !list.items?.length)) return null;
+  if (!isOnline) return <DownloadedItems count={ROWS_SHOWN} />;
   return (
     <>
-      <SectionHeading title={title} onSeeAll={openLibrary} />
+      <SectionHeading title={title} onSeeAll={() => openLibrary(kind)} />
       <NewestRows list={list} />
     </>
   );

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCENES } from "../../constants/scenes";
-import { useServices } from "../../hooks/useServices";
+import { useDownloads } from "../../hooks/downloads/useDownloads";
 
 interface CoverProps {
   item: Pick<ContentSummary, "id" | "coverKey">;
@@ -13,7 +13,7 @@ interface CoverProps {
 
 /** An item's cover. Its scene stands in while that loads, and for good if it has none. */
 export function Cover({ item, className }: CoverProps): ReactNode {
-  const url = useServices().downloads.coverUrl(item);
+  const url = useDownloads((downloads) => downloads.coverUrl(item));
   const { picture } = SCENES[sceneFor(item.id)];
   return (
     <View aria-hidden className={`overflow-hidden bg-soft ${className}`}>

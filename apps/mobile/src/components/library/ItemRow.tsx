@@ -15,14 +15,34 @@ interface ItemRowProps {
   item: ContentSummary;
   /** In place of opening the item's page. */
   onPress?(): void;
+  /** In place of all that is under the title. */
+  details?: ReactNode;
+  /** In place of the downloaded mark. */
+  badge?: ReactNode;
   /** In place of the play button. */
   trailing?: ReactNode;
 }
 
-export function ItemRow({ item, onPress, trailing }: ItemRowProps): ReactNode {
+function ItemDetails({ item, badge }: Pick<ItemRowProps, "item" | "badge">): ReactNode {
+  const language = useLanguage();
+  return (
+    <>
+      {item.speaker !== "" && (
+        <Text variant="secondary" tone="muted" numberOfLines={2}>
+          {inLanguage(item, "speaker", language)}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        {isAudioKind(item.kind) ? <TalkFacts item={item} /> : <ReadingFacts item={item} />}
+        {badge ?? <DownloadBadge item={item} />}
+      </View>
+    </>
+  );
+}
+
+export function ItemRow({ item, onPress, details, badge, trailing }: ItemRowProps): ReactNode {
   const language = useLanguage();
   const openItem = useOpenItem();
-  const isAudio = isAudioKind(item.kind);
   return (
     <View className="flex-row items-center gap-2 px-gutter py-2">
       <Touchable
@@ -34,18 +54,10 @@ export function ItemRow({ item, onPress, trailing }: ItemRowProps): ReactNode {
           <Text strong numberOfLines={3}>
             {inLanguage(item, "title", language)}
           </Text>
-          {item.speaker !== "" && (
-            <Text variant="secondary" tone="muted" numberOfLines={2}>
-              {inLanguage(item, "speaker", language)}
-            </Text>
-          )}
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            {isAudio ? <TalkFacts item={item} /> : <ReadingFacts item={item} />}
-            <DownloadBadge item={item} />
-          </View>
+          {details ?? <ItemDetails item={item} badge={badge} />}
         </View>
       </Touchable>
-      {trailing === undefined ? isAudio && <PlayItemButton item={item} /> : trailing}
+      {trailing === undefined ? isAudioKind(item.kind) && <PlayItemButton item={item} /> : trailing}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useLanguage } from "../../hooks/useLanguage";
+import { useRevealSelected } from "../../hooks/useRevealSelected";
 import { Pill } from "../common/Pill";
 
 interface TopicFilterProps {
@@ -14,27 +15,26 @@ interface TopicFilterProps {
 export function TopicFilter({ topics, selected, onSelect }: TopicFilterProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { scroller, onChoiceLayout } = useRevealSelected(selected);
   if (topics.length === 0) return null;
+
+  const choices = [
+    { name: undefined, label: t("library.allTopics") },
+    ...topics.map((topic) => ({ name: topic.name, label: inLanguage(topic, "name", language) })),
+  ];
   return (
     <View role="radiogroup">
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-gutter py-1.5"
       >
-        <Pill
-          label={t("library.allTopics")}
-          isSelected={!selected}
-          onPress={() => onSelect(undefined)}
-        />
-        {topics.map((topic) => (
-          <Pill
-            key={topic.name}
-            label={inLanguage(topic, "name", language)}
-            isSelected={topic.name === selected}
-            onPress={() => onSelect(topic.name)}
-          />
+        {choices.map(({ name, label }) => (
+          <View key={name ?? ""} onLayout={(event) => onChoiceLayout(name, event)}>
+            <Pill label={label} isSelected={name === selected} onPress={() => onSelect(name)} />
+          </View>
         ))}
       </ScrollView>
     </View>

@@ -1,16 +1,51 @@
-import type { ContentItem } from "@savana/core";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { ContentItem, ContentSummary } from "@savana/core";
+import { type QueryClient, useQuery } from "@tanstack/react-query";
+import { ApiError, hasStatus } from "../../services/api/apiError";
 import { fetchContentItem } from "../../services/api/contentApi";
+import { useDownloads } from "../downloads/useDownloads";
+import type { Pages } from "../usePagedQuery";
 import { useServices } from "../useServices";
 
-export function useContentItem(itemId: string): UseQueryResult<ContentItem> {
-  const { api, playback, savedQueries } = useServices();
-  return useQuery({
-    ...savedQueries.options<ContentItem>(["content", "item", itemId]),
+const WITHDRAWN = new ApiError(404, { code: "not_found", message: "This item is not published." });
+
+interface ContentItemResult {
+  data: ContentItem | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+function dropFromLists(queryClient: QueryClient, itemId: string): void {
+  queryClient.setQueriesData<Pages<ContentSummary>>({ queryKey: ["content", "list"] }, (list) => {
+    if (!list?.pages.some((page) => page.items.some(({ id }) => id === itemId))) return undefined;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items.filter(({ id }) => id !== itemId),
+    }));
+    return { ...list, pages };
+  });
+}
+
+/** A downloaded item is answered from its copy, whatever the server says. */
+export function useContentItem(itemId: string): ContentItemResult {
+  const { api, downloads, playback, queryClient, savedQueries } = useServices();
+  const downloaded = useDownloads(() => downloads.keptItem(itemId));
+  const { data, error, refetch } = useQuery({
+    ...savedQueries.options<ContentItem | null>(["content", "item", itemId]),
     queryFn: async () => {
-      const item = await fetchContentItem(api, itemId);
-      playback.refresh(item);
-      return item;
+      try {
+        const item = await fetchContentItem(api, itemId);
+        downloads.refresh(item);
+        playback.refresh(downloads.asKept(item));
+        return item;
+      } catch (thrown) {
+        if (!hasStatus(thrown, 404)) throw thrown;
+        dropFromLists(queryClient, itemId);
+        // As an answer it replaces the saved reply, which an error would leave showing.
+        return null;
+      }
     },
   });
+
+  if (downloaded) return { data: downloaded, error: null, refetch };
+  return data === null ? { data: undefined, error: WITHDRAWN, refetch } : { data, error, refetch };
 }

@@ -1,29 +1,48 @@
 import type { ContentKind, ContentSummary, Label } from "@savana/core";
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { fetchContentPage, fetchTopics } from "../../services/api/contentApi";
+import { filterItems, type LibraryFilter, topicsOf } from "../../services/library/offlineLibrary";
+import { useAvailableItems, useDownloadedItems } from "../downloads/useDownloads";
+import { useIsOnline } from "../useIsOnline";
 import { type PagedItems, usePagedQuery } from "../usePagedQuery";
 import { useServices } from "../useServices";
 
-export interface LibraryFilter {
-  kind: ContentKind;
-  q?: string;
-  topic?: string;
-}
-
-export function useLibrary(filter: LibraryFilter): PagedItems<ContentSummary> {
-  const { api } = useServices();
-  return usePagedQuery({
-    queryKey: ["content", "list", filter],
-    fetchPage: (cursor) => fetchContentPage(api, { ...filter, cursor }),
-    isSaved: !filter.q && !filter.topic,
+/** The server's library, or while offline the downloads. */
+export function useLibrary({ kind, q, topic }: LibraryFilter): PagedItems<ContentSummary> {
+  const { api, connection } = useServices();
+  const isOnline = useIsOnline();
+  const published = usePagedQuery({
+    queryKey: ["content", "list", { kind, q, topic }],
+    fetchPage: (cursor) => fetchContentPage(api, { kind, q, topic, cursor }),
+    isSaved: !q && !topic,
+    enabled: isOnline,
   });
+  const publishedItems = useAvailableItems(published.items);
+  const downloaded = useDownloadedItems();
+  const offlineItems = useMemo(
+    () => (isOnline ? [] : filterItems(downloaded, { kind, q, topic })),
+    [downloaded, isOnline, kind, q, topic],
+  );
+
+  if (isOnline) return { ...published, items: published.items && publishedItems };
+  return {
+    items: offlineItems,
+    error: null,
+    hasMore: false,
+    loadMore: () => undefined,
+    refresh: () => connection.check(),
+  };
 }
 
 export function useTopics(kind: ContentKind): Label[] {
   const { api, savedQueries } = useServices();
+  const isOnline = useIsOnline();
+  const downloaded = useDownloadedItems();
   const { data } = useQuery({
     ...savedQueries.options<Label[]>(["content", "topics", kind]),
     queryFn: () => fetchTopics(api, kind),
+    enabled: isOnline,
   });
-  return data ?? [];
+  return isOnline ? (data ?? []) : topicsOf(downloaded, kind);
 }

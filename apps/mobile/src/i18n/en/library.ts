@@ -16,6 +16,10 @@ export const library = {
   noMatchesHint:
     "Try fewer words, or look under another tab. You can type Sinhala in English letters.",
   showAll: "Show everything",
+  offline: "Showing what you have downloaded.",
+  nothingDownloaded: "Nothing downloaded here",
+  articlesOffline: "Articles need a connection",
+  nothingDownloadedHint: "The whole library will be back once you are connected.",
   completed: "Finished",
   playItem: "Play {{title}}",
   pauseItem: "Pause {{title}}",

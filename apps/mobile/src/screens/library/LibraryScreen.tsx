@@ -2,16 +2,15 @@ import { CommonActions, type StaticScreenProps, useNavigation } from "@react-nav
 import { CONTENT_KINDS, type ContentKind } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/common/EmptyState";
-import { PagedList } from "../../components/common/PagedList";
+import { IconButton } from "../../components/common/IconButton";
 import { Screen } from "../../components/common/Screen";
 import { SearchField } from "../../components/common/SearchField";
 import { TabHeader } from "../../components/common/TabHeader";
 import { UnderlineTabs } from "../../components/common/UnderlineTabs";
-import { ItemRow } from "../../components/library/ItemRow";
-import { NothingPublished } from "../../components/library/NothingPublished";
+import { LibraryResults } from "../../components/library/LibraryResults";
 import { TopicFilter } from "../../components/library/TopicFilter";
-import { useLibrary, useTopics } from "../../hooks/library/useLibrary";
+import { useTopics } from "../../hooks/library/useLibrary";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSettledValue } from "../../hooks/useSettledValue";
 
 export function LibraryScreen({
@@ -19,6 +18,7 @@ export function LibraryScreen({
 }: StaticScreenProps<{ kind: ContentKind } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const kind = route.params?.kind ?? "talk";
   const [search, setSearch] = useState("");
   const [chosenTopic, setChosenTopic] = useState<string>();
@@ -27,28 +27,21 @@ export function LibraryScreen({
   // A topic chosen under another tab may have nothing under this one.
   const topic = topics.find(({ name }) => name === chosenTopic)?.name;
   const query = useSettledValue(search.trim()) || undefined;
-  const list = useLibrary({ kind, topic, q: query });
 
   function clearFilters(): void {
     setSearch("");
     setChosenTopic(undefined);
   }
 
-  const empty =
-    query || topic ? (
-      <EmptyState
-        scene="lotus"
-        title={t("library.noMatches")}
-        message={t("library.noMatchesHint")}
-        action={{ label: t("library.showAll"), onPress: clearFilters }}
-      />
-    ) : (
-      <NothingPublished onCheckAgain={list.refresh} />
-    );
-
   return (
     <Screen>
-      <TabHeader title={t("library.title")} />
+      <TabHeader title={t("library.title")}>
+        <IconButton
+          icon="tray-arrow-down"
+          label={t("downloads.title")}
+          onPress={() => navigation.navigate("Downloads")}
+        />
+      </TabHeader>
       <SearchField label={t("library.search")} value={search} onChange={setSearch} />
       <UnderlineTabs
         tabs={CONTENT_KINDS.map((key) => ({ key, label: t(`library.kinds.${key}`) }))}
@@ -56,13 +49,11 @@ export function LibraryScreen({
         onSelect={(selected) => navigation.dispatch(CommonActions.setParams({ kind: selected }))}
       />
       <TopicFilter topics={topics} selected={topic} onSelect={setChosenTopic} />
-      <PagedList
-        // A new list starts at its top.
-        key={[kind, topic, query].join()}
-        list={list}
-        empty={empty}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ItemRow item={item} />}
+      <LibraryResults
+        // Another tab, or the change between library and downloads, starts a list afresh.
+        key={[kind, isOnline].join()}
+        filter={{ kind, topic, q: query }}
+        onClearFilters={clearFilters}
       />
     </Screen>
   );

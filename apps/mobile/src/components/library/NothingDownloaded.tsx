@@ -1,0 +1,25 @@
+import type { ContentKind } from "@savana/core";
+import { type ReactNode, useTransition } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../hooks/useServices";
+import { EmptyState } from "../common/EmptyState";
+
+/** An empty list while offline. */
+export function NothingDownloaded({ kind }: { kind?: ContentKind }): ReactNode {
+  const { t } = useTranslation();
+  const { connection } = useServices();
+  const [isChecking, startChecking] = useTransition();
+  return (
+    <EmptyState
+      scene="forest"
+      title={t(kind === "article" ? "library.articlesOffline" : "library.nothingDownloaded")}
+      message={t("library.nothingDownloadedHint")}
+      action={{
+        label: t("library.checkAgain"),
+        icon: "refresh",
+        isBusy: isChecking,
+        onPress: () => startChecking(() => connection.check()),
+      }}
+    />
+  );
+}

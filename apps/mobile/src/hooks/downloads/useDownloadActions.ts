@@ -1,0 +1,50 @@
+import { type ContentSummary, formatBytes } from "@savana/core";
+import { useTranslation } from "react-i18next";
+import type { SheetAction } from "../../components/common/ActionSheet";
+import { useServices } from "../useServices";
+import { useDownloadProgress, useDownloads } from "./useDownloads";
+
+/** The one thing that would move these downloads on, if there is one. */
+export function useNextStep(items: ContentSummary[]): SheetAction | null {
+  const { t } = useTranslation();
+  const { downloads } = useServices();
+  const { status, bytes, receivedBytes } = useDownloadProgress(items);
+  const outdated = useDownloads(() =>
+    items.map((item) => downloads.copyOf(item.id)).find((copy) => copy?.newerBytes),
+  );
+
+  if (status === "waitingForWifi") {
+    return {
+      icon: "signal-cellular-3",
+      label: t("downloads.useMobileData", { size: formatBytes(bytes - receivedBytes) }),
+      onPress: () => downloads.allowMobileData(items),
+    };
+  }
+  if (status === "failed" || status === "noSpace") {
+    return { icon: "refresh", label: t("common.retry"), onPress: () => downloads.retry(items) };
+  }
+  if (status === "done" && outdated?.newerBytes) {
+    return {
+      icon: "update",
+      label: t("downloads.getNewVersion", { size: formatBytes(outdated.newerBytes) }),
+      onPress: () => void downloads.addNewVersion(outdated.item.id),
+    };
+  }
+  return null;
+}
+
+/** Asks first, because a download costs data and an unpublished one cannot be had again. */
+export function useDeleteDownloads(): (items: ContentSummary[], question: string) => void {
+  const { t } = useTranslation();
+  const { downloads, overlays } = useServices();
+  return async (items, question) => {
+    const size = formatBytes(downloads.progressOf(items).receivedBytes);
+    const isConfirmed = await overlays.confirm({
+      title: question,
+      message: t("downloads.deleteHint", { size }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await downloads.remove(items);
+  };
+}
