@@ -42,9 +42,11 @@ function exchange(config: InternalAxiosRequestConfig, wire: Wire): Promise<WireR
 export function createFakeHttp(wire: Wire): AxiosInstance {
   async function adapter(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const { status, body, headers = {} } = await exchange(config, wire);
-    const data: unknown = JSON.parse(JSON.stringify(body ?? ""));
+    const data: unknown =
+      config.responseType === "arraybuffer" ? body : JSON.parse(JSON.stringify(body ?? ""));
     const response = { status, statusText: "", headers, data, config };
-    if (status >= 400) throw new AxiosError("Refused", "ERR_BAD_RESPONSE", config, null, response);
+    if (!config.validateStatus?.(status))
+      throw new AxiosError("Refused", "ERR_BAD_RESPONSE", config, null, response);
     return response;
   }
   return axios.create({ baseURL: API_URL, adapter });

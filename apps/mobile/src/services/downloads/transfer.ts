@@ -124,7 +124,7 @@ export class Transfer {
   private wait(delayMs: number): Promise<void> {
     return new Promise((resolve) => {
       setTimeout(resolve, delayMs);
-      this.stopper.signal.addEventListener("abort", () => resolve());
+      this.stopper.signal.onabort = () => resolve();
     });
   }
 }
