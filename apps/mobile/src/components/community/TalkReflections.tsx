@@ -1,6 +1,54 @@
-import type { ContentSummary } from "@savana/core";
+import { useNavigation } from "@react-navigation/native";
+import { type ContentSummary, isNearEnd } from "@savana/core";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useCanRespond } from "../../hooks/community/useCanRespond";
+import { useFeed } from "../../hooks/community/useFeed";
+import { useServices } from "../../hooks/useServices";
+import { Button } from "../common/Button";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { Text } from "../common/Text";
+import { MoreOfList } from "./MoreOfList";
+import { PostCard } from "./PostCard";
+import { SuspensionNotice } from "./SuspensionNotice";
 
-export function TalkReflections(_props: { item: ContentSummary }): ReactNode {
-  return null;
+/** The Player's tab of the posts that link this talk. */
+export function TalkReflections({ item }: { item: ContentSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { player } = useServices().playback;
+  const navigation = useNavigation();
+  const canWrite = useCanRespond();
+  const list = useFeed({ linkedItemId: item.id });
+
+  function share(): void {
+    const nowSec = player.positionOf(item);
+    // Someone who has heard it through is writing about the whole talk.
+    const positionSec = isNearEnd(nowSec, item.durationSec ?? 0) ? undefined : nowSec;
+    navigation.navigate("PostEditor", { item, positionSec });
+  }
+
+  return (
+    <View className="py-3">
+      <OfflineBanner message={t("community.offline")} />
+      <SuspensionNotice className="mx-gutter mb-3" />
+      <Button
+        variant="soft"
+        icon="pencil"
+        label={t("community.share")}
+        disabled={!canWrite}
+        onPress={share}
+        className="mx-gutter mb-3"
+      />
+      {list.items?.map((post) => (
+        <PostCard key={post.id} post={post} />
+      ))}
+      {list.items?.length === 0 && (
+        <Text tone="muted" className="px-8 py-4 text-center">
+          {t("community.talkEmpty")}
+        </Text>
+      )}
+      <MoreOfList list={list} />
+    </View>
+  );
 }

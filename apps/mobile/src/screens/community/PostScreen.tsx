@@ -1,8 +1,55 @@
-import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { Post } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { EmptyState } from "../../components/common/EmptyState";
+import { ErrorState } from "../../components/common/ErrorState";
+import { OfflineBanner } from "../../components/common/OfflineBanner";
+import { PageHeader } from "../../components/common/PageHeader";
+import { Screen } from "../../components/common/Screen";
+import { PostDiscussion } from "../../components/community/PostDiscussion";
+import { WritingSkeleton } from "../../components/community/WritingSkeleton";
+import { usePost } from "../../hooks/community/usePost";
+import { hasStatus } from "../../services/api/apiError";
 
-export function PostScreen(
-  _props: StaticScreenProps<{ postId: string; commentId?: string }>,
-): ReactNode {
-  return null;
+type PostParams = { postId: string; commentId?: string };
+
+function PostContent({ postId, commentId }: PostParams): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data, error, refetch } = usePost(postId);
+  // Signing in empties the cache, and the composer must stay to send what the guest wrote.
+  const [lastVisible, setLastVisible] = useState<Post>();
+  if (data?.status === "visible" && data !== lastVisible) setLastVisible(data);
+  const post = data ?? lastVisible;
+  const isGone: boolean = hasStatus(error, 404);
+
+  if (post && !isGone) return <PostDiscussion post={post} commentId={commentId} />;
+  if (!error) return <WritingSkeleton count={3} />;
+  return (
+    <ScrollView>
+      {isGone ? (
+        <EmptyState
+          scene="bodhi"
+          title={t("community.gone")}
+          message={t("community.goneHint")}
+          action={{ label: t("common.back"), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <ErrorState error={error} onRetry={refetch} />
+      )}
+    </ScrollView>
+  );
+}
+
+export function PostScreen({ route: { params } }: StaticScreenProps<PostParams>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <PageHeader title={t("community.reflection")} />
+      <OfflineBanner message={t("community.offline")} />
+      <PostContent key={[params.postId, params.commentId].join()} {...params} />
+    </Screen>
+  );
 }

@@ -1,7 +1,27 @@
+import { z } from "zod";
+import type { StoredValue } from "../../stores/storage/storedValue";
 import type { Foundation } from "../foundation";
+import { Comments } from "./comments";
+import { CommunityCache } from "./communityCache";
+import { Posts } from "./posts";
+import { Reactions } from "./reactions";
 
-export type Community = object;
+export interface Community {
+  posts: Posts;
+  comments: Comments;
+  reactions: Reactions;
+  cache: CommunityCache;
+  hasAcceptedGuidelines: StoredValue<boolean>;
+}
 
-export function createCommunity(_foundation: Foundation): Community {
-  return {};
+export function createCommunity(foundation: Foundation): Community {
+  const { ownerStorage, queryClient } = foundation;
+  const cache = new CommunityCache(queryClient);
+  return {
+    posts: new Posts(foundation, cache),
+    comments: new Comments(foundation, cache),
+    reactions: new Reactions(foundation, cache),
+    cache,
+    hasAcceptedGuidelines: ownerStorage.value("hasAcceptedGuidelines", z.boolean(), false),
+  };
 }

@@ -1,6 +1,9 @@
 import type { PostsQuery, ReactionType } from "@savana/core";
+import type { ReplyRange } from "./discussionRows";
 
 export type FeedFilter = Pick<PostsQuery, "mine" | "linkedItemId">;
+
+const discussion = (postId: string): string[] => ["community", "discussion", postId];
 
 export const communityKeys = {
   all: ["community"],
@@ -9,8 +12,10 @@ export const communityKeys = {
   reflectionCounts: ["community", "reflectionCount"],
   reflectionCount: (itemId: string) => ["community", "reflectionCount", itemId],
   post: (postId: string) => ["community", "post", postId],
-  threads: (postId: string) => ["community", "threads", postId],
-  threadAround: (postId: string, commentId?: string) => ["community", "threads", postId, commentId],
+  discussion,
+  threads: (postId: string) => [...discussion(postId), "threads"],
+  threadAround: (postId: string, commentId: string) => [...discussion(postId), "around", commentId],
+  replies: (postId: string, range: ReplyRange) => [...discussion(postId), "replies", range],
   reactions: (postId: string) => ["community", "reactions", postId],
   reactionsOfType: (postId: string, type?: ReactionType) => [
     "community",

@@ -1,0 +1,71 @@
+import { type Comment, COMMENT_LIMITS, countCharacters } from "@savana/core";
+import type { ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, type TextInput, View } from "react-native";
+import { colors } from "../../constants/colors";
+import { useComposer } from "../../hooks/community/useComposer";
+import { useSuspendedUntil } from "../../hooks/community/useSuspendedUntil";
+import { IconButton } from "../common/IconButton";
+import { Input } from "../common/Input";
+import { Text } from "../common/Text";
+import { ComposerSubject } from "./ComposerSubject";
+import { GuidelinesSheet } from "./GuidelinesSheet";
+
+const COUNTER_SHOWN_FROM = COMMENT_LIMITS.max * 0.8;
+
+interface ComposerProps {
+  postId: string;
+  inputRef: Ref<TextInput>;
+  onSent(comment: Comment): void;
+}
+
+export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const { draft, problem, isSending, guidelines, ...composer } = useComposer(postId, onSent);
+  const isSuspended = useSuspendedUntil() !== null;
+  const body = draft?.body ?? "";
+  const length = countCharacters(body);
+
+  return (
+    <View className="gap-2 border-t border-control px-4 py-2.5">
+      {draft && <ComposerSubject draft={draft} />}
+      {problem !== undefined && (
+        <Text role="alert" aria-live="polite" variant="secondary" tone="danger" className="px-1">
+          {problem}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2.5">
+        <Input
+          ref={inputRef}
+          multiline
+          aria-label={t("comments.prompt")}
+          placeholder={t(isSuspended ? "community.suspended" : "comments.prompt")}
+          value={body}
+          readOnly={isSending || isSuspended}
+          onChangeText={composer.write}
+          className="max-h-32 min-h-target min-w-0 flex-1 rounded-[24px] bg-control px-4 py-3"
+        />
+        {isSending ? (
+          <View className="h-target w-target items-center justify-center rounded-full bg-accent">
+            <ActivityIndicator color={colors.onAccent} aria-label={t("comments.sending")} />
+          </View>
+        ) : (
+          <IconButton
+            variant="primary"
+            icon={draft?.isEdit ? "check" : "send"}
+            iconSize={22}
+            label={t(draft?.isEdit ? "common.save" : "comments.send")}
+            disabled={!composer.canSend}
+            onPress={composer.send}
+          />
+        )}
+      </View>
+      {length >= COUNTER_SHOWN_FROM && (
+        <Text variant="caption" tone="muted" className="px-4">
+          {`${length} / ${COMMENT_LIMITS.max}`}
+        </Text>
+      )}
+      {guidelines && <GuidelinesSheet {...guidelines} />}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Post } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useMenuActions } from "../../hooks/community/useMenuActions";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useServices } from "../../hooks/useServices";
+import { ActionSheet } from "../common/ActionSheet";
+import { IconButton } from "../common/IconButton";
+import { AuthorLine } from "./AuthorLine";
+import { StatusNotice } from "./StatusNotice";
+
+interface PostHeadingProps {
+  post: Post;
+  onDeleted?(): void;
+}
+
+function PostMenu({ post, onDeleted, onClose }: PostHeadingProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { posts } = useServices().community;
+  const navigation = useNavigation();
+  const actions = useMenuActions("post", post, {
+    edit: () => navigation.navigate("PostEditor", { post }),
+    delete: () => posts.delete(post.id).then(onDeleted),
+  });
+  return <ActionSheet title={t("community.reflection")} actions={actions} onClose={onClose} />;
+}
+
+/** A post's author, its menu, and its state if others cannot see it. */
+export function PostHeading({ post, onDeleted }: PostHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  // The menu keeps the post that it was opened for, even if the list gives this row to another.
+  const [menuPost, setMenuPost] = useState<Post | null>(null);
+  return (
+    <>
+      <AuthorLine
+        author={post.author}
+        createdAt={post.publishedAt ?? post.createdAt}
+        editedAt={post.editedAt}
+      >
+        <IconButton
+          icon="dots-horizontal"
+          iconSize={22}
+          tone="muted"
+          label={t("common.more")}
+          disabled={!isOnline}
+          onPress={() => setMenuPost(post)}
+        />
+      </AuthorLine>
+      <StatusNotice status={post.status} />
+      {menuPost && (
+        <PostMenu post={menuPost} onDeleted={onDeleted} onClose={() => setMenuPost(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { type Post, REACTION_TYPES } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useCanRespond } from "../../hooks/community/useCanRespond";
+import { useReactions } from "../../hooks/community/useReactions";
+import { Pill } from "../common/Pill";
+import { REACTION_ICONS } from "./reactionIcons";
+
+interface ReactionBarProps {
+  post: Post;
+  /** Names only Sadhu, so that the three fit on a card. */
+  isCompact?: boolean;
+  /** Follows the reactions in their row. */
+  children?: ReactNode;
+}
+
+export function ReactionBar({ post, isCompact, children }: ReactionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { reactions, myReaction, tap } = useReactions(post);
+  const canReact = useCanRespond() && post.status === "visible";
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
+      {REACTION_TYPES.map((type) => {
+        const label = `${t(`reactions.types.${type}`)} ${reactions[type]}`;
+        return (
+          <Pill
+            key={type}
+            role="checkbox"
+            icon={REACTION_ICONS[type]}
+            label={isCompact && type !== "sadhu" ? String(reactions[type]) : label}
+            spokenLabel={label}
+            isSelected={type === myReaction}
+            disabled={!canReact}
+            onPress={() => tap(type)}
+          />
+        );
+      })}
+      {children}
+    </View>
+  );
+}

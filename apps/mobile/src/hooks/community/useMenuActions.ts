@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Comment, Post, Target } from "@savana/core";
+import { useTranslation } from "react-i18next";
+import type { SheetAction } from "../../components/common/ActionSheet";
+import { refusalMessage } from "../../services/community/refusalMessage";
+import { useProfile } from "../account/useProfile";
+import { useRequireAccount } from "../account/useRequireAccount";
+import { useServices } from "../useServices";
+import { useSuspendedUntil } from "./useSuspendedUntil";
+
+interface OwnActions {
+  edit?(): void;
+  delete(): Promise<void>;
+}
+
+/** What the "⋯" menu of a post or a comment offers this reader. */
+export function useMenuActions(
+  targetType: Target["targetType"],
+  { id, author, status }: Post | Comment,
+  own: OwnActions,
+): SheetAction[] {
+  const { t, i18n } = useTranslation();
+  const { overlays } = useServices();
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const isOwn = useProfile()?.id === author.id;
+  const isSuspended = useSuspendedUntil() !== null;
+  const target = { targetType, targetId: id };
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await overlays.confirm({
+      title: t(`community.deleteQuestion.${targetType}`),
+      message: t(`community.deleteHint.${targetType}`),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await own.delete().catch((error) => overlays.toast(refusalMessage(error, i18n)));
+  }
+
+  const actions: SheetAction[] = [];
+  if (isOwn && own.edit && !isSuspended) {
+    actions.push({ label: t("common.edit"), icon: "pencil-outline", onPress: own.edit });
+  }
+  if (isOwn) {
+    const label = t("common.delete");
+    actions.push({ label, icon: "trash-can-outline", isDestructive: true, onPress: confirmDelete });
+  }
+  if (!isOwn && status === "visible") {
+    const report = (): void => requireAccount(() => navigation.navigate("Report", target));
+    actions.push({ label: t("community.report"), icon: "flag-outline", onPress: report });
+  }
+  return actions;
+}

@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { Post } from "@savana/core";
+import { useEffect } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { hasStatus } from "../../services/api/apiError";
+import { finishedPostSchema, type PostDraft } from "../../services/community/postDraft";
+import { useServices } from "../useServices";
+import { type Sending, useSending } from "./useSending";
+
+interface PostForm {
+  form: UseFormReturn<PostDraft>;
+  sending: Sending<PostDraft>;
+  discard(): Promise<void>;
+}
+
+/** The post editor's form. Every change is kept as a draft, so leaving it asks no question. */
+export function usePostForm(initial: PostDraft): PostForm {
+  const { t } = useTranslation();
+  const { community, overlays } = useServices();
+  const navigation = useNavigation();
+  const form = useForm({ defaultValues: initial, resolver: zodResolver(finishedPostSchema) });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => community.posts.keep(values),
+      }),
+    [community, subscribe],
+  );
+
+  function onSuccess(post: Post): void {
+    // A held post is not in the feed, so its writer is shown where it is and why.
+    if (!initial.isEdit && post.status === "pending") {
+      return navigation.dispatch(StackActions.replace("Post", { postId: post.id }));
+    }
+    overlays.toast(t(initial.isEdit ? "postEditor.saved" : "postEditor.published"));
+    navigation.goBack();
+  }
+
+  function onError(error: Error): void {
+    const fields = (hasStatus(error, 422) && error.fields) || {};
+    for (const name of ["title", "body"] as const) {
+      if (fields[name]) form.setError(name, { message: fields[name] });
+    }
+    if (fields.linkedItemId || fields.linkedPositionSec) form.setError("link", { type: "gone" });
+  }
+
+  async function discard(): Promise<void> {
+    const isConfirmed = await overlays.confirm({
+      title: t(initial.isEdit ? "postEditor.discardChanges" : "postEditor.discardQuestion"),
+      confirmLabel: t("postEditor.discard"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    community.posts.drafts.discard(initial.id);
+    navigation.goBack();
+  }
+
+  const deliver = (draft: PostDraft): Promise<Post> => community.posts.send(draft);
+  return { form, discard, sending: useSending({ deliver, onSuccess, onError }) };
+}

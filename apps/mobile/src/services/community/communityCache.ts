@@ -1,0 +1,85 @@
+import type { Comment, Page, Post, Thread } from "@savana/core";
+import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
+import { communityKeys } from "./queryKeys";
+
+type Pages<Item> = InfiniteData<Page<Item>>;
+type DiscussionPart = Pages<Thread> | Page<Comment> | Thread;
+
+function withItems<Item>(data: Pages<Item>, change: (items: Item[]) => Item[]): Pages<Item> {
+  return { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) };
+}
+
+/**
+ * Shows a change that the server has accepted in every list that holds the item. A fetch that was
+ * under way may still bring the state from before, so the change is made again when that lands.
+ * Making one twice must therefore be the same as making it once.
+ */
+export class CommunityCache {
+  private readonly afterFetch = new WeakMap<object, (() => void)[]>();
+
+  constructor(private readonly queryClient: QueryClient) {
+    queryClient.getQueryCache().subscribe(({ query }) => {
+      const changes = this.afterFetch.get(query);
+      if (!changes || query.state.fetchStatus !== "idle") return;
+      this.afterFetch.delete(query);
+      for (const apply of changes) apply();
+    });
+  }
+
+  findInFeeds(postId: string): Post | undefined {
+    return this.queryClient
+      .getQueriesData<Pages<Post>>({ queryKey: communityKeys.feeds })
+      .flatMap(([, feed]) => feed?.pages ?? [])
+      .flatMap((page) => page.items)
+      .find((post) => post.id === postId);
+  }
+
+  changeInFeeds(postId: string, fields: Partial<Post>): void {
+    const change = (post: Post): Post => (post.id === postId ? { ...post, ...fields } : post);
+    this.change<Pages<Post>>(communityKeys.feeds, (feed) =>
+      withItems(feed, (posts) => posts.map(change)),
+    );
+  }
+
+  removeFromFeeds(postId: string): void {
+    this.change<Pages<Post>>(communityKeys.feeds, (feed) =>
+      withItems(feed, (posts) => posts.filter((post) => post.id !== postId)),
+    );
+  }
+
+  changePost(postId: string, fields: Partial<Post>): void {
+    this.changeInFeeds(postId, fields);
+    this.change<Post>(communityKeys.post(postId), (post) => ({ ...post, ...fields }));
+  }
+
+  changeComment({ id, postId }: Comment, fields: Partial<Comment>): void {
+    const change = <Item extends Comment>(comment: Item): Item =>
+      comment.id === id ? { ...comment, ...fields } : comment;
+    const changeThread = (thread: Thread): Thread =>
+      change({ ...thread, replies: thread.replies.map(change) });
+
+    this.change<DiscussionPart>(communityKeys.discussion(postId), (part) => {
+      if ("pages" in part) return withItems(part, (threads) => threads.map(changeThread));
+      return "items" in part ? { ...part, items: part.items.map(change) } : changeThread(part);
+    });
+  }
+
+  refresh(...queryKeys: QueryKey[]): void {
+    for (const queryKey of queryKeys) void this.queryClient.invalidateQueries({ queryKey });
+  }
+
+  private change<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {
+    for (const query of this.queryClient.getQueryCache().findAll({ queryKey })) {
+      const apply = (): void => {
+        // The rest of the data is no fresher than it was.
+        const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
+        this.queryClient.setQueryData<Data>(query.queryKey, (data) => data && update(data), {
+          updatedAt,
+        });
+      };
+      apply();
+      if (query.state.fetchStatus === "idle") continue;
+      this.afterFetch.set(query, [...(this.afterFetch.get(query) ?? []), apply]);
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import type { Page, Post, PostsQuery } from "@savana/core";
+import { hasStatus } from "../api/apiError";
+import { createPost, deletePost, editPost, fetchPost, fetchPosts } from "../api/communityApi";
+import type { Foundation } from "../foundation";
+import type { CommunityCache } from "./communityCache";
+import { Drafts } from "./drafts";
+import {
+  contentOf,
+  hasWords,
+  holdsPrefill,
+  linkOf,
+  linkTo,
+  matchesPost,
+  type PostDraft,
+  postDraftSchema,
+  type Prefill,
+} from "./postDraft";
+import { communityKeys } from "./queryKeys";
+import { unlessGone } from "./unlessGone";
+
+export class Posts {
+  readonly drafts: Drafts<PostDraft>;
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly cache: CommunityCache,
+  ) {
+    this.drafts = new Drafts("postDrafts", postDraftSchema, foundation);
+  }
+
+  /** New posts that were begun and not sent, newest first. */
+  waitingDrafts(): PostDraft[] {
+    return this.drafts.newestFirst().filter((draft) => !draft.isEdit);
+  }
+
+  /** Goes on with a waiting draft if one fits. Otherwise it begins another beside them. */
+  draftFor(prefill: Prefill = {}): PostDraft {
+    const waiting = this.waitingDrafts().find((draft) => holdsPrefill(draft, prefill));
+    if (waiting) return waiting;
+    const { item, positionSec, text = "" } = prefill;
+    const link = item ? linkTo(item, positionSec) : null;
+    return { ...this.drafts.blank(), title: "", body: text, link };
+  }
+
+  draftOfEdit(post: Post): PostDraft {
+    const { id, title, body } = post;
+    const asPosted = { id, title: title ?? "", body, link: linkOf(post), isEdit: true };
+    return this.drafts.kept.get(id) ?? { ...this.drafts.blank(), ...asPosted };
+  }
+
+  keep(draft: PostDraft): void {
+    if (hasWords(draft)) this.drafts.save(draft);
+    else this.drafts.discard(draft.id);
+  }
+
+  async send(draft: PostDraft): Promise<Post> {
+    this.keep(draft);
+    const post = await this.deliver(draft);
+    this.drafts.discard(draft.id);
+    this.cache.changePost(post.id, post);
+    this.cache.refresh(communityKeys.feeds, communityKeys.reflectionCounts);
+    return post;
+  }
+
+  /** Also lets go of a draft that turns out to have arrived, although its reply never did. */
+  async fetchPage(query: Partial<PostsQuery>): Promise<Page<Post>> {
+    const page = await fetchPosts(this.foundation.api, query);
+    for (const post of page.items) {
+      const draft = this.drafts.kept.get(post.id);
+      if (draft && matchesPost(draft, post)) this.drafts.discard(post.id);
+    }
+    return page;
+  }
+
+  async fetch(postId: string): Promise<Post> {
+    try {
+      return await fetchPost(this.foundation.api, postId);
+    } catch (error) {
+      if (hasStatus(error, 404)) this.forget(postId);
+      throw error;
+    }
+  }
+
+  async delete(postId: string): Promise<void> {
+    await deletePost(this.foundation.api, postId).catch(unlessGone);
+    this.drafts.discard(postId);
+    this.forget(postId);
+    this.cache.refresh(communityKeys.post(postId), communityKeys.reflectionCounts);
+  }
+
+  private forget(postId: string): void {
+    this.cache.removeFromFeeds(postId);
+    this.foundation.savedQueries.forget(communityKeys.post(postId));
+    this.foundation.savedQueries.forget(communityKeys.threads(postId));
+  }
+
+  private async deliver(draft: PostDraft): Promise<Post> {
+    const { api } = this.foundation;
+    const content = contentOf(draft);
+    if (draft.isEdit) return editPost(api, draft.id, content);
+
+    // If an earlier try arrived and its reply was lost, the server answers with that try's words.
+    const post = await createPost(api, { id: draft.id, ...content });
+    return matchesPost(draft, post) ? post : editPost(api, draft.id, content);
+  }
+}

@@ -1,0 +1,67 @@
+import type { ReactionType } from "@savana/core";
+import { notifyManager } from "@tanstack/react-query";
+import { createStore } from "zustand/vanilla";
+import { setReaction } from "../api/communityApi";
+import type { Foundation } from "../foundation";
+import type { CommunityCache } from "./communityCache";
+import { communityKeys } from "./queryKeys";
+import { refusalMessage } from "./refusalMessage";
+
+/** Null is a wish for no reaction. */
+type Wish = ReactionType | null;
+
+/**
+ * Screens draw a wish over whatever the server last said, so a refetch cannot undo a tap. Each post
+ * has one request in flight, and taps made meanwhile only replace the wish that is sent next.
+ */
+export class Reactions {
+  readonly wishes = createStore<Record<string, Wish | undefined>>(() => ({}));
+  private sending = new Set<string>();
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly cache: CommunityCache,
+  ) {
+    foundation.owner.leaving.subscribe(() => {
+      this.sending = new Set();
+      this.wishes.setState({}, true);
+    });
+  }
+
+  set(postId: string, wish: Wish): void {
+    this.foundation.device.tapLightly();
+    this.wishes.setState({ [postId]: wish });
+    if (!this.sending.has(postId)) void this.send(postId, wish);
+  }
+
+  private async send(postId: string, wish: Wish): Promise<void> {
+    const { sending } = this;
+    sending.add(postId);
+    const [outcome] = await Promise.allSettled([setReaction(this.foundation.api, postId, wish)]);
+    const hasOwnerLeft = sending !== this.sending;
+    if (hasOwnerLeft) return;
+
+    if (outcome.status === "fulfilled") this.cache.changePost(postId, outcome.value);
+    const latest = this.wishes.getState()[postId] ?? null;
+    if (latest !== wish) return this.send(postId, latest);
+    if (outcome.status === "rejected") this.explain(postId, outcome.reason);
+    this.finish(postId);
+  }
+
+  private explain(postId: string, error: unknown): void {
+    const { i18n, overlays } = this.foundation;
+    overlays.toast(i18n.t("reactions.notSaved", { reason: refusalMessage(error, i18n) }));
+    // The post may be gone, or the request may have arrived and only its reply been lost.
+    this.cache.refresh(communityKeys.feeds, communityKeys.post(postId));
+  }
+
+  private finish(postId: string): void {
+    this.sending.delete(postId);
+    this.cache.refresh(communityKeys.reactions(postId));
+    // Screens hear of the cache's change a moment later, and would show the old count until then.
+    notifyManager.schedule(() => {
+      if (this.sending.has(postId)) return;
+      this.wishes.setState(({ [postId]: _finished, ...others }) => others, true);
+    });
+  }
+}
