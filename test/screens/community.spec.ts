@@ -1,0 +1,86 @@
+import { LOGINS } from "../../dev/logins";
+import { test } from "../support/fixtures";
+import { PHONES_PHOTOGRAPHED } from "../support/phone";
+import { completeSignIn, signIn } from "../support/signIn";
+
+for (const options of PHONES_PHOTOGRAPHED) {
+  const where = `in ${options.language} at ${options.width}`;
+
+  test(`reading the community ${where}`, async ({ openPhone, stack }) => {
+    const phone = await openPhone(options);
+    const { t } = phone;
+    await signIn(phone, stack, LOGINS.listener.email);
+    await phone.openTab("Community");
+    const sadhu = phone.control("checkbox", new RegExp(t("reactions.types.sadhu"))).first();
+    await sadhu.click();
+    await phone.photograph("community-feed");
+
+    await phone.press(/While the kettle boiled/);
+    await phone.photograph("community-post");
+    await phone.press(t("reactions.seeWho"));
+    await phone.photograph("community-reactions");
+    await phone.press(t("common.close"));
+    await phone.press(t("comments.replyTo", { name: "New to sitting" }));
+    await phone.control("textbox", t("comments.prompt")).fill(t("guidelines.introduction"));
+    await phone.photograph("community-replying");
+    await phone.press(t("comments.send"));
+    await phone.photograph("community-guidelines");
+    await phone.press(t("guidelines.accept"));
+    await phone.control("button", t("comments.cancelReply")).waitFor({ state: "detached" });
+    await phone.photograph("community-replied");
+
+    await phone.press(/05:10/);
+    await phone.control("tab", new RegExp(t("community.talkTab"))).click();
+    await sadhu.scrollIntoViewIfNeeded();
+    await phone.photograph("community-talk-reflections");
+    await phone.press(t("player.close"));
+    await phone.press(t("common.back"));
+
+    await phone.page.context().setOffline(true);
+    await phone.photograph("community-offline");
+    await phone.page.context().setOffline(false);
+    await stack.sql.rows("UPDATE users SET suspended_until = now() + interval '7 days'");
+    await phone.page.reload();
+    await phone.openTab("Community");
+    await phone.text(t("community.suspendedHint")).waitFor();
+    await phone.photograph("community-suspended");
+  });
+
+  test(`writing a first post ${where}`, async ({ openPhone, stack }) => {
+    const phone = await openPhone(options);
+    const { t } = phone;
+    await phone.openTab("Community");
+    await phone.control("tab", t("community.mine")).click();
+    await phone.photograph("community-mine-guest");
+    await phone.press(t("account.signIn"));
+    await completeSignIn(phone, stack, "newcomer@savana.test");
+    await phone.text(t("community.mineEmpty")).waitFor();
+    await phone.photograph("community-mine-empty");
+
+    await phone.press(t("community.sharePrompt"));
+    await phone.press(t("postEditor.publish"));
+    await phone.photograph("post-editor-empty");
+    await phone.control("textbox", t("postEditor.body")).fill(t("guidelines.introduction"));
+    await phone.press(t("postEditor.linkTalk"));
+    await phone.photograph("post-editor-talk-picker");
+    await phone.press(new RegExp(t("common.minutes", { count: 0 }).replace("0", "\\d+")));
+    await phone.control("radio", t("postEditor.fromMoment")).click();
+    await phone.press(t("postEditor.later", { count: 5 }));
+    await phone.photograph("post-editor");
+    await phone.press(t("common.back"));
+    await phone.photograph("community-mine-draft");
+
+    await phone.press(new RegExp(t("community.continueDraft")));
+    await phone.page.route("**/posts", (route) => route.abort());
+    await phone.press(t("postEditor.publish"));
+    await phone.press(t("guidelines.accept"));
+    await phone.photograph("post-editor-not-sent");
+    await phone.page.unrouteAll();
+    await phone.press(t("postEditor.publish"));
+    await phone.text(t("community.status.pending")).waitFor();
+    await phone.photograph("community-mine-pending");
+    await phone.press(t("common.back"));
+    await phone.press(t("common.more"));
+    await phone.photograph("community-mine-menu");
+  });
+}
