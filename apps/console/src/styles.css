@@ -13,9 +13,9 @@
 @tailwind utilities;
 
 @layer base {
-  html {
-    /* Keeps a focused control clear of the bars that dock at the bottom. */
-    scroll-padding-bottom: 200px;
+  /* Keeps a focused control clear of the bars that dock at the bottom. */
+  main :is(a, input, select, textarea, [role="option"]) {
+    scroll-margin-bottom: 160px;
   }
 
   body {

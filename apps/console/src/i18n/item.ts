@@ -45,7 +45,7 @@ export const en = {
     ready: "Ready",
     failed: "Conversion failed",
     oldAudioStays: "The earlier recording stays in use until a new one is ready.",
-    not_audio: "This file is not audio in one of the formats that work.",
+    not_audio: "This file is damaged, or is not audio in one of the formats that work.",
     empty: "This file is empty: it has no sound in it.",
     too_long: "This recording is over 24 hours long. Divide it into parts.",
     ffmpeg_missing:
@@ -132,7 +132,7 @@ export const si: typeof en = {
     ready: "සූදානම්",
     failed: "සැකසීම අසාර්ථකයි",
     oldAudioStays: "නව පටිගත කිරීමක් සූදානම් වන තුරු පෙර පටිගත කිරීම භාවිත වේ.",
-    not_audio: "මෙය පිළිගන්නා වර්ගයක ශ්‍රව්‍ය ගොනුවක් නොවේ.",
+    not_audio: "මෙම ගොනුව හානි වී ඇත, නැතහොත් එය පිළිගන්නා වර්ගයක ශ්‍රව්‍ය ගොනුවක් නොවේ.",
     empty: "මෙම ගොනුව හිස්. එහි හඬක් නැත.",
     too_long: "මෙම පටිගත කිරීම පැය 24කට වඩා දිගයි. එය කොටස්වලට බෙදන්න.",
     ffmpeg_missing: "සේවාදායකයේ ffmpeg නැත. එය භාරව සිටින අය ලවා ffmpeg ස්ථාපනය කරවා නැවත උත්සාහ කරන්න.",

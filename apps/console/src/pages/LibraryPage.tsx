@@ -16,7 +16,7 @@ import { createDraft } from "../services/api/itemsApi";
 export function LibraryPage(): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const [filters] = useFilters();
+  const { filters } = useFilters();
   const creation = useMutation({
     mutationFn: createDraft,
     onSuccess: (draft) => navigate(`/items/${draft.id}`),

@@ -22,5 +22,9 @@ export function readUnsavedWork(itemId: string): Promise<UnsavedWork | undefined
 
 export function keepUnsavedWork(itemId: string, work: UnsavedWork): Promise<void> {
   const hasChanges = Object.keys(work.changes).length > 0;
-  return hasChanges ? set(keyOf(itemId), work, store) : del(keyOf(itemId), store);
+  return hasChanges ? set(keyOf(itemId), work, store) : forgetUnsavedWork(itemId);
+}
+
+export function forgetUnsavedWork(itemId: string): Promise<void> {
+  return del(keyOf(itemId), store);
 }

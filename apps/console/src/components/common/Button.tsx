@@ -34,7 +34,7 @@ export function Button({
       disabled={disabled || isBusy}
       aria-busy={isBusy}
       className={clsx(
-        "inline-flex min-h-target items-center justify-center gap-2 rounded-control px-5 py-2 font-semibold",
+        "inline-flex min-h-target items-center justify-center gap-2 rounded-control px-3 py-2 font-semibold max-sm:text-secondary sm:px-5",
         PRESSABLE,
         VARIANTS[variant],
         className,

@@ -28,7 +28,7 @@ function Tab(props: ComponentProps<"button">): ReactElement {
     <button
       type="button"
       className={clsx(
-        "min-h-target min-w-target shrink-0 border-b-2 border-transparent text-muted !-outline-offset-2 hover:text-ink",
+        "min-h-target min-w-target shrink-0 border-b-2 border-transparent text-muted hover:text-ink",
         "aria-pressed:border-ink aria-pressed:font-semibold aria-pressed:text-ink",
       )}
       {...props}
@@ -38,7 +38,7 @@ function Tab(props: ComponentProps<"button">): ReactElement {
 
 const LOOKS = {
   pills: { Choice: Pill, className: "flex flex-wrap gap-2" },
-  tabs: { Choice: Tab, className: "flex gap-6 overflow-x-auto border-b border-control" },
+  tabs: { Choice: Tab, className: "flex flex-wrap gap-x-6 border-b border-control" },
 };
 
 /** One choice among a few, as pills or as underlined tabs. */

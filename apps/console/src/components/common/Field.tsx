@@ -80,7 +80,12 @@ export function TextField({ rows, input, toValue, ...field }: TextFieldProps): R
     <Field {...field}>
       {(control) =>
         rows ? (
-          <textarea rows={rows} className="field" {...control} {...registration} />
+          <textarea
+            rows={rows}
+            className="field max-h-96 min-h-32 [field-sizing:content]"
+            {...control}
+            {...registration}
+          />
         ) : (
           <input
             {...input}

@@ -15,7 +15,7 @@ export function PageHeader({ title, about, children }: PageHeaderProps): ReactEl
         <h1 className="font-display text-display font-bold">{title}</h1>
         {about && <div className="text-secondary text-muted">{about}</div>}
       </div>
-      {children && <div className="flex flex-wrap gap-2">{children}</div>}
+      {children && <div className="flex flex-wrap gap-2 *:grow max-sm:w-full">{children}</div>}
     </header>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "../common/Card";
+import { DayField } from "../common/DayField";
 import { Field, FieldPair, TextField } from "../common/Field";
 import { Select } from "../common/Select";
 import { NameField } from "../names/NameField";
@@ -21,12 +22,7 @@ export function DetailsCard({ isAudio }: { isAudio: boolean }): ReactElement {
           label={t(isAudio ? "item.speaker" : "item.author")}
           blank=""
         />
-        <TextField
-          name="givenOn"
-          label={t("item.givenOn")}
-          input={{ type: "date" }}
-          toValue={(day) => day || null}
-        />
+        <DayField name="givenOn" label={t("item.givenOn")} />
         <NameField name="topics" type="topic" label={t("item.topics")} />
         <Field name="kind" label={t("item.kind")}>
           {(select) => (

@@ -4,8 +4,9 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocation, useNavigate } from "react-router";
-import { useLanguage, useTitleOf } from "../../hooks/useLanguage";
+import { useTitleOf } from "../../hooks/useLanguage";
 import { deleteDraft } from "../../services/api/itemsApi";
+import { forgetUnsavedWork } from "../../stores/unsavedWork";
 import { Badge } from "../common/Badge";
 import { ConfirmedButton } from "../common/ConfirmedButton";
 import { PageHeader } from "../common/PageHeader";
@@ -13,13 +14,15 @@ import { ItemBadges } from "../library/ItemBadges";
 
 export function ItemHeader({ item }: { item: EditorItem }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const titleOf = useTitleOf();
   const navigate = useNavigate();
   const { search } = useLocation();
   const deleting = useMutation({
     mutationFn: deleteDraft,
-    onSuccess: () => navigate({ pathname: "/", search }, { replace: true }),
+    onSuccess: async () => {
+      await navigate({ pathname: "/", search }, { replace: true });
+      await forgetUnsavedWork(item.id);
+    },
   });
 
   const badges = (
@@ -27,7 +30,7 @@ export function ItemHeader({ item }: { item: EditorItem }): ReactElement {
       <ItemBadges item={item} />
       {isAudioKind(item.kind) && item.publishedAt && (
         <Badge tone="plain" icon={mdiHeadphones}>
-          {item.minutesHeard.toLocaleString(language)} {t("library.minutesHeard")}
+          {t("library.minutesHeard", { minutes: item.minutesHeard })}
         </Badge>
       )}
     </div>

@@ -65,7 +65,7 @@ export function SaveBar({ item, editor }: SaveBarProps): ReactElement {
       )}
       {Object.keys(errors).length > 0 && <Alert>{t("item.checkFields")}</Alert>}
       <ErrorAlert error={saving.error} />
-      <div className="flex flex-wrap items-center justify-end gap-2 max-sm:text-secondary">
+      <div className="flex flex-wrap items-center justify-end gap-2">
         <SaveState editor={editor} />
         {editor.hasEdits && !saving.isPending && (
           <ConfirmedButton

@@ -48,11 +48,13 @@ export function BulkBar({ selected, onClear }: BulkBarProps): ReactElement {
           <div className="flex flex-wrap items-center justify-end gap-1 text-secondary">
             <IconButton icon={mdiClose} label={t("bulk.clear")} onClick={onClear} />
             <p className="mr-auto text-body font-semibold">{t("bulk.selected", { count })}</p>
-            {NAME_TYPES.map((type) => (
-              <Button key={type} variant="quiet" onClick={() => setStep(type)}>
-                {t(`bulk.${type}`)}
-              </Button>
-            ))}
+            <div className="flex justify-between max-md:order-last max-md:w-full max-sm:*:px-1">
+              {NAME_TYPES.map((type) => (
+                <Button key={type} variant="quiet" onClick={() => setStep(type)}>
+                  {t(`bulk.${type}`)}
+                </Button>
+              ))}
+            </div>
             <Button variant="primary" className="text-body" onClick={() => setStep("publish")}>
               {t("item.publish")}
             </Button>

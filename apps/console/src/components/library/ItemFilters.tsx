@@ -9,13 +9,13 @@ import { SearchBox } from "../common/SearchBox";
 
 export function ItemFilters(): ReactElement {
   const { t } = useTranslation();
-  const [filters, setFilters] = useFilters();
+  const { filters, changeFilters } = useFilters();
   return (
     <div className="space-y-3">
       <SearchBox
         label={t("library.search")}
         search={filters.q ?? ""}
-        onSearch={(q) => setFilters({ ...filters, q })}
+        onSearch={(q) => changeFilters({ q })}
       />
       <Choices
         look="tabs"
@@ -23,7 +23,7 @@ export function ItemFilters(): ReactElement {
         values={[undefined, ...CONTENT_KINDS]}
         chosen={filters.kind}
         textOf={(kind) => t(kind ? `kinds.${kind}` : "library.all")}
-        onChoose={(kind) => setFilters({ ...filters, kind })}
+        onChoose={(kind) => changeFilters({ kind })}
       />
       <div className="flex flex-wrap justify-between gap-2">
         <Choices
@@ -32,13 +32,11 @@ export function ItemFilters(): ReactElement {
           values={[undefined, ...contentStatusSchema.options]}
           chosen={filters.status}
           textOf={(status) => t(status ? `status.${status}` : "library.anyStatus")}
-          onChoose={(status) => setFilters({ ...filters, status })}
+          onChoose={(status) => changeFilters({ status })}
         />
         <Pill
           aria-pressed={filters.missing !== undefined}
-          onClick={() =>
-            setFilters({ ...filters, missing: filters.missing ? undefined : "translation" })
-          }
+          onClick={() => changeFilters({ missing: filters.missing ? undefined : "translation" })}
         >
           <Icon path={mdiTranslate} size={18} />
           {t("library.missingTranslation")}

@@ -12,7 +12,7 @@ import { ItemRow } from "./ItemRow";
 
 function NoItems(): ReactElement {
   const { t } = useTranslation();
-  const [filters, setFilters] = useFilters();
+  const { filters, clearFilters } = useFilters();
   if (Object.keys(filters).length === 0) {
     return (
       <EmptyState scene="lotus" title={t("library.emptyTitle")} text={t("library.emptyText")} />
@@ -20,14 +20,14 @@ function NoItems(): ReactElement {
   }
   return (
     <EmptyState scene="forest" title={t("library.noMatchTitle")} text={t("library.noMatchText")}>
-      <Button onClick={() => setFilters({})}>{t("library.clearFilters")}</Button>
+      <Button onClick={clearFilters}>{t("library.clearFilters")}</Button>
     </EmptyState>
   );
 }
 
 export function ItemList(): ReactElement {
   const { t } = useTranslation();
-  const [filters] = useFilters();
+  const { filters } = useFilters();
   const list = useItems(filters);
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   // Only what is on show: a filter must never hide something that a change would reach.

@@ -55,7 +55,7 @@ export function ItemRow({ item, isSelected, onToggle }: ItemRowProps): ReactElem
         <Scene
           name={sceneFor(item.id)}
           coverUrl={item.coverUrl}
-          className="size-14 rounded-thumbnail max-md:self-start"
+          className="size-10 rounded-thumbnail sm:size-14"
         />
         <div className="flex min-w-0 grow flex-wrap items-center gap-x-4 gap-y-1 md:flex-nowrap">
           <div className="w-full min-w-0">
@@ -65,15 +65,10 @@ export function ItemRow({ item, isSelected, onToggle }: ItemRowProps): ReactElem
           <div className="flex max-w-full shrink-0 flex-wrap gap-1.5 md:max-w-72 md:flex-row-reverse">
             <ItemBadges item={item} />
           </div>
-          <p className="shrink-0 text-caption text-muted md:w-20 md:text-right">
-            {isAudioKind(item.kind) && item.publishedAt && (
-              <>
-                <span className="text-body font-semibold tabular-nums text-ink md:block">
-                  {item.minutesHeard.toLocaleString(language)}
-                </span>{" "}
-                {t("library.minutesHeard")}
-              </>
-            )}
+          <p className="shrink-0 text-secondary tabular-nums text-muted md:w-32 md:text-right">
+            {isAudioKind(item.kind) &&
+              item.publishedAt &&
+              t("library.minutesHeard", { minutes: item.minutesHeard })}
           </p>
         </div>
       </Link>

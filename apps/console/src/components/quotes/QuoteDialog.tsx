@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
 import { deleteQuote, saveQuote } from "../../services/api/quotesApi";
 import { ConfirmedButton } from "../common/ConfirmedButton";
+import { DayField } from "../common/DayField";
 import { BilingualField, FieldPair, TextField } from "../common/Field";
 import { FormDialog } from "../common/FormDialog";
 import type { CalendarDay } from "./MonthGrid";
@@ -57,7 +58,7 @@ export function QuoteDialog({
       <BilingualField name="text" label={t("quotes.text")} max={QUOTE_TEXT_MAX} rows={5} />
       <FieldPair>
         <TextField name="source" label={t("quotes.source")} max={QUOTE_SOURCE_MAX} />
-        <TextField name="showOn" label={t("quotes.day")} input={{ type: "date" }} />
+        <DayField name="showOn" label={t("quotes.day")} />
       </FieldPair>
     </FormDialog>
   );

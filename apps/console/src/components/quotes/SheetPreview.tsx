@@ -47,7 +47,9 @@ function Row({ row: { number, cells, days, problem } }: { row: CheckedRow }): Re
       {problem && (
         <tr>
           <td colSpan={4} className="px-3 pb-2 font-semibold text-danger">
-            {t(`quoteImport.${problem}`, { written: cells.showOn, first, second })}
+            <p className="max-w-[calc(100vw-170px)]">
+              {t(`quoteImport.${problem}`, { written: cells.showOn, first, second })}
+            </p>
           </td>
         </tr>
       )}

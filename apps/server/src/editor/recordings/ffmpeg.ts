@@ -32,6 +32,7 @@ const CONSTANT_BITRATE_MP3 = "-map_metadata -1 -map_chapters -1 -c:a libmp3lame 
 const TO_MONO = "aformat=sample_fmts=dbl:sample_rates=44100:channel_layouts=mono";
 const PEAK_LIMITER = "alimiter=limit=0.84:level=false";
 
+const EXIT_ON_SIGNAL = 255;
 const TARGET_LUFS = -16;
 const SILENCE_LUFS = -70;
 const MOST_GAIN_DB = 30;
@@ -59,7 +60,8 @@ async function run(
 
 /** For a step that only reads: if the program ran to its end and failed, the file is at fault. */
 function blameTheFile(error: ExecFileException): never {
-  throw error.code === 1 ? new ConversionError("not_audio") : error;
+  const ranToItsEnd = typeof error.code === "number" && error.code !== EXIT_ON_SIGNAL;
+  throw ranToItsEnd ? new ConversionError("not_audio") : error;
 }
 
 async function probe(file: string): Promise<Probe> {
@@ -113,7 +115,7 @@ export async function convertToMp3(
   signal?: AbortSignal,
 ): Promise<ConvertedAudio> {
   await requireAudio(source);
-  const { seconds, lufs } = await measure(source, signal);
+  const { seconds, lufs } = await measure(source, signal).catch(blameTheFile);
   if (seconds === 0) throw new ConversionError("empty");
   if (seconds > LONGEST_SEC) throw new ConversionError("too_long");
 
