@@ -43,8 +43,7 @@ export function createPhoneAudio(lifecycle: Lifecycle): AudioEngine {
         playerReady = undefined;
         throw error;
       });
-      current?.giveWay();
-      current = new PhoneTrack(track, listener, playerReady);
+      current = new PhoneTrack(track, listener, Promise.all([playerReady, current?.giveWay()]));
       return current;
     },
   };

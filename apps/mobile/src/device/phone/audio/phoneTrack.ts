@@ -8,22 +8,28 @@ import { playerOptions } from "./playerSetUp";
 import { SeekGuard } from "./seekGuard";
 
 const MISSES_BEFORE_SEEKING_AGAIN = 3;
+// One proves nothing: iOS also ticks as the sound stops.
+const TICKS_THAT_PROVE_SOUND = 2;
 // iOS can report the pause that a call causes just before it reports the call.
 const INTERRUPTION_LAG_MS = 2000;
 
 /** One track's time in react-native-track-player. */
 export class PhoneTrack implements LoadedTrack {
   private phase: "loading" | "loaded" | "over" = "loading";
+  private isInPlayer = false;
   private readonly loading: Promise<void>;
+  private stopping?: Promise<void>;
   private seek: SeekGuard;
   private missedTicks = 0;
   private wantsToPlay = true;
+  private isSounding = false;
+  private advancingTicks = 0;
   private pausedAtMs: number | null = null;
 
   constructor(
     private readonly track: Track,
     private readonly listener: AudioListener,
-    playerReady: Promise<void>,
+    playerReady: Promise<unknown>,
   ) {
     this.seek = new SeekGuard(track.startSec);
     this.loading = playerReady.then(() => this.load()).catch(() => this.report({ type: "failed" }));
@@ -34,6 +40,7 @@ export class PhoneTrack implements LoadedTrack {
   play(): void {
     this.wantsToPlay = true;
     this.pausedAtMs = null;
+    this.noteSilence();
     this.command(() => TrackPlayer.play());
   }
 
@@ -45,6 +52,7 @@ export class PhoneTrack implements LoadedTrack {
   seekTo(positionSec: number): void {
     this.seek = new SeekGuard(positionSec);
     this.missedTicks = 0;
+    this.advancingTicks = 0;
     this.command(() => TrackPlayer.seekTo(positionSec));
   }
 
@@ -67,12 +75,16 @@ export class PhoneTrack implements LoadedTrack {
     if (this.phase === "over") return;
     this.phase = "over";
     // It is refused only when the player was never set up, and then nothing is playing.
-    TrackPlayer.reset().catch(() => undefined);
+    this.stopping = TrackPlayer.reset().catch(() => undefined);
   }
 
-  giveWay(): void {
-    this.report({ type: "replaced" });
+  /** Resolves once the player is free. Android's reset clears it 300 ms late, whatever it holds. */
+  giveWay(): Promise<unknown> {
+    const wasOver = this.phase === "over";
+    // Over first, so that a listener which answers by stopping cannot reset the next track.
     this.phase = "over";
+    if (!wasOver) this.listener({ type: "replaced" });
+    return Promise.all([this.loading, this.stopping]);
   }
 
   report(event: AudioEvent): void {
@@ -81,20 +93,31 @@ export class PhoneTrack implements LoadedTrack {
 
   onProgress(positionSec: number): void {
     if (this.phase !== "loaded") return;
-    if (this.seek.accepts(positionSec)) return this.report({ type: "progress", positionSec });
-    this.missedTicks += 1;
-    if (this.missedTicks >= MISSES_BEFORE_SEEKING_AGAIN) this.seekTo(this.seek.targetSec);
+    const hasAdvanced = positionSec > this.seek.knownSec;
+    if (!this.seek.accepts(positionSec)) {
+      this.missedTicks += 1;
+      if (this.missedTicks >= MISSES_BEFORE_SEEKING_AGAIN) this.seekTo(this.seek.knownSec);
+      return;
+    }
+    this.missedTicks = 0;
+    if (hasAdvanced) this.advancingTicks += 1;
+    // After a call or unplugged headphones iOS is still "playing", so no state says it plays again.
+    if (this.advancingTicks >= TICKS_THAT_PROVE_SOUND) this.onSound();
+    this.report({ type: "progress", positionSec });
   }
 
   async onState(state: State): Promise<void> {
-    if (state === State.Error) return this.report({ type: "failed" });
+    if (state === State.Error && this.isInPlayer) {
+      this.noteSilence();
+      return this.report({ type: "failed" });
+    }
     // Until then, states still describe the track before this one.
     if (this.phase !== "loaded") return;
 
-    if (state === State.Playing && this.wantsToPlay) {
-      this.pausedAtMs = null;
-      this.report({ type: "playing" });
+    if (state === State.Playing) {
+      this.onSound();
     } else if (state === State.Buffering && this.wantsToPlay && this.pausedAtMs === null) {
+      this.noteSilence();
       this.report({ type: "buffering" });
     } else if (state === State.Ended) {
       this.report({ type: "ended", positionSec: await this.readPosition() });
@@ -104,13 +127,12 @@ export class PhoneTrack implements LoadedTrack {
   /** When headphones are unplugged, iOS sends only this event and no change of state. */
   async onToldToStop(): Promise<void> {
     if (this.phase !== "loaded") return;
-    const seekBefore = this.seek;
-    const positionSec = await this.readPosition();
+    await this.readPosition();
     // Events can arrive late, so ask whether this one still holds.
-    if (await TrackPlayer.getPlayWhenReady()) return;
-    this.pausedAtMs ??= Date.now();
-    const hasSought = this.seek !== seekBefore;
-    this.report({ type: "paused", positionSec: hasSought ? this.seek.targetSec : positionSec });
+    if ((await TrackPlayer.getPlayWhenReady()) || this.pausedAtMs !== null) return;
+    this.pausedAtMs = Date.now();
+    this.noteSilence();
+    this.report({ type: "paused", positionSec: this.seek.knownSec });
   }
 
   /** After a call iOS plays again, even what was paused before the call. */
@@ -120,12 +142,25 @@ export class PhoneTrack implements LoadedTrack {
     if (!hasBegun && !this.wantsToPlay) this.pause();
   }
 
+  private onSound(): void {
+    if (this.isSounding || !this.wantsToPlay) return;
+    this.isSounding = true;
+    this.pausedAtMs = null;
+    this.report({ type: "playing" });
+  }
+
+  private noteSilence(): void {
+    this.isSounding = false;
+    this.advancingTicks = 0;
+  }
+
   private async load(): Promise<void> {
     const { url, title, artist, durationSec: duration, startSec, speed, seekable } = this.track;
     const steps = [
       // Paused first, or the new track would sound from 0 until its seek lands.
       () => TrackPlayer.pause(),
       () => TrackPlayer.updateOptions(playerOptions(seekable)),
+      () => (this.isInPlayer = true),
       () =>
         TrackPlayer.load({ url, title, artist, duration, pitchAlgorithm: PitchAlgorithm.Voice }),
       () => TrackPlayer.seekTo(startSec),
@@ -146,6 +181,6 @@ export class PhoneTrack implements LoadedTrack {
 
   private async readPosition(): Promise<number> {
     const { position } = await TrackPlayer.getProgress();
-    return this.seek.accepts(position) ? position : this.seek.targetSec;
+    return this.seek.accepts(position) ? position : this.seek.knownSec;
   }
 }

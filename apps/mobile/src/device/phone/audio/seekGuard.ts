@@ -2,19 +2,23 @@ const SLACK_SEC = 3;
 const FASTEST_SPEED = 2;
 
 /**
- * After a seek or a change of track, the player goes on for a moment reporting 0 or the place it
- * left. This tells those reports from real ones.
+ * After a seek, a change of track or an error, the player reports 0 or the place it left for a
+ * moment. This believes only a position that playing could have reached.
  */
 export class SeekGuard {
   private hasLanded = false;
   private readonly askedAtMs = Date.now();
 
-  constructor(readonly targetSec: number) {}
+  /** `knownSec` is the seek's target, and then the last position that was believed. */
+  constructor(public knownSec: number) {}
 
   accepts(positionSec: number): boolean {
     const elapsedSec = Math.abs(Date.now() - this.askedAtMs) / 1000;
-    const furthestSec = this.targetSec + SLACK_SEC + elapsedSec * FASTEST_SPEED;
-    this.hasLanded ||= positionSec >= this.targetSec - SLACK_SEC && positionSec <= furthestSec;
-    return this.hasLanded;
+    const furthestSec = this.knownSec + SLACK_SEC + elapsedSec * FASTEST_SPEED;
+    if (positionSec === 0 || positionSec < this.knownSec - SLACK_SEC) return false;
+    if (!this.hasLanded && positionSec > furthestSec) return false;
+    this.hasLanded = true;
+    this.knownSec = positionSec;
+    return true;
   }
 }
