@@ -1,4 +1,5 @@
 export * from "./links";
 export * from "./listeningTime";
 export * from "./resume";
+export * from "./series";
 export * from "./speed";

@@ -7,6 +7,11 @@ export function isNearEnd(positionSec: number, durationSec: number): boolean {
   return durationSec > 0 && positionSec * 100 >= durationSec * COMPLETED_PERCENT;
 }
 
+/** Begun and not at its end. A completed talk is under way again during a second listen. */
+export function isUnderWay(positionSec: number, durationSec: number): boolean {
+  return positionSec > 0 && !isNearEnd(positionSec, durationSec);
+}
+
 /** A few seconds earlier, so that the listener catches the thread again. */
 export function stepBack(positionSec: number): number {
   return Math.max(0, positionSec - STEP_BACK_SEC);

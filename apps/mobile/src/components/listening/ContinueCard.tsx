@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
+import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useLanguage } from "../../hooks/useLanguage";
 import { ProgressBar } from "../common/ProgressBar";
@@ -17,6 +18,7 @@ export function ContinueCard({ item }: { item: ContentSummary }): ReactNode {
   const language = useLanguage();
   const openItem = useOpenItem();
   const { fraction, secondsLeft } = useTalkProgress(item);
+  useTalkCheck(item.id);
   return (
     <View className="w-[152px]">
       <Touchable onPress={() => openItem(item)}>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -9,11 +10,15 @@ const CARDS_SHOWN = 8;
 
 export function ContinueListening(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const talks = useTalksUnderWay();
   if (talks.length === 0) return null;
   return (
     <>
-      <SectionHeading title={t("home.continueListening")} />
+      <SectionHeading
+        title={t("home.continueListening")}
+        onSeeAll={() => navigation.navigate("ContinueListening")}
+      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -19,7 +19,7 @@ function MiniPlayerProgress({ item }: { item: ContentSummary }): ReactNode {
   return <ProgressBar fraction={usePosition(item) / (item.durationSec || 1)} />;
 }
 
-function useStatusLine(item: ContentSummary): string {
+function useStatusWords(item: ContentSummary): string {
   const { t } = useTranslation();
   const status = useTalkStatus(item.id);
   const { secondsLeft } = useTalkProgress(item);
@@ -29,13 +29,22 @@ function useStatusLine(item: ContentSummary): string {
   return t("common.minutesLeft", { count: toMinutes(secondsLeft) });
 }
 
+function MiniPlayerStatus({ item }: { item: ContentSummary }): ReactNode {
+  const hasFailed = useTalkStatus(item.id) === "failed";
+  return (
+    <Text variant="caption" tone={hasFailed ? "danger" : "muted"} numberOfLines={1}>
+      {useStatusWords(item)}
+    </Text>
+  );
+}
+
 export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
-  const { player } = useServices().playback;
+  const { playback } = useServices();
+  const { player } = playback;
   const openItem = useOpenItem();
   const title = inLanguage(item, "title", useLanguage());
   const status = useTalkStatus(item.id);
-  const statusLine = useStatusLine(item);
   const action = isSounding(status) ? "pause" : "play";
 
   return (
@@ -43,7 +52,7 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
       <View className="flex-row items-center pr-1">
         <Touchable
           aria-label={t("player.open", { title })}
-          accessibilityHint={statusLine}
+          accessibilityHint={status === "failed" ? t("player.cannotPlay") : undefined}
           onPress={() => openItem(item)}
           className="flex-1 flex-row items-center gap-3 p-2.5"
         >
@@ -52,20 +61,24 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
             <Text variant="secondary" strong numberOfLines={1}>
               {title}
             </Text>
-            <Text
-              variant="caption"
-              tone={status === "failed" ? "danger" : "muted"}
-              numberOfLines={1}
-            >
-              {statusLine}
-            </Text>
+            <MiniPlayerStatus item={item} />
           </View>
         </Touchable>
-        <IconButton
-          icon="rewind-15"
-          label={t("player.skipBack")}
-          onPress={() => player.skip(item, -SKIP_SEC)}
-        />
+        {isSounding(status) ? (
+          <IconButton
+            icon="rewind-15"
+            label={t("player.skipBack")}
+            onPress={() => player.skip(item, -SKIP_SEC)}
+          />
+        ) : (
+          <IconButton
+            icon="close"
+            iconSize={22}
+            tone="muted"
+            label={t("player.putAway")}
+            onPress={() => playback.putAway()}
+          />
+        )}
         <IconButton
           icon={action}
           iconSize={32}

@@ -1,43 +1,86 @@
-import Slider from "@react-native-community/slider";
-import { type ContentSummary, formatClock } from "@savana/core";
+import { type ContentSummary, formatClock, SKIP_SEC } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { colors } from "../../constants/colors";
-import { usePosition } from "../../hooks/player/usePlayer";
+import { usePosition, useTalkStatus } from "../../hooks/player/usePlayer";
 import { useServices } from "../../hooks/useServices";
 import { Text } from "../common/Text";
+import { SeekTrack } from "./SeekTrack";
+
+const STEPS = [{ name: "increment" }, { name: "decrement" }];
+
+/** It slides from one edge to the other with the thumb, so it never leaves the screen. */
+function TimeBubble({ positionSec, leftSec }: { positionSec: number; leftSec: number }): ReactNode {
+  return (
+    <View className="absolute -inset-x-3 bottom-12 flex-row" style={{ pointerEvents: "none" }}>
+      <View style={{ flexGrow: positionSec }} />
+      <View className="rounded-control bg-ink px-3 py-1.5">
+        <Text strong variant="figure" tone="surface" style={{ fontVariant: ["tabular-nums"] }}>
+          {formatClock(positionSec)}
+        </Text>
+      </View>
+      <View style={{ flexGrow: leftSec }} />
+    </View>
+  );
+}
+
+function Buffering(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <ActivityIndicator aria-hidden color={colors.accentIcon} />
+      <Text variant="secondary" strong tone="accentText" numberOfLines={1} className="shrink">
+        {t("player.buffering")}
+      </Text>
+    </View>
+  );
+}
 
 export function SeekBar({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices().playback;
-  const positionSec = usePosition(item);
+  const status = useTalkStatus(item.id);
+  const durationSec = item.durationSec ?? 0;
+  const positionSec = Math.min(usePosition(item), durationSec);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const shownSec = draggedSec ?? positionSec;
-  const durationSec = item.durationSec ?? 0;
+  // A screen reader speaks each change, and once a second it would drown the talk.
+  const spokenSec = status === "playing" ? positionSec - (positionSec % SKIP_SEC) : positionSec;
 
   return (
     <View>
-      <Slider
-        accessibilityLabel={t("player.position")}
-        value={shownSec}
-        maximumValue={durationSec}
-        step={1}
-        onSlidingStart={setDraggedSec}
-        onValueChange={(value) => setDraggedSec((dragged) => (dragged === null ? null : value))}
-        onSlidingComplete={(value) => {
-          player.seek(item, value);
-          setDraggedSec(null);
-        }}
-        minimumTrackTintColor={colors.progress}
-        maximumTrackTintColor={colors.selected}
-        thumbTintColor={colors.progress}
-        style={{ height: 48 }}
-      />
-      <View className="-mt-3 flex-row justify-between">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t("player.position")}
+        aria-valuetext={t("player.positionOf", {
+          position: formatClock(spokenSec),
+          duration: formatClock(durationSec),
+        })}
+        accessibilityActions={STEPS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          player.skip(item, nativeEvent.actionName === "increment" ? SKIP_SEC : -SKIP_SEC)
+        }
+      >
+        <SeekTrack
+          positionSec={shownSec}
+          durationSec={durationSec}
+          onDrag={setDraggedSec}
+          onSeek={(toSec) => player.seek(item, toSec)}
+        />
+        {draggedSec !== null && (
+          <TimeBubble positionSec={shownSec} leftSec={durationSec - shownSec} />
+        )}
+      </View>
+      <View
+        className="-mt-3 flex-row items-center justify-between gap-2"
+        style={{ pointerEvents: "none" }}
+      >
         <Text variant="secondary" tone="muted">
           {formatClock(shownSec)}
         </Text>
+        {status === "buffering" && <Buffering />}
         <Text variant="secondary" tone="muted">
           {`−${formatClock(durationSec - shownSec)}`}
         </Text>

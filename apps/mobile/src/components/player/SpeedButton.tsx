@@ -2,19 +2,19 @@ import { type ContentSummary, SPEEDS, toMinutes } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSpeed } from "../../hooks/player/usePlayer";
-import { useTalkProgress } from "../../hooks/player/useTalkProgress";
+import { usePosition, useSpeed } from "../../hooks/player/usePlayer";
 import { useServices } from "../../hooks/useServices";
 import { Choice } from "../common/Choice";
-import { Pill } from "../common/Pill";
 import { Sheet } from "../common/Sheet";
+import { TransportPill } from "./TransportPill";
 
 function SpeedSheet({ item, onClose }: { item: ContentSummary; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices().playback;
   const current = useSpeed(item);
-  const { isUnderWay, secondsLeft } = useTalkProgress(item);
-  const secondsToHear = isUnderWay ? secondsLeft : (item.durationSec ?? 0);
+  const durationSec = item.durationSec ?? 0;
+  const secondsLeft = durationSec - usePosition(item);
+  const secondsToHear = secondsLeft > 0 ? secondsLeft : durationSec;
   return (
     <Sheet title={t("player.speed")} onClose={onClose}>
       <View role="radiogroup" className="gap-2 px-gutter">
@@ -41,11 +41,10 @@ export function SpeedButton({ item }: { item: ContentSummary }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Pill
-        role="button"
+      <TransportPill
         label={`${speed}×`}
         spokenLabel={t("player.speedNow", { speed })}
-        isSelected={speed !== 1}
+        isOn={speed !== 1}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <SpeedSheet item={item} onClose={() => setIsOpen(false)} />}

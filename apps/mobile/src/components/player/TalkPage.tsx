@@ -1,75 +1,72 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ContentSummary, formatDate, inLanguage, sceneFor } from "@savana/core";
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { type ContentSummary, sceneFor } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCENES } from "../../constants/scenes";
-import { useLanguage } from "../../hooks/useLanguage";
-import { IconButton } from "../common/IconButton";
-import { Scene } from "../common/Scene";
 import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
 import { DownloadButton } from "../downloads/DownloadButton";
-import { Cover } from "../library/Cover";
+import { UpNextButton } from "../listening/UpNextButton";
 import { AddNoteButton } from "../notes/AddNoteButton";
 import { NoteMarks } from "../notes/NoteMarks";
+import { NextInSeries } from "./NextInSeries";
 import { PlaybackFailure } from "./PlaybackFailure";
+import { ReturnOffer } from "./ReturnOffer";
 import { SeekBar } from "./SeekBar";
+import { TalkHeading } from "./TalkHeading";
+import { TalkScene } from "./TalkScene";
 import { TalkTabs } from "./TalkTabs";
 import { Transport } from "./Transport";
 
-/** A scene above, and a white panel of controls below. */
+// The tabs, and enough under them to show that the page scrolls.
+const ROOM_FOR_TABS = 110;
+const SCROLL_BEFORE_COVERING = 8;
+
+/** A scene above, and a white panel of controls below. The scene takes the room that is left. */
 export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const scene = sceneFor(item.id);
-  const byline = [
-    inLanguage(item, "speaker", language),
-    formatDate(item.givenOn ?? item.publishedAt, language),
-  ];
+  const { height } = useWindowDimensions();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasDarkTop = item.coverKey !== null || SCENES[sceneFor(item.id)].isDark;
 
   return (
-    <Screen isFullBleed isDark={SCENES[scene].isDark}>
-      <ScrollView bounces={false}>
-        {item.coverKey ? (
-          <Cover item={item} className="h-[44vh]" />
-        ) : (
-          <Scene name={scene} className="h-[44vh]" />
-        )}
-        <View className="absolute left-3" style={{ top: insets.top + 8 }}>
-          <IconButton
-            variant="overScene"
-            icon="chevron-down"
-            iconSize={30}
-            label={t("player.close")}
-            onPress={() => navigation.goBack()}
-          />
-        </View>
-        <View className="-mt-5 gap-3 rounded-t-sheet bg-surface px-gutter pb-2 pt-5">
-          <View>
-            <Text variant="heading" role="heading">
-              {inLanguage(item, "title", language)}
-            </Text>
-            <Text variant="secondary" tone="muted">
-              {byline.filter(Boolean).join(" · ")}
-            </Text>
-          </View>
-          <View>
-            <NoteMarks item={item} />
-            <SeekBar item={item} />
-          </View>
-          <Transport item={item} />
-          <PlaybackFailure item={item} />
-          <View className="flex-row flex-wrap gap-2">
-            <AddNoteButton item={item} />
-            <DownloadButton item={item} />
+    <Screen isFullBleed isDark={hasDarkTop && !isScrolled}>
+      <ScrollView
+        bounces={false}
+        onScroll={(event) =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > SCROLL_BEFORE_COVERING)
+        }
+        scrollEventThrottle={50}
+      >
+        <View style={{ minHeight: height - insets.bottom - ROOM_FOR_TABS }}>
+          {/* Notices lie over the scene, so that the controls stay where they are. */}
+          <TalkScene item={item}>
+            <ReturnOffer item={item} />
+            {item.seriesId && <NextInSeries item={item} seriesId={item.seriesId} />}
+            <PlaybackFailure item={item} />
+          </TalkScene>
+          <View className="-mt-5 rounded-t-sheet bg-surface px-gutter pb-1">
+            <TalkHeading item={item} />
+            <View>
+              <View
+                aria-hidden
+                className="absolute inset-x-0 top-1.5 h-2"
+                style={{ pointerEvents: "none" }}
+              >
+                <NoteMarks item={item} />
+              </View>
+              <SeekBar item={item} />
+            </View>
+            <Transport item={item} />
+            <View className="flex-row flex-wrap gap-2">
+              <AddNoteButton item={item} />
+              <DownloadButton item={item} />
+              {item.kind !== "meditation" && <UpNextButton item={item} />}
+            </View>
           </View>
         </View>
         <TalkTabs item={item} />
       </ScrollView>
+      {isScrolled && <View className="absolute w-full bg-surface" style={{ height: insets.top }} />}
     </Screen>
   );
 }

@@ -1,23 +1,23 @@
 import { type ContentSummary, SKIP_SEC } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
-import { colors } from "../../constants/colors";
+import { View } from "react-native";
 import { useTalkStatus } from "../../hooks/player/usePlayer";
 import { useServices } from "../../hooks/useServices";
 import { isSounding } from "../../services/playback/player";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Touchable } from "../common/Touchable";
+import { SleepButton } from "./SleepButton";
 import { SpeedButton } from "./SpeedButton";
+import { TransportPill } from "./TransportPill";
 
 export function Transport({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices().playback;
-  const status = useTalkStatus(item.id);
-  const action = isSounding(status) ? "pause" : "play";
+  const action = isSounding(useTalkStatus(item.id)) ? "pause" : "play";
   return (
-    <View className="flex-row items-center justify-between">
+    <View className="flex-row items-center justify-between pb-3.5 pt-2">
       <SpeedButton item={item} />
       <IconButton
         icon="rewind-15"
@@ -27,15 +27,10 @@ export function Transport({ item }: { item: ContentSummary }): ReactNode {
       />
       <Touchable
         aria-label={t(`player.${action}`)}
-        aria-busy={status === "buffering"}
         onPress={() => player.toggle(item)}
         className="h-[76px] w-[76px] items-center justify-center rounded-full bg-accent"
       >
-        {status === "buffering" ? (
-          <ActivityIndicator size="large" color={colors.onAccent} />
-        ) : (
-          <Icon name={action} size={44} tone="onAccent" />
-        )}
+        <Icon name={action} size={44} tone="onAccent" />
       </Touchable>
       <IconButton
         icon="fast-forward-15"
@@ -43,7 +38,16 @@ export function Transport({ item }: { item: ContentSummary }): ReactNode {
         label={t("player.skipForward")}
         onPress={() => player.skip(item, SKIP_SEC)}
       />
-      <View className="w-target" />
+      {/* A meditation ends in silence by itself, and is more often begun again than resumed. */}
+      {item.kind === "meditation" ? (
+        <TransportPill
+          icon="restart"
+          spokenLabel={t("player.fromStart")}
+          onPress={() => player.play(item, 0)}
+        />
+      ) : (
+        <SleepButton />
+      )}
     </View>
   );
 }

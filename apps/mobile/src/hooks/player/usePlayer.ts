@@ -20,6 +20,7 @@ export function usePosition(item: ContentSummary): number {
   const read = (): number => Math.floor(playback.player.positionOf(item));
   useStore(records.playbackStates.store, read);
   useStore(playback.player.store, read);
+  useStore(playback.player.cue, read);
   return useStore(playback.player.ticks, read);
 }
 

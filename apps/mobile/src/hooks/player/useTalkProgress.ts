@@ -1,11 +1,12 @@
-import { type ContentSummary, isNearEnd } from "@savana/core";
+import { type ContentSummary, isNearEnd, isUnderWay } from "@savana/core";
+import { useStore } from "zustand";
 import { useServices } from "../useServices";
 import { useRecord } from "../useStored";
 
 export interface TalkProgress {
   isCompleted: boolean;
-  /** Begun and not at its end. A completed talk is under way again during a second listen. */
   isUnderWay: boolean;
+  positionSec: number;
   fraction: number;
   secondsLeft: number;
 }
@@ -17,8 +18,16 @@ export function useTalkProgress(item: ContentSummary): TalkProgress {
   const durationSec = item.durationSec ?? 0;
   return {
     isCompleted: state?.completed ?? false,
-    isUnderWay: positionSec > 0 && !isNearEnd(positionSec, durationSec),
+    isUnderWay: isUnderWay(positionSec, durationSec),
+    positionSec,
     fraction: durationSec > 0 ? positionSec / durationSec : 0,
     secondsLeft: durationSec - positionSec,
   };
+}
+
+export function useIsAtEnd(item: ContentSummary): boolean {
+  const states = useServices().records.playbackStates;
+  return useStore(states.store, () =>
+    isNearEnd(states.get(item.id)?.positionSec ?? 0, item.durationSec ?? 0),
+  );
 }

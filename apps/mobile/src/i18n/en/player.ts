@@ -5,7 +5,7 @@ export const player = {
   skipForward: "Forward 15 seconds",
   open: "Open the player: {{title}}",
   close: "Close the player",
-  position: "Position in the talk",
+  position: "Position in the recording",
   positionOf: "{{position}} of {{duration}}",
   speed: "Playback speed",
   speedNow: "Playback speed: {{speed}}×",
@@ -13,5 +13,60 @@ export const player = {
   cannotPlay: "Can't play right now",
   cannotPlayHint: "Your place is safe.",
   about: "About",
-  noDescription: "This talk has no description.",
+  noDescription: "This recording has no description.",
+  backTo: "Back to {{time}}",
+  stayHere: "Stay here",
+  fromStart: "Play from the beginning",
+  putAway: "Put the player away",
+};
+
+export const sleep = {
+  title: "Sleep timer",
+  hint: "The sound fades gently. Next time, you can return to where you are now.",
+  off: "Off",
+  minutes: "{{count}} minutes",
+  endOfTalk: "At the end of the talk",
+  setHere: "Where the sleep timer began",
+};
+
+export const upNext = {
+  title: "Up next",
+  hint: "These follow in order, each from where you left it.",
+  empty:
+    "Nothing is waiting, so it will be quiet when the talk ends. You can add a talk from its own page or from its series.",
+  offline: "Only downloaded talks will follow.",
+  playNext: "Play next",
+  addToEnd: "Add to the end",
+  added: "Added to Up next",
+  full: "Up next is full. Please remove a talk first.",
+  moveFirst: "Move to the top: {{title}}",
+  remove: "Remove from Up next: {{title}}",
+};
+
+export const series = {
+  title: "Series",
+  talkOf: "{{series}} · Talk {{number}} of {{total}}",
+  partOf: "{{series}} · Part {{number}} of {{total}}",
+  next: "Next in this series",
+  finished: "{{finished}} of {{total}} finished",
+  hoursLeft: "{{hours}} h {{minutes}} min left",
+  begin: "Begin",
+  goOn: "Continue",
+};
+
+export const listening = {
+  empty: "Nothing left unfinished",
+  emptyHint: "A talk that you pause part of the way through will wait for you here.",
+  openLibrary: "Open the Library",
+  offline: "Only downloaded talks can be played just now.",
+  markFinished: "Mark as finished",
+  markedFinished: "Marked as finished",
+  gone: "This is no longer available",
+  goneHint: "There is more to hear in the Library.",
+};
+
+export const shareTalk = {
+  whole: "From the beginning",
+  from: "From {{time}}",
+  momentHint: "The link opens at this moment.",
 };

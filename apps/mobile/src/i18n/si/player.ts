@@ -7,7 +7,7 @@ export const player: typeof english.player = {
   skipForward: "තත්පර 15ක් ඉදිරියට",
   open: "වාදකය විවෘත කරන්න: {{title}}",
   close: "වාදකය වසන්න",
-  position: "දේශනාවේ ස්ථානය",
+  position: "ශ්‍රවණය කරන ස්ථානය",
   positionOf: "{{duration}} න් {{position}}",
   speed: "වාදන වේගය",
   speedNow: "වාදන වේගය: {{speed}}×",
@@ -15,5 +15,59 @@ export const player: typeof english.player = {
   cannotPlay: "දැන් වාදනය කළ නොහැක",
   cannotPlayHint: "ඔබ නැවතුණු තැන සුරැකී ඇත.",
   about: "විස්තරය",
-  noDescription: "මෙම දේශනාවට විස්තරයක් නැත.",
+  noDescription: "මෙයට විස්තරයක් නැත.",
+  backTo: "ආපසු {{time}} වෙත",
+  stayHere: "මෙතැනම සිටින්න",
+  fromStart: "මුල සිට ශ්‍රවණය කරන්න",
+  putAway: "වාදකය ඉවත් කරන්න",
+};
+
+export const sleep: typeof english.sleep = {
+  title: "නින්දට කාල ගණකය",
+  hint: "හඬ සෙමෙන් අඩු වී නවතී. ඊළඟ වර, ඔබ දැන් සිටින තැනට ආපසු ආ හැක.",
+  off: "අක්‍රියයි",
+  minutes: "විනාඩි {{count}}",
+  endOfTalk: "දේශනාව අවසානයේදී",
+  setHere: "නින්දට කාල ගණකය ඇරඹි තැන",
+};
+
+export const upNext: typeof english.upNext = {
+  title: "ඊළඟට අසන දේශනා",
+  hint: "මේවා පිළිවෙළින්, ඔබ නැවතුණු තැන සිට වාදනය වේ.",
+  empty: "ලැයිස්තුව හිස් නිසා දේශනාව අවසානයේ හඬ නවතී. දේශනාවක පිටුවෙන් හෝ දේශනා මාලාවෙන් එය මෙහි එක් කළ හැක.",
+  offline: "ඊළඟට වාදනය වන්නේ බාගත කළ දේශනා පමණි.",
+  playNext: "ඊළඟට අසන්න",
+  addToEnd: "ලැයිස්තුවේ අගට එක් කරන්න",
+  added: "ඊළඟට අසන දේශනා අතරට එක් විය",
+  full: "ලැයිස්තුව පිරී ඇත. කරුණාකර පළමුව දේශනාවක් ඉවත් කරන්න.",
+  moveFirst: "මුලට ගන්න: {{title}}",
+  remove: "ලැයිස්තුවෙන් ඉවත් කරන්න: {{title}}",
+};
+
+export const series: typeof english.series = {
+  title: "දේශනා මාලාව",
+  talkOf: "{{series}} · දේශනාව {{number}}/{{total}}",
+  partOf: "{{series}} · කොටස {{number}}/{{total}}",
+  next: "මෙම මාලාවේ ඊළඟ කොටස",
+  finished: "{{total}}න් {{finished}}ක් අසා අවසන්",
+  hoursLeft: "තව පැය {{hours}} විනාඩි {{minutes}}",
+  begin: "අසන්න පටන් ගන්න",
+  goOn: "දිගටම අසන්න",
+};
+
+export const listening: typeof english.listening = {
+  empty: "අතරමඟ නැවැත්වූ දේශනා නැත",
+  emptyHint: "ඔබ අතරමඟ නවත්වන දේශනා නැවත ඇසීම සඳහා මෙහි දිස් වේ.",
+  openLibrary: "පුස්තකාලයට යන්න",
+  offline: "දැන් ඇසිය හැක්කේ බාගත කළ දේශනා පමණි.",
+  markFinished: "අසා අවසන් ලෙස සලකුණු කරන්න",
+  markedFinished: "අසා අවසන් ලෙස සලකුණු විය",
+  gone: "මෙය තවදුරටත් ලබාගත නොහැක",
+  goneHint: "පුස්තකාලයේ තවත් දේශනා ඇත.",
+};
+
+export const shareTalk: typeof english.shareTalk = {
+  whole: "මුල සිට",
+  from: "{{time}} සිට",
+  momentHint: "සබැඳිය මෙම තැනින් විවෘත වේ.",
 };

@@ -1,5 +1,50 @@
-import type { ReactNode } from "react";
+import type { ContentSummary } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "../../components/common/EmptyState";
+import { OfflineBanner } from "../../components/common/OfflineBanner";
+import { PagedList } from "../../components/common/PagedList";
+import { PageHeader } from "../../components/common/PageHeader";
+import { Screen } from "../../components/common/Screen";
+import { PlayableRow, type PlayableRowProps } from "../../components/listening/PlayableRow";
+import { TalkMenu } from "../../components/listening/TalkMenu";
+import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
+import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
+import { useTalksUnderWay } from "../../hooks/player/useTalksUnderWay";
+import { useServices } from "../../hooks/useServices";
+
+function CheckedRow(props: PlayableRowProps): ReactNode {
+  useTalkCheck(props.item.id);
+  return <PlayableRow {...props} />;
+}
 
 export function ContinueListeningScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { queryClient } = useServices();
+  const items = useTalksUnderWay();
+  const openLibrary = useLibraryAction();
+  const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
+  const refresh = (): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey: ["content", "check"] });
+
+  return (
+    <Screen>
+      <PageHeader title={t("home.continueListening")} />
+      <OfflineBanner message={t("listening.offline")} />
+      <PagedList
+        list={{ items, refresh, error: null, hasMore: false, loadMore: () => undefined }}
+        empty={
+          <EmptyState
+            scene="lotus"
+            title={t("listening.empty")}
+            message={t("listening.emptyHint")}
+            action={openLibrary}
+          />
+        }
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <CheckedRow item={item} onMenu={setMenuItem} />}
+      />
+      {menuItem && <TalkMenu item={menuItem} onClose={() => setMenuItem(null)} />}
+    </Screen>
+  );
 }

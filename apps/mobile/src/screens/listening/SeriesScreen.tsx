@@ -1,6 +1,39 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import type { ContentSummary } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { OfflineBanner } from "../../components/common/OfflineBanner";
+import { PagedList } from "../../components/common/PagedList";
+import { PageHeader } from "../../components/common/PageHeader";
+import { Screen } from "../../components/common/Screen";
+import { NoLongerHere } from "../../components/listening/NoLongerHere";
+import { PlayableRow } from "../../components/listening/PlayableRow";
+import { SeriesHeader } from "../../components/listening/SeriesHeader";
+import { TalkMenu } from "../../components/listening/TalkMenu";
+import { useSeries } from "../../hooks/listening/useSeries";
+import { hasStatus } from "../../services/api/apiError";
 
-export function SeriesScreen(_props: StaticScreenProps<{ seriesId: string }>): ReactNode {
-  return null;
+export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const { data: series, error, refetch } = useSeries(route.params.seriesId);
+  const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
+  const isGone = hasStatus(error, 404);
+  const items = isGone ? [] : series?.items;
+
+  return (
+    <Screen>
+      <PageHeader title={t("series.title")} />
+      {series && <OfflineBanner message={t("listening.offline")} />}
+      <PagedList
+        list={{ items, error, refresh: refetch, hasMore: false, loadMore: () => undefined }}
+        ListHeaderComponent={series && !isGone ? <SeriesHeader series={series} /> : null}
+        empty={<NoLongerHere />}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <PlayableRow item={item} number={index + 1} onMenu={setMenuItem} />
+        )}
+      />
+      {menuItem && <TalkMenu item={menuItem} onClose={() => setMenuItem(null)} />}
+    </Screen>
+  );
 }

@@ -1,7 +1,7 @@
 import { type ContentSummary, SAVE_INTERVAL_SEC } from "@savana/core";
 import type { Signal } from "../../stores/signal";
 import { ListeningMeter } from "./listeningMeter";
-import type { Places } from "./places";
+import type { Places, StartingPoint } from "./places";
 
 /** Real seconds of listening, reported with each save. */
 export interface Listening {
@@ -10,18 +10,10 @@ export interface Listening {
   endedAtMs: number;
 }
 
-interface Start {
-  startSec: number;
-  /** The listener's place. It is later than `startSec` by the step back, which is never stored. */
-  placeSec: number;
-  speed: number;
-}
-
 /** Keeps the place and the listening time of the talk that is loaded. */
 export class Bookkeeper {
   private positionSec: number;
   private floorSec: number;
-  private speed: number;
   private meter: ListeningMeter;
   private unsavedSec = 0;
   private heardAtMs = Date.now();
@@ -29,14 +21,14 @@ export class Bookkeeper {
   private knownSavedSec: number;
 
   constructor(
-    readonly item: ContentSummary,
-    { startSec, placeSec, speed }: Start,
+    public item: ContentSummary,
+    { startSec, placeSec }: StartingPoint,
+    private speed: number,
     private readonly places: Places,
     private readonly listened: Signal<Listening>,
   ) {
     this.positionSec = startSec;
     this.floorSec = placeSec;
-    this.speed = speed;
     this.meter = new ListeningMeter(startSec, speed);
     this.knownSavedSec = places.savedSec(item);
   }

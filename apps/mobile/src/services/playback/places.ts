@@ -2,8 +2,21 @@ import { type ContentSummary, isNearEnd, type PlaybackState, startPosition } fro
 import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { Clock } from "../clock";
 
+export interface Moment {
+  itemId: string;
+  positionSec: number;
+}
+
+export interface StartingPoint {
+  startSec: number;
+  /** The listener's place. It is later than `startSec` by the step back, which is never stored. */
+  placeSec: number;
+}
+
 /** Where the listener is in each talk. */
 export class Places {
+  private picked: Moment | null = null;
+
   constructor(
     private readonly states: SyncedRecords<PlaybackState>,
     private readonly clock: Clock,
@@ -11,10 +24,6 @@ export class Places {
 
   savedSec(item: ContentSummary): number {
     return this.states.get(item.id)?.positionSec ?? 0;
-  }
-
-  startSec(item: ContentSummary): number {
-    return startPosition(this.savedSec(item), item.durationSec ?? 0);
   }
 
   /** Only for playing and seeking: a fresh stamp makes this place win over other phones'. */
@@ -28,5 +37,23 @@ export class Places {
       completed: before?.completed === true || isNearEnd(positionSec, item.durationSec ?? 0),
       updatedAt: this.clock.stamp(before?.updatedAt),
     });
+  }
+
+  /** A seek in a talk that is not loaded. Playing it next starts exactly there. */
+  pick(item: ContentSummary, positionSec: number): void {
+    this.picked = { itemId: item.id, positionSec };
+    this.save(item, positionSec);
+  }
+
+  takeStart(item: ContentSummary): StartingPoint {
+    const savedSec = this.savedSec(item);
+    const durationSec = item.durationSec ?? 0;
+    const wasPicked = this.picked?.itemId === item.id && this.picked.positionSec === savedSec;
+    this.picked = null;
+    if (wasPicked && savedSec < durationSec) return { startSec: savedSec, placeSec: savedSec };
+    return {
+      startSec: startPosition(savedSec, durationSec),
+      placeSec: isNearEnd(savedSec, durationSec) ? 0 : savedSec,
+    };
   }
 }

@@ -1,72 +1,156 @@
 import { type ContentSummary, inLanguage, sceneFor } from "@savana/core";
 import { SCENES } from "../../constants/scenes";
 import type { Track } from "../../device/audio";
-import { fetchContentItem } from "../api/contentApi";
 import type { Downloads } from "../downloads/downloads";
 import type { Foundation } from "../foundation";
+import { ContinueListening } from "./continueListening";
 import { ListeningLogbook } from "./listeningLogbook";
 import { Places } from "./places";
-import { Player } from "./player";
+import { isSounding, Player } from "./player";
 import { RecentTalks } from "./recentTalks";
+import { ReturnPoints } from "./returnPoints";
+import { SleepTimer } from "./sleepTimer";
 import { Speeds } from "./speeds";
+import { TalkChecks } from "./talkChecks";
+import { UpNext } from "./upNext";
 
-export interface Playback {
-  player: Player;
-  speeds: Speeds;
-  recentTalks: RecentTalks;
+/** The player, and everything that goes with listening. */
+export class Playback {
+  readonly player: Player;
+  readonly speeds: Speeds;
+  readonly recentTalks: RecentTalks;
+  readonly returnPoints: ReturnPoints;
+  readonly sleepTimer: SleepTimer;
+  readonly upNext: UpNext;
+  readonly checks: TalkChecks;
+  readonly continueListening: ContinueListening;
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly downloads: Downloads,
+  ) {
+    const { clock, device, ownerStorage, records } = foundation;
+    this.speeds = new Speeds(ownerStorage);
+    this.recentTalks = new RecentTalks(ownerStorage);
+    this.returnPoints = new ReturnPoints(ownerStorage);
+    this.upNext = new UpNext(ownerStorage);
+    this.checks = new TalkChecks(foundation);
+    this.continueListening = new ContinueListening(
+      foundation,
+      this.recentTalks,
+      this.checks,
+      downloads,
+    );
+    this.player = new Player({
+      audio: device.audio,
+      places: new Places(records.playbackStates, clock),
+      speeds: this.speeds,
+      trackOf: (item, startSec) => this.trackOf(item, startSec),
+      asKept: (item) => downloads.asKept(item),
+      afterEnd: (item) => this.playWhatFollows(item),
+    });
+    this.sleepTimer = new SleepTimer(this.player, this.returnPoints);
+
+    this.watchPlayer();
+    this.watchPhone();
+    this.checks.found.subscribe((item) => this.refresh(item));
+    this.checks.missed.subscribe((itemId) => this.onUnpublished(itemId));
+  }
+
   /** Takes in an item's latest details from the server. */
-  refresh(item: ContentSummary): void;
-}
+  refresh(item: ContentSummary): void {
+    this.checks.notePublished(item.id);
+    this.recentTalks.update(item);
+    this.upNext.update(item);
+    this.player.redescribe(item);
+  }
 
-export function createPlayback(foundation: Foundation, downloads: Downloads): Playback {
-  const { api, clock, connection, device, owner, ownerStorage, records, settings } = foundation;
-  const places = new Places(records.playbackStates, clock);
-  const speeds = new Speeds(ownerStorage);
-  const recentTalks = new RecentTalks(ownerStorage);
-  const logbook = new ListeningLogbook(foundation);
-  const player = new Player({ audio: device.audio, places, speeds, trackOf });
+  /** Closes the mini player, until a talk is played again. */
+  putAway(): void {
+    this.recentTalks.isPutAway.set(true);
+    this.player.offer(null);
+  }
 
-  function trackOf(item: ContentSummary, startSec: number): Track {
+  /** It is a jump to the end, so the talk's page offers the way back. */
+  markFinished(item: ContentSummary): void {
+    if (this.player.store.getState().item?.id === item.id) this.putAway();
+    this.player.seek(item, item.durationSec ?? 0);
+    this.upNext.remove(item.id);
+  }
+
+  private watchPlayer(): void {
+    const { player } = this;
+    const logbook = new ListeningLogbook(this.foundation);
+    player.started.subscribe((item) => {
+      this.recentTalks.notePlayed(item);
+      this.upNext.remove(item.id);
+    });
+    player.jumped.subscribe((jump) => this.returnPoints.noteJump(jump));
+    // A guided meditation counts as meditation, never as listening.
+    player.listened.subscribe(({ item, seconds, endedAtMs }) => {
+      if (item.kind !== "meditation") logbook.add(item.id, seconds, endedAtMs);
+    });
+    // An editor may have replaced the audio, and then the address we hold is gone.
+    player.store.subscribe(({ item, status }, before) => {
+      if (item && status === "failed" && before.status !== "failed")
+        void this.checks.check(item.id);
+    });
+  }
+
+  private watchPhone(): void {
+    const { player, recentTalks } = this;
+    const { connection, device, owner, settings } = this.foundation;
+    device.lifecycle.onForegroundChange(() => player.save());
+    connection.cameOnline.subscribe(() => player.onNetworkBack());
+    settings.language.store.subscribe(() => {
+      const { item } = player.store.getState();
+      if (item) player.redescribe(item);
+    });
+    // A guest who signs in goes on listening. An account's talk leaves with the account.
+    owner.leaving.subscribe(() => (owner.isGuest ? player.save() : player.offer(null)));
+    owner.opened.subscribe(() => {
+      if (player.store.getState().item || recentTalks.isPutAway.get()) return;
+      player.offer(recentTalks.last() ?? null);
+    });
+  }
+
+  private playWhatFollows(ended: ContentSummary): void {
+    const { downloads, foundation, sleepTimer, upNext } = this;
+    const endsInSilence = ended.kind === "meditation" || sleepTimer.stopsAtEndOfTalk;
+    const canStream = foundation.connection.isOnline;
+    const next = upNext.items().find((item) => canStream || downloads.isDownloaded(item.id));
+    if (endsInSilence || !next) return sleepTimer.finish();
+
+    sleepTimer.keepReturnPoint();
+    this.player.play(next);
+    upNext.followed.send({ ended, next });
+  }
+
+  private onUnpublished(itemId: string): void {
+    if (this.downloads.isDownloaded(itemId)) return;
+    this.upNext.remove(itemId);
+    const { item, status } = this.player.store.getState();
+    if (item?.id !== itemId || isSounding(status)) return;
+    const { i18n, overlays } = this.foundation;
+    if (status === "failed") overlays.toast(i18n.t("errors.not_found"));
+    this.putAway();
+  }
+
+  private trackOf(item: ContentSummary, startSec: number): Track {
+    const language = this.foundation.settings.language.get();
     return {
-      url: downloads.audioUrl(item),
-      title: inLanguage(item, "title", settings.language.get()),
-      artist: inLanguage(item, "speaker", settings.language.get()),
-      artwork: downloads.coverUrl(item) ?? SCENES[sceneFor(item.id)].picture,
+      url: this.downloads.audioUrl(item),
+      title: inLanguage(item, "title", language),
+      artist: inLanguage(item, "speaker", language),
+      artwork: this.downloads.coverUrl(item) ?? SCENES[sceneFor(item.id)].picture,
       durationSec: item.durationSec ?? 0,
-      speed: speeds.of(item),
+      speed: this.speeds.of(item),
       seekable: true,
       startSec,
     };
   }
+}
 
-  function refresh(item: ContentSummary): void {
-    recentTalks.update(item);
-    player.redescribe(item);
-  }
-
-  player.started.subscribe((item) => recentTalks.notePlayed(item));
-  // A guided meditation counts as meditation, never as listening.
-  player.listened.subscribe(({ item, seconds, endedAtMs }) => {
-    if (item.kind !== "meditation") logbook.add(item.id, seconds, endedAtMs);
-  });
-  // An editor may have replaced the audio, and then the address we hold is gone.
-  player.store.subscribe(({ item, status }, before) => {
-    if (!item || status !== "failed" || before.status === "failed") return;
-    fetchContentItem(api, item.id).then(refresh, () => undefined);
-  });
-
-  device.lifecycle.onForegroundChange(() => player.save());
-  connection.cameOnline.subscribe(() => player.onNetworkBack());
-  settings.language.store.subscribe(() => {
-    const { item } = player.store.getState();
-    if (item) player.redescribe(item);
-  });
-
-  // A guest who signs in goes on listening. An account's talk leaves with the account.
-  owner.leaving.subscribe(() => (owner.isGuest ? player.save() : player.offer(null)));
-  owner.opened.subscribe(() => {
-    if (!player.store.getState().item) player.offer(recentTalks.last() ?? null);
-  });
-
-  return { player, speeds, recentTalks, refresh };
+export function createPlayback(foundation: Foundation, downloads: Downloads): Playback {
+  return new Playback(foundation, downloads);
 }

@@ -1,9 +1,9 @@
-import { type ContentSummary, isNearEnd, type Speed } from "@savana/core";
+import type { ContentSummary, Speed } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { AudioEngine, AudioEvent, Track } from "../../device/audio";
 import { Signal } from "../../stores/signal";
 import { Bookkeeper, type Listening } from "./bookkeeper";
-import type { Places } from "./places";
+import type { Moment, Places } from "./places";
 import type { Speeds } from "./speeds";
 import { type PlayerStatus, TalkSession } from "./talkSession";
 
@@ -24,6 +24,10 @@ interface PlayerParts {
   places: Places;
   speeds: Speeds;
   trackOf(item: ContentSummary, startSec: number): Track;
+  /** A downloaded copy may have another length than the server's audio has now. */
+  asKept(item: ContentSummary): ContentSummary;
+  /** Called once every listener has heard of the end, so it may start another talk. */
+  afterEnd(item: ContentSummary): void;
 }
 
 export function isSounding(status: PlayerStatus): boolean {
@@ -35,27 +39,30 @@ export class Player {
   readonly store = createStore<NowPlaying>(() => ({ item: null, status: "paused" }));
   /** The loaded talk's position. It has a store of its own, so that a tick draws little. */
   readonly ticks = createStore<number>(() => 0);
+  /** A moment that a link points at. It becomes the listener's place only if they play it. */
+  readonly cue = createStore<Moment | null>(() => null);
   readonly started = new Signal<ContentSummary>();
   readonly listened = new Signal<Listening>();
   readonly jumped = new Signal<Jump>();
   readonly ended = new Signal<ContentSummary>();
+  /** The talk has left the engine: it was put away, or a sitting began. */
+  readonly unloaded = new Signal();
 
   private session: TalkSession | null = null;
-  /** A place picked in a talk that was not loaded. Playing it starts exactly there. */
-  private picked: { itemId: string; positionSec: number } | null = null;
 
   constructor(private readonly parts: PlayerParts) {}
 
+  /** The position to show. */
   positionOf(item: ContentSummary): number {
-    return this.sessionOf(item) ? this.ticks.getState() : this.parts.places.savedSec(item);
+    return this.cuedSec(item) ?? this.placeOf(item);
   }
 
   /** Resumes a talk, or plays it from exactly `atSec`. */
-  play(item: ContentSummary, atSec?: number): void {
+  play(item: ContentSummary, atSec = this.cuedSec(item)): void {
     if (atSec !== undefined) this.seek(item, atSec);
     const session = this.sessionOf(item);
     if (session) session.play();
-    else this.start(item);
+    else this.start(this.parts.asKept(item));
   }
 
   pause(): void {
@@ -63,20 +70,21 @@ export class Player {
   }
 
   toggle(item: ContentSummary): void {
-    if (this.sessionOf(item) && isSounding(this.store.getState().status)) this.pause();
+    if (this.isPlaying(item)) this.pause();
     else this.play(item);
   }
 
   seek(item: ContentSummary, wantedSec: number): void {
-    const fromSec = this.positionOf(item);
-    const toSec = Math.min(Math.max(Math.round(wantedSec), 0), item.durationSec ?? 0);
+    const durationSec = item.durationSec ?? 0;
+    const fromSec = Math.floor(this.placeOf(item));
+    const toSec = Math.min(Math.max(Math.round(wantedSec), 0), durationSec);
+    // A paused engine that is sent to the end says "ended", which would start Up next.
+    if (toSec === durationSec && this.sessionOf(item) && !this.isPlaying(item)) this.offer(item);
+
     const session = this.sessionOf(item);
-    if (session) {
-      session.seekTo(toSec);
-    } else {
-      this.picked = { itemId: item.id, positionSec: toSec };
-      this.parts.places.save(item, toSec);
-    }
+    if (session) session.seekTo(toSec);
+    else this.parts.places.pick(item, toSec);
+    this.dropCue(item.id);
     this.jumped.send({ item, fromSec, toSec });
   }
 
@@ -84,9 +92,20 @@ export class Player {
     this.seek(item, this.positionOf(item) + bySec);
   }
 
+  /** Shows a moment and stores nothing, unless that very talk is playing: then it jumps there. */
+  cueAt(item: ContentSummary, positionSec: number): void {
+    if (positionSec >= (item.durationSec ?? 0)) return;
+    if (this.isPlaying(item)) this.seek(item, positionSec);
+    else this.cue.setState({ itemId: item.id, positionSec });
+  }
+
+  dropCue(itemId: string): void {
+    if (this.cue.getState()?.itemId === itemId) this.cue.setState(null);
+  }
+
   setSpeed(item: ContentSummary, speed: Speed): void {
     this.parts.speeds.choose(item, speed);
-    this.sessionOf(item)?.setSpeed(speed);
+    if (this.session?.item.id === item.id) this.session.setSpeed(speed);
   }
 
   /** Lasts until the next track is loaded. */
@@ -103,10 +122,11 @@ export class Player {
   }
 
   /** Shows new details, or another language, for the talk in the mini player. */
-  redescribe(item: ContentSummary): void {
-    if (this.store.getState().item?.id !== item.id) return;
+  redescribe(latest: ContentSummary): void {
+    if (this.store.getState().item?.id !== latest.id) return;
+    const item = this.parts.asKept(latest);
     this.store.setState({ item });
-    this.session?.track.setCaption(this.parts.trackOf(item, 0));
+    this.session?.redescribe(item);
   }
 
   /** Stops, clears the lock screen, and puts `item` in the mini player without loading it. */
@@ -114,6 +134,20 @@ export class Player {
     this.session?.track.stop();
     this.closeSession();
     this.store.setState({ item, status: "paused" });
+    this.unloaded.send();
+  }
+
+  private cuedSec(item: ContentSummary): number | undefined {
+    const cue = this.cue.getState();
+    return cue?.itemId === item.id ? cue.positionSec : undefined;
+  }
+
+  private placeOf(item: ContentSummary): number {
+    return this.sessionOf(item) ? this.ticks.getState() : this.parts.places.savedSec(item);
+  }
+
+  private isPlaying(item: ContentSummary): boolean {
+    return this.sessionOf(item) !== null && isSounding(this.store.getState().status);
   }
 
   /** A talk that has ended, or that another phone moved on while it rested, counts as not loaded. */
@@ -128,34 +162,19 @@ export class Player {
     this.closeSession();
     speeds.keep(item);
 
-    const start = { ...this.startOf(item), speed: speeds.of(item) };
-    const books = new Bookkeeper(item, start, places, this.listened);
-    const latest = (): ContentSummary => {
-      const shown = this.store.getState().item;
-      return shown?.id === item.id && this.session ? shown : item;
-    };
+    const start = places.takeStart(item);
+    const books = new Bookkeeper(item, start, speeds.of(item), places, this.listened);
     this.session = new TalkSession(books, start.startSec, {
       audio,
-      trackFrom: (startSec) => trackOf(latest(), startSec),
-      onStatus: (status) => this.onStatus(item, status),
+      trackOf,
+      onStatus: (status) => this.onStatus(books.item, status),
       onPosition: (positionSec) => this.ticks.setState(positionSec),
-      onButton: (event) => this.onButton(latest(), event),
-      onReplaced: () => this.offer(latest()),
+      onButton: (event) => this.onButton(books.item, event),
+      onReplaced: () => this.offer(books.item),
     });
-    this.ticks.setState(start.startSec);
     this.store.setState({ item, status: "buffering" });
+    this.ticks.setState(start.startSec);
     this.started.send(item);
-  }
-
-  private startOf(item: ContentSummary): { startSec: number; placeSec: number } {
-    const savedSec = this.parts.places.savedSec(item);
-    const wasPicked = this.picked?.itemId === item.id && this.picked.positionSec === savedSec;
-    this.picked = null;
-    if (wasPicked && savedSec !== item.durationSec)
-      return { startSec: savedSec, placeSec: savedSec };
-
-    const startsOver = isNearEnd(savedSec, item.durationSec ?? 0);
-    return { startSec: this.parts.places.startSec(item), placeSec: startsOver ? 0 : savedSec };
   }
 
   private closeSession(): void {
@@ -165,7 +184,10 @@ export class Player {
 
   private onStatus(item: ContentSummary, status: PlayerStatus): void {
     this.store.setState({ status });
-    if (status === "ended") this.ended.send(item);
+    if (status === "playing") this.dropCue(item.id);
+    if (status !== "ended") return;
+    this.ended.send(item);
+    this.parts.afterEnd(item);
   }
 
   private onButton(item: ContentSummary, event: AudioEvent): void {

@@ -2,12 +2,13 @@ import { type ContentSummary, contentSummarySchema } from "@savana/core";
 import { z } from "zod";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
+import type { StoredValue } from "../../stores/storage/storedValue";
 
-const MOST_KEPT = 100;
+const LATEST_ALWAYS_KEPT = 50;
 
 const recentTalkSchema = z.object({
   item: contentSummarySchema,
-  /** Counts up with each play. A clock could run backwards. */
+  /** Counts up with each play, since a clock could run backwards. 0: played only elsewhere. */
   turn: z.int(),
 });
 type RecentTalk = z.infer<typeof recentTalkSchema>;
@@ -15,33 +16,42 @@ type RecentTalk = z.infer<typeof recentTalkSchema>;
 /** The details of the talks played last, so that they can be offered with no network. */
 export class RecentTalks {
   readonly talks: StoredCollection<RecentTalk>;
+  /** Whether the listener has closed the mini player since the last talk began. */
+  readonly isPutAway: StoredValue<boolean>;
 
   constructor(ownerStorage: StorageArea) {
     this.talks = ownerStorage.collection("recentTalks", recentTalkSchema);
+    this.isPutAway = ownerStorage.value("playerPutAway", z.boolean(), false);
   }
 
   get(itemId: string): ContentSummary | undefined {
     return this.talks.get(itemId)?.item;
   }
 
+  /** The talk played last on this phone. */
   last(): ContentSummary | undefined {
-    return this.newestFirst()[0]?.item;
+    return this.newestFirst().find((talk) => talk.turn > 0)?.item;
   }
 
   notePlayed(item: ContentSummary): void {
-    const turn = (this.newestFirst()[0]?.turn ?? 0) + 1;
+    this.keep(item, (this.newestFirst()[0]?.turn ?? 0) + 1);
+    this.isPutAway.set(false);
+  }
+
+  keep(item: ContentSummary, turn = this.talks.get(item.id)?.turn ?? 0): void {
     this.talks.put(item.id, { item: contentSummarySchema.parse(item), turn });
-    this.talks.remove(
-      this.newestFirst()
-        .slice(MOST_KEPT)
-        .map((talk) => talk.item.id),
-    );
   }
 
   /** Takes in an editor's changes, such as a new title or new audio. */
   update(item: ContentSummary): void {
-    const talk = this.talks.get(item.id);
-    if (talk) this.talks.put(item.id, { ...talk, item: contentSummarySchema.parse(item) });
+    if (this.get(item.id)) this.keep(item);
+  }
+
+  prune(stillWantedIds: Set<string>): void {
+    const olderIds = this.newestFirst()
+      .slice(LATEST_ALWAYS_KEPT)
+      .map((talk) => talk.item.id);
+    this.talks.remove(olderIds.filter((id) => !stillWantedIds.has(id)));
   }
 
   private newestFirst(): RecentTalk[] {

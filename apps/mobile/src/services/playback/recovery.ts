@@ -2,6 +2,8 @@ const SHOW_FAILURE_AFTER_MS = 15_000;
 // Any later, and a talk that starts by itself would startle.
 const GIVE_UP_AFTER_MS = 5 * 60_000;
 const RETRY_SPACING_MS = 2500;
+// A dead connection can hang with no error. A slow one needs this long to prove itself.
+const RETRY_HUNG_AFTER_MS = 45_000;
 
 interface RecoveryActions {
   reload(): void;
@@ -24,7 +26,7 @@ export class Recovery {
   awaitSound(): void {
     if (this.silentSinceMs !== null) return;
     this.silentSinceMs = Date.now();
-    this.triedAtMs = Date.now();
+    this.noteTry();
     this.deadlines = [
       setTimeout(() => this.actions.showFailure(), SHOW_FAILURE_AFTER_MS),
       setTimeout(() => this.actions.giveUp(), GIVE_UP_AFTER_MS),
@@ -51,8 +53,13 @@ export class Recovery {
     if (silentForMs >= GIVE_UP_AFTER_MS) return this.actions.giveUp();
     if (silentForMs >= SHOW_FAILURE_AFTER_MS) this.actions.showFailure();
 
-    clearTimeout(this.retryTimer);
-    this.triedAtMs = Date.now();
+    this.noteTry();
     this.actions.reload();
+  }
+
+  private noteTry(): void {
+    this.triedAtMs = Date.now();
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => this.retryNow(), RETRY_HUNG_AFTER_MS);
   }
 }

@@ -17,7 +17,7 @@ export type PlayerStatus = "paused" | "buffering" | "playing" | "failed" | "ende
 export interface SessionHost {
   audio: AudioEngine;
   /** Asked at each load, because the talk may have been downloaded or given new audio since. */
-  trackFrom(startSec: number): Track;
+  trackOf(item: ContentSummary, startSec: number): Track;
   onStatus(status: PlayerStatus): void;
   onPosition(positionSec: number): void;
   onButton(event: AudioEvent): void;
@@ -61,6 +61,7 @@ export class TalkSession {
   }
 
   pause(): void {
+    if (this.status === "ended") return;
     this.track.pause();
     this.rest("paused");
   }
@@ -74,6 +75,11 @@ export class TalkSession {
   setSpeed(speed: number): void {
     this.books.beginStretch(speed);
     this.track.setSpeed(speed);
+  }
+
+  redescribe(item: ContentSummary): void {
+    this.books.item = item;
+    this.track.setCaption(this.host.trackOf(item, 0));
   }
 
   onNetworkBack(): void {
@@ -93,7 +99,7 @@ export class TalkSession {
       if (this.listener === listener) this.onEvent(event);
     };
     this.listener = listener;
-    return this.host.audio.load(this.host.trackFrom(startSec), listener);
+    return this.host.audio.load(this.host.trackOf(this.item, startSec), listener);
   }
 
   private reload(): void {
@@ -105,12 +111,16 @@ export class TalkSession {
   }
 
   private onEvent(event: AudioEvent): void {
+    if (event.type === "replaced") return this.host.onReplaced();
+    // A talk that has ended stays on the lock screen, where only its buttons still matter.
+    if (this.status === "ended") return this.host.onButton(event);
     switch (event.type) {
       case "progress":
         // iOS also ticks when a paused track seeks.
         if (this.status !== "paused") this.advanceTo(event.positionSec);
         return;
       case "playing":
+        this.needsReload = false;
         this.recovery.end();
         return this.setStatus("playing");
       case "buffering":
@@ -123,8 +133,6 @@ export class TalkSession {
         return this.onError();
       case "ended":
         return this.onEnded();
-      case "replaced":
-        return this.host.onReplaced();
       default:
         return this.host.onButton(event);
     }

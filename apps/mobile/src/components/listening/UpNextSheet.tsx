@@ -1,0 +1,75 @@
+import { type ContentSummary, inLanguage } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useOpenItem } from "../../hooks/library/useOpenItem";
+import { useQueueActions, useUpNext } from "../../hooks/listening/useUpNext";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useServices } from "../../hooks/useServices";
+import { Button } from "../common/Button";
+import { IconButton } from "../common/IconButton";
+import { Notice } from "../common/Notice";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
+import { TalkRow } from "./TalkRow";
+
+/** The queue, and the ways to add the talk whose page this is. */
+export function UpNextSheet({
+  item,
+  onClose,
+}: {
+  item: ContentSummary;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openItem = useOpenItem();
+  const { upNext } = useServices().playback;
+  const queue = useUpNext();
+  const actions = useQueueActions(item);
+  const titleOf = (talk: ContentSummary): string => inLanguage(talk, "title", language);
+
+  return (
+    <Sheet title={t("upNext.title")} onClose={onClose}>
+      {actions.length > 0 && !queue.some(({ id }) => id === item.id) && (
+        <Notice icon="headphones" title={titleOf(item)} className="mx-gutter mb-3">
+          {actions.map((action) => (
+            <Button key={action.label} size="small" className="grow" {...action} />
+          ))}
+        </Notice>
+      )}
+      <Text variant="secondary" tone="muted" className="px-gutter pb-2">
+        {t(queue.length > 0 ? "upNext.hint" : "upNext.empty")}
+      </Text>
+      {queue.length > 0 && <OfflineBanner message={t("upNext.offline")} />}
+      {queue.map((talk, index) => (
+        <TalkRow
+          key={talk.id}
+          item={talk}
+          onPress={() => {
+            onClose();
+            openItem(talk);
+          }}
+        >
+          {index > 0 && (
+            <IconButton
+              icon="arrow-collapse-up"
+              iconSize={22}
+              tone="muted"
+              label={t("upNext.moveFirst", { title: titleOf(talk) })}
+              onPress={() => upNext.add(talk, "first")}
+            />
+          )}
+          <IconButton
+            icon="minus-circle-outline"
+            iconSize={22}
+            tone="muted"
+            label={t("upNext.remove", { title: titleOf(talk) })}
+            onPress={() => upNext.remove(talk.id)}
+          />
+        </TalkRow>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ContentSummary, formatDate, inLanguage } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSeries } from "../../hooks/listening/useSeries";
+import { useLanguage } from "../../hooks/useLanguage";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+
+const LONG_TITLE_LENGTH = 50;
+
+function SeriesLink({ item, seriesId }: { item: ContentSummary; seriesId: string }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { data: series } = useSeries(seriesId);
+  // Counted among what is published, so that the number never passes the total.
+  const number = (series?.items.findIndex(({ id }) => id === item.id) ?? -1) + 1;
+  const label =
+    series && number > 0
+      ? t(item.kind === "meditation" ? "series.partOf" : "series.talkOf", {
+          series: inLanguage(series, "title", language),
+          number,
+          total: series.items.length,
+        })
+      : t("series.title");
+  return (
+    <Touchable
+      role="link"
+      onPress={() => navigation.navigate("Series", { seriesId })}
+      className="min-h-target flex-row items-center self-start pt-5"
+    >
+      <Text variant="secondary" strong tone="accentText" numberOfLines={2} className="shrink">
+        {label}
+      </Text>
+      <Icon name="chevron-right" size={18} tone="accentText" />
+    </Touchable>
+  );
+}
+
+export function TalkHeading({ item }: { item: ContentSummary }): ReactNode {
+  const language = useLanguage();
+  const title = inLanguage(item, "title", language);
+  const byline = [
+    inLanguage(item, "speaker", language),
+    formatDate(item.givenOn ?? item.publishedAt, language),
+  ];
+  return (
+    <View className={item.seriesId ? "" : "pt-5"}>
+      {item.seriesId && <SeriesLink item={item} seriesId={item.seriesId} />}
+      <Text variant={title.length > LONG_TITLE_LENGTH ? "title" : "heading"} role="heading">
+        {title}
+      </Text>
+      <Text variant="secondary" tone="muted">
+        {byline.filter(Boolean).join(" · ")}
+      </Text>
+    </View>
+  );
+}

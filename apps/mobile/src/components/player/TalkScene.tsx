@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ContentSummary, sceneFor } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../common/IconButton";
+import { Scene } from "../common/Scene";
+import { Cover } from "../library/Cover";
+import { ShareButton } from "./ShareButton";
+
+interface TalkSceneProps {
+  item: ContentSummary;
+  /** Shown at the foot of the picture. */
+  children: ReactNode;
+}
+
+export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="grow gap-2 px-3 pb-7" style={{ paddingTop: insets.top + 8 }}>
+      {item.coverKey ? (
+        <>
+          <Cover item={item} className="absolute inset-0" />
+          {/* A cover can be any colour, so the status bar gets a ground of its own. */}
+          <View className="absolute inset-x-0 top-0 bg-ink/60" style={{ height: insets.top }} />
+        </>
+      ) : (
+        <Scene name={sceneFor(item.id)} className="absolute inset-0" />
+      )}
+      <View className="grow flex-row items-start justify-between">
+        <IconButton
+          variant="overScene"
+          icon="chevron-down"
+          iconSize={30}
+          label={t("player.close")}
+          onPress={() => navigation.goBack()}
+        />
+        <ShareButton item={item} />
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Series } from "@savana/core";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { fetchSeries } from "../../services/api/contentApi";
+import { useServices } from "../useServices";
+
+export function useSeries(seriesId: string): UseQueryResult<Series> {
+  const { api, downloads, savedQueries } = useServices();
+  return useQuery({
+    ...savedQueries.options<Series>(["content", "series", seriesId]),
+    queryFn: () => fetchSeries(api, seriesId),
+    select: (series) => ({ ...series, items: series.items.map((item) => downloads.asKept(item)) }),
+  });
+}

@@ -1,0 +1,31 @@
+import type { ContentSummary } from "@savana/core";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import type { SheetAction } from "../../components/common/ActionSheet";
+import type { QueueEnd } from "../../services/playback/upNext";
+import { useCurrentTalk } from "../player/usePlayer";
+import { useServices } from "../useServices";
+
+export function useUpNext(): ContentSummary[] {
+  const { upNext } = useServices().playback;
+  return useStore(
+    upNext.talks.store,
+    useShallow(() => upNext.items()),
+  );
+}
+
+/** The ways to queue an item. Only talks are queued, and never the one in the player. */
+export function useQueueActions(item: ContentSummary): SheetAction[] {
+  const { t } = useTranslation();
+  const { overlays, playback } = useServices();
+  const isCurrent = useCurrentTalk()?.id === item.id;
+  if (isCurrent || (item.kind !== "talk" && item.kind !== "short_talk")) return [];
+
+  const add = (end: QueueEnd): void =>
+    overlays.toast(t(playback.upNext.add(item, end) ? "upNext.added" : "upNext.full"));
+  return [
+    { icon: "playlist-play", label: t("upNext.playNext"), onPress: () => add("first") },
+    { icon: "playlist-plus", label: t("upNext.addToEnd"), onPress: () => add("last") },
+  ];
+}

@@ -1,0 +1,37 @@
+import { type ContentSummary, isAudioKind } from "../content/schemas";
+import type { PlaybackState } from "../sync/records";
+
+export interface SeriesProgress {
+  talkCount: number;
+  finishedCount: number;
+  totalSec: number;
+  heardSec: number;
+  /** The unfinished talk that was heard last, or else the first one not begun. */
+  next: ContentSummary | undefined;
+}
+
+export function seriesProgress(
+  items: ContentSummary[],
+  stateOf: (itemId: string) => PlaybackState | undefined,
+): SeriesProgress {
+  const talks = items
+    .filter((item) => isAudioKind(item.kind))
+    .map((item) => {
+      const { completed = false, positionSec = 0, updatedAt = "" } = stateOf(item.id) ?? {};
+      const durationSec = item.durationSec ?? 0;
+      const heardSec = completed ? durationSec : Math.min(positionSec, durationSec);
+      return { item, completed, updatedAt, durationSec, heardSec };
+    });
+  const unfinished = talks.filter((talk) => !talk.completed);
+  const lastHeardAt = unfinished
+    .map((talk) => talk.updatedAt)
+    .sort()
+    .pop();
+  return {
+    talkCount: talks.length,
+    finishedCount: talks.length - unfinished.length,
+    totalSec: talks.reduce((sum, talk) => sum + talk.durationSec, 0),
+    heardSec: talks.reduce((sum, talk) => sum + talk.heardSec, 0),
+    next: unfinished.find((talk) => talk.updatedAt === lastHeardAt)?.item,
+  };
+}
