@@ -1,3 +1,4 @@
 export * from "./milestones";
+export * from "./sitting";
 export * from "./streak";
 export * from "./totals";

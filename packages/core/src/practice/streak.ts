@@ -1,4 +1,4 @@
-import { type DailyTotals, practiceOn, practiceSeconds } from "./totals";
+import { type DailyTotals, practiceOn, practiceSeconds, type PracticeTime } from "./totals";
 
 /** A day counts towards a streak from this much listening and meditation together. */
 export const DAILY_GOAL_SEC = 300;
@@ -12,7 +12,7 @@ export interface Streak {
 }
 
 /** Counted days in a row, from one day number to another. */
-interface Run {
+export interface Run {
   first: number;
   last: number;
 }
@@ -22,9 +22,13 @@ function dayNumber(day: string): number {
   return Date.parse(day) / MS_IN_A_DAY;
 }
 
-function findRuns(totals: DailyTotals): Run[] {
+export function isDayCounted(time: PracticeTime): boolean {
+  return practiceSeconds(time) >= DAILY_GOAL_SEC;
+}
+
+export function findRuns(totals: DailyTotals): Run[] {
   const countedDays = Array.from(totals)
-    .filter(([, time]) => practiceSeconds(time) >= DAILY_GOAL_SEC)
+    .filter(([, time]) => isDayCounted(time))
     .map(([day]) => dayNumber(day))
     .sort((first, second) => first - second);
 
@@ -37,22 +41,22 @@ function findRuns(totals: DailyTotals): Run[] {
   return runs;
 }
 
-function longest(runs: Run[]): number {
+export function longestRun(runs: Run[]): number {
   return runs.reduce((best, { first, last }) => Math.max(best, last - first + 1), 0);
 }
 
 export function bestStreak(totals: DailyTotals): number {
-  return longest(findRuns(totals));
+  return longestRun(findRuns(totals));
 }
 
-export function streakOn(totals: DailyTotals, today: string): Streak {
-  const runs = findRuns(totals);
+/** Finding the runs reads every day, so a caller that asks often keeps them and passes them in. */
+export function streakOn(totals: DailyTotals, today: string, runs = findRuns(totals)): Streak {
   const yesterday = dayNumber(today) - 1;
   // After flying west, a day that is tomorrow here may have been counted already.
   const tomorrow = dayNumber(today) + 1;
   return {
-    current: longest(runs.filter(({ first, last }) => last >= yesterday && first <= tomorrow)),
-    best: longest(runs),
+    current: longestRun(runs.filter(({ first, last }) => last >= yesterday && first <= tomorrow)),
+    best: longestRun(runs),
     secondsNeededToday: Math.max(0, DAILY_GOAL_SEC - practiceSeconds(practiceOn(totals, today))),
   };
 }

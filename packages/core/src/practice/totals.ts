@@ -11,7 +11,7 @@ export type DailyTotals = ReadonlyMap<string, PracticeTime>;
 
 const NO_PRACTICE: PracticeTime = { listeningSec: 0, meditationSec: 0 };
 
-function addTime(time: PracticeTime, more: Partial<PracticeTime>): PracticeTime {
+export function addTime(time: PracticeTime, more: Partial<PracticeTime>): PracticeTime {
   return {
     listeningSec: time.listeningSec + (more.listeningSec ?? 0),
     meditationSec: time.meditationSec + (more.meditationSec ?? 0),

@@ -1,5 +1,83 @@
-import type { SittingAids } from "../sittingAids";
+import { Asset } from "expo-asset";
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { File } from "expo-file-system";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { BELLS } from "../../constants/bells";
+import type { EndNotice, SittingAids } from "../sittingAids";
+
+const NOTICE_ID = "sitting-end";
+const CHANNEL_ID = "sitting";
+const KEEP_AWAKE_TAG = "sitting";
+
+// A sitting's own bells are in its track, so it goes on whichever of these aids fails.
+const goOnWithout = (): void => undefined;
+
+async function strike(bell: AudioPlayer): Promise<void> {
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    // On Android any other mode interrupts a talk. On iOS mixing costs talks their lock screen.
+    interruptionMode: Platform.OS === "android" ? "mixWithOthers" : "doNotMix",
+  });
+  await bell.seekTo(0);
+  bell.play();
+  await new Promise<void>((resolve) => {
+    const subscription = bell.addListener("playbackStatusUpdate", ({ didJustFinish }) => {
+      if (!didJustFinish) return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+async function schedule({ title, body, afterSec }: EndNotice): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: title,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.scheduleNotificationAsync({
+    identifier: NOTICE_ID,
+    content: { title, body, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: afterSec,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
 
 export function createPhoneSittingAids(): SittingAids {
-  return {};
+  let bell: AudioPlayer | undefined;
+  let noticeChanges = Promise.resolve();
+
+  /** One at a time, or a cancel could overtake the scheduling that it is meant to undo. */
+  function changeNotice(change: () => Promise<void>): void {
+    noticeChanges = noticeChanges.then(change).catch(goOnWithout);
+  }
+
+  return {
+    async readBlock(block) {
+      // On Android a bundled asset is a resource, which this copies to a file. It needs no network.
+      const { localUri, uri } = await Asset.fromModule(BELLS[block]).downloadAsync();
+      return new File(localUri ?? uri).bytes();
+    },
+
+    ringBell() {
+      // Otherwise iOS gives up the audio session when the bell ends, and silences any talk.
+      bell ??= createAudioPlayer(BELLS.single, { keepAudioSessionActive: true });
+      return strike(bell).catch(goOnWithout);
+    },
+
+    keepDisplayOn() {
+      activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(goOnWithout);
+      return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(goOnWithout);
+    },
+
+    scheduleEndNotice: (notice) => changeNotice(() => schedule(notice)),
+    cancelEndNotice: () =>
+      changeNotice(() => Notifications.cancelScheduledNotificationAsync(NOTICE_ID)),
+  };
 }
