@@ -31,6 +31,8 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactNode
       documentTitle={{ enabled: false }}
       onReady={() => {
         setIsReady(true);
+        // Android drops the screen of an app that goes on playing, and a sitting goes on with it.
+        if (services.practice.sitting.isUnderWay) navigation.navigate("Sitting");
         hideSplashScreen();
       }}
     >

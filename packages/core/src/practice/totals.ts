@@ -53,3 +53,8 @@ export function countTalksCompleted(states: readonly PlaybackState[]): number {
   );
   return new Set(talks.map((talk) => talk.itemId)).size;
 }
+
+/** Both languages write thousands alike: "1,284". */
+export function formatCount(count: number): string {
+  return count.toLocaleString("en-US");
+}

@@ -1,5 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStreak } from "../../hooks/progress/useStreak";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
 
 export function StreakPill(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { title } = useStreak();
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate("Tabs", { screen: "MeTab", params: { screen: "Me", pop: true } })
+      }
+      className="min-h-target max-w-full justify-center"
+    >
+      <View className="flex-row items-center gap-1.5 rounded-full bg-surface py-2 pl-3 pr-4">
+        <Icon name="candle" size={20} tone="accentIcon" />
+        <Text variant="secondary" strong className="shrink">
+          {title}
+        </Text>
+      </View>
+    </Touchable>
+  );
 }

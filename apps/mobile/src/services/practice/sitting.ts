@@ -1,0 +1,169 @@
+import {
+  CLOSING_BELL_SEC,
+  type PlaybackSample,
+  SAVE_INTERVAL_SEC,
+  SHORTEST_SITTING_SEC,
+  type SittingPlan,
+} from "@savana/core";
+import { createStore } from "zustand/vanilla";
+import { SCENES } from "../../constants/scenes";
+import type { AudioEvent } from "../../device/audio";
+import type { Foundation } from "../foundation";
+import type { Player } from "../playback/player";
+import { MeditationDraft } from "./meditationDraft";
+import { SittingTrack } from "./sittingTrack";
+
+export const FIRST_PLAN: SittingPlan = { minutes: 10, intervalMinutes: 0, hasStartBell: true };
+
+/** The sitting that is under way, or the last one. */
+export interface SittingState {
+  plan: SittingPlan;
+  status: "starting" | "running" | "paused" | "failed" | "over";
+  elapsedSec: number;
+}
+
+/** The meditation timer. Its only clock is the position of its track. */
+export class Sitting {
+  readonly store = createStore<SittingState>(() => ({
+    plan: FIRST_PLAN,
+    status: "over",
+    elapsedSec: 0,
+  }));
+  private readonly draft: MeditationDraft;
+  private track?: SittingTrack;
+  private playingFrom: PlaybackSample = { positionSec: 0, atMs: 0 };
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly talkPlayer: Player,
+  ) {
+    this.draft = new MeditationDraft(foundation, "timedSitting", SHORTEST_SITTING_SEC);
+  }
+
+  get isUnderWay(): boolean {
+    return this.state.status !== "over";
+  }
+
+  begin(plan: SittingPlan): void {
+    if (this.isUnderWay) return;
+    this.store.setState({ plan, status: "starting", elapsedSec: 0 });
+    this.talkPlayer.pause();
+    this.draft.begin(null, this.plannedSec);
+    this.load();
+  }
+
+  pause(): void {
+    if (this.state.status !== "running") return;
+    this.track?.pause();
+    this.foundation.device.sittingAids.cancelEndNotice();
+    this.rest("paused");
+  }
+
+  resume(): void {
+    if (this.state.status === "paused") this.track?.play();
+    if (this.state.status === "failed") this.load();
+  }
+
+  endEarly(): void {
+    if (!this.isUnderWay) return;
+    const { track } = this;
+    const deservesBell = this.state.status !== "starting" && this.isLongEnough;
+    this.finish();
+    if (!deservesBell) return track?.release();
+    // Releasing gives up iOS's audio session, which would cut the bell short.
+    track?.pause();
+    void this.foundation.device.sittingAids.ringBell().then(() => track?.release());
+  }
+
+  private get state(): SittingState {
+    return this.store.getState();
+  }
+
+  private get plannedSec(): number {
+    return this.state.plan.minutes * 60;
+  }
+
+  private get isLongEnough(): boolean {
+    return this.state.elapsedSec >= SHORTEST_SITTING_SEC;
+  }
+
+  private load(): void {
+    const { device, i18n } = this.foundation;
+    const { plan, elapsedSec } = this.state;
+    const details = {
+      title: i18n.t("sitting.title"),
+      artist: i18n.t("practice.minutes", { count: plan.minutes }),
+      artwork: SCENES.lamp.picture,
+      startSec: elapsedSec,
+    };
+    this.track?.release();
+    this.store.setState({ status: "starting" });
+    this.track = new SittingTrack(device, plan, details, (event) => {
+      if (this.isUnderWay) this.onEvent(event);
+      // After the planned time the closing bell rings on, until the track ends or is silenced.
+      const isSilenced = ["ended", "replaced", "failed", "pausePressed"].includes(event.type);
+      if (isSilenced && !this.isUnderWay) this.track?.release();
+    });
+  }
+
+  private onEvent(event: AudioEvent): void {
+    switch (event.type) {
+      case "playing":
+        return this.onPlaying();
+      case "progress":
+        return this.advanceTo(event.positionSec);
+      case "paused":
+        this.advanceTo(event.positionSec);
+        return this.rest("paused");
+      case "ended":
+        return this.advanceTo(this.plannedSec);
+      case "failed":
+        return this.rest("failed");
+      case "replaced":
+        return this.finish();
+      case "playPressed":
+        return this.resume();
+      case "pausePressed":
+        return this.pause();
+    }
+  }
+
+  private onPlaying(): void {
+    const { device, i18n } = this.foundation;
+    const { elapsedSec } = this.state;
+    this.playingFrom = { positionSec: elapsedSec, atMs: Date.now() };
+    this.store.setState({ status: "running" });
+    device.sittingAids.scheduleEndNotice({
+      title: i18n.t("sitting.title"),
+      body: i18n.t("sitting.timeIsUp"),
+      afterSec: this.plannedSec + CLOSING_BELL_SEC - elapsedSec,
+    });
+  }
+
+  private advanceTo(positionSec: number): void {
+    const elapsedSec = Math.min(Math.round(positionSec), this.plannedSec);
+    if (elapsedSec <= this.state.elapsedSec) return;
+    this.store.setState({ elapsedSec });
+    if (elapsedSec === this.plannedSec) this.finish();
+    else if (elapsedSec - (this.draft.session?.actualSec ?? 0) >= SAVE_INTERVAL_SEC) this.note();
+  }
+
+  /** Events can arrive long after the fact, so the time is worked out from the position. */
+  private note(): void {
+    const { elapsedSec } = this.state;
+    const reachedAtMs = this.playingFrom.atMs + (elapsedSec - this.playingFrom.positionSec) * 1000;
+    this.draft.note(elapsedSec, Math.min(reachedAtMs, Date.now()));
+  }
+
+  private rest(status: "paused" | "failed" | "over"): void {
+    if (!this.isUnderWay) return;
+    this.note();
+    this.store.setState({ status });
+  }
+
+  private finish(): void {
+    this.rest("over");
+    this.draft.close();
+    this.foundation.device.sittingAids.cancelEndNotice();
+  }
+}
