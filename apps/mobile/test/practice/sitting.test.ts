@@ -1,0 +1,230 @@
+import { execFileSync } from "node:child_process";
+import { CLOSING_BELL_SEC } from "@savana/core";
+import { SKIP_FFMPEG } from "../../../server/test/support/audio";
+import { loggedSec, playingAt, savedSec } from "../support/listening";
+import { startPhone } from "../support/testPhone";
+import { pass } from "../support/time";
+import { beginSitting, sessions } from "./practising";
+
+async function sittingFor(minutes, bells?) {
+  const phone = await startPhone();
+  phone.setNetwork("none");
+  await beginSitting(phone, minutes, bells);
+  return { phone, sitting: phone.services.practice.sitting };
+}
+
+/** The moments at which sound begins after a second or more of silence. */
+function soundsIn(mp3) {
+  const RATE = 8000;
+  const decode = `-v error -f mp3 -i pipe: -ar ${RATE} -f s16le pipe:`.split(" ");
+  const pcm = execFileSync("ffmpeg", decode, { input: mp3, maxBuffer: Infinity });
+  const samples = new Int16Array(pcm.buffer, pcm.byteOffset, pcm.length / 2);
+  const startsSec = [];
+  let lastLoud = -Infinity;
+  samples.forEach((sample, index) => {
+    if (sample < 500) return;
+    if (index - lastLoud > RATE * 2) startsSec.push(index / RATE);
+    lastLoud = index;
+  });
+  return startsSec;
+}
+
+(SKIP_FFMPEG ? test.skip : test)(
+  "real ffmpeg finds each bell of a 20-minute sitting within 0.25 s of its time",
+  async () => {
+    const { phone } = await sittingFor(20, { intervalMinutes: 5 });
+    const [file] = phone.files.stored.values();
+    const errorsSec = soundsIn(file).map((atSec, bell) => Math.abs(atSec - bell * 300));
+    expect(errorsSec).toHaveLength(5);
+    expect(Math.max(...errorsSec)).toBeLessThan(0.25);
+  },
+);
+
+describe("finishing", () => {
+  test("a sitting is saved at its planned end, as meditation alone", async () => {
+    const { phone } = await sittingFor(2);
+    await pass(120);
+    expect(sessions(phone)).toMatchObject([
+      { itemId: null, plannedSec: 120, actualSec: 120, day: "2027-01-07" },
+    ]);
+    expect(loggedSec(phone)).toBe(0);
+  });
+
+  test("the closing bell rings out before the track, the file and the notice are gone", async () => {
+    const { phone } = await sittingFor(1);
+    await pass(60 + CLOSING_BELL_SEC - 1);
+    expect(phone.audio.isPlaying).toBe(true);
+    await pass(1);
+    expect(phone.audio.track).toBeNull();
+    expect(phone.files.stored.size).toBe(0);
+    expect(phone.sittingAids.noticeAtMs).toBeNull();
+  });
+
+  test.each([
+    [59, [], 0],
+    [60, [{ plannedSec: 600, actualSec: 60 }], 1],
+    [437, [{ plannedSec: 600, actualSec: 437 }], 1],
+  ])("ending after %i s saves %j", async (seconds, saved, bellsRung) => {
+    const { phone, sitting } = await sittingFor(10);
+    await pass(seconds);
+    sitting.endEarly();
+    await pass(600);
+    expect(sessions(phone)).toMatchObject(saved);
+    expect(phone.sittingAids).toMatchObject({ bellsRung, noticeAtMs: null });
+    expect(phone.audio.track).toBeNull();
+  });
+
+  test("a sitting from 23:58 to 00:03 counts on the day it ends", async () => {
+    jest.setSystemTime(new Date(2027, 0, 4, 23, 58));
+    const { phone } = await sittingFor(5);
+    await pass(300);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 300, day: "2027-01-05" }]);
+  });
+
+  test("ending before the file is ready plays nothing and leaves no file", async () => {
+    const phone = await startPhone();
+    const beginning = beginSitting(phone, 5);
+    phone.services.practice.sitting.endEarly();
+    await beginning;
+    expect(phone.audio.loads).toEqual([]);
+    expect(phone.files.stored.size).toBe(0);
+  });
+
+  test("a sitting begun while the last one's bell still rings is its own record", async () => {
+    const { phone } = await sittingFor(1);
+    await pass(65);
+    await beginSitting(phone, 2);
+    await pass(200);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 60 }, { actualSec: 120 }]);
+  });
+});
+
+describe("on a locked phone", () => {
+  const ON_TIME = {
+    actualSec: 1200,
+    day: "2027-01-04",
+    endedAt: new Date(2027, 0, 4, 23, 55).toISOString(),
+  };
+  beforeEach(() => jest.setSystemTime(new Date(2027, 0, 4, 23, 35)));
+
+  test("with JavaScript frozen from minute 1 to minute 27, one record of 1,200 s is saved", async () => {
+    const { phone } = await sittingFor(20);
+    await pass(60);
+    jest.setSystemTime(Date.now() + 26 * 60_000);
+    await pass(1);
+    await phone.restart();
+    expect(sessions(phone)).toMatchObject([ON_TIME]);
+  });
+
+  test("events that all arrive at minute 27 still end the sitting at minute 20", async () => {
+    const { phone } = await sittingFor(20);
+    await pass(60);
+    const heldBack = jest.spyOn(phone.audio, "send").mockImplementation(() => undefined);
+    await pass(26 * 60);
+    const events = heldBack.mock.calls.map(([event]) => event);
+    heldBack.mockRestore();
+    for (const event of events) phone.audio.send(event);
+    expect(sessions(phone)).toMatchObject([ON_TIME]);
+  });
+
+  test("the lock screen can pause and resume, but not seek", async () => {
+    const { phone, sitting } = await sittingFor(5);
+    await pass(100);
+    phone.audio.send({ type: "pausePressed" });
+    await pass(500);
+    phone.audio.send({ type: "playPressed" });
+    phone.audio.send({ type: "seekPressed", toSec: 290 });
+    await pass(50);
+    expect(phone.audio.track).toMatchObject({ seekable: false, speed: 1 });
+    expect(sitting.store.getState()).toMatchObject({ status: "running", elapsedSec: 150 });
+  });
+
+  test("a pause cancels the backup notice, and resuming sets it for the new end", async () => {
+    const { phone, sitting } = await sittingFor(5);
+    await pass(100);
+    sitting.pause();
+    await pass(30);
+    expect(phone.sittingAids.noticeAtMs).toBeNull();
+    sitting.resume();
+    await pass();
+    expect(phone.sittingAids.noticeAtMs).toBe(Date.now() + (200 + CLOSING_BELL_SEC) * 1000);
+  });
+
+  test("a call pauses the sitting and leaves the backup notice", async () => {
+    const { phone, sitting } = await sittingFor(5);
+    await pass(100);
+    phone.audio.interrupt();
+    await pass();
+    expect(sitting.store.getState().status).toBe("paused");
+    expect(phone.sittingAids.noticeAtMs).toBe(Date.now() + (200 + CLOSING_BELL_SEC) * 1000);
+  });
+});
+
+describe("after a kill", () => {
+  test("the sitting is saved once, up to its last recorded position and on its own day", async () => {
+    const { phone } = await sittingFor(20);
+    await pass(437);
+    phone.kill();
+    jest.setSystemTime(new Date(2027, 0, 9));
+    await phone.restart();
+    await phone.restart();
+    expect(sessions(phone)).toMatchObject([
+      { plannedSec: 1200, actualSec: 430, day: "2027-01-07" },
+    ]);
+  });
+
+  test("less than a minute leaves no record, file or notice", async () => {
+    const { phone } = await sittingFor(5);
+    await pass(55);
+    await phone.restart();
+    expect(sessions(phone)).toEqual([]);
+    expect(phone.files.stored.size).toBe(0);
+    expect(phone.sittingAids.noticeAtMs).toBeNull();
+  });
+});
+
+describe("beside talks", () => {
+  test("a sitting pauses a talk and keeps its place and speed", async () => {
+    const { phone, player, talk } = await playingAt(600);
+    player.setSpeed(talk, 1.5);
+    await pass(4);
+    await beginSitting(phone, 1);
+    await pass(100);
+    expect([savedSec(phone, talk), loggedSec(phone)]).toEqual([606, 4]);
+    player.play(talk);
+    expect(phone.audio.track).toMatchObject({ startSec: 603, speed: 1.5 });
+  });
+
+  test("a talk started from a widget ends the sitting and saves the time sat", async () => {
+    const { phone, player, talk } = await playingAt(0);
+    await beginSitting(phone, 10);
+    await pass(95);
+    player.play(talk);
+    await pass(5);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 95 }]);
+    expect(phone.audio).toMatchObject({ isPlaying: true, track: { seekable: true } });
+  });
+});
+
+describe("when the bells cannot play", () => {
+  test("a full phone says so, and the sitting starts once there is room", async () => {
+    const phone = await startPhone();
+    const { sitting } = phone.services.practice;
+    phone.files.capacityBytes = 300_000;
+    await beginSitting(phone, 5);
+    expect(sitting.store.getState().status).toBe("failed");
+    phone.files.capacityBytes = 2_000_000;
+    sitting.resume();
+    await pass(300);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 300 }]);
+  });
+
+  test("after an engine error the sitting goes on from where it was", async () => {
+    const { phone, sitting } = await sittingFor(5);
+    await pass(125);
+    phone.audio.fail();
+    sitting.resume();
+    await pass(175);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 300 }]);
+  });
+});
