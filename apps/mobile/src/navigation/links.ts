@@ -18,7 +18,9 @@ export function openLink(url: string, navigation: Navigation, services: Services
     return navigation.navigate("Player", { itemId: link.itemId, atSec: link.atSec });
   }
   // The notification is the sitting's then, and playing a talk would end it.
-  if (navigation.getCurrentRoute()?.name === "Sitting") return;
+  if (services.practice.sitting.isUnderWay) {
+    return navigation.navigate("Sitting", undefined, { pop: true });
+  }
 
   const { player, recentTalks } = services.playback;
   const item = player.store.getState().item ?? recentTalks.last();
