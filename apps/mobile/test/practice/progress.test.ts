@@ -105,7 +105,7 @@ describe("with an account", () => {
     const phone = await startPhone();
     await signIn(phone, { email });
     logListening(phone, [2, 1, 0]);
-    await signOut(phone);
+    await phone.services.account.signOut();
     await signIn(phone, { email: "relative@example.org" });
     expect(streak(phone).best).toBe(0);
     expect(awards(phone)).toEqual({ earned: [], unseen: [] });
@@ -116,7 +116,7 @@ describe("with an account", () => {
     await signIn(phone, { email });
     await beginSitting(phone, 5);
     await pass(120);
-    await signOut(phone);
+    await phone.services.account.signOut();
     await pass(180);
     expect(phone.audio.isPlaying).toBe(true);
     expect(sessions(phone)).toEqual([]);

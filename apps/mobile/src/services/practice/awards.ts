@@ -28,13 +28,19 @@ export class Awards {
 
   constructor(
     private readonly foundation: Foundation,
-    progress: Progress,
+    private readonly progress: Progress,
   ) {
     this.unseen = foundation.ownerStorage.value("unseenMilestones", z.array(z.string()), []);
-    progress.counted.subscribe(({ wasPractisedHere }) => {
-      const codes = this.award(progressToMilestones(progress.store.getState()));
-      if (wasPractisedHere && codes.length > 0) this.unseen.set([...this.unseen.get(), ...codes]);
-    });
+    const { listeningLogs, meditationSessions, playbackStates } = foundation.records;
+    for (const { saved } of [listeningLogs, meditationSessions, playbackStates]) {
+      saved.subscribe(() => {
+        const codes = this.awardDue();
+        if (codes.length > 0) this.unseen.set([...this.unseen.get(), ...codes]);
+      });
+    }
+    // What a sync or a sign-in brings is awarded with no popup. It waits a moment, so that a save
+    // on this phone has its turn first, and a change of owner is complete.
+    progress.store.subscribe(() => queueMicrotask(() => this.awardDue()));
   }
 
   markSeen(code: string): void {
@@ -47,8 +53,9 @@ export class Awards {
     return () => this.isHeldBack.setState(false);
   }
 
-  private award(progress: MilestoneProgress): string[] {
+  private awardDue(): string[] {
     const { clock, records } = this.foundation;
+    const progress = progressToMilestones(this.progress.store.getState());
     const earnedCodes = records.milestones.all().map(({ code }) => code);
     const codes = milestonesDue(progress, earnedCodes).map(({ code }) => code);
     records.milestones.putMany(codes.map((code) => [code, { code, earnedAt: clock.stamp() }]));

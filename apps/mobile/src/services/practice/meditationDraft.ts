@@ -15,9 +15,10 @@ export class MeditationDraft {
     name: string,
     private readonly shortestSec: number,
   ) {
-    this.stored = foundation.ownerStorage.value(name, meditationSessionSchema.nullable(), null);
-    foundation.owner.opened.subscribe(() => this.save());
-    foundation.owner.leaving.subscribe(() => this.close());
+    const { owner, ownerStorage } = foundation;
+    this.stored = ownerStorage.value(name, meditationSessionSchema.nullable(), null);
+    owner.opened.subscribe(() => void ownerStorage.whenWhole().then(() => this.save()));
+    owner.leaving.subscribe(() => this.close());
   }
 
   get session(): MeditationSession | null {

@@ -18,8 +18,7 @@ export interface Practice {
 
 export function createPractice(foundation: Foundation, { player }: Playback): Practice {
   const plan = foundation.phoneStorage.value("sittingPlan", sittingPlanSchema, FIRST_PLAN);
-  // Progress comes first, so that it is counting by the time a cut-off sitting is recovered.
-  const progress = new Progress(foundation.records, foundation.owner);
+  const progress = new Progress(foundation.records);
   const awards = new Awards(foundation, progress);
   const sitting = new Sitting(foundation, player);
   recordGuidedSessions(foundation, player);

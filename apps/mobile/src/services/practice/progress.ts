@@ -6,15 +6,16 @@ import {
   findRuns,
   isDayCounted,
   practiceOn,
+  practiceSeconds,
   type PracticeTime,
   type Run,
   totalPractice,
 } from "@savana/core";
 import { createStore } from "zustand/vanilla";
-import type { Owner } from "../../stores/owner";
 import type { Records } from "../../stores/records";
-import { Signal } from "../../stores/signal";
-import type { SyncedRecords } from "../../stores/syncedRecords";
+import type { SyncedRecords, SyncEntry } from "../../stores/syncedRecords";
+
+type Entries<Value> = ReadonlyMap<string, SyncEntry<Value>>;
 
 export interface Figures {
   /** It changes in place, so select from it and never the map itself. */
@@ -30,55 +31,47 @@ function survey(days: DailyTotals): Pick<Figures, "firstDay" | "runs"> {
   return { firstDay: Array.from(days.keys()).sort()[0], runs: findRuns(days) };
 }
 
+/** Reports only the records that have changed, as they were and as they are. */
+function onChange<Value>(
+  records: SyncedRecords<Value>,
+  listener: (before: Value[], after: Value[]) => void,
+): void {
+  records.store.subscribe((entries, earlierEntries) => {
+    listener(recordsOnlyIn(earlierEntries, entries), recordsOnlyIn(entries, earlierEntries));
+  });
+}
+
+function recordsOnlyIn<Value>(entries: Entries<Value>, others: Entries<Value>): Value[] {
+  const records: Value[] = [];
+  entries.forEach((entry, key) => {
+    if (entry !== others.get(key)) records.push(entry.record);
+  });
+  return records;
+}
+
 /**
- * The owner's practice in figures. The records are counted once, when they are opened. After that
- * each change adds only its difference, because a log is saved every ten seconds of a talk.
+ * The owner's practice in figures. A log is saved every ten seconds of a talk, so each change adds
+ * only its difference, and streaks are looked for again only when a day begins to count.
  */
 export class Progress {
-  private days = new Map<string, PracticeTime>();
-  /** False between two owners, when the figures and the records may be different people's. */
-  private isOpen = false;
-  readonly store = createStore<Figures>(() => this.figuresWith(0));
-  readonly counted = new Signal<{ wasPractisedHere: boolean }>();
+  private readonly days = new Map<string, PracticeTime>();
+  readonly store = createStore<Figures>(() => ({
+    days: this.days,
+    total: totalPractice(this.days),
+    talksCompleted: 0,
+    ...survey(this.days),
+  }));
 
-  constructor({ listeningLogs, meditationSessions, playbackStates }: Records, owner: Owner) {
-    owner.leaving.subscribe(() => (this.isOpen = false));
-    owner.opened.subscribe(() => {
-      this.isOpen = true;
-      this.days = new Map(dailyTotals(listeningLogs.all(), meditationSessions.all()));
-      this.store.setState(this.figuresWith(countTalksCompleted(playbackStates.all())));
-      this.counted.send({ wasPractisedHere: false });
-    });
-
-    this.follow(listeningLogs, (before, after) =>
+  constructor({ listeningLogs, meditationSessions, playbackStates }: Records) {
+    onChange(listeningLogs, (before, after) =>
       this.replaceTime(dailyTotals(before, []), dailyTotals(after, [])),
     );
-    this.follow(meditationSessions, (before, after) =>
+    onChange(meditationSessions, (before, after) =>
       this.replaceTime(dailyTotals([], before), dailyTotals([], after)),
     );
-    this.follow(playbackStates, (before, after) => {
+    onChange(playbackStates, (before, after) => {
       const more = countTalksCompleted(after) - countTalksCompleted(before);
       if (more !== 0) this.store.setState((now) => ({ talksCompleted: now.talksCompleted + more }));
-    });
-  }
-
-  private figuresWith(talksCompleted: number): Figures {
-    const { days } = this;
-    return { days, total: totalPractice(days), ...survey(days), talksCompleted };
-  }
-
-  private follow<Value>(
-    records: SyncedRecords<Value>,
-    recount: (before: Value[], after: Value[]) => void,
-  ): void {
-    records.entries.changed.subscribe((changes) => {
-      if (!this.isOpen) return;
-      recount(
-        changes.flatMap(({ before }) => (before ? [before.record] : [])),
-        changes.flatMap(({ after }) => (after ? [after.record] : [])),
-      );
-      // What another phone did arrives by a pull, and so is not queued.
-      this.counted.send({ wasPractisedHere: changes.every(({ after }) => after?.queued) });
     });
   }
 
@@ -93,8 +86,9 @@ export class Progress {
       };
       const held = this.days.get(day);
       const time = addTime(practiceOn(this.days, day), difference);
-      needsSurvey ||= !held || isDayCounted(held) !== isDayCounted(time);
-      this.days.set(day, time);
+      if (practiceSeconds(time) > 0) this.days.set(day, time);
+      else this.days.delete(day);
+      needsSurvey ||= !held || !this.days.has(day) || isDayCounted(held) !== isDayCounted(time);
       total = addTime(total, difference);
     }
     this.store.setState({ total, ...(needsSurvey && survey(this.days)) });
