@@ -1,7 +1,6 @@
 import colors from "@savana/theme/colors.json";
 import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
-import widgetPlugins from "./plugins/widgets.json";
 
 const APPLICATION_ID = "org.savana.app";
 
@@ -30,6 +29,7 @@ const config: ExpoConfig = {
     },
     permissions: ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_MEDIA_PLAYBACK", "WAKE_LOCK"],
     blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -47,8 +47,10 @@ const config: ExpoConfig = {
     ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: colors.progress }],
     ["expo-secure-store", { faceIDPermission: false }],
+    "./plugins/withFreshLinks",
     "./plugins/withLargerStorage",
-    ...(widgetPlugins as [string, unknown][]),
+    "./plugins/withPrivacyManifest",
+    "./plugins/withWidgets",
   ],
 };
 

@@ -1,5 +1,11 @@
 import type { Pictures } from "../../src/device/pictures";
 
-export function createFakePictures(): Pictures {
-  return {};
+interface FakePictures extends Pictures {
+  /** The title of each share sheet that was opened. */
+  shared: string[];
+}
+
+export function createFakePictures(): FakePictures {
+  const shared: string[] = [];
+  return { shared, share: async (_view, title) => void shared.push(title) };
 }

@@ -1,5 +1,2 @@
-import type { Widgets } from "../widgets";
-
-export function createPhoneWidgets(): Widgets {
-  return {};
-}
+// iOS takes the .ios file beside this one, so that neither phone loads the other's widget library.
+export { createAndroidWidgets as createPhoneWidgets } from "../../widgets/android/androidWidgets";

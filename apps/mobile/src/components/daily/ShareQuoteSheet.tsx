@@ -1,0 +1,66 @@
+import { inLanguage, type Quote } from "@savana/core";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { PixelRatio, View } from "react-native";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useServices } from "../../hooks/useServices";
+import { Button } from "../common/Button";
+import { Sheet } from "../common/Sheet";
+import { QuotePicture } from "./QuotePicture";
+
+const PREVIEW_WIDTH = 240;
+const PICTURE_PIXELS = 1080;
+
+export function ShareQuoteSheet({ quote, onClose }: { quote: Quote; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { device, overlays } = useServices();
+  const words = `${inLanguage(quote, "text", useLanguage())}\n— ${quote.source}`;
+  const picture = useRef<View>(null);
+  const pictureWidth = PICTURE_PIXELS / PixelRatio.get();
+
+  const onError = (): void => overlays.toast(t("quote.couldNotShare"));
+  const sharing = useMutation({
+    mutationFn: (view: View) => device.pictures.share(view, t("quote.share")),
+    onSuccess: onClose,
+    onError,
+  });
+
+  return (
+    <>
+      <Sheet title={t("quote.share")} onClose={onClose}>
+        <View className="gap-1 px-gutter">
+          <View
+            accessible
+            role="img"
+            aria-label={words}
+            className="mb-4 mt-1 self-center overflow-hidden rounded-card"
+          >
+            <QuotePicture quote={quote} width={PREVIEW_WIDTH} />
+          </View>
+          <Button
+            icon="image-outline"
+            label={t("quote.sharePicture")}
+            isBusy={sharing.isPending}
+            onPress={() => picture.current && sharing.mutate(picture.current)}
+          />
+          <Button
+            variant="plain"
+            label={t("quote.shareWords")}
+            onPress={() => void device.shareText(words).then(onClose, onError)}
+          />
+        </View>
+      </Sheet>
+      {/* The copy that is sent lies beside the screen, so that a small phone's is just as sharp. */}
+      <View
+        ref={picture}
+        aria-hidden
+        collapsable={false}
+        className="absolute bottom-0"
+        style={{ left: -2 * pictureWidth, width: pictureWidth }}
+      >
+        <QuotePicture quote={quote} width={pictureWidth} />
+      </View>
+    </>
+  );
+}

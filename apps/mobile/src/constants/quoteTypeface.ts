@@ -1,0 +1,14 @@
+import { type Typeface, typefaceFor } from "./typography";
+
+const HEADING_SIZE = typefaceFor("", "heading").fontSize;
+
+/** A quote is set in the lighter weight of whichever face it would have as a heading. */
+export function quoteTypeface(text: string, size: number): Typeface {
+  const { fontFamily, fontSize } = typefaceFor(text, "heading");
+  return {
+    fontFamily:
+      fontFamily === "AbhayaLibre_700Bold" ? "AbhayaLibre_500Medium" : "NotoSerif_400Regular",
+    fontSize: (fontSize * size) / HEADING_SIZE,
+    lineHeight: size * 1.35,
+  };
+}

@@ -1,0 +1,1 @@
+export { createIosWidgets as createPhoneWidgets } from "../../widgets/ios/iosWidgets";

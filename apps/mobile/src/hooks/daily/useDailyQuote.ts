@@ -1,0 +1,16 @@
+import { localDay, type Quote, quoteFor } from "@savana/core";
+import { type QueryStatus, useQuery } from "@tanstack/react-query";
+import { useNow } from "../useNow";
+import { useServices } from "../useServices";
+import { useStoredValue } from "../useStored";
+
+/** The quote always comes from the phone's own copy. The query only keeps that copy fresh. */
+export function useDailyQuote(): { quote: Quote | undefined; status: QueryStatus } {
+  const { daily } = useServices();
+  const today = useNow(localDay);
+  const { status } = useQuery({
+    queryKey: ["content", "quotes", today],
+    queryFn: () => daily.refreshQuotes(today),
+  });
+  return { quote: quoteFor(today, useStoredValue(daily.quotes)), status };
+}

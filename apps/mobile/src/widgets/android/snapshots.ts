@@ -1,0 +1,41 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { PlayerWidgetContent, QuoteWidgetContent } from "../../device/widgets";
+import { createI18n } from "../../i18n/createI18n";
+import { playerWidgetContent, quoteWidgetContent } from "../../services/daily/widgetContent";
+
+/** What a widget last showed, kept for when Android wakes the widget without the app. */
+class Snapshot<Content> {
+  /** Undefined until the app has spoken in this process. */
+  private live?: Content;
+
+  constructor(
+    private readonly key: string,
+    private readonly empty: () => Content,
+  ) {}
+
+  async read(): Promise<Content> {
+    if (this.live) return this.live;
+    const json = await AsyncStorage.getItem(this.key);
+    return this.live ?? (json ? (JSON.parse(json) as Content) : this.empty());
+  }
+
+  write(live: Content, stored = live): Promise<void> {
+    this.live = live;
+    return AsyncStorage.setItem(this.key, JSON.stringify(stored));
+  }
+}
+
+interface Snapshots {
+  quotes: Snapshot<QuoteWidgetContent>;
+  player: Snapshot<PlayerWidgetContent>;
+}
+
+/** A widget added before the app was ever opened is in Sinhala, as onboarding is. */
+export function createSnapshots(): Snapshots {
+  return {
+    quotes: new Snapshot("widgets/quotes", () => quoteWidgetContent([], createI18n("si").t, "si")),
+    player: new Snapshot("widgets/player", () =>
+      playerWidgetContent({ item: null, status: "paused" }, createI18n("si").t, "si"),
+    ),
+  };
+}

@@ -1,0 +1,61 @@
+import { Spacer, Text, VStack } from "@expo/ui/swift-ui";
+import {
+  containerBackground,
+  font,
+  foregroundStyle,
+  frame,
+  layoutPriority,
+  lineLimit,
+  minimumScaleFactor,
+  widgetURL,
+} from "@expo/ui/swift-ui/modifiers";
+import type { WidgetEnvironment } from "expo-widgets";
+import type { ReactElement } from "react";
+import type { ColorName } from "../../constants/colors";
+import type { WidgetQuote } from "../../services/daily/widgetContent";
+
+export interface QuoteWidgetProps extends WidgetQuote {
+  link: string;
+  colors: Record<ColorName, string>;
+}
+
+/** iOS runs this function's text outside the app, where it sees only its props and @expo/ui. */
+export function QuoteWidget(props: QuoteWidgetProps, environment: WidgetEnvironment): ReactElement {
+  "widget";
+  const colors = props.colors;
+  // While it loads, iOS draws the widget with no props.
+  if (!colors) return <Spacer modifiers={[containerBackground("white", "widget")]} />;
+
+  return (
+    <VStack
+      alignment="leading"
+      spacing={2}
+      modifiers={[
+        frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: "leading" }),
+        containerBackground(colors.faint, "widget"),
+        widgetURL(props.link),
+      ]}
+    >
+      <Text
+        modifiers={[font({ size: 14, weight: "semibold" }), foregroundStyle(colors.accentText)]}
+      >
+        {props.heading}
+      </Text>
+      <Spacer minLength={0} />
+      <Text
+        modifiers={[
+          font({ size: environment.widgetFamily === "systemLarge" ? 26 : 19, design: "serif" }),
+          foregroundStyle(colors.ink),
+          minimumScaleFactor(0.7),
+          layoutPriority(1),
+        ]}
+      >
+        {props.text}
+      </Text>
+      <Spacer minLength={0} />
+      <Text modifiers={[font({ size: 12 }), foregroundStyle(colors.muted), lineLimit(1)]}>
+        {props.source}
+      </Text>
+    </VStack>
+  );
+}

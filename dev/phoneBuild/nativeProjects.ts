@@ -1,0 +1,65 @@
+import { existsSync, readFileSync } from "node:fs";
+import { cp } from "node:fs/promises";
+import path from "node:path";
+import { type Finding, MOBILE_DIRECTORY, runExpo } from "./expo";
+
+const CONFIGURATION = ["app.config.ts", "package.json", "plugins", "assets"];
+const WIDGETS = ["QuoteWidget", "PlayerWidget"];
+const BACKGROUND_AUDIO = ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_MEDIA_PLAYBACK", "WAKE_LOCK"];
+
+function checkAndroid(directory: string): Finding[] {
+  const has = (file: string): boolean => existsSync(path.join(directory, file));
+  const manifest = readFileSync(path.join(directory, "AndroidManifest.xml"), "utf8");
+  const asksFor = (permission: string): boolean =>
+    manifest.includes(`"android.permission.${permission}"/>`);
+
+  return [
+    ["android: audio may play in the background", BACKGROUND_AUDIO.every(asksFor)],
+    [
+      // Gradle merges in each library's permissions, so only an explicit removal is proof.
+      "android: the microphone permission is removed",
+      manifest.includes('"android.permission.RECORD_AUDIO" tools:node="remove"'),
+    ],
+    ["android: savana:// links open the app", manifest.includes('android:scheme="savana"')],
+    ...WIDGETS.map((name): Finding => [
+      `android: ${name} is declared`,
+      manifest.includes(`<receiver android:name=".widget.${name}"`) &&
+        has(`java/org/savana/app/widget/${name}.java`) &&
+        has(`res/xml/widgetprovider_${name.toLowerCase()}.xml`),
+    ]),
+    ["android: widgets have a Sinhala font", has("assets/fonts/AbhayaLibre_500Medium.ttf")],
+  ];
+}
+
+function checkIos(directory: string): Finding[] {
+  const read = (file: string): string => readFileSync(path.join(directory, file), "utf8");
+  const info = read("Savana/Info.plist");
+  const project = read("Savana.xcodeproj/project.pbxproj");
+
+  return [
+    [
+      "ios: audio may play in the background",
+      /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio</.test(info),
+    ],
+    ["ios: the microphone is never asked for", !info.includes("NSMicrophoneUsageDescription")],
+    ["ios: savana:// links open the app", info.includes("<string>savana</string>")],
+    ...WIDGETS.map((name): Finding => [
+      `ios: ${name} is declared`,
+      read("ExpoWidgetsTarget/index.swift").includes(`${name}()`) &&
+        project.includes(`${name}.swift in Sources`),
+    ]),
+    ["ios: the privacy manifest is in the app", project.includes("PrivacyInfo.xcprivacy")],
+  ];
+}
+
+/** Generates both projects from a copy of the configuration, so that yours are left as they are. */
+export async function checkNativeProjects(directory: string): Promise<Finding[]> {
+  for (const name of CONFIGURATION) {
+    await cp(path.join(MOBILE_DIRECTORY, name), path.join(directory, name), { recursive: true });
+  }
+  await runExpo("prebuild --no-install", directory);
+  return [
+    ...checkAndroid(path.join(directory, "android/app/src/main")),
+    ...checkIos(path.join(directory, "ios")),
+  ];
+}
