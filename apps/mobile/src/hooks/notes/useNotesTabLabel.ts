@@ -1,3 +1,8 @@
-export function useNotesTabLabel(_itemId: string): string {
-  return "";
+import { useTranslation } from "react-i18next";
+import { useTalkNotes } from "./useNotes";
+
+export function useNotesTabLabel(itemId: string): string {
+  const { t } = useTranslation();
+  const count = useTalkNotes(itemId).length;
+  return count === 0 ? t("notes.title") : t("notes.titleWithCount", { count });
 }

@@ -1,3 +1,47 @@
 import type * as english from "../en/notes";
 
-export const notes: typeof english.notes = {};
+export const notes: typeof english.notes = {
+  title: "මගේ සටහන්",
+  titleWithCount: "මගේ සටහන් {{count}}",
+  count_one: "සටහන් {{count}}",
+  count_other: "සටහන් {{count}}",
+  add: "සටහනක් ලියන්න",
+
+  editorTitle: "සටහන",
+  field: "ඔබේ සටහන",
+  placeholder: "ඔබ මතක තබාගන්න කැමති කුමක් ද?",
+  saved: "{{time}} හි සටහන සුරැකිණි",
+  discardQuestion: "නොසුරැක පිටවන්න ද?",
+  discardWarning: "ඔබ දැන් ලියූ දේ සුරැකෙන්නේ නැත.",
+  discard: "අත්හරින්න",
+  keepWriting: "දිගටම ලියන්න",
+  unfinished: "{{time}} හි ලියා අවසන් නොකළ සටහනක් ඇත",
+  finishWriting: "එය ලියා අවසන් කරන්න",
+
+  playFrom: "{{time}} සිට ශ්‍රවණය කරන්න: {{text}}",
+  options: "{{time}} හි සටහනේ විකල්ප",
+  noteAt: "{{time}} හි සටහන",
+  unfold: "මුළු සටහන කියවන්න",
+  fold: "කෙටියෙන් පෙන්වන්න",
+  showMoreNotes: "තවත් සටහන් පෙන්වන්න",
+  shareText: "පණිවිඩයක් ලෙස බෙදාගන්න",
+  shareAll: "මෙම සටහන් බෙදාගන්න: {{title}}",
+  shareReflection: "සිතුවිල්ලක් බෙදාගන්න",
+  deleteQuestion: "{{time}} හි සටහන මකන්න ද?",
+  deleteWarning: "එය ඔබේ සියලු උපාංගවලින් මැකී යයි.",
+  deleted: "සටහන මකා දමන ලදී",
+
+  search: "ඔබේ සටහන් සොයන්න",
+  noMatches: "ගැළපෙන සටහන් නැත",
+  noMatchesHint: "සටහනේ වෙනත් වචනයකින් හෝ දේශනාවේ නමින් සොයා බලන්න.",
+  showAll: "සියලු සටහන් පෙන්වන්න",
+  none: "තවම සටහන් නැත",
+  noneOnTalk: "මෙම දේශනාවට තවම සටහන් නැත",
+  howToAdd: "ශ්‍රවණය කරන අතරතුර සිතට නැඟෙන දෙයක් එම මොහොත සමඟ තබාගැනීමට “සටහනක් ලියන්න” ඔබන්න.",
+  findTalk: "දේශනාවක් සොයන්න",
+  guestTitle: "උගත් දේ සටහන් කරගන්න",
+  guestHint: "ශ්‍රවණය කරන අතරතුර සටහන් ලිවීමට පිවිසෙන්න. ඒවා අනෙක් සාමාජිකයන්ට නොපෙනේ.",
+  offline: "මේ ඔබේ දුරකථනයේ ඇති සටහන් ය. ඒවා දැනුත් කියවීමට හා වෙනස් කිරීමට හැකි ය.",
+  talkUnpublished: "මෙම දේශනාව දැන් පුස්තකාලයේ නැති නිසා ශ්‍රවණය කළ නොහැක. ඔබේ සටහන් මෙහි සුරැකී ඇත.",
+  talkNotDownloaded: "මෙම දේශනාව ඔබේ දුරකථනයේ නැත. අන්තර්ජාලය ලැබුණු පසු එය ශ්‍රවණය කළ හැක.",
+};

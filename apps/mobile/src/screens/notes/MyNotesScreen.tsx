@@ -1,5 +1,60 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyState } from "../../components/common/EmptyState";
+import { PageHeader } from "../../components/common/PageHeader";
+import { Screen } from "../../components/common/Screen";
+import { SearchField } from "../../components/common/SearchField";
+import { NoteList } from "../../components/notes/NoteList";
+import { SignInForNotes } from "../../components/notes/SignInForNotes";
+import { useProfile } from "../../hooks/account/useProfile";
+import { useNoteGroups } from "../../hooks/notes/useNoteGroups";
+import { useNotes } from "../../hooks/notes/useNotes";
+import { useSettledValue } from "../../hooks/useSettledValue";
 
 export function MyNotesScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const notes = useNotes();
+  const [search, setSearch] = useState("");
+  const query = useSettledValue(search.trim());
+  const groups = useNoteGroups(notes, query);
+
+  function openLibrary(): void {
+    navigation.navigate("Tabs", { screen: "LibraryTab" }, { pop: true });
+  }
+
+  function whyEmpty(): ReactElement {
+    if (!profile) return <SignInForNotes />;
+    return notes.length === 0 ? (
+      <EmptyState
+        scene="ola-book"
+        title={t("notes.none")}
+        message={t("notes.howToAdd")}
+        action={{ label: t("notes.findTalk"), onPress: openLibrary }}
+      />
+    ) : (
+      <EmptyState
+        scene="lotus"
+        title={t("notes.noMatches")}
+        message={t("notes.noMatchesHint")}
+        action={{ label: t("notes.showAll"), onPress: () => setSearch("") }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <PageHeader title={t("notes.title")} />
+      {notes.length > 0 && (
+        <View className="pb-1">
+          <SearchField label={t("notes.search")} value={search} onChange={setSearch} />
+        </View>
+      )}
+      {/* Each search starts at the top of its list. */}
+      <NoteList key={query} groups={groups} empty={whyEmpty()} />
+    </Screen>
+  );
 }

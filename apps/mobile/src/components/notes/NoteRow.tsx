@@ -1,0 +1,80 @@
+import { type ContentSummary, formatClock, type Note } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import { colors } from "../../constants/colors";
+import { useDeleteNote } from "../../hooks/notes/useDeleteNote";
+import { Button } from "../common/Button";
+import { IconButton } from "../common/IconButton";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { NoteMenu } from "./NoteMenu";
+import { SwipeToDelete } from "./SwipeToDelete";
+import { TimePill } from "./TimePill";
+
+const LONG_NOTE_LENGTH = 320;
+const FOLDED_LINES = 5;
+
+interface NoteRowProps {
+  note: Note;
+  /** The note's talk, where the screen has it already. */
+  talk?: ContentSummary;
+  isBusy?: boolean;
+  onPlay(): void;
+}
+
+export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode {
+  const { t } = useTranslation();
+  const deleteNote = useDeleteNote();
+  // Both name their note, because a list may hand this row another one.
+  const [menuNote, setMenuNote] = useState<Note>();
+  const [unfoldedId, setUnfoldedId] = useState<string>();
+  const isLong = note.text.length > LONG_NOTE_LENGTH;
+  const isFolded = isLong && unfoldedId !== note.id;
+  const time = formatClock(note.positionSec);
+
+  return (
+    <SwipeToDelete onSwipe={() => void deleteNote(note)}>
+      <View className="bg-surface py-1">
+        <View className="flex-row items-start pr-2">
+          <Touchable
+            aria-label={t("notes.playFrom", { time, text: note.text })}
+            aria-busy={isBusy}
+            onPress={() => onPlay()}
+            className="min-h-target flex-1 flex-row items-start gap-3 pl-gutter pt-2.5"
+          >
+            <View className="gap-1">
+              <TimePill positionSec={note.positionSec} />
+              {isBusy && (
+                <ActivityIndicator
+                  color={colors.accentText}
+                  className="absolute inset-0 rounded-full bg-selected"
+                />
+              )}
+            </View>
+            <Text numberOfLines={isFolded ? FOLDED_LINES : undefined} className="flex-1 pt-0.5">
+              {note.text}
+            </Text>
+          </Touchable>
+          <IconButton
+            icon="dots-horizontal"
+            tone="muted"
+            iconSize={22}
+            label={t("notes.options", { time })}
+            onPress={() => setMenuNote(note)}
+          />
+        </View>
+        {isLong && (
+          <Button
+            variant="plain"
+            size="small"
+            icon={isFolded ? "chevron-down" : "chevron-up"}
+            label={t(isFolded ? "notes.unfold" : "notes.fold")}
+            onPress={() => setUnfoldedId(isFolded ? note.id : undefined)}
+          />
+        )}
+      </View>
+      {menuNote && <NoteMenu note={menuNote} talk={talk} onClose={() => setMenuNote(undefined)} />}
+    </SwipeToDelete>
+  );
+}

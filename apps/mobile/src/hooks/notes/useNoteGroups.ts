@@ -1,0 +1,17 @@
+import type { Note } from "@savana/core";
+import { useEffect, useMemo, useState } from "react";
+import { groupByTalk, type NoteGroup } from "../../services/notes/noteGroups";
+import { useServices } from "../useServices";
+
+/** The notes that match, or all of them for an empty query. Undefined while a search gets ready. */
+export function useNoteGroups(notes: Note[], query: string): NoteGroup[] | undefined {
+  const { search } = useServices().notes;
+  const [canSearch, setCanSearch] = useState(false);
+  useEffect(() => search.prepare(notes, () => setCanSearch(true)), [search, notes]);
+
+  const isWaiting = query !== "" && !canSearch;
+  return useMemo(() => {
+    if (isWaiting) return undefined;
+    return groupByTalk(query === "" ? notes : search.find(notes, query));
+  }, [search, notes, query, isWaiting]);
+}

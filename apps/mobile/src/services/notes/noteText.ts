@@ -1,0 +1,14 @@
+import { formatClock, inLanguage, type Language } from "@savana/core";
+import type { NoteGroup } from "./noteGroups";
+import type { NoteAnchor } from "./notes";
+
+export function talkTitleOf(note: NoteAnchor, language: Language): string {
+  const { itemTitleSi = null, itemTitleEn = null } = note;
+  return inLanguage({ itemTitleSi, itemTitleEn }, "itemTitle", language);
+}
+
+/** What is shared with another app: the talk's title, then each note under its time. */
+export function notesAsText({ newest, notes }: NoteGroup, language: Language): string {
+  const paragraphs = notes.map((note) => `${formatClock(note.positionSec)}\n${note.text}`);
+  return [talkTitleOf(newest, language), ...paragraphs].join("\n\n");
+}

@@ -1,0 +1,33 @@
+import type { ContentSummary } from "@savana/core";
+import type { FetchQueryOptions } from "@tanstack/react-query";
+import type { ApiClient } from "../api/apiClient";
+import { unreachable } from "../api/apiError";
+import { fetchContentItem } from "../api/contentApi";
+import { isSounding } from "../playback/player";
+import type { Services } from "../services";
+
+const FRESH_MS = 10 * 60_000;
+
+/** Not saved on the phone, where a long list of talks would crowd out the other screens' replies. */
+export function notedTalkQuery(api: ApiClient, itemId: string): FetchQueryOptions<ContentSummary> {
+  return {
+    queryKey: ["notes", "talk", itemId],
+    queryFn: () => fetchContentItem(api, itemId),
+    staleTime: FRESH_MS,
+  };
+}
+
+/** Fails when the talk cannot be heard now, so that a tap on its note disturbs nothing. */
+export async function findPlayableTalk(
+  { api, connection, downloads, playback, queryClient }: Services,
+  itemId: string,
+): Promise<ContentSummary> {
+  const { item, status } = playback.player.store.getState();
+  if (item?.id === itemId && isSounding(status)) return item;
+
+  const downloaded = downloads.keptItem(itemId);
+  if (downloaded) return downloaded;
+
+  if (!connection.isOnline) throw unreachable();
+  return queryClient.fetchQuery(notedTalkQuery(api, itemId));
+}
