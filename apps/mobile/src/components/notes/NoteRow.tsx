@@ -43,7 +43,7 @@ export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode
             onPress={() => onPlay()}
             className="min-h-target flex-1 flex-row items-start gap-3 pl-gutter pt-2.5"
           >
-            <View className="gap-1">
+            <View>
               <TimePill positionSec={note.positionSec} />
               {isBusy && (
                 <ActivityIndicator
