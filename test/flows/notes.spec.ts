@@ -1,6 +1,6 @@
 import { LOGINS } from "../../dev/logins";
 import { expect, test } from "../support/fixtures";
-import { signIn } from "../support/signIn";
+import { completeSignIn } from "../support/signIn";
 
 test("a guest's note keeps its moment through sign-in, plays from it, and is swiped away", async ({
   openPhone,
@@ -10,7 +10,7 @@ test("a guest's note keeps its moment through sign-in, plays from it, and is swi
   await phone.text("Mindfulness of Breathing").click();
   await phone.control("button", "Forward 15 seconds").click({ clickCount: 2 });
   await phone.press("Add note");
-  await signIn(phone, stack, LOGINS.listener.email);
+  await completeSignIn(phone, stack, LOGINS.listener.email);
   await phone.control("textbox", "Your note").fill("සතිපට්ඨානය");
   await phone.press("Save");
   await phone.control("tab", "My notes 1").waitFor();

@@ -4,7 +4,7 @@ import { LOGINS } from "../../dev/logins";
 import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
 import { test } from "../support/fixtures";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
-import { signIn } from "../support/signIn";
+import { completeSignIn } from "../support/signIn";
 
 const { fourFoundations, mindfulnessOfBreathing, unpublishedTalk } = SAMPLE_ITEMS;
 const WORDS = {
@@ -41,7 +41,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     const verified = page.waitForResponse(
       (reply) => reply.url().endsWith("/auth/code/verify") && reply.request().method() === "POST",
     );
-    await signIn(phone, stack, LOGINS.listener.email);
+    await completeSignIn(phone, stack, LOGINS.listener.email);
     await phone.text(t("notes.none")).waitFor();
     await phone.photograph("notes-empty");
 
