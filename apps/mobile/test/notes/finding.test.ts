@@ -4,7 +4,13 @@ import { notesAsText } from "../../src/services/notes/noteText";
 import { pass } from "../support/time";
 
 const onDay = (day) => new Date(2027, 0, day).toISOString();
-const aNote = (fields) => ({ itemId: "a", positionSec: 0, text: "", createdAt: onDay(1), ...fields });
+const aNote = (fields) => ({
+  itemId: "a",
+  positionSec: 0,
+  text: "",
+  createdAt: onDay(1),
+  ...fields,
+});
 const texts = (notes) => notes.map((note) => note.text);
 
 test("talks are listed by their newest note, and a talk's notes by their position", () => {

@@ -8,7 +8,7 @@ export function SignInForNotes(): ReactNode {
   const navigation = useNavigation();
   return (
     <EmptyState
-      scene="ola-book"
+      scene="olaBook"
       title={t("notes.guestTitle")}
       message={t("notes.guestHint")}
       action={{ label: t("account.signIn"), onPress: () => navigation.navigate("SignIn") }}

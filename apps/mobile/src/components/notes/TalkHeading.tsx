@@ -23,7 +23,10 @@ export function TalkHeading({ group }: { group: NoteGroup }): ReactNode {
   return (
     <View className="mx-2 mb-1 mt-3 gap-2 rounded-card bg-grouped py-3 pl-3">
       <View className="flex-row items-center">
-        <Cover item={talk ?? { id: itemId, coverKey: null }} className="mr-3 h-14 w-14 rounded-thumbnail" />
+        <Cover
+          item={talk ?? { id: itemId, coverKey: null }}
+          className="mr-3 h-14 w-14 rounded-thumbnail"
+        />
         <View className="flex-1">
           <Text strong role="heading" numberOfLines={3}>
             {title}

@@ -25,7 +25,7 @@ export function TalkNotes({ item }: { item: ContentSummary }): ReactNode {
     <View className="pb-6 pt-1">
       <UnfinishedNote itemId={item.id} />
       {notes.length === 0 && (
-        <EmptyState scene="ola-book" title={t("notes.noneOnTalk")} message={t("notes.howToAdd")} />
+        <EmptyState scene="olaBook" title={t("notes.noneOnTalk")} message={t("notes.howToAdd")} />
       )}
       {notes.slice(0, shownCount).map((note) => (
         <NoteRow

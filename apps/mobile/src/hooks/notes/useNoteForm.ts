@@ -22,7 +22,9 @@ export function useNoteForm(anchor: NoteAnchor): NoteWriting {
   const hasChanges = useStore(notes.drafts.store, (drafts) => drafts.has(anchor.id));
   const { control, formState, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(noteFormSchema),
-    defaultValues: { text: (notes.drafts.get(anchor.id) ?? records.notes.get(anchor.id))?.text ?? "" },
+    defaultValues: {
+      text: (notes.drafts.get(anchor.id) ?? records.notes.get(anchor.id))?.text ?? "",
+    },
   });
 
   useEffect(

@@ -17,7 +17,10 @@ export function useNotedTalk(itemId: string): NotedTalk {
   const isOnline = useIsOnline();
   // A recycled row that only flies past in a scroll spends none of the listener's data.
   const isAtRest = useSettledValue(itemId) === itemId;
-  const { data, error } = useQuery({ ...notedTalkQuery(api, itemId), enabled: isOnline && isAtRest });
+  const { data, error } = useQuery({
+    ...notedTalkQuery(api, itemId),
+    enabled: isOnline && isAtRest,
+  });
   return {
     talk: data ?? downloads.keptItem(itemId) ?? playback.recentTalks.get(itemId),
     isUnpublished: hasStatus(error, 404),

@@ -30,7 +30,7 @@ export function MyNotesScreen(): ReactNode {
     if (!profile) return <SignInForNotes />;
     return notes.length === 0 ? (
       <EmptyState
-        scene="ola-book"
+        scene="olaBook"
         title={t("notes.none")}
         message={t("notes.howToAdd")}
         action={{ label: t("notes.findTalk"), onPress: openLibrary }}

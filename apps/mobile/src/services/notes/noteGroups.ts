@@ -32,6 +32,8 @@ export function groupByTalk(notes: readonly Note[]): NoteGroup[] {
 /** Where a talk's notes fall, in whole percents of its length. Notes close together share a mark. */
 export function markPercents(notes: readonly Note[], durationSec: number | null): number[] {
   if (!durationSec) return [];
-  const percents = notes.map((note) => Math.round(Math.min(note.positionSec / durationSec, 1) * 100));
+  const percents = notes.map((note) =>
+    Math.round(Math.min(note.positionSec / durationSec, 1) * 100),
+  );
   return Array.from(new Set(percents));
 }
