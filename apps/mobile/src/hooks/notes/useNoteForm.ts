@@ -38,12 +38,6 @@ export function useNoteForm(anchor: NoteAnchor): NoteWriting {
     [subscribe, notes, anchor],
   );
 
-  // If the server ends the sign-in meanwhile, the draft waits with that account for its return.
-  const isOver = useProfile() === null || formState.isSubmitSuccessful;
-  useEffect(() => {
-    if (isOver) navigation.goBack();
-  }, [isOver, navigation]);
-
   async function askBefore(leaving: NavigationAction): Promise<void> {
     const isConfirmed = await overlays.confirm({
       title: t("notes.discardQuestion"),
@@ -57,6 +51,12 @@ export function useNoteForm(anchor: NoteAnchor): NoteWriting {
     navigation.dispatch(leaving);
   }
   usePreventRemove(hasChanges, ({ data }) => void askBefore(data.action));
+
+  // If the server ends the sign-in meanwhile, the draft waits with that account for its return.
+  const isOver = useProfile() === null || formState.isSubmitSuccessful;
+  useEffect(() => {
+    if (isOver) navigation.goBack();
+  }, [isOver, navigation]);
 
   return {
     control,

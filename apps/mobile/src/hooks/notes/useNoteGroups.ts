@@ -1,15 +1,17 @@
 import type { Note } from "@savana/core";
 import { useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
 import { groupByTalk, type NoteGroup } from "../../services/notes/noteGroups";
 import { useServices } from "../useServices";
 
-/** The notes that match, or all of them for an empty query. Undefined while a search gets ready. */
+/** The notes that match, or all of them for an empty query. Undefined until they are ready. */
 export function useNoteGroups(notes: Note[], query: string): NoteGroup[] | undefined {
   const { search } = useServices().notes;
+  const isRead = useStore(useServices().ownerStorage.isWhole);
   const [canSearch, setCanSearch] = useState(false);
-  useEffect(() => search.prepare(notes, () => setCanSearch(true)), [search, notes]);
+  useEffect(() => search.prepare(notes, () => setCanSearch(isRead)), [search, notes, isRead]);
 
-  const isWaiting = query !== "" && !canSearch;
+  const isWaiting = !isRead || (query !== "" && !canSearch);
   return useMemo(() => {
     if (isWaiting) return undefined;
     return groupByTalk(query === "" ? notes : search.find(notes, query));
