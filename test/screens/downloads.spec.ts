@@ -70,4 +70,18 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.control("tab", t("library.kinds.book")).click();
     await phone.photograph("offline-library-empty");
   });
+
+  test(`a failing download in ${options.language} at ${options.width}`, async ({ openPhone }) => {
+    const phone = await openPhone(options);
+    const { t, page } = phone;
+    await page.route(/\/media\/.*mp3/, (route) => route.abort());
+    await phone.openTab("Library");
+    await openTalk(phone, "five hindrances");
+    await phone.press(t("player.play"));
+    await phone.text(t("player.cannotPlay")).waitFor();
+    await phone.photograph("downloads-instead");
+    await phone.press(anyOf(phone, "downloads.download"));
+    await phone.control("button", t("downloads.retry")).scrollIntoViewIfNeeded({ timeout: 60_000 });
+    await phone.photograph("downloads-button-failed");
+  });
 }

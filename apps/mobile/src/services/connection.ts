@@ -61,7 +61,10 @@ export class Connection {
     this.stopProbing();
     this.probeDelayMs = FIRST_PROBE_MS;
     if (!network.isConnected) this.hasFailed = true;
-    else if (this.hasFailed) void this.check();
+    if (!network.isConnected || !this.hasFailed) return;
+    void this.check();
+    // The first request on a network that has only just come up often hangs.
+    this.probeLater();
   }
 
   private onAnswer(): void {

@@ -83,8 +83,8 @@ test("a file that a kill left behind is deleted at the next start", async () => 
 
 describe("when an editor replaces the audio", () => {
   test("the old copy plays with its own length, under the new title", async () => {
-    const { phone, link, talk, replaced, downloads } = await withReplacedAudio();
-    phone.services.playback.player.play(downloads.asKept(replaced));
+    const { phone, link, talk, replaced } = await withReplacedAudio();
+    phone.services.playback.player.play(replaced);
     expect(phone.audio.track).toMatchObject({ title: "New title", durationSec: 3600 });
     expect(link.hasArrivedWhole(talk)).toBe(true);
   });

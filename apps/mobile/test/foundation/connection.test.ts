@@ -56,6 +56,17 @@ test("joining a Wi-Fi that shows only a login page never counts as being online"
   expect(seen).toEqual([false]);
 });
 
+test("comes online within seconds even if the first request on a new network hangs", async () => {
+  const phone = await startPhone();
+  phone.setNetwork("none");
+  phone.wire = () => new Promise(() => undefined);
+  phone.setNetwork("wifi");
+  await pass();
+  phone.wire = phone.server.handle;
+  await pass(2);
+  expect(phone.services.connection.isOnline).toBe(true);
+});
+
 test("one request that keeps failing is tried less and less often, and the app stays online", async () => {
   const phone = await startPhone();
   const { api, connection } = phone.services;

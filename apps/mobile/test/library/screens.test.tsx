@@ -1,6 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 import { playingAt } from "../support/listening";
-import { press, settle, showApp, type } from "../support/screens";
+import { press, showApp, type } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 
@@ -38,9 +38,8 @@ test("each tab lists its own kind", async () => {
 test("search narrows the list to Sinhala typed in Latin letters", async () => {
   await openLibrary({ titleEn: "Foundations", titleSi: "සතිපට්ඨානය" }, { titleEn: "Giving" });
   await type("Search by title or speaker", "sathipattana");
-  await settle(undefined, 1);
-  expect(await screen.findByText("Foundations")).toBeOnTheScreen();
-  expect(screen.queryByText("Giving")).toBeNull();
+  await waitForElementToBeRemoved(() => screen.queryByText("Giving"));
+  expect(screen.getByText("Foundations")).toBeOnTheScreen();
 });
 
 test("a topic narrows the list", async () => {

@@ -1,5 +1,6 @@
 import type { ContentKind } from "@savana/core";
-import { type ReactNode, useTransition } from "react";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
 import { EmptyState } from "../common/EmptyState";
@@ -8,7 +9,7 @@ import { EmptyState } from "../common/EmptyState";
 export function NothingDownloaded({ kind }: { kind?: ContentKind }): ReactNode {
   const { t } = useTranslation();
   const { connection } = useServices();
-  const [isChecking, startChecking] = useTransition();
+  const check = useMutation({ mutationFn: () => connection.check() });
   return (
     <EmptyState
       scene="forest"
@@ -17,8 +18,8 @@ export function NothingDownloaded({ kind }: { kind?: ContentKind }): ReactNode {
       action={{
         label: t("library.checkAgain"),
         icon: "refresh",
-        isBusy: isChecking,
-        onPress: () => startChecking(() => connection.check()),
+        isBusy: check.isPending,
+        onPress: () => check.mutate(),
       }}
     />
   );

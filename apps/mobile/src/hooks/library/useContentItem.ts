@@ -40,6 +40,7 @@ export function useContentItem(itemId: string): ContentItemResult {
       } catch (thrown) {
         if (!hasStatus(thrown, 404)) throw thrown;
         dropFromLists(queryClient, itemId);
+        playback.checks.noteUnpublished(itemId);
         // As an answer it replaces the saved reply, which an error would leave showing.
         return null;
       }

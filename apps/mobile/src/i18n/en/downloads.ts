@@ -17,7 +17,7 @@ export const downloads = {
     done: "Downloaded",
   },
   partOf: "{{part}} of {{size}}",
-  spaceNeeded: "Your phone needs {{size}} free.",
+  spaceNeeded: "Needs {{size}} free",
   useMobileData: "Use mobile data ({{size}})",
   waitForWifi: "Wait for Wi-Fi",
   getNewVersion: "Get the new version ({{size}})",
