@@ -13,9 +13,9 @@
 @tailwind utilities;
 
 @layer base {
-  /* Keeps a focused control clear of the bars that dock at the bottom. */
+  /* Keeps a focused control's label in view, and the control clear of a docked bar. */
   main :is(a, input, select, textarea, [role="option"]) {
-    scroll-margin-bottom: 160px;
+    scroll-margin-block: 48px 160px;
   }
 
   body {

@@ -34,7 +34,8 @@ export function Dialog({ title, width = "narrow", onClose, children }: DialogPro
   }, []);
 
   function askToClose(event: SyntheticEvent): void {
-    if (event.target !== element.current) return;
+    // A list of suggestions, or a dialog above this one, may have answered already.
+    if (event.isDefaultPrevented()) return;
     event.preventDefault();
     onClose?.();
   }
@@ -43,8 +44,9 @@ export function Dialog({ title, width = "narrow", onClose, children }: DialogPro
     <dialog
       ref={element}
       aria-label={title}
-      onCancel={askToClose}
-      // A browser closes a dialog on a second Escape without asking.
+      onKeyDown={(event) => event.key === "Escape" && askToClose(event)}
+      onCancel={(event) => event.target === element.current && askToClose(event)}
+      // Asked twice in a row, a browser closes a dialog whatever the page answers.
       onClose={() => element.current?.showModal()}
       className={clsx(
         "max-h-[calc(100dvh-24px)] w-[calc(100%-24px)] rounded-sheet bg-surface p-gutter text-ink shadow-raised backdrop:bg-ink/50 sm:p-7",

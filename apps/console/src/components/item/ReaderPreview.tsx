@@ -43,7 +43,17 @@ export function ReaderPreview({ item, language }: PreviewProps): ReactElement {
             disabled={part === 1}
             onClick={() => setWantedPart(part - 1)}
           />
-          {t("preview.part", { part, total: parts.length })}
+          <label className="flex grow flex-col items-center">
+            {t("preview.part", { part, total: parts.length })}
+            <input
+              type="range"
+              min={1}
+              max={parts.length}
+              value={part}
+              onChange={({ target }) => setWantedPart(target.valueAsNumber)}
+              className="w-full accent-accentText"
+            />
+          </label>
           <IconButton
             icon={mdiChevronRight}
             label={t("preview.next")}
