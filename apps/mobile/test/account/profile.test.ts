@@ -1,0 +1,119 @@
+import { z } from "zod";
+import { signIn } from "../support/signIn";
+import { startPhone } from "../support/testPhone";
+import { pass } from "../support/time";
+import {
+  aMember,
+  divert,
+  holdReplies,
+  noteTexts,
+  reopen,
+  requestsTo,
+  secondPhoneOf,
+  WIFI_LOGIN_PAGE,
+  writeNote,
+} from "./members";
+
+const CHOSEN = { language: "si", reminderTime: "05:30", wifiOnly: false };
+
+function choose(phone) {
+  for (const [name, value] of Object.entries(CHOSEN)) phone.services.settings[name].set(value);
+}
+
+function settingsOn(phone) {
+  const names = Object.keys(CHOSEN);
+  return Object.fromEntries(names.map((name) => [name, phone.services.settings[name].get()]));
+}
+
+test("a new account starts with the settings that its guest chose", async () => {
+  const phone = await startPhone();
+  const email = "newcomer@example.org";
+  choose(phone);
+  await phone.services.account.requestCode(email);
+  await phone.services.account.signIn({ email, code: phone.server.lastCodeFor(email) });
+  await pass();
+  expect(settingsOn(await secondPhoneOf(phone))).toEqual(CHOSEN);
+});
+
+test("settings changed offline outlast a restart and reach the other phone", async () => {
+  const { phone } = await aMember();
+  const other = await secondPhoneOf(phone);
+  phone.setNetwork("none");
+  choose(phone);
+  await phone.restart();
+  phone.setNetwork("wifi");
+  await pass();
+  await reopen(other);
+  expect([settingsOn(phone), settingsOn(other)]).toEqual([CHOSEN, CHOSEN]);
+});
+
+test("a phone sends back none of the settings that it was given", async () => {
+  const { phone } = await aMember();
+  choose(phone);
+  await pass(2);
+  const other = await secondPhoneOf(phone);
+  await pass(60);
+  expect(requestsTo(other, "/account").filter(({ method }) => method === "PATCH")).toEqual([]);
+});
+
+test("a setting changed back while its first change is on the way stays changed back", async () => {
+  const { phone, member } = await aMember();
+  const release = holdReplies(phone, "/account");
+  phone.services.settings.wifiOnly.set(false);
+  await pass(2);
+  phone.services.settings.wifiOnly.set(true);
+  await release();
+  expect(settingsOn(phone).wifiOnly).toBe(true);
+  await pass(2);
+  expect(phone.server.findMember(member.email).wifiOnly).toBe(true);
+});
+
+test("a suspension is known once the app is opened again", async () => {
+  const { phone, member } = await aMember();
+  const suspendedUntil = "2027-02-01T00:00:00.000Z";
+  Object.assign(phone.server.findMember(member.email), { suspendedUntil });
+  await reopen(phone);
+  expect(phone.services.owner.profile.get()).toMatchObject({ suspendedUntil });
+});
+
+test("a role that was taken away is known at the first 403", async () => {
+  const phone = await startPhone();
+  const { email } = await signIn(phone, { role: "moderator" });
+  phone.server.findMember(email).role = "listener";
+  await phone.services.api.get("/moderation/queue", z.unknown()).catch(() => undefined);
+  await pass();
+  expect(phone.services.owner.profile.get().role).toBe("listener");
+});
+
+test("deleting the account leaves nothing of it on the phone", async () => {
+  const { phone, member, talk } = await aMember();
+  writeNote(phone, talk, "private");
+  phone.services.playback.player.play(talk);
+  await pass(25);
+  await phone.services.account.delete();
+  await pass(60);
+  const everything = [...phone.stored, ...phone.storedSecrets].join();
+  expect(everything).not.toMatch(RegExp(`${member.id}|${member.email}|private`));
+  expect(phone.server.findMember(member.email)).toBeUndefined();
+});
+
+test("a Wi-Fi login page is not taken for a deleted account", async () => {
+  const { phone, talk } = await aMember();
+  writeNote(phone, talk, "kept");
+  divert(phone, "/account", async () => WIFI_LOGIN_PAGE);
+  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
+  expect(noteTexts(phone)).toEqual(["kept"]);
+});
+
+test("after deletion, the second phone's push signs it out and recreates nothing", async () => {
+  const { phone, member, talk } = await aMember();
+  const other = await secondPhoneOf(phone);
+  await phone.services.account.delete();
+  writeNote(other, talk, "too late");
+  await pass(2);
+  expect(other.services.owner.isGuest).toBe(true);
+  expect(phone.server.findMember(member.email)).toBeUndefined();
+
+  await signIn(other, { email: member.email });
+  expect(noteTexts(other)).toEqual([]);
+});
