@@ -101,14 +101,14 @@ export class SyncedRecords<Value> {
 
   /** A pulled record replaces this phone's, unless a write of it is queued: then the two merge. */
   takeIn(pulled: Value[]): void {
-    const changed = pulled.flatMap((record): SyncEntry<Value>[] => {
-      const held = this.entries.get(this.keyOf(record));
-      const entry = held?.queued
-        ? { ...held, record: this.layout.merge(record, held.record) }
-        : { record };
-      return held && this.entries.toJson(held) === this.entries.toJson(entry) ? [] : [entry];
-    });
-    this.write(changed);
+    this.write(
+      pulled.map((record) => {
+        const held = this.entries.get(this.keyOf(record));
+        return held?.queued
+          ? { ...held, record: this.layout.merge(record, held.record) }
+          : { record };
+      }),
+    );
   }
 
   private write(entries: SyncEntry<Value>[]): void {

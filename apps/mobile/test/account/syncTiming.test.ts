@@ -37,7 +37,7 @@ test("an idle app syncs nothing, even when it is put away", async () => {
 test("ten minutes of listening on a locked phone cost ten pushes and no pull", async () => {
   const { phone, talk } = await aMember();
   phone.services.playback.player.play(talk);
-  await pass();
+  await pass(10);
   lock(phone);
   phone.requests.length = 0;
   await pass(600);

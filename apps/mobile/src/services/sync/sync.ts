@@ -10,7 +10,7 @@ import { type Round, SyncSchedule } from "./syncSchedule";
 
 const AFTER_A_WRITE_MS = 2000;
 const WHILE_READING_MS = 30_000;
-const WHILE_PLAYING_MS = 50_000;
+const WHILE_PLAYING_MS = 55_000;
 const LONGEST_SIGN_OUT_WAIT_MS = 5000;
 
 const SEND_ONLY: Round = {};

@@ -104,7 +104,7 @@ export class StoredCollection<Value> {
     return parsed;
   }
 
-  toJson(value: Value): string {
+  private toJson(value: Value): string {
     const { format } = this.options;
     return JSON.stringify(format ? format.pack(value) : value);
   }

@@ -1,0 +1,99 @@
+import { screen } from "@testing-library/react-native";
+import { press, settle, showApp, type } from "../support/screens";
+import { startPhone } from "../support/testPhone";
+import { aMember, divert, requestsTo, writeNote } from "./members";
+
+const EMAIL = "newcomer@example.org";
+
+async function openSignIn() {
+  const phone = await startPhone({ isFreshInstall: true });
+  await showApp(phone);
+  await press("English", "radio");
+  await press("Continue");
+  await press("Sign in");
+  return phone;
+}
+
+async function askForCode(address = EMAIL) {
+  await type("E-mail address", address);
+  await press("Send me a code");
+}
+
+async function openSettings(phone) {
+  await showApp(phone);
+  await press("Me", "tab");
+  await press("Settings");
+}
+
+test("a newcomer signs in with the code 004217, gives a name and lands on Home", async () => {
+  const phone = await openSignIn();
+  await askForCode("  Newcomer@Example.org ");
+  await type("Six-digit code", "004217");
+  await type("Name", "A newcomer");
+  await press("Save");
+  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+  expect(phone.server.findMember(EMAIL)).toMatchObject({ displayName: "A newcomer" });
+});
+
+test("a code pasted with words around it is accepted", async () => {
+  await openSignIn();
+  await askForCode();
+  await type("Six-digit code", "Good for 10 minutes: 004217.");
+  expect(await screen.findByText("What shall we call you?")).toBeOnTheScreen();
+});
+
+test("a mistyped address is pointed out before anything is sent", async () => {
+  const phone = await openSignIn();
+  await askForCode("newcomer@example");
+  expect(await screen.findByRole("alert")).toHaveTextContent(/such as name@example.com/);
+  expect(requestsTo(phone, "/auth/code/request")).toEqual([]);
+});
+
+test("a request that takes 15 seconds gives up and keeps the address", async () => {
+  const phone = await openSignIn();
+  divert(phone, "/auth/code/request", () => new Promise(() => undefined));
+  await askForCode();
+  await settle(undefined, 14);
+  expect(screen.getByRole("button", { name: "Send me a code" })).toBeBusy();
+  await settle(undefined, 1);
+  expect(screen.getByRole("alert")).toHaveTextContent(/too slow/);
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
+});
+
+test("a wrong code is said to be wrong, and cleared for the next try", async () => {
+  await openSignIn();
+  await askForCode();
+  await type("Six-digit code", "999999");
+  expect(await screen.findByRole("alert")).toHaveTextContent(/not right/);
+  expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("");
+});
+
+test("a new code can be asked for after a minute", async () => {
+  const phone = await openSignIn();
+  await askForCode();
+  expect(screen.getByText(/new code in 60 seconds/)).toBeOnTheScreen();
+  await settle(undefined, 60);
+  await press("Send a new code");
+  expect(requestsTo(phone, "/auth/code/request")).toHaveLength(2);
+});
+
+test("Settings says what is waiting, until it has been sent", async () => {
+  const { phone, talk } = await aMember();
+  phone.setNetwork("none");
+  writeNote(phone, talk, "waiting");
+  await openSettings(phone);
+  expect(screen.getByText(/^1 note\sLast synced today at 9:00 am/)).toBeOnTheScreen();
+  await settle(() => phone.setNetwork("wifi"));
+  expect(screen.getByText("Saved to your account")).toBeOnTheScreen();
+});
+
+test("an account is deleted only after a second, clear yes", async () => {
+  const { phone, member } = await aMember();
+  await openSettings(phone);
+  await press("Delete account");
+  await press("Delete my account");
+  expect(phone.server.findMember(member.email)).toBeDefined();
+  await press("Delete for good");
+  expect(phone.server.findMember(member.email)).toBeUndefined();
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
