@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "../common/Icon";
@@ -11,10 +11,13 @@ interface SwipeToDeleteProps {
 /** The row springs back by itself, so that a list never recycles one that was left open. */
 export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactNode {
   const row = useRef<SwipeableMethods>(null);
+  const [isMoving, setIsMoving] = useState(false);
   return (
     <Swipeable
       ref={row}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsMoving(true)}
+      onSwipeableWillClose={() => setIsMoving(false)}
       onSwipeableWillOpen={() => {
         row.current?.close();
         onSwipe();
@@ -25,7 +28,8 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactN
         </View>
       )}
     >
-      {children}
+      {/* The end of a swipe must not also count as a tap on the row. */}
+      <View style={{ pointerEvents: isMoving ? "none" : "auto" }}>{children}</View>
     </Swipeable>
   );
 }

@@ -5,7 +5,7 @@ export const notes: typeof english.notes = {
   titleWithCount: "මගේ සටහන් {{count}}",
   count_one: "සටහන් {{count}}",
   count_other: "සටහන් {{count}}",
-  add: "සටහනක්",
+  add: "සටහන",
 
   editorTitle: "සටහන",
   field: "ඔබේ සටහන",
@@ -37,7 +37,7 @@ export const notes: typeof english.notes = {
   showAll: "සියලු සටහන් පෙන්වන්න",
   none: "තවම සටහන් නැත",
   noneOnTalk: "මෙම දේශනාවට තවම සටහන් නැත",
-  howToAdd: "ශ්‍රවණය කරන අතරතුර සිතට නැඟෙන දෙයක් එම මොහොත සමඟ තබාගැනීමට “සටහනක්” බොත්තම ඔබන්න.",
+  howToAdd: "ශ්‍රවණය කරන අතරතුර සිතට නැඟෙන දෙයක් එම මොහොත සමඟ තබාගැනීමට “සටහන” බොත්තම ඔබන්න.",
   findTalk: "දේශනාවක් සොයන්න",
   guestTitle: "උගත් දේ සටහන් කරගන්න",
   guestHint: "ශ්‍රවණය කරන අතරතුර සටහන් ලිවීමට පිවිසෙන්න. ඒවා අනෙක් සාමාජිකයන්ට නොපෙනේ.",

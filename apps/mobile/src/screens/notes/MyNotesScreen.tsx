@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "../../components/common/EmptyState";
@@ -11,16 +11,21 @@ import { SignInForNotes } from "../../components/notes/SignInForNotes";
 import { useProfile } from "../../hooks/account/useProfile";
 import { useNoteGroups } from "../../hooks/notes/useNoteGroups";
 import { useNotes } from "../../hooks/notes/useNotes";
+import { useServices } from "../../hooks/useServices";
 import { useSettledValue } from "../../hooks/useSettledValue";
 
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { account } = useServices();
   const profile = useProfile();
   const notes = useNotes();
   const [search, setSearch] = useState("");
   const query = useSettledValue(search.trim());
   const groups = useNoteGroups(notes, query);
+
+  // Another phone may have added notes while this one stayed open.
+  useFocusEffect(useCallback(() => void account.sync.now(), [account]));
 
   function openLibrary(): void {
     navigation.navigate("Tabs", { screen: "LibraryTab" }, { pop: true });
