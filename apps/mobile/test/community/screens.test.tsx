@@ -58,6 +58,16 @@ test("a post that is too short says so beside the field", async () => {
   expect(screen.getByText("Please write at least 10 characters.")).toBeOnTheScreen();
 });
 
+test("the editor closes when the server ends the sign-in, leaving the guest no draft", async () => {
+  const { phone } = await openCommunity();
+  await press("Share a reflection…");
+  await type("Your reflection", "Not for the next person.");
+  phone.server.endSignIns();
+  await settle(() => phone.services.account.refreshProfile(), 1);
+  expect(screen.queryByLabelText("Your reflection")).toBeNull();
+  expect(phone.services.community.posts.waitingDrafts()).toEqual([]);
+});
+
 test("an edited post shows its new words and the mark in the feed", async () => {
   await openCommunity(({ phone }) => {
     phone.server.addPost(phone.services.owner.profile.get());

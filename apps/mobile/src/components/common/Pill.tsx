@@ -13,6 +13,8 @@ interface PillProps {
   icon?: IconName;
   /** White in place of grey, for a pill on a tinted card. */
   isOnTint?: boolean;
+  /** Less padding, where a row of pills must fit one line. */
+  isTight?: boolean;
   disabled?: boolean;
   spokenLabel?: string;
   className?: string;
@@ -26,11 +28,13 @@ export function Pill({
   role = "radio",
   icon,
   isOnTint,
+  isTight,
   disabled,
   spokenLabel,
   className = "",
 }: PillProps): ReactNode {
   const restingFill = isOnTint ? "bg-surface" : "bg-control";
+  const spacing = isTight ? "gap-1 px-2.5" : "gap-1.5 px-3.5";
   return (
     <Touchable
       role={role}
@@ -41,7 +45,7 @@ export function Pill({
       className={`min-h-target min-w-target max-w-full justify-center ${className}`}
     >
       <View
-        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 ${isSelected ? "bg-selected" : restingFill}`}
+        className={`min-h-[38px] flex-row items-center justify-center rounded-full py-1 ${spacing} ${isSelected ? "bg-selected" : restingFill}`}
       >
         {icon && <Icon name={icon} size={18} tone={isSelected ? "accentText" : "muted"} />}
         <Text

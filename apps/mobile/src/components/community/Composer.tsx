@@ -1,7 +1,7 @@
 import { type Comment, COMMENT_LIMITS, countCharacters } from "@savana/core";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, type TextInput, View } from "react-native";
+import { ActivityIndicator, type TextInput, useWindowDimensions, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { useComposer } from "../../hooks/community/useComposer";
 import { useSuspendedUntil } from "../../hooks/community/useSuspendedUntil";
@@ -12,6 +12,8 @@ import { ComposerSubject } from "./ComposerSubject";
 import { GuidelinesSheet } from "./GuidelinesSheet";
 
 const COUNTER_SHOWN_FROM = COMMENT_LIMITS.max * 0.8;
+const LINE_HEIGHT = 24;
+const PADDING = 12;
 
 interface ComposerProps {
   postId: string;
@@ -25,6 +27,7 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
   const isSuspended = useSuspendedUntil() !== null;
   const body = draft?.body ?? "";
   const length = countCharacters(body);
+  const oneLineHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * PADDING;
 
   return (
     <View className="gap-2 border-t border-control px-4 py-2.5">
@@ -43,7 +46,8 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
           value={body}
           readOnly={isSending || isSuspended}
           onChangeText={composer.write}
-          className="max-h-32 min-h-target min-w-0 flex-1 rounded-[24px] bg-control px-4 py-3"
+          className="max-h-32 min-h-target min-w-0 flex-1 rounded-[24px] bg-control px-4"
+          style={{ paddingVertical: PADDING, height: body ? undefined : oneLineHeight }}
         />
         {isSending ? (
           <View className="h-target w-target items-center justify-center rounded-full bg-accent">

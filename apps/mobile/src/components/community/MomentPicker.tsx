@@ -1,10 +1,8 @@
-import Slider from "@react-native-community/slider";
-import { formatClock } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { colors } from "../../constants/colors";
 import { IconButton } from "../common/IconButton";
+import { SeekTrack } from "../player/SeekTrack";
 
 const STEP_SEC = 5;
 
@@ -18,25 +16,21 @@ interface MomentPickerProps {
 export function MomentPicker({ positionSec, durationSec, onChange }: MomentPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-4">
       <IconButton
         variant="neutral"
         icon="rewind-5"
         label={t("postEditor.earlier", { count: STEP_SEC })}
         onPress={() => onChange(Math.max(positionSec - STEP_SEC, 0))}
       />
-      <Slider
-        accessibilityLabel={t("postEditor.moment")}
-        accessibilityValue={{ text: formatClock(positionSec) }}
-        value={positionSec}
-        maximumValue={durationSec}
-        step={1}
-        onValueChange={(value) => onChange(Math.round(value))}
-        thumbTintColor={colors.progress}
-        minimumTrackTintColor={colors.progress}
-        maximumTrackTintColor={colors.selected}
-        style={{ flex: 1, height: 48 }}
-      />
+      <View className="flex-1">
+        <SeekTrack
+          positionSec={positionSec}
+          durationSec={durationSec}
+          onDrag={(draggedSec) => draggedSec !== null && onChange(draggedSec)}
+          onSeek={onChange}
+        />
+      </View>
       <IconButton
         variant="neutral"
         icon="fast-forward-5"

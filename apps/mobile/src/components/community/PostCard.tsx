@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Post } from "@savana/core";
+import { hasSinhalaLetters, type Post } from "@savana/core";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../common/Card";
@@ -19,7 +19,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
       <PostHeading post={post} />
       <Touchable onPress={open} className="min-h-target justify-center pb-1">
         {post.title !== null && (
-          <Text variant="title" numberOfLines={3}>
+          <Text variant={hasSinhalaLetters(post.title) ? "heading" : "title"} numberOfLines={3}>
             {post.title}
           </Text>
         )}

@@ -19,6 +19,7 @@ export function ReactionBar({ post, isCompact, children }: ReactionBarProps): Re
   const { t } = useTranslation();
   const { reactions, myReaction, tap } = useReactions(post);
   const canReact = useCanRespond() && post.status === "visible";
+  if (post.publishedAt === null) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
       {REACTION_TYPES.map((type) => {
@@ -31,7 +32,10 @@ export function ReactionBar({ post, isCompact, children }: ReactionBarProps): Re
             label={isCompact && type !== "sadhu" ? String(reactions[type]) : label}
             spokenLabel={label}
             isSelected={type === myReaction}
+            isTight
             disabled={!canReact}
+            // The counts must stay readable while the pills are off.
+            className={canReact ? "" : "!opacity-70"}
             onPress={() => tap(type)}
           />
         );

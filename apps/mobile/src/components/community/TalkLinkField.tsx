@@ -34,7 +34,8 @@ export function TalkLinkField({ control }: { control: Control<PostDraft> }): Rea
   }
 
   const { item, positionSec } = link;
-  const moveTo = (toSec: number | null): void => onChange({ item, positionSec: toSec });
+  const moveTo = (toSec: number | null): void =>
+    onChange({ item, positionSec: toSec && Math.round(toSec) });
   const ownPlaceSec = (): number => linkTo(item, player.positionOf(item)).positionSec ?? 0;
   return (
     <View className="gap-1.5">

@@ -78,7 +78,6 @@ export const postEditor = {
   linkGone: "This talk or moment is no longer available. Please change or remove the link.",
   wholeTalk: "Whole talk",
   fromMoment: "From a moment",
-  moment: "Moment in the talk",
   earlier: "{{count}} seconds earlier",
   later: "{{count}} seconds later",
   lastHeard: "You were listening to",

@@ -80,7 +80,6 @@ export const postEditor: typeof english.postEditor = {
   linkGone: "මෙම දේශනාව හෝ එම තැන දැන් ලබාගත නොහැක. කරුණාකර ඇමුණුම වෙනස් කරන්න, නැතහොත් ඉවත් කරන්න.",
   wholeTalk: "මුළු දේශනාව",
   fromMoment: "එක් තැනක සිට",
-  moment: "දේශනාවේ තැන",
   earlier: "තත්පර {{count}}ක් ආපස්සට",
   later: "තත්පර {{count}}ක් ඉදිරියට",
   lastHeard: "ඔබ අසමින් සිටි දේශනාව",
