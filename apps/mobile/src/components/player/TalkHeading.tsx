@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ContentSummary, formatDate, inLanguage } from "@savana/core";
+import { type ContentSummary, formatDate, inLanguage, numberInSeries } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,14 +10,14 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 
 const LONG_TITLE_LENGTH = 50;
+const NO_BREAK_SPACE = "\u00A0";
 
 function SeriesLink({ item, seriesId }: { item: ContentSummary; seriesId: string }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const { data: series } = useSeries(seriesId);
-  // Counted among what is published, so that the number never passes the total.
-  const number = (series?.items.findIndex(({ id }) => id === item.id) ?? -1) + 1;
+  const number = numberInSeries(series, item.id);
   const label =
     series && number > 0
       ? t(item.kind === "meditation" ? "series.partOf" : "series.talkOf", {
@@ -45,7 +45,7 @@ export function TalkHeading({ item }: { item: ContentSummary }): ReactNode {
   const title = inLanguage(item, "title", language);
   const byline = [
     inLanguage(item, "speaker", language),
-    formatDate(item.givenOn ?? item.publishedAt, language),
+    formatDate(item.givenOn ?? item.publishedAt, language).replaceAll(" ", NO_BREAK_SPACE),
   ];
   return (
     <View className={item.seriesId ? "" : "pt-5"}>

@@ -28,7 +28,7 @@ export function Transport({ item }: { item: ContentSummary }): ReactNode {
       <Touchable
         aria-label={t(`player.${action}`)}
         onPress={() => player.toggle(item)}
-        className="h-[76px] w-[76px] items-center justify-center rounded-full bg-accent"
+        className="h-[72px] w-[72px] items-center justify-center rounded-full bg-accent"
       >
         <Icon name={action} size={44} tone="onAccent" />
       </Touchable>

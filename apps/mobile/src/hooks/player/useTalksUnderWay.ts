@@ -1,8 +1,9 @@
 import type { ContentSummary } from "@savana/core";
 import { useStore } from "zustand";
+import { useAvailableItems } from "../downloads/useDownloads";
 import { useServices } from "../useServices";
 
-/** The talks begun and not finished, the one heard last first. */
+/** The talks begun and not finished, the one heard last first. Offline, only downloads. */
 export function useTalksUnderWay(): ContentSummary[] {
-  return useStore(useServices().playback.continueListening.store);
+  return useAvailableItems(useStore(useServices().playback.continueListening.store));
 }

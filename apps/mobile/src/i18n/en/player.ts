@@ -35,6 +35,7 @@ export const upNext = {
   empty:
     "Nothing is waiting, so it will be quiet when the talk ends. You can add a talk from its own page or from its series.",
   offline: "Only downloaded talks will follow.",
+  chooseFromSeries: "Choose from this series",
   playNext: "Play next",
   addToEnd: "Add to the end",
   added: "Added to Up next",
@@ -56,6 +57,7 @@ export const series = {
 
 export const listening = {
   empty: "Nothing left unfinished",
+  emptyOffline: "No unfinished downloads",
   emptyHint: "A talk that you pause part of the way through will wait for you here.",
   openLibrary: "Open the Library",
   offline: "Only downloaded talks can be played just now.",

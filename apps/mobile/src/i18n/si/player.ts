@@ -28,7 +28,7 @@ export const sleep: typeof english.sleep = {
   off: "අක්‍රියයි",
   minutes: "විනාඩි {{count}}",
   endOfTalk: "දේශනාව අවසානයේදී",
-  setHere: "නින්දට කාල ගණකය ඇරඹි තැන",
+  setHere: "කාල ගණකය ඇරඹි තැන",
 };
 
 export const upNext: typeof english.upNext = {
@@ -36,8 +36,9 @@ export const upNext: typeof english.upNext = {
   hint: "මේවා පිළිවෙළින්, ඔබ නැවතුණු තැන සිට වාදනය වේ.",
   empty: "ලැයිස්තුව හිස් නිසා දේශනාව අවසානයේ හඬ නවතී. දේශනාවක පිටුවෙන් හෝ දේශනා මාලාවෙන් එය මෙහි එක් කළ හැක.",
   offline: "ඊළඟට වාදනය වන්නේ බාගත කළ දේශනා පමණි.",
+  chooseFromSeries: "දේශනා මාලාවෙන් තෝරන්න",
   playNext: "ඊළඟට අසන්න",
-  addToEnd: "ලැයිස්තුවේ අගට එක් කරන්න",
+  addToEnd: "අගට එක් කරන්න",
   added: "ඊළඟට අසන දේශනා අතරට එක් විය",
   full: "ලැයිස්තුව පිරී ඇත. කරුණාකර පළමුව දේශනාවක් ඉවත් කරන්න.",
   moveFirst: "මුලට ගන්න: {{title}}",
@@ -46,9 +47,9 @@ export const upNext: typeof english.upNext = {
 
 export const series: typeof english.series = {
   title: "දේශනා මාලාව",
-  talkOf: "{{series}} · දේශනාව {{number}}/{{total}}",
-  partOf: "{{series}} · කොටස {{number}}/{{total}}",
-  next: "මෙම මාලාවේ ඊළඟ කොටස",
+  talkOf: "{{series}} · {{number}}/{{total}}",
+  partOf: "{{series}} · {{number}}/{{total}}",
+  next: "ඊළඟ කොටස",
   finished: "{{total}}න් {{finished}}ක් අසා අවසන්",
   hoursLeft: "තව පැය {{hours}} විනාඩි {{minutes}}",
   begin: "අසන්න පටන් ගන්න",
@@ -57,6 +58,7 @@ export const series: typeof english.series = {
 
 export const listening: typeof english.listening = {
   empty: "අතරමඟ නැවැත්වූ දේශනා නැත",
+  emptyOffline: "අතරමඟ නැවැත්වූ, බාගත කළ දේශනා නැත",
   emptyHint: "ඔබ අතරමඟ නවත්වන දේශනා නැවත ඇසීම සඳහා මෙහි දිස් වේ.",
   openLibrary: "පුස්තකාලයට යන්න",
   offline: "දැන් ඇසිය හැක්කේ බාගත කළ දේශනා පමණි.",

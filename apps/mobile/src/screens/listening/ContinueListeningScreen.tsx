@@ -11,6 +11,7 @@ import { TalkMenu } from "../../components/listening/TalkMenu";
 import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
 import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useTalksUnderWay } from "../../hooks/player/useTalksUnderWay";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useServices } from "../../hooks/useServices";
 
 function CheckedRow(props: PlayableRowProps): ReactNode {
@@ -22,6 +23,7 @@ export function ContinueListeningScreen(): ReactNode {
   const { t } = useTranslation();
   const { queryClient } = useServices();
   const items = useTalksUnderWay();
+  const isOnline = useIsOnline();
   const openLibrary = useLibraryAction();
   const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
   const refresh = (): Promise<void> =>
@@ -36,7 +38,7 @@ export function ContinueListeningScreen(): ReactNode {
         empty={
           <EmptyState
             scene="lotus"
-            title={t("listening.empty")}
+            title={t(isOnline ? "listening.empty" : "listening.emptyOffline")}
             message={t("listening.emptyHint")}
             action={openLibrary}
           />

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import type { ContentSummary } from "@savana/core";
+import { type ContentSummary, numberInSeries } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { OfflineBanner } from "../../components/common/OfflineBanner";
@@ -10,6 +10,7 @@ import { NoLongerHere } from "../../components/listening/NoLongerHere";
 import { PlayableRow } from "../../components/listening/PlayableRow";
 import { SeriesHeader } from "../../components/listening/SeriesHeader";
 import { TalkMenu } from "../../components/listening/TalkMenu";
+import { useAvailableItems } from "../../hooks/downloads/useDownloads";
 import { useSeries } from "../../hooks/listening/useSeries";
 import { hasStatus } from "../../services/api/apiError";
 
@@ -18,7 +19,8 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
   const { data: series, error, refetch } = useSeries(route.params.seriesId);
   const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
   const isGone = hasStatus(error, 404);
-  const items = isGone ? [] : series?.items;
+  const available = useAvailableItems(series?.items);
+  const items = isGone ? [] : series && available;
 
   return (
     <Screen>
@@ -29,8 +31,8 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
         ListHeaderComponent={series && !isGone ? <SeriesHeader series={series} /> : null}
         empty={<NoLongerHere />}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <PlayableRow item={item} number={index + 1} onMenu={setMenuItem} />
+        renderItem={({ item }) => (
+          <PlayableRow item={item} number={numberInSeries(series, item.id)} onMenu={setMenuItem} />
         )}
       />
       {menuItem && <TalkMenu item={menuItem} onClose={() => setMenuItem(null)} />}

@@ -28,7 +28,7 @@ type PlayerParams = {
 export function PlayerScreen({ route: { params } }: StaticScreenProps<PlayerParams>): ReactNode {
   const { itemId } = params;
   const navigation = useNavigation<NavigationProp<{ Player: PlayerParams }>>();
-  const { checks, recentTalks, upNext } = useServices().playback;
+  const { recentTalks, upNext } = useServices().playback;
   const { data, error, refetch } = useContentItem(itemId);
   const item = data ?? params.item ?? recentTalks.get(itemId);
   const isUnpublished = !data && hasStatus(error, 404);
@@ -36,9 +36,6 @@ export function PlayerScreen({ route: { params } }: StaticScreenProps<PlayerPara
   const isGone = (isUnpublished && !isCurrent) || (item && !isAudioKind(item.kind));
 
   useLinkedMoment(item, params);
-  useEffect(() => {
-    if (isUnpublished) checks.noteUnpublished(itemId);
-  }, [checks, isUnpublished, itemId]);
   useEffect(
     () =>
       upNext.followed.subscribe(({ ended, next }) => {

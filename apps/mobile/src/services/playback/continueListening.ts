@@ -32,12 +32,13 @@ export class ContinueListening {
     connection.cameOnline.subscribe(() => void this.fetchMissingDetails());
     recentTalks.talks.store.subscribe(() => this.relist());
     checks.missedAtMs.store.subscribe(() => this.relist());
+    downloads.changes.subscribe(() => this.relist());
     records.playbackStates.store.subscribe((states, before) => {
       this.relist();
       // This phone's own saves come every ten seconds, and need no look through all the places.
       const firstId = this.store.getState()[0]?.id ?? "";
       const isOwnSave = states.get(firstId)?.queued && states.get(firstId) !== before.get(firstId);
-      if (!isOwnSave) queueMicrotask(() => this.findMissingDetails());
+      if (!isOwnSave) this.findMissingDetails();
     });
   }
 

@@ -53,6 +53,11 @@ export class Playback {
 
     this.watchPlayer();
     this.watchPhone();
+    downloads.finished.subscribe((item) => this.player.onDownloaded(item));
+    this.recentTalks.forgotten.subscribe((itemIds) => {
+      this.speeds.byItem.remove(itemIds);
+      this.returnPoints.byItem.remove(itemIds);
+    });
     this.checks.found.subscribe((item) => this.refresh(item));
     this.checks.missed.subscribe((itemId) => this.onUnpublished(itemId));
   }
@@ -109,8 +114,9 @@ export class Playback {
     // A guest who signs in goes on listening. An account's talk leaves with the account.
     owner.leaving.subscribe(() => (owner.isGuest ? player.save() : player.offer(null)));
     owner.opened.subscribe(() => {
-      if (player.store.getState().item || recentTalks.isPutAway.get()) return;
-      player.offer(recentTalks.last() ?? null);
+      const { item } = player.store.getState();
+      if (item) recentTalks.notePlayed(item);
+      else if (!recentTalks.isPutAway.get()) player.offer(recentTalks.last() ?? null);
     });
   }
 

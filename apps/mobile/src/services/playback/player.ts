@@ -121,6 +121,11 @@ export class Player {
     this.session?.onNetworkBack();
   }
 
+  onDownloaded(item: ContentSummary): void {
+    this.redescribe(item);
+    this.sessionOf(item)?.onDownloaded();
+  }
+
   /** Shows new details, or another language, for the talk in the mini player. */
   redescribe(latest: ContentSummary): void {
     if (this.store.getState().item?.id !== latest.id) return;

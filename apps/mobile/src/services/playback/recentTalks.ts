@@ -1,10 +1,11 @@
 import { type ContentSummary, contentSummarySchema } from "@savana/core";
 import { z } from "zod";
+import { Signal } from "../../stores/signal";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 import type { StoredValue } from "../../stores/storage/storedValue";
 
-const LATEST_ALWAYS_KEPT = 50;
+const LATEST_ALWAYS_KEPT = 100;
 
 const recentTalkSchema = z.object({
   item: contentSummarySchema,
@@ -18,6 +19,7 @@ export class RecentTalks {
   readonly talks: StoredCollection<RecentTalk>;
   /** Whether the listener has closed the mini player since the last talk began. */
   readonly isPutAway: StoredValue<boolean>;
+  readonly forgotten = new Signal<string[]>();
 
   constructor(ownerStorage: StorageArea) {
     this.talks = ownerStorage.collection("recentTalks", recentTalkSchema);
@@ -50,8 +52,10 @@ export class RecentTalks {
   prune(stillWantedIds: Set<string>): void {
     const olderIds = this.newestFirst()
       .slice(LATEST_ALWAYS_KEPT)
-      .map((talk) => talk.item.id);
-    this.talks.remove(olderIds.filter((id) => !stillWantedIds.has(id)));
+      .map((talk) => talk.item.id)
+      .filter((id) => !stillWantedIds.has(id));
+    this.talks.remove(olderIds);
+    this.forgotten.send(olderIds);
   }
 
   private newestFirst(): RecentTalk[] {

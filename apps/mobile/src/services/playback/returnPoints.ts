@@ -21,7 +21,7 @@ function areFarApart(firstSec: number, secondSec: number): boolean {
 
 /** The first point stays until it is used or dismissed. Beside it there is room for the latest. */
 function withPoint(points: ReturnPoint[], point: ReturnPoint): ReturnPoint[] {
-  const others = points.filter((other) => other.positionSec !== point.positionSec);
+  const others = points.filter((other) => areFarApart(other.positionSec, point.positionSec));
   return [...others.slice(0, 1), point];
 }
 

@@ -34,7 +34,7 @@ export class SleepTimer {
   }
 
   get stopsAtEndOfTalk(): boolean {
-    return this.store.getState()?.choice === "endOfTalk";
+    return this.store.getState()?.choice === "endOfTalk" || this.leftMs <= FADE_MS;
   }
 
   set(choice: SleepChoice): void {
@@ -81,7 +81,7 @@ export class SleepTimer {
     this.finish();
   }
 
-  /** Someone who presses Play after the time has run out is awake, and wants to listen. */
+  /** Someone who presses Play during the fade or after it is awake, and wants to listen. */
   private onStatus(now: NowPlaying, before: NowPlaying): void {
     if (now.status !== "buffering" || isSounding(before.status)) return;
     if (this.leftMs <= FADE_MS) this.cancel();

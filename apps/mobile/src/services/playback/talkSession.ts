@@ -82,6 +82,13 @@ export class TalkSession {
     this.track.setCaption(this.host.trackOf(item, 0));
   }
 
+  /** Leaves the stream, which would go on spending data. */
+  onDownloaded(): void {
+    if (this.status === "playing") return this.reload(this.books.placeSec);
+    this.needsReload = true;
+    this.recovery.retryNow();
+  }
+
   onNetworkBack(): void {
     this.recovery.retryNow();
   }
@@ -102,8 +109,7 @@ export class TalkSession {
     return this.host.audio.load(this.host.trackOf(this.item, startSec), listener);
   }
 
-  private reload(): void {
-    const startSec = stepBack(this.books.placeSec);
+  private reload(startSec = stepBack(this.books.placeSec)): void {
     this.books.rewindTo(startSec);
     this.host.onPosition(startSec);
     this.needsReload = false;
