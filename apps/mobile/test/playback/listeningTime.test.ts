@@ -54,3 +54,34 @@ test("a guided meditation is never logged as listening", async () => {
   await pass(60);
   expect(loggedSec(phone)).toBe(0);
 });
+
+test("a call is not listening", async () => {
+  const { phone, player } = await playingAt(0);
+  await pass(15);
+  phone.audio.interrupt();
+  await pass(600);
+  phone.audio.resume();
+  await pass(15);
+  player.pause();
+  expect(loggedSec(phone)).toBe(30);
+});
+
+test("ticks that come twice a second, as on iOS at 2×, count real time only", async () => {
+  const { phone, player, talk } = await playingAt(0);
+  player.setSpeed(talk, 2);
+  setInterval(
+    () => phone.audio.send({ type: "progress", positionSec: phone.audio.positionSec }),
+    500,
+  );
+  await pass(60);
+  expect(loggedSec(phone)).toBe(60);
+});
+
+test("a clock that is set forward adds no listening", async () => {
+  const { phone, player } = await playingAt(0);
+  await pass(5);
+  jest.setSystemTime(Date.now() + 3_600_000);
+  phone.audio.send({ type: "progress", positionSec: 6 });
+  player.save();
+  expect(loggedSec(phone)).toBe(6);
+});

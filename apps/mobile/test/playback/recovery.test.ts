@@ -1,3 +1,4 @@
+import { download, withTalk } from "../support/downloading";
 import { playingAt, savedSec } from "../support/listening";
 import { pass } from "../support/time";
 
@@ -62,4 +63,31 @@ test("stays silent when the listener paused during the outage", async () => {
   phone.setNetwork("wifi");
   await pass(10);
   expect(phone.audio.isPlaying).toBe(false);
+});
+
+test("a connection that hangs with no error is opened again", async () => {
+  const { phone, player } = await playingAt(1400);
+  phone.audio.stall();
+  await pass(45);
+  expect(statusOf(player)).toBe("playing");
+});
+
+test("goes on with the new audio when an editor has replaced it", async () => {
+  const { phone, talk } = await playingAt(1400);
+  phone.server.addItem({ ...talk, mediaKey: "new.mp3", durationSec: 3000 });
+  phone.audio.canStream = false;
+  phone.audio.fail();
+  await pass(20);
+  expect(phone.audio.track).toMatchObject({
+    url: expect.stringMatching(/new.mp3$/),
+    durationSec: 3000,
+  });
+});
+
+test("a stream gives way to its download, at the same place", async () => {
+  const { phone, talk } = await withTalk();
+  phone.services.playback.player.play(talk, 1400);
+  await pass();
+  await download(phone, talk);
+  expect(phone.audio.track).toMatchObject({ url: expect.stringMatching(/^file:/), startSec: 1400 });
 });

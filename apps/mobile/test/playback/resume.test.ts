@@ -133,3 +133,34 @@ test("seeking in another talk leaves the playing one alone", async () => {
   await pass(5);
   expect(phone.audio.positionSec).toBe(605);
 });
+
+test("saved at 750 s, a 0 from the engine while it loads is never stored", async () => {
+  const { phone, player, talk } = await stoppedAt(750);
+  player.play(talk);
+  phone.audio.send({ type: "progress", positionSec: 0 });
+  phone.setForeground(false);
+  await phone.restart();
+  expect(savedSec(phone, talk)).toBe(750);
+});
+
+test("a call saves the place, and the talk goes on from it afterwards", async () => {
+  const { phone, player, talk } = await playingAt(100);
+  await pass(4);
+  phone.audio.interrupt();
+  await pass(600);
+  expect(savedSec(phone, talk)).toBe(104);
+  phone.audio.resume();
+  await pass(2);
+  expect(player.positionOf(talk)).toBe(106);
+});
+
+test("after the end, Pause and then Play on the lock screen start the talk again", async () => {
+  const { phone } = await playingAt(3595);
+  await pass(6);
+  phone.audio.send({ type: "pausePressed" });
+  phone.audio.interrupt();
+  await pass();
+  phone.audio.send({ type: "playPressed" });
+  await pass(2);
+  expect(phone.audio.positionSec).toBe(2);
+});

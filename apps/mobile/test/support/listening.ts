@@ -48,3 +48,8 @@ export function savedSec(phone: TestPhone, talk: ContentItem): number | undefine
 export function loggedSec(phone: TestPhone): number {
   return phone.services.records.listeningLogs.all().reduce((sum, log) => sum + log.seconds, 0);
 }
+
+/** The places that the talk's page offers to go back to. */
+export function offeredSecs(phone: TestPhone, talk: ContentItem): number[] {
+  return phone.services.playback.returnPoints.of(talk.id).map((point) => point.positionSec);
+}

@@ -1,0 +1,121 @@
+import { withDownload } from "../support/downloading";
+import { playingAt, savedSec } from "../support/listening";
+import { signIn } from "../support/signIn";
+import { startPhone } from "../support/testPhone";
+import { pass } from "../support/time";
+
+const listedOn = (phone) => phone.services.playback.continueListening.store.getState();
+const titlesOn = (phone) => listedOn(phone).map((talk) => talk.titleEn);
+const detailRequests = (phone) => phone.requests.filter(({ path }) => path.startsWith("/content/"));
+
+/** Places in these talks arrive by sync, the last being the newest. */
+async function pullPlaces(phone, talks) {
+  phone.services.records.playbackStates.takeIn(
+    talks.map(({ id: itemId }, index) => ({
+      itemId,
+      positionSec: 600,
+      completed: false,
+      updatedAt: new Date(Date.UTC(2026, 0, 1, 0, index)).toISOString(),
+    })),
+  );
+  await pass();
+}
+
+test("the talk heard last comes first", async () => {
+  const { phone, player } = await playingAt(600, { titleEn: "Giving" });
+  player.play(phone.server.addItem({ titleEn: "Patience" }));
+  await pass(10);
+  expect(titlesOn(phone)).toEqual(["Patience", "Giving"]);
+});
+
+test("the list does not change with each save", async () => {
+  const { phone } = await playingAt(600);
+  const before = listedOn(phone);
+  await pass(60);
+  expect(listedOn(phone)).toBe(before);
+});
+
+test("shows a talk that was begun on another phone", async () => {
+  const { phone: first } = await playingAt(600, { titleEn: "Giving" });
+  const { email } = await signIn(first);
+  const second = await startPhone({ server: first.server });
+  await signIn(second, { email });
+  expect(titlesOn(second)).toEqual(["Giving"]);
+});
+
+test("asks once for a synced talk's details, whether or not it is still published", async () => {
+  const phone = await startPhone();
+  const talks = [{ titleEn: "Giving" }, { status: "unpublished" }].map(phone.server.addItem);
+  await pullPlaces(phone, talks);
+  await phone.restart();
+  expect(titlesOn(phone)).toEqual(["Giving"]);
+  expect(detailRequests(phone)).toHaveLength(2);
+});
+
+test("details that could not be fetched come when the network returns", async () => {
+  const phone = await startPhone();
+  phone.setNetwork("none");
+  await pullPlaces(phone, [phone.server.addItem({ titleEn: "Giving" })]);
+  phone.setNetwork("wifi");
+  await pass();
+  expect(titlesOn(phone)).toEqual(["Giving"]);
+});
+
+test("of 3,000 places, fetches and lists only the newest hundred", async () => {
+  const phone = await startPhone();
+  const talks = Array.from({ length: 3000 }, () => phone.server.addItem());
+  await pullPlaces(phone, talks);
+  const ids = (items) => items.map((item) => item.id);
+  expect(ids(listedOn(phone))).toEqual(ids(talks.slice(-100).reverse()));
+  expect(detailRequests(phone)).toHaveLength(100);
+});
+
+describe("a talk found to be unpublished", () => {
+  async function unpublish({ phone, player, talk }) {
+    player.pause();
+    phone.server.unpublish(talk.id);
+    await phone.services.playback.checks.check(talk.id);
+  }
+
+  test("leaves the list and the mini player", async () => {
+    const listener = await playingAt(600);
+    await unpublish(listener);
+    expect(listedOn(listener.phone)).toEqual([]);
+    expect(listener.player.store.getState().item).toBeNull();
+  });
+
+  test("stays if it is downloaded", async () => {
+    const { phone, talk } = await withDownload({ titleEn: "Giving" });
+    const { player } = phone.services.playback;
+    player.play(talk, 600);
+    await unpublish({ phone, player, talk });
+    expect(titlesOn(phone)).toEqual(["Giving"]);
+  });
+
+  test("returns a day after it is published again", async () => {
+    const listener = await playingAt(600, { titleEn: "Giving" });
+    await unpublish(listener);
+    listener.phone.server.addItem(listener.talk);
+    jest.setSystemTime(Date.now() + 25 * 3_600_000);
+    await listener.phone.restart();
+    expect(titlesOn(listener.phone)).toEqual(["Giving"]);
+  });
+});
+
+test("a talk marked as finished stops, is completed and leaves the list", async () => {
+  const { phone, talk } = await playingAt(600);
+  phone.services.playback.markFinished(talk);
+  await pass(20);
+  expect(phone.audio.isPlaying).toBe(false);
+  expect(phone.services.records.playbackStates.get(talk.id).completed).toBe(true);
+  expect(listedOn(phone)).toEqual([]);
+});
+
+test("a mini player that was put away stays away after a restart, with the place kept", async () => {
+  const { phone, talk } = await playingAt(600);
+  await pass(4);
+  phone.services.playback.putAway();
+  await phone.restart();
+  expect(phone.services.playback.player.store.getState().item).toBeNull();
+  expect(savedSec(phone, talk)).toBe(604);
+});

@@ -1,0 +1,75 @@
+import { offeredSecs, playingAt, savedSec, stoppedAt } from "../support/listening";
+import { pass } from "../support/time";
+
+test.each([
+  [60, []],
+  [61, [1320]],
+  [-61, [1320]],
+])("a jump of %i s from 22:00 offers %j", async (bySec, offered) => {
+  const { phone, player, talk } = await playingAt(1320);
+  player.skip(talk, bySec);
+  expect(offeredSecs(phone, talk)).toEqual(offered);
+});
+
+test("a jump in a talk that was never begun offers nothing", async () => {
+  const { phone, player, talk } = await stoppedAt(0);
+  player.play(talk, 900);
+  expect(offeredSecs(phone, talk)).toEqual([]);
+});
+
+describe("after a jump from 22:00", () => {
+  async function jumped() {
+    const listener = await stoppedAt(1320);
+    listener.player.play(listener.talk, 310);
+    await pass(5);
+    return listener;
+  }
+
+  test("the offer outlasts a restart", async () => {
+    const { phone, talk } = await jumped();
+    await phone.restart();
+    expect(offeredSecs(phone, talk)).toEqual([1320]);
+  });
+
+  test("searching along the bar adds no other offer", async () => {
+    const { phone, player, talk } = await jumped();
+    [900, 2500, 1800].forEach((toSec) => player.seek(talk, toSec));
+    expect(offeredSecs(phone, talk)).toEqual([1320]);
+  });
+
+  test("a later jump from a place of real listening offers both", async () => {
+    const { phone, player, talk } = await jumped();
+    await pass(185);
+    player.seek(talk, 3000);
+    expect(offeredSecs(phone, talk)).toEqual([1320, 500]);
+  });
+
+  test("going back uses the offer up", async () => {
+    const { phone, player, talk } = await jumped();
+    player.seek(talk, 1320);
+    expect(offeredSecs(phone, talk)).toEqual([]);
+  });
+});
+
+describe("a link's moment", () => {
+  test("is shown, and stores nothing", async () => {
+    const { phone, player, talk } = await stoppedAt(1320);
+    player.cueAt(talk, 3500);
+    expect(player.positionOf(talk)).toBe(3500);
+    expect(savedSec(phone, talk)).toBe(1320);
+  });
+
+  test("plays exactly, with the listener's own place on offer", async () => {
+    const { phone, player, talk } = await stoppedAt(1320);
+    player.cueAt(talk, 310);
+    player.toggle(talk);
+    expect(phone.audio.positionSec).toBe(310);
+    expect(offeredSecs(phone, talk)).toEqual([1320]);
+  });
+
+  test("is ignored when it lies past the end", async () => {
+    const { player, talk } = await playingAt(1320);
+    player.cueAt(talk, 9000);
+    expect(player.positionOf(talk)).toBe(1320);
+  });
+});
