@@ -18,7 +18,8 @@ export interface PreviewServer {
 export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
-  await run("npx expo export --platform web", PREVIEW_DIRECTORY, UNATTENDED_EXPO);
+  // Not minified, so that errors and benchmarks can name the components.
+  await run("npx expo export --platform web --no-minify", PREVIEW_DIRECTORY, UNATTENDED_EXPO);
   const server = createServer(sirv(path.join(PREVIEW_DIRECTORY, "dist"), { single: true }));
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = server.address() as AddressInfo;
