@@ -26,21 +26,23 @@ interface NoteRowProps {
 export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
   const deleteNote = useDeleteNote();
-  // Both name their note, because a list may hand this row another one.
+  // These two name their note, because a list may hand this row another one.
   const [menuNote, setMenuNote] = useState<Note>();
   const [unfoldedId, setUnfoldedId] = useState<string>();
+  const [isMoving, setIsMoving] = useState(false);
   const isLong = note.text.length > LONG_NOTE_LENGTH;
   const isFolded = isLong && unfoldedId !== note.id;
   const time = formatClock(note.positionSec);
 
   return (
-    <SwipeToDelete onSwipe={() => void deleteNote(note)}>
+    <SwipeToDelete onSwipe={() => void deleteNote(note)} onMovingChange={setIsMoving}>
       <View className="bg-surface py-1">
         <View className="flex-row items-start pr-2">
           <Touchable
             aria-label={t("notes.playFrom", { time, text: note.text })}
             aria-busy={isBusy}
-            onPress={() => onPlay()}
+            // Letting go of a swipe is not a tap.
+            onPress={() => !isMoving && onPlay()}
             className="min-h-target flex-1 flex-row items-start gap-3 pl-gutter pt-2.5"
           >
             <View>

@@ -1,23 +1,23 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "../common/Icon";
 
 interface SwipeToDeleteProps {
   onSwipe(): void;
+  onMovingChange(isMoving: boolean): void;
   children: ReactNode;
 }
 
 /** The row springs back by itself, so that a list never recycles one that was left open. */
-export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({ onSwipe, onMovingChange, children }: SwipeToDeleteProps): ReactNode {
   const row = useRef<SwipeableMethods>(null);
-  const [isMoving, setIsMoving] = useState(false);
   return (
     <Swipeable
       ref={row}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsMoving(true)}
-      onSwipeableWillClose={() => setIsMoving(false)}
+      onSwipeableOpenStartDrag={() => onMovingChange(true)}
+      onSwipeableClose={() => onMovingChange(false)}
       onSwipeableWillOpen={() => {
         row.current?.close();
         onSwipe();
@@ -28,8 +28,7 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactN
         </View>
       )}
     >
-      {/* The end of a swipe must not also count as a tap on the row. */}
-      <View style={{ pointerEvents: isMoving ? "none" : "auto" }}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
