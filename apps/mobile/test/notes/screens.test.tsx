@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { press, settle, showApp, type } from "../support/screens";
 import { noteTaker } from "./noteTaker";
 
@@ -22,7 +22,9 @@ async function openMyNotes(phone) {
 
 async function chooseFromMenu(action) {
   await press("Options for the note at 05:10");
-  await press(action);
+  // The sheet's mock draws it inside the screen, which is hidden while a sheet is open.
+  const row = screen.getByText(action, { includeHiddenElements: true });
+  await settle(() => fireEvent.press(row));
 }
 
 test("acceptance check 4: a note added at 05:10 is saved at 05:10, and tapping it later seeks there", async () => {

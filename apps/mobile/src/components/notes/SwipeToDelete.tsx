@@ -10,7 +10,11 @@ interface SwipeToDeleteProps {
 }
 
 /** The row springs back by itself, so that a list never recycles one that was left open. */
-export function SwipeToDelete({ onSwipe, onMovingChange, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({
+  onSwipe,
+  onMovingChange,
+  children,
+}: SwipeToDeleteProps): ReactNode {
   const row = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
