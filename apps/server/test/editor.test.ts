@@ -4,6 +4,7 @@ import { describe, expect, test } from "vitest";
 import { Housekeeping } from "../src/editor/housekeeping";
 import { storeMedia } from "../src/media/mediaFiles";
 import { insertItem, insertRow } from "./support/builders";
+import { aSitting } from "./support/records";
 import { startTestServer } from "./support/testServer";
 
 const { url, app, settings, database, guest, member } = await startTestServer();
@@ -163,6 +164,14 @@ describe("the list", () => {
     expect((await load(talk)).minutesHeard).toBe(6);
     await app.get(Housekeeping).tidy();
     expect((await load(talk)).minutesHeard).toBe(6);
+  });
+
+  test("counts a guided meditation's minutes, and no timed sitting's", async () => {
+    const guided = await insertItem(database, { kind: "meditation" });
+    const lengths = { plannedSec: 300, actualSec: 300 };
+    const meditationSessions = [aSitting({ ...lengths, itemId: guided.id }), aSitting(lengths)];
+    await editor.post("/sync/push", { meditationSessions });
+    expect((await load(guided)).minutesHeard).toBe(5);
   });
 });
 

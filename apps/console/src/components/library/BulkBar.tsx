@@ -47,7 +47,9 @@ export function BulkBar({ selected, onClear }: BulkBarProps): ReactElement {
         <Dock>
           <div className="flex flex-wrap items-center justify-end gap-1 text-secondary">
             <IconButton icon={mdiClose} label={t("bulk.clear")} onClick={onClear} />
-            <p className="mr-auto text-body font-semibold">{t("bulk.selected", { count })}</p>
+            <p className="grow basis-0 font-semibold sm:text-body">
+              {t("bulk.selected", { count })}
+            </p>
             <div className="flex justify-between max-md:order-last max-md:w-full max-sm:*:px-1">
               {NAME_TYPES.map((type) => (
                 <Button key={type} variant="quiet" onClick={() => setStep(type)}>

@@ -2,7 +2,7 @@ import { lacksSinhalaLetters, type QuoteFields, quoteFieldsSchema } from "@savan
 import { type DayOrder, provenOrder, readDay } from "./readDay";
 import type { SheetRow } from "./readSheet";
 
-export type RowProblem =
+type RowProblem =
   | "broken"
   | "noDate"
   | "badDate"
