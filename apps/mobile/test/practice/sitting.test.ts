@@ -13,7 +13,7 @@ async function sittingFor(minutes, bells?) {
   return { phone, sitting: phone.services.practice.sitting };
 }
 
-/** The moments at which sound begins after a second or more of silence. */
+/** The moments at which sound begins after two seconds or more of silence. */
 function soundsIn(mp3) {
   const RATE = 8000;
   const decode = `-v error -f mp3 -i pipe: -ar ${RATE} -f s16le pipe:`.split(" ");
@@ -217,6 +217,15 @@ describe("when the bells cannot play", () => {
     sitting.resume();
     await pass(300);
     expect(sessions(phone)).toMatchObject([{ actualSec: 300 }]);
+  });
+
+  test("a track that ends before its time earns only the time sat", async () => {
+    const { phone, sitting } = await sittingFor(20);
+    await pass(90);
+    phone.audio.end();
+    expect(sitting.store.getState().status).toBe("failed");
+    sitting.endEarly();
+    expect(sessions(phone)).toMatchObject([{ actualSec: 90 }]);
   });
 
   test("after an engine error the sitting goes on from where it was", async () => {

@@ -16,10 +16,10 @@ export function LinkTile({ icon, label, onPress }: LinkTileProps): ReactNode {
     <Card className="min-w-[46%] max-w-full grow">
       <Touchable
         onPress={() => onPress()}
-        className="min-h-button flex-row items-center gap-3 px-4 py-2"
+        className="min-h-button flex-row items-center gap-2.5 pl-4 pr-2 py-2"
       >
         <Icon name={icon} tone="accentText" />
-        <Text strong className="shrink">
+        <Text variant="secondary" strong className="shrink">
           {label}
         </Text>
       </Touchable>

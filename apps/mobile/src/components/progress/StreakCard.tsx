@@ -26,10 +26,13 @@ export function StreakCard(): ReactNode {
         <View className="flex-1">
           <Text variant="heading">{streak.title}</Text>
           <Text variant="secondary" tone="muted">
-            {streak.best > 0
-              ? `${t("progress.best", { count: streak.best })} · ${streak.today}`
-              : streak.today}
+            {streak.today}
           </Text>
+          {streak.best > 0 && (
+            <Text variant="secondary" tone="muted">
+              {t("progress.best", { count: streak.best })}
+            </Text>
+          )}
         </View>
       </View>
       {streak.best === 0 && (

@@ -12,7 +12,7 @@ export function StreakPill(): ReactNode {
   const navigation = useNavigation();
   const { title } = useStreak();
   const isCounted = useStore(useServices().ownerStorage.isWhole);
-  if (!isCounted) return null;
+  if (!isCounted) return <View className="h-target" />;
   return (
     <Touchable
       onPress={() =>

@@ -46,7 +46,8 @@ export const progress: typeof english.progress = {
   title: "මගේ ප්‍රගතිය",
   streak: "අඛණ්ඩව දින {{count}}",
   noStreak: "අලුත් ආරම්භයක්",
-  best: "වැඩිම දින {{count}}",
+  best_one: "වැඩිම දින ගණන: {{count}}",
+  best_other: "වැඩිම දින ගණන: {{count}}",
   todayCounts: "අද දිනය සම්පූර්ණයි",
   todayNeeds_one: "අදට තව විනාඩි {{count}}",
   todayNeeds_other: "අදට තව විනාඩි {{count}}",
@@ -78,6 +79,6 @@ export const milestones: typeof english.milestones = {
     minutes: "ඔබ ධර්ම ශ්‍රවණයට සහ භාවනාවට විනාඩි {{target}}ක් වෙන් කර ඇත.",
     talks: "ඔබ දේශනා {{target}}ක් අවසානය දක්වා ශ්‍රවණය කර ඇත.",
   },
-  earnedOn: "{{date}} දින ළඟා විය",
+  earnedOn: "{{date}} දින",
   soFar: "{{target}}න් {{done}}",
 };

@@ -67,9 +67,9 @@ export class Sitting {
   endEarly(): void {
     if (!this.isUnderWay) return;
     const { track } = this;
-    const deservesBell = this.state.status !== "starting" && this.isLongEnough;
+    const { status, elapsedSec } = this.state;
     this.finish();
-    if (!deservesBell) return track?.release();
+    if (status === "starting" || elapsedSec < SHORTEST_SITTING_SEC) return track?.release();
     // Releasing gives up iOS's audio session, which would cut the bell short.
     track?.pause();
     void this.foundation.device.sittingAids.ringBell().then(() => track?.release());
@@ -81,10 +81,6 @@ export class Sitting {
 
   private get plannedSec(): number {
     return this.state.plan.minutes * 60;
-  }
-
-  private get isLongEnough(): boolean {
-    return this.state.elapsedSec >= SHORTEST_SITTING_SEC;
   }
 
   private load(): void {
@@ -116,7 +112,7 @@ export class Sitting {
         this.advanceTo(event.positionSec);
         return this.rest("paused");
       case "ended":
-        return this.advanceTo(this.plannedSec);
+        return this.onEnded(event.positionSec);
       case "failed":
         return this.rest("failed");
       case "replaced":
@@ -138,6 +134,13 @@ export class Sitting {
       body: i18n.t("sitting.timeIsUp"),
       afterSec: this.plannedSec + CLOSING_BELL_SEC - elapsedSec,
     });
+  }
+
+  /** A track that ends before its time has broken, and earns only the time that really passed. */
+  private onEnded(positionSec: number): void {
+    const byClockSec = this.playingFrom.positionSec + (Date.now() - this.playingFrom.atMs) / 1000;
+    if (this.state.status !== "starting") this.advanceTo(Math.max(positionSec, byClockSec));
+    this.rest("failed");
   }
 
   private advanceTo(positionSec: number): void {
