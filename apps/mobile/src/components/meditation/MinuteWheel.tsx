@@ -57,7 +57,7 @@ const Row = memo(function Row({ listRef, index, isChosen, half }: RowProps): Rea
             strong
             tone={isChosen ? "ink" : "muted"}
             maxFontSizeMultiplier={MOST_TEXT_GROWTH}
-            className="min-w-[62px] text-center"
+            className="min-w-[66px] text-center"
             style={{ fontSize: 30, lineHeight: 40 }}
           >
             {index + 1}

@@ -13,9 +13,7 @@ import {
 } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { Records } from "../../stores/records";
-import type { SyncedRecords, SyncEntry } from "../../stores/syncedRecords";
-
-type Entries<Value> = ReadonlyMap<string, SyncEntry<Value>>;
+import type { SyncedRecords } from "../../stores/syncedRecords";
 
 export interface Figures {
   /** It changes in place, so select from it and never the map itself. */
@@ -37,16 +35,22 @@ function onChange<Value>(
   listener: (before: Value[], after: Value[]) => void,
 ): void {
   records.store.subscribe((entries, earlierEntries) => {
-    listener(recordsOnlyIn(earlierEntries, entries), recordsOnlyIn(entries, earlierEntries));
+    const before: Value[] = [];
+    const after: Value[] = [];
+    entries.forEach(({ record }, key) => {
+      const earlier = earlierEntries.get(key)?.record;
+      if (record === earlier) return;
+      if (earlier) before.push(earlier);
+      after.push(record);
+    });
+    const haveSomeGone = earlierEntries.size - before.length > entries.size - after.length;
+    if (haveSomeGone) {
+      earlierEntries.forEach(({ record }, key) => {
+        if (!entries.has(key)) before.push(record);
+      });
+    }
+    listener(before, after);
   });
-}
-
-function recordsOnlyIn<Value>(entries: Entries<Value>, others: Entries<Value>): Value[] {
-  const records: Value[] = [];
-  entries.forEach((entry, key) => {
-    if (entry !== others.get(key)) records.push(entry.record);
-  });
-  return records;
 }
 
 /**
