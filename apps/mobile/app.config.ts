@@ -4,6 +4,11 @@ import { version } from "./package.json";
 
 const APPLICATION_ID = "org.savana.app";
 
+const TIME_PICKER_COLORS = {
+  headerBackground: { light: colors.accentText },
+  numbersSelectorColor: { light: colors.accentText },
+};
+
 const config: ExpoConfig = {
   name: "Savana",
   slug: "savana",
@@ -47,6 +52,7 @@ const config: ExpoConfig = {
     ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: colors.progress }],
     ["expo-secure-store", { faceIDPermission: false }],
+    ["@react-native-community/datetimepicker", { android: { timePicker: TIME_PICKER_COLORS } }],
     "./plugins/withFreshLinks",
     "./plugins/withLargerStorage",
     "./plugins/withPrivacyManifest",

@@ -13,7 +13,7 @@ const DRAWN_WIDTH = 360;
 function textSizeFor({ length }: string): number {
   if (length <= 100) return 23;
   if (length <= 220) return 20;
-  return length <= 450 ? 17 : 15;
+  return length <= 450 ? 18 : 16;
 }
 
 /** The picture is for someone else's screen, so this phone's text size does not apply. */

@@ -9,8 +9,12 @@ import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { QuotePicture } from "./QuotePicture";
 
-const PREVIEW_WIDTH = 240;
 const PICTURE_PIXELS = 1080;
+
+/** A long quote makes a tall picture, which would push the buttons off a small screen. */
+function previewWidthFor(words: string): number {
+  return words.length > 300 ? 170 : 240;
+}
 
 export function ShareQuoteSheet({ quote, onClose }: { quote: Quote; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +40,7 @@ export function ShareQuoteSheet({ quote, onClose }: { quote: Quote; onClose(): v
             aria-label={words}
             className="mb-4 mt-1 self-center overflow-hidden rounded-card"
           >
-            <QuotePicture quote={quote} width={PREVIEW_WIDTH} />
+            <QuotePicture quote={quote} width={previewWidthFor(words)} />
           </View>
           <Button
             icon="image-outline"

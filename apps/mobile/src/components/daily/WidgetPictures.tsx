@@ -55,7 +55,7 @@ export function QuoteWidgetPicture(): ReactNode {
   );
 }
 
-/** The player widget as it would look on this phone now. */
+/** The player widget with this phone's talk. The button shows even before there is one. */
 export function PlayerWidgetPicture(): ReactNode {
   const { t } = useTranslation();
   const nowPlaying = useStore(useServices().playback.player.store);
