@@ -1,5 +1,4 @@
 import { PLAYING_BELIEVED_MS } from "../../src/device/widgets";
-import { GUEST } from "../../src/stores/owner";
 import { playingAt } from "../support/listening";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
@@ -68,6 +67,6 @@ test("an account's talk leaves the widget with the account", async () => {
   await signIn(phone);
   phone.services.playback.player.play(phone.server.addItem());
   await pass(5);
-  await phone.services.owner.open(GUEST);
+  await phone.services.account.signOut();
   expect(phone.widgets.player).toMatchObject({ status: "empty", title: "Choose a talk" });
 });

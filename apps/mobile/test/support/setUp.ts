@@ -5,7 +5,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  ...jest.requireActual("./fakeSheets"),
+}));
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,
 }));
