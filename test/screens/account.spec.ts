@@ -18,7 +18,6 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(t("account.continueAsGuest"));
 
     await phone.openTab("Me");
-    await phone.press(t("settings.title"));
     await phone.control("button", t("account.signIn")).scrollIntoViewIfNeeded();
     await phone.photograph("account-03-guest");
     await phone.press(t("account.signIn"));
@@ -40,9 +39,12 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.control("textbox", t("account.nameLabel")).fill(name);
     await phone.photograph("account-07-name");
     await phone.press(t("common.save"));
+    await phone.text(name).scrollIntoViewIfNeeded();
+    await phone.photograph("account-08-card");
+    await phone.text(name).click();
     const lastRow = phone.control("button", t("deleteAccount.title"));
     await lastRow.scrollIntoViewIfNeeded();
-    await phone.photograph("account-08-member");
+    await phone.photograph("account-08-settings");
 
     await page.context().setOffline(true);
     await page.getByRole("switch").first().click();

@@ -4,10 +4,16 @@ import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 import { isPersonal } from "./personalQueries";
 
-const MOST_CHARACTERS = 300_000;
-const MOST_CHARACTERS_EACH = 100_000;
+// In bytes, because a Sinhala letter takes three.
+const MOST_BYTES = 350_000;
+const MOST_BYTES_EACH = 200_000;
 
-const savedQuerySchema = z.object({ hash: z.string(), json: z.string(), savedAtMs: z.number() });
+const savedQuerySchema = z.object({
+  hash: z.string(),
+  json: z.string(),
+  bytes: z.int(),
+  savedAtMs: z.number(),
+});
 type SavedQuery = z.infer<typeof savedQuerySchema>;
 
 const pagedSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
@@ -58,8 +64,9 @@ export class SavedQueries {
 
   private save({ queryHash: hash, state }: Query): void {
     const json = JSON.stringify(withFirstPageOnly(state.data));
-    if (json.length > MOST_CHARACTERS_EACH) return this.saved.remove([hash]);
-    this.saved.put(hash, { hash, json, savedAtMs: Date.now() });
+    const bytes = new TextEncoder().encode(json).length;
+    if (bytes > MOST_BYTES_EACH) return this.saved.remove([hash]);
+    this.saved.put(hash, { hash, json, bytes, savedAtMs: Date.now() });
     this.dropOldest();
   }
 
@@ -67,10 +74,10 @@ export class SavedQueries {
     const newestFirst = this.saved
       .all()
       .sort((first, second) => second.savedAtMs - first.savedAtMs);
-    let characters = 0;
-    for (const { hash, json } of newestFirst) {
-      characters += json.length;
-      if (characters > MOST_CHARACTERS) this.saved.remove([hash]);
+    let bytesSoFar = 0;
+    for (const { hash, bytes } of newestFirst) {
+      bytesSoFar += bytes;
+      if (bytesSoFar > MOST_BYTES) this.saved.remove([hash]);
     }
   }
 }
