@@ -1,8 +1,8 @@
-import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
+import type { RecordLayout } from "./recordLayouts";
 import { Signal } from "./signal";
 import type { StorageArea } from "./storage/storageArea";
-import type { CollectionOptions, StoredCollection } from "./storage/storedCollection";
+import type { StoredCollection, StoredForm } from "./storage/storedCollection";
 
 /** The queue is a mark on the record, so one write both saves a change and queues it. */
 export interface SyncEntry<Value> {
@@ -12,33 +12,27 @@ export interface SyncEntry<Value> {
   refused?: true;
 }
 
-export interface RecordLayout<Value> {
-  name: string;
-  schema: z.ZodType<Value>;
-  keyField: keyof Value & string;
-  /** The other fields, in the order they are stored in. A new one goes at the end. */
-  fields: (keyof Value & string)[];
-  isHistory?: boolean;
-  merge(held: Value | undefined, incoming: Value): Value;
-}
-
 const MARKS = { synced: 0, queued: 1, refused: 2 };
 
-/** A record is stored as its mark and its values. Field names would double years of history. */
-function listFormat<Value>({
-  keyField,
-  fields,
-}: RecordLayout<Value>): CollectionOptions<SyncEntry<Value>>["format"] {
+/**
+ * A record is stored as a list of its mark and its values, because field names would nearly double
+ * years of history. It is read back without its schema, which would take ten times as long.
+ */
+function listForm<Value>(layout: RecordLayout<Value>): StoredForm<SyncEntry<Value>> {
+  const { keyField, fields, optionalFields = [] } = layout;
+  const allFields = [...fields, ...optionalFields];
   return {
     pack({ record, queued, refused }) {
       const settledMark = refused ? MARKS.refused : MARKS.synced;
-      return [queued ? MARKS.queued : settledMark, ...fields.map((field) => record[field])];
+      return [queued ? MARKS.queued : settledMark, ...allFields.map((field) => record[field])];
     },
-    unpack(packed, key) {
-      const list = packed as unknown[];
-      const record: Record<string, unknown> = { [keyField]: key };
-      // JSON turns a missing value into null, and the schema turns it back where null is meant.
-      fields.forEach((field, place) => (record[field] = list[place + 1] ?? undefined));
+    unpack(list, key) {
+      if (!Array.isArray(list) || list.length <= fields.length) throw new Error("Not a record.");
+      const record = { [keyField]: key } as Value;
+      allFields.forEach((field, place) => {
+        const value = list[place + 1];
+        record[field] = place < fields.length ? value : (value ?? undefined);
+      });
       if (list[0] === MARKS.queued) return { record, queued: true };
       return list[0] === MARKS.refused ? { record, refused: true } : { record };
     },
@@ -55,13 +49,11 @@ export class SyncedRecords<Value> {
   constructor(
     ownerStorage: StorageArea,
     private readonly layout: RecordLayout<Value>,
+    private readonly merge: (held: Value | undefined, incoming: Value) => Value,
   ) {
-    const mark = z.literal(true).optional();
-    const entrySchema = z.object({ record: layout.schema, queued: mark, refused: mark });
-    this.entries = ownerStorage.collection<SyncEntry<Value>>(layout.name, entrySchema, {
-      format: listFormat(layout),
+    this.entries = ownerStorage.packedCollection(layout.name, listForm(layout), {
       isHistory: layout.isHistory,
-      merge: (held, { record }) => ({ record: layout.merge(held?.record, record), queued: true }),
+      merge: (held, { record }) => ({ record: merge(held?.record, record), queued: true }),
     });
     this.store = this.entries.store;
   }
@@ -104,9 +96,7 @@ export class SyncedRecords<Value> {
     this.write(
       pulled.map((record) => {
         const held = this.entries.get(this.keyOf(record));
-        return held?.queued
-          ? { ...held, record: this.layout.merge(record, held.record) }
-          : { record };
+        return held?.queued ? { ...held, record: this.merge(record, held.record) } : { record };
       }),
     );
   }

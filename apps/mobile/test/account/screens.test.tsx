@@ -35,6 +35,12 @@ test("a newcomer signs in with the code 004217, gives a name and lands on Home",
   expect(phone.server.findMember(EMAIL)).toMatchObject({ displayName: "A newcomer" });
 });
 
+test("turning back from sign-in does not do what was waiting for it", async () => {
+  await openSignIn();
+  await press("Back");
+  expect(await screen.findByRole("button", { name: "Continue as a guest" })).toBeOnTheScreen();
+});
+
 test("a code pasted with words around it is accepted", async () => {
   await openSignIn();
   await askForCode();

@@ -1,9 +1,11 @@
 import { CODE_LENGTH } from "@savana/core";
 import type { ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
 import { colors } from "../../constants/colors";
 import { typefaceFor } from "../../constants/typography";
+import { Text } from "../common/Text";
 
 const WHOLE_CODE = new RegExp(`\\d{${CODE_LENGTH}}(?!\\d)`);
 
@@ -21,29 +23,36 @@ interface CodeBoxesProps {
 export function CodeBoxes({ ref, isWrong, onChange }: CodeBoxesProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <OtpInput
-      ref={ref}
-      numberOfDigits={CODE_LENGTH}
-      type="numeric"
-      hideStick
-      focusColor={colors.progress}
-      onTextChange={onChange}
-      textProps={{ "aria-hidden": true }}
-      textInputProps={{
-        "aria-label": t("signIn.code"),
-        maxLength: undefined,
-        onChangeText: (text) => ref.current?.setValue(digitsIn(text)),
-      }}
-      theme={{
-        containerStyle: { gap: 8 },
-        pinCodeContainerStyle: {
-          flex: 1,
-          borderWidth: 1.5,
-          borderColor: isWrong ? colors.danger : colors.line,
-        },
-        focusedPinCodeContainerStyle: { borderWidth: 2, backgroundColor: colors.faint },
-        pinCodeTextStyle: { ...typefaceFor("0", "figure", true), color: colors.ink },
-      }}
-    />
+    <View className="gap-1.5">
+      <Text variant="secondary" strong>
+        {t("signIn.code")}
+      </Text>
+      <OtpInput
+        ref={ref}
+        numberOfDigits={CODE_LENGTH}
+        type="numeric"
+        hideStick
+        focusColor={colors.progress}
+        onTextChange={onChange}
+        textProps={{ "aria-hidden": true }}
+        textInputProps={{
+          "aria-label": t("signIn.code"),
+          // TalkBack skips an input that is wholly transparent.
+          style: { opacity: 0.01 },
+          maxLength: undefined,
+          onChangeText: (text) => ref.current?.setValue(digitsIn(text)),
+        }}
+        theme={{
+          containerStyle: { gap: 8 },
+          pinCodeContainerStyle: {
+            flex: 1,
+            borderWidth: 1.5,
+            borderColor: isWrong ? colors.danger : colors.line,
+          },
+          focusedPinCodeContainerStyle: { borderWidth: 2, backgroundColor: colors.faint },
+          pinCodeTextStyle: { ...typefaceFor("0", "figure", true), color: colors.ink },
+        }}
+      />
+    </View>
   );
 }

@@ -2,7 +2,12 @@ import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "../../device/device";
 import { Signal } from "../signal";
-import { type CollectionOptions, StoredCollection, type StoredEntry } from "./storedCollection";
+import {
+  type CollectionOptions,
+  StoredCollection,
+  type StoredEntry,
+  type StoredForm,
+} from "./storedCollection";
 import { StoredValue } from "./storedValue";
 
 // AsyncStorage compares each key of a read with all the keys before it, so one long read is slow.
@@ -34,13 +39,25 @@ export class StorageArea {
     schema: z.ZodType<Value>,
     options: CollectionOptions<NoInfer<Value>> = {},
   ): StoredCollection<Value> {
+    const form: StoredForm<Value> = {
+      pack: (value) => value,
+      unpack: (packed) => schema.parse(packed),
+    };
+    return this.packedCollection(name, form, options);
+  }
+
+  packedCollection<Value>(
+    name: string,
+    form: StoredForm<Value>,
+    options: CollectionOptions<NoInfer<Value>>,
+  ): StoredCollection<Value> {
     const fullKey = (key: string): string => `${this.ownerId}/${name}/${key}`;
     const writer = {
       write: (entries: StoredEntry[]) =>
         this.watch(this.storage.multiSet(entries.map(([key, json]) => [fullKey(key), json]))),
       erase: (keys: string[]) => this.watch(this.storage.multiRemove(keys.map(fullKey))),
     };
-    const collection = new StoredCollection(schema, writer, options);
+    const collection = new StoredCollection(form, writer, options);
     if (this.collections.has(name)) throw new Error(`The collection ${name} is declared twice.`);
     this.collections.set(name, collection as StoredCollection<unknown>);
     return collection;

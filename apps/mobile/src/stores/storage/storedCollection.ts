@@ -1,4 +1,3 @@
-import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 export type StoredEntry = [key: string, json: string];
@@ -9,13 +8,17 @@ export interface CollectionWriter {
   erase(keys: string[]): void;
 }
 
+/** What is stored for a value. `unpack` throws if it cannot read it. */
+export interface StoredForm<Value> {
+  pack(value: Value): unknown;
+  unpack(packed: unknown, key: string): Value;
+}
+
 export interface CollectionOptions<Value> {
   /** What the account keeps when a guest's record moves to it. Without this, the guest's wins. */
   merge?(held: Value | undefined, guests: Value): Value | undefined;
   /** It grows by the day, so at start it is read after the rest, while the app is already drawn. */
   isHistory?: boolean;
-  /** A shorter form to store in place of the value itself. */
-  format?: { pack(value: Value): unknown; unpack(packed: unknown, key: string): unknown };
 }
 
 /**
@@ -31,7 +34,7 @@ export class StoredCollection<Value> {
   };
 
   constructor(
-    private readonly schema: z.ZodType<Value>,
+    private readonly form: StoredForm<Value>,
     private readonly writer: CollectionWriter,
     readonly options: CollectionOptions<Value>,
   ) {}
@@ -91,12 +94,10 @@ export class StoredCollection<Value> {
   }
 
   parse(entries: StoredEntry[]): Map<string, Value> {
-    const { format } = this.options;
     const parsed = new Map<string, Value>();
     for (const [key, json] of entries) {
       try {
-        const stored: unknown = JSON.parse(json);
-        parsed.set(key, this.schema.parse(format ? format.unpack(stored, key) : stored));
+        parsed.set(key, this.form.unpack(JSON.parse(json), key));
       } catch {
         // An unreadable record is left where it is, in case a later release can read it.
       }
@@ -104,16 +105,11 @@ export class StoredCollection<Value> {
     return parsed;
   }
 
-  private toJson(value: Value): string {
-    const { format } = this.options;
-    return JSON.stringify(format ? format.pack(value) : value);
-  }
-
   private write(entries: [key: string, value: Value][]): void {
     if (entries.length === 0) return;
     const next = new Map(this.values);
     for (const [key, value] of entries) next.set(key, value);
     this.values = next;
-    this.writer.write(entries.map(([key, value]) => [key, this.toJson(value)]));
+    this.writer.write(entries.map(([key, value]) => [key, JSON.stringify(this.form.pack(value))]));
   }
 }
