@@ -21,7 +21,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("community-reactions");
     await phone.press(t("common.close"));
     await phone.press(t("comments.replyTo", { name: "New to sitting" }));
-    await phone.control("textbox", t("comments.prompt")).fill(t("guidelines.introduction"));
+    await phone.control("textbox", t("comments.prompt")).fill(t("community.mineEmptyHint"));
     await phone.photograph("community-replying");
     await phone.press(t("comments.send"));
     await phone.photograph("community-guidelines");
@@ -60,7 +60,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(t("community.sharePrompt"));
     await phone.press(t("postEditor.publish"));
     await phone.photograph("post-editor-empty");
-    await phone.control("textbox", t("postEditor.body")).fill(t("guidelines.introduction"));
+    await phone.control("textbox", t("postEditor.body")).fill(t("community.mineEmptyHint"));
     await phone.press(t("postEditor.linkTalk"));
     await phone.photograph("post-editor-talk-picker");
     await phone.press(new RegExp(t("common.minutes", { count: 0 }).replace("0", "\\d+")));

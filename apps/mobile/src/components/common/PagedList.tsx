@@ -5,6 +5,8 @@ import { ActivityIndicator, RefreshControl, View } from "react-native";
 import { colors } from "../../constants/colors";
 import type { PagedItems } from "../../hooks/usePagedQuery";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useServices } from "../../hooks/useServices";
+import { useStoredValue } from "../../hooks/useStored";
 import { Button } from "./Button";
 import { ErrorState } from "./ErrorState";
 import { SkeletonRows } from "./SkeletonRows";
@@ -43,6 +45,7 @@ export function PagedList<Item>({
   skeleton = <SkeletonRows />,
   ...props
 }: PagedListProps<Item>): ReactNode {
+  const ownerId = useStoredValue(useServices().owner.id);
   const pullToRefresh = usePullToRefresh(list.refresh);
   const notLoaded = list.error ? (
     <ErrorState error={list.error} onRetry={list.refresh} />
@@ -51,6 +54,8 @@ export function PagedList<Item>({
   );
   return (
     <FlashList
+      // Signing in empties a list while it is covered, and its old measurements would leave it blank.
+      key={ownerId}
       data={list.items ?? []}
       ListEmptyComponent={list.items ? empty : notLoaded}
       ListFooterComponent={<ListEnd list={list} />}

@@ -15,7 +15,7 @@ export function ComposerSubject({ draft }: { draft: CommentDraft }): ReactNode {
   const { answering } = draft;
   if (!answering && !draft.isEdit) return null;
   return (
-    <View className="-my-2 flex-row items-center gap-2 pl-1">
+    <View className="-mb-1 -mt-2 flex-row items-center gap-2 pl-1">
       <Icon name={answering ? "reply" : "pencil"} size={18} tone="accentText" />
       <Text variant="secondary" tone="accentText" numberOfLines={2} className="flex-1">
         {answering

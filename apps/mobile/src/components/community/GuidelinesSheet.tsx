@@ -23,8 +23,7 @@ export function GuidelinesSheet({ onAccept, onClose }: GuidelinesSheetProps): Re
   const { t } = useTranslation();
   return (
     <Sheet title={t("guidelines.title")} onClose={onClose}>
-      <View className="gap-4 px-gutter">
-        <Text tone="muted">{t("guidelines.introduction")}</Text>
+      <View className="gap-3.5 px-gutter pt-1">
         {GUIDELINES.map(({ name, icon }) => (
           <View key={name} className="flex-row gap-3">
             <View className="h-10 w-10 items-center justify-center rounded-full bg-soft">

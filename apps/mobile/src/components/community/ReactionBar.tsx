@@ -1,15 +1,17 @@
 import { type Post, REACTION_TYPES } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useCanRespond } from "../../hooks/community/useCanRespond";
 import { useReactions } from "../../hooks/community/useReactions";
 import { Pill } from "../common/Pill";
 import { REACTION_ICONS } from "./reactionIcons";
 
+const LEAST_WIDTH_TO_NAME_SADHU = 360;
+
 interface ReactionBarProps {
   post: Post;
-  /** Names only Sadhu, so that the three fit on a card. */
+  /** Names Sadhu at most, so that the three fit on a card. */
   isCompact?: boolean;
   /** Follows the reactions in their row. */
   children?: ReactNode;
@@ -19,17 +21,19 @@ export function ReactionBar({ post, isCompact, children }: ReactionBarProps): Re
   const { t } = useTranslation();
   const { reactions, myReaction, tap } = useReactions(post);
   const canReact = useCanRespond() && post.status === "visible";
+  const namesSadhu = useWindowDimensions().width >= LEAST_WIDTH_TO_NAME_SADHU;
   if (post.publishedAt === null) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
       {REACTION_TYPES.map((type) => {
         const label = `${t(`reactions.types.${type}`)} ${reactions[type]}`;
+        const isNamed = !isCompact || (type === "sadhu" && namesSadhu);
         return (
           <Pill
             key={type}
             role="checkbox"
             icon={REACTION_ICONS[type]}
-            label={isCompact && type !== "sadhu" ? String(reactions[type]) : label}
+            label={isNamed ? label : String(reactions[type])}
             spokenLabel={label}
             isSelected={type === myReaction}
             isTight

@@ -110,7 +110,6 @@ export const comments = {
 
 export const guidelines = {
   title: "Community guidelines",
-  introduction: "We meet here as friends on the path.",
   kind: "Speak kindly",
   kindHint: "Write what is true, gentle and helpful. Abuse, hatred and indecency have no place.",
   topic: "Keep to the Dhamma",
