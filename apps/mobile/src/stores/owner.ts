@@ -44,7 +44,7 @@ export class Owner {
     if (this.format.get() === null) this.format.set(STORAGE_FORMAT);
     const heir = this.heir.get();
     await this.ownerStorage.open(heir ? GUEST : this.id.get());
-    if (heir) await this.moveGuestTo(heir);
+    if (heir) await this.changes.take(() => this.moveGuestTo(heir));
     else this.opened.send();
   }
 
