@@ -82,6 +82,22 @@ test("an edited post shows its new words and the mark in the feed", async () => 
   expect(screen.getByText(/· edited$/)).toBeOnTheScreen();
 });
 
+test("a reply that the server refuses with 422 stays in the composer, with the reason", async () => {
+  const { phone } = await openCommunity(({ phone: { server, services }, writer, post }) => {
+    server.addComment(writer, post.id);
+    services.community.hasAcceptedGuidelines.set(true);
+  });
+  await press("1 comment");
+  await press("Reply to A lay follower");
+  await type("Write a kind comment", "Thank you.");
+  const body = { code: "invalid_input", message: "", fields: { body: "invalid" } };
+  phone.wire = async () => ({ status: 422, body });
+  await press("Send");
+  expect(screen.getByText(/^This does not look right/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Thank you.")).toBeOnTheScreen();
+  expect(screen.getByText("Replying to A lay follower")).toBeOnTheScreen();
+});
+
 test("a post's talk plays from exactly its moment", async () => {
   const { phone } = await openCommunity(({ phone: { server }, writer }) =>
     server.addPost(writer, { linkedItemId: server.addItem().id, linkedPositionSec: 310 }),

@@ -26,11 +26,7 @@ export const finishedPostSchema = postDraftSchema.extend({
 });
 
 /** What another screen hands the editor to begin with. */
-export interface Prefill {
-  item?: ContentSummary;
-  positionSec?: number;
-  text?: string;
-}
+export type Prefill = { item?: ContentSummary; positionSec?: number; text?: string };
 
 export function linkOf({ linkedItem, linkedPositionSec }: Post): TalkLink | null {
   return linkedItem && { item: linkedItem, positionSec: linkedPositionSec };
