@@ -44,3 +44,13 @@ test("a talk keeps its own speed across a restart", async () => {
   phone.services.playback.player.play(talk);
   expect(phone.audio.speed).toBe(1.5);
 });
+
+test("of talks that are finished, only the last hundred keep a speed", async () => {
+  const { phone, player } = await playingAt(3500);
+  for (let count = 0; count < 120; count += 1) {
+    player.play(phone.server.addItem(), 3500);
+    await pass(1);
+  }
+  await phone.restart();
+  expect(phone.services.playback.speeds.byItem.all()).toHaveLength(100);
+});

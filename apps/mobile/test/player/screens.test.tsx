@@ -1,6 +1,7 @@
 import { APP_LINKS, talkLink } from "@savana/core";
 import Slider from "@react-native-community/slider";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { beginSitting } from "../practice/practising";
 import { playingAt, savedSec, savePlace } from "../support/listening";
 import { press, settle, showApp } from "../support/screens";
 
@@ -95,4 +96,13 @@ test("a guided meditation has no sleep timer or queue, and can be begun again", 
   expect(screen.queryByRole("button", { name: /Sleep timer|Up next/ })).toBeNull();
   await press("Play from the beginning");
   expect(player.positionOf(talk)).toBe(0);
+});
+
+test("during a sitting, the notification and a widget's Play leave the sitting in place", async () => {
+  const { phone } = await onThePlayer(600);
+  await act(() => beginSitting(phone, 10));
+  await settle(() => phone.openLink("trackplayer://notification.click"));
+  await settle(() => phone.openLink(APP_LINKS.play));
+  expect(phone.audio).toMatchObject({ isPlaying: true, track: { seekable: false } });
+  expect(screen.queryByRole("heading", { name: "On patience" })).toBeNull();
 });
