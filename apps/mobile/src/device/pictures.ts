@@ -1,6 +1,6 @@
-import type { View } from "react-native";
+import type { Component } from "react";
 
 export interface Pictures {
   /** Offers a picture of a view to other apps. The view may lie outside the screen. */
-  share(view: View, title: string): Promise<void>;
+  share(view: Component, title: string): Promise<void>;
 }
