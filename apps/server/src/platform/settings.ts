@@ -6,6 +6,8 @@ export abstract class Settings {
   abstract readonly databaseUrl: string;
   abstract readonly smtpUrl: string;
   abstract readonly mailFrom: string;
+  /** Where listeners may write, as About and the privacy page show it. */
+  abstract readonly contactEmail: string | null;
   abstract readonly tokenSecret: string;
   abstract readonly mediaDirectory: string;
   /** With no slash at its end. */
@@ -32,6 +34,7 @@ const environmentSchema = z.object({
   DATABASE_URL: z.string("must be a postgres:// address").regex(/^postgres(ql)?:\/\//),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }),
   MAIL_FROM: z.string("must be the address that mail is sent from").includes("@"),
+  CONTACT_EMAIL: z.email("must be the address that listeners may write to").optional(),
   TOKEN_SECRET: z.string("must be a secret of 32 characters or more").min(32),
   MEDIA_DIR: z.string("must be the folder that holds recordings").min(1),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must be this server's public address" }),
@@ -51,6 +54,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    contactEmail: data.CONTACT_EMAIL ?? null,
     tokenSecret: data.TOKEN_SECRET,
     mediaDirectory: path.resolve(data.MEDIA_DIR),
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ""),
