@@ -126,6 +126,13 @@ test("a backup restored without its tokens asks for a new sign-in", async () => 
   expect(phone.services.account.wasSignedOut.get()).toBe(true);
 });
 
+test("damaged tokens ask for a new sign-in", async () => {
+  const { phone } = await aMember();
+  phone.storedSecrets.set("tokens", '{"access');
+  await phone.restart();
+  expect(toastOn(phone)).toMatch("You have been signed out");
+});
+
 test("signing out ends the refresh token on the server and on the phone", async () => {
   const { phone } = await aMember();
   const body = storedTokens(phone);

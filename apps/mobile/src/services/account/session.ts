@@ -8,6 +8,15 @@ import { hasStatus, signInEnded } from "../api/apiError";
 const KEY = "tokens";
 const storedSchema = tokensSchema.extend({ accountId: z.string() });
 
+/** Damaged tokens count as none, so that the person is asked to sign in again. */
+function readTokens(json: string | null): z.infer<typeof storedSchema> | null {
+  try {
+    return storedSchema.parse(JSON.parse(json ?? ""));
+  } catch {
+    return null;
+  }
+}
+
 export function storeTokens(secrets: Secrets, accountId: string, tokens: Tokens): Promise<void> {
   return secrets.set(KEY, JSON.stringify(storedSchema.parse({ ...tokens, accountId })));
 }
@@ -57,7 +66,7 @@ export class Session implements Credentials {
     if (this.tokens) return this.tokens;
     const json = await this.parts.secrets.get(KEY);
     this.requireOpen();
-    const stored = storedSchema.safeParse(JSON.parse(json ?? "null")).data;
+    const stored = readTokens(json);
     if (stored?.accountId !== this.parts.accountId) return this.lose();
     return (this.tokens ??= stored);
   }
