@@ -211,6 +211,17 @@ describe("a decision", () => {
     expect(await everyItem(newcomer, "/inbox")).toHaveLength(1);
   });
 
+  test("to approve and another to hide, both from the queue, lets only the first through", async () => {
+    const [second, pending] = [await member("moderator"), await writePost(author)];
+    const seen = { ...targetOf(pending), seenStatus: "pending", wasWaiting: true };
+    const replies = await Promise.all([
+      moderator.post("/moderation/actions", { ...seen, action: "approve" }),
+      second.post("/moderation/actions", { ...seen, action: "hide" }),
+    ]);
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(await actionsOn(pending)).toHaveLength(1);
+  });
+
   test("to approve and another to remove at once leave one consistent state", async () => {
     const [second, pending] = [await member("moderator"), await writePost(author)];
     const [approval] = await Promise.all([

@@ -4,6 +4,7 @@ import {
   type DecisionResult,
   decisionSchema,
   type HistoryEntry,
+  isOvertaken,
   type ModerationItem,
   moderationItemsQuerySchema,
   type NewReport,
@@ -43,9 +44,11 @@ export function decide(store: Store, decision: Decision, moderator: Profile): De
   const item = store.open(targetType, targetId, moderator);
   const status = statusAfter(action, item.status) ?? refuse(409, "status_changed");
   if (status === "visible" && editedAt !== item.editedAt) refuse(409, "text_changed");
+  const isWaiting = item.waitingSince !== null;
+  if (isOvertaken(decision, { status: item.status, isWaiting })) refuse(409, "status_changed");
 
   const memberId = item.authorId;
-  if (status !== item.status || item.waitingSince) {
+  if (status !== item.status || isWaiting) {
     store.history.push({ ...store.newRow(), action, moderatorId: moderator.id, memberId, item });
   }
   if (item.type === "post") {

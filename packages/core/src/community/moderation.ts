@@ -4,7 +4,12 @@ import { pageOf, pageQuerySchema } from "../api/paging";
 import { idSchema, instantSchema } from "../api/values";
 import { authorSchema, memberSchema } from "./members";
 import { reportReasonSchema, targetSchema } from "./reports";
-import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
+import {
+  type DiscussionStatus,
+  discussionStatusSchema,
+  MODERATION_ACTIONS,
+  statusAfter,
+} from "./status";
 
 export const REPORTS_WITH_ITEM = 10;
 
@@ -61,8 +66,23 @@ export const decisionSchema = targetSchema.extend({
   action: z.enum(MODERATION_ACTIONS),
   /** As the moderator saw it. Leaving it out says that the text had never been edited. */
   editedAt: instantSchema.nullish(),
+  /** Also as seen. They keep a moderator from overturning a decision that they do not know of. */
+  seenStatus: discussionStatusSchema.optional(),
+  wasWaiting: z.boolean().optional(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
+
+interface ItemState {
+  status: DiscussionStatus;
+  isWaiting: boolean;
+}
+
+/** Whether the item has moved on since it was seen, to anything but this decision's own result. */
+export function isOvertaken(decision: Decision, { status, isWaiting }: ItemState): boolean {
+  const { action, seenStatus = status, wasWaiting = false } = decision;
+  if (!isWaiting && statusAfter(action, status) === status) return false;
+  return seenStatus !== status || (wasWaiting && !isWaiting);
+}
 
 export const decisionResultSchema = targetSchema.extend({ status: discussionStatusSchema });
 export type DecisionResult = z.infer<typeof decisionResultSchema>;

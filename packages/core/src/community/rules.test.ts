@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { whoHearsOfComment } from "./inbox";
 import { PERMANENT_SUSPENSION, suspensionEnd } from "./members";
+import { isOvertaken } from "./moderation";
 import { linkProblem, postContentAfter } from "./posts";
 import { withReaction } from "./reactions";
 import { DISCUSSION_STATUSES, MODERATION_ACTIONS, statusAfter } from "./status";
@@ -22,6 +23,21 @@ describe("statuses", () => {
     ]);
   });
 });
+
+test.each([
+  ["approve", "pending", "hidden", false, true],
+  ["approve", "pending", "visible", false, false],
+  ["approve", "visible", "hidden", true, true],
+  ["approve", "hidden", "hidden", false, true],
+  ["approve", "hidden", "hidden", true, false],
+  ["remove", "visible", "visible", false, true],
+])(
+  "to %s what waited as %s, and is now %s (waiting: %s), is overtaken: %s",
+  (action, seenStatus, status, isWaiting, expected) => {
+    const decision = { action, seenStatus, wasWaiting: true };
+    expect(isOvertaken(decision, { status, isWaiting })).toBe(expected);
+  },
+);
 
 describe("a post's content", () => {
   const before = { title: "Title", body: "Body", linkedItemId: "talk", linkedPositionSec: 310 };

@@ -3,6 +3,7 @@ import {
   type Decision,
   type DecisionResult,
   type DiscussionStatus,
+  isOvertaken,
   type ModerationAction,
   statusAfter,
   type StatusEvent,
@@ -35,11 +36,14 @@ export class DecisionsService {
 
   decide(decision: Decision, moderator: Caller): Promise<DecisionResult> {
     requireNotSuspended(moderator);
-    const { action, editedAt = null, ...target } = decision;
-    return this.items.change(target, moderator, async (sql, item) => {
+    const { targetType, targetId, action, editedAt = null } = decision;
+    return this.items.change(decision, moderator, async (sql, item) => {
       const status = nextStatus(action, item);
       if (status === "visible" && editedAt !== item.editedAt) {
         throw conflict("text_changed", "The text was edited. Read it again and send its editedAt.");
+      }
+      if (isOvertaken(decision, item)) {
+        throw conflict("status_changed", "It has been decided or reported since it was seen.");
       }
       // A second moderator who comes to the same decision changes nothing.
       if (status !== item.status || item.isWaiting) {
@@ -47,7 +51,7 @@ export class DecisionsService {
         await this.history.addDecision(sql, item, action, moderator.id);
       }
       if (status !== item.status) await this.tellAuthor(sql, item, action);
-      return { ...target, status };
+      return { targetType, targetId, status };
     });
   }
 
