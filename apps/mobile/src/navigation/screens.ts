@@ -20,6 +20,7 @@ import { SittingScreen } from "../screens/meditation/SittingScreen";
 import { BlockedMembersScreen } from "../screens/moderation/BlockedMembersScreen";
 import { ModerationScreen } from "../screens/moderation/ModerationScreen";
 import { ReportScreen } from "../screens/moderation/ReportScreen";
+import { SuspendScreen } from "../screens/moderation/SuspendScreen";
 import { MyNotesScreen } from "../screens/notes/MyNotesScreen";
 import { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
 import { PlayerScreen } from "../screens/player/PlayerScreen";
@@ -66,5 +67,6 @@ export const COVERING_SCREENS = {
   Report: ReportScreen,
   SignIn: SignInScreen,
   Sitting: SittingScreen,
+  Suspend: SuspendScreen,
   TalkPicker: TalkPickerScreen,
 };

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useWaitingPostDrafts } from "../../hooks/community/useDrafts";
 import { useFeed } from "../../hooks/community/useFeed";
+import { useServices } from "../../hooks/useServices";
 import { EmptyState } from "../common/EmptyState";
 import { PagedList } from "../common/PagedList";
 import { ComposeCard } from "./ComposeCard";
@@ -30,13 +31,20 @@ function FeedTop({ isMine }: FeedProps): ReactNode {
 
 export function Feed({ isMine }: FeedProps): ReactNode {
   const { t } = useTranslation();
+  const { inbox } = useServices().community;
   const list = useFeed(isMine ? { mine: true } : {});
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
+
+  function refresh(): Promise<unknown> {
+    inbox.checkForNews();
+    return list.refresh();
+  }
+
   return (
     <PagedList
       ref={listRef}
-      list={list}
+      list={{ ...list, refresh }}
       ListHeaderComponent={<FeedTop isMine={isMine} />}
       skeleton={
         <View className="px-gutter">

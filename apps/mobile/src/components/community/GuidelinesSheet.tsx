@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../common/Button";
-import { Icon } from "../common/Icon";
+import { RoundIcon } from "../common/RoundIcon";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 
@@ -26,9 +26,7 @@ export function GuidelinesSheet({ onAccept, onClose }: GuidelinesSheetProps): Re
       <View className="gap-3.5 px-gutter pt-1">
         {GUIDELINES.map(({ name, icon }) => (
           <View key={name} className="flex-row gap-3">
-            <View className="h-10 w-10 items-center justify-center rounded-full bg-soft">
-              <Icon name={icon} size={22} tone="accentText" />
-            </View>
+            <RoundIcon name={icon} />
             <View accessible className="flex-1">
               <Text strong>{t(`guidelines.${name}`)}</Text>
               <Text variant="secondary" tone="muted">

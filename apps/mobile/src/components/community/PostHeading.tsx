@@ -12,22 +12,24 @@ import { StatusNotice } from "./StatusNotice";
 
 interface PostHeadingProps {
   post: Post;
-  onDeleted?(): void;
+  /** Called once the reader has deleted the post, or blocked its author. */
+  onGone?(): void;
 }
 
-function PostMenu({ post, onDeleted, onClose }: PostHeadingProps & { onClose(): void }): ReactNode {
+function PostMenu({ post, onGone, onClose }: PostHeadingProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { posts } = useServices().community;
   const navigation = useNavigation();
-  const actions = useMenuActions("post", post, {
+  const own = {
     edit: () => navigation.navigate("PostEditor", { post }),
-    delete: () => posts.delete(post.id).then(onDeleted),
-  });
+    delete: () => posts.delete(post.id).then(onGone),
+  };
+  const actions = useMenuActions("post", post, own, onGone);
   return <ActionSheet title={t("community.reflection")} actions={actions} onClose={onClose} />;
 }
 
 /** A post's author, its menu, and its state if others cannot see it. */
-export function PostHeading({ post, onDeleted }: PostHeadingProps): ReactNode {
+export function PostHeading({ post, onGone }: PostHeadingProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   // The menu keeps the post that it was opened for, even if the list gives this row to another.
@@ -49,9 +51,7 @@ export function PostHeading({ post, onDeleted }: PostHeadingProps): ReactNode {
         />
       </AuthorLine>
       <StatusNotice status={post.status} />
-      {menuPost && (
-        <PostMenu post={menuPost} onDeleted={onDeleted} onClose={() => setMenuPost(null)} />
-      )}
+      {menuPost && <PostMenu post={menuPost} onGone={onGone} onClose={() => setMenuPost(null)} />}
     </>
   );
 }

@@ -21,7 +21,7 @@ export function PostInFull({ post }: { post: Post }): ReactNode {
     <>
       <View className="gap-1.5 border-b-8 border-grouped px-gutter pb-2.5">
         <SuspensionNotice />
-        <PostHeading post={post} onDeleted={() => navigation.isFocused() && navigation.goBack()} />
+        <PostHeading post={post} onGone={() => navigation.isFocused() && navigation.goBack()} />
         <View className="gap-0.5 pb-1">
           {post.title !== null && (
             <Text variant="heading" role="heading">

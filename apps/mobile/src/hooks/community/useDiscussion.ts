@@ -29,7 +29,7 @@ function threadOf(comment: Comment, known: Thread[]): Thread | undefined {
 }
 
 export function useDiscussion(postId: string, landingId?: string): Discussion {
-  const { api, queryClient } = useServices();
+  const { api, community, queryClient } = useServices();
   const [soughtIds, setSoughtIds] = useState(landingId ? [landingId] : []);
   const replies = useReplyPages(postId);
   const threads = usePagedQuery({
@@ -45,10 +45,10 @@ export function useDiscussion(postId: string, landingId?: string): Discussion {
   });
 
   // A discussion moves on, so the next visit asks for it again.
-  useEffect(() => {
-    const queryKey = communityKeys.discussion(postId);
-    return () => void queryClient.invalidateQueries({ queryKey, refetchType: "none" });
-  }, [postId, queryClient]);
+  useEffect(
+    () => () => community.cache.refreshWhenNextShown(communityKeys.discussion(postId)),
+    [community, postId],
+  );
 
   const sought = soughtQueries.flatMap(({ data, error }) =>
     data && !hasStatus(error, 404) ? [data] : [],

@@ -5,6 +5,8 @@ import type { SheetAction } from "../../components/common/ActionSheet";
 import { refusalMessage } from "../../services/community/refusalMessage";
 import { useProfile } from "../account/useProfile";
 import { useRequireAccount } from "../account/useRequireAccount";
+import { useBlockMember } from "../moderation/useBlockMember";
+import { useModeratorActions } from "../moderation/useModeratorActions";
 import { useServices } from "../useServices";
 import { useSuspendedUntil } from "./useSuspendedUntil";
 
@@ -16,9 +18,11 @@ interface OwnActions {
 /** What the "⋯" menu of a post or a comment offers this reader. */
 export function useMenuActions(
   targetType: Target["targetType"],
-  { id, author, status }: Post | Comment,
+  item: Post | Comment,
   own: OwnActions,
+  onBlocked?: () => void,
 ): SheetAction[] {
+  const { id, author, status, editedAt } = item;
   const { t, i18n } = useTranslation();
   const { overlays } = useServices();
   const navigation = useNavigation();
@@ -26,6 +30,9 @@ export function useMenuActions(
   const isOwn = useProfile()?.id === author.id;
   const isSuspended = useSuspendedUntil() !== null;
   const target = { targetType, targetId: id };
+  const postId = "postId" in item ? item.postId : id;
+  const blockMember = useBlockMember();
+  const moderatorActions = useModeratorActions({ ...target, postId, author, status, editedAt });
 
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await overlays.confirm({
@@ -50,5 +57,13 @@ export function useMenuActions(
     const report = (): void => requireAccount(() => navigation.navigate("Report", target));
     actions.push({ label: t("community.report"), icon: "flag-outline", onPress: report });
   }
-  return actions;
+  if (!isOwn && author.id !== null) {
+    const member = { ...author, id: author.id };
+    actions.push({
+      label: t("community.block", { name: member.displayName }),
+      icon: "account-cancel-outline",
+      onPress: () => blockMember(member, onBlocked),
+    });
+  }
+  return [...actions, ...moderatorActions];
 }

@@ -1,3 +1,8 @@
+import { inboxKeys } from "../../services/inbox/queryKeys";
+import { useServices } from "../useServices";
+import { useNewsCount } from "./useNewsCount";
+
 export function useHasUnread(): boolean {
-  return false;
+  const { inbox } = useServices().community;
+  return useNewsCount(inboxKeys.unreadCount, () => inbox.countUnread()) > 0;
 }

@@ -1,3 +1,10 @@
+import { moderationKeys } from "../../services/moderation/queryKeys";
+import { useNewsCount } from "../inbox/useNewsCount";
+import { useServices } from "../useServices";
+import { useIsModerator } from "./useIsModerator";
+
 export function useWaitingCount(): number {
-  return 0;
+  const { moderation } = useServices().community;
+  const count = useNewsCount(moderationKeys.waitingCount, moderation.countWaiting);
+  return useIsModerator() ? count : 0;
 }

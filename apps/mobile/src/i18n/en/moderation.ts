@@ -1,1 +1,150 @@
-export const moderation = {};
+export const inbox = {
+  new: "New",
+  kinds: {
+    comment: "{{name}} commented",
+    reply: "{{name}} replied to you",
+    approve: "Your post was approved",
+    hide: "Your post was hidden",
+    restore: "Your post was restored",
+    remove: "Your post was removed",
+  },
+  empty: "All is quiet",
+  emptyHint: "Comments on your reflections and replies to you will be here.",
+  guest: "Replies to you will be here",
+  guestHint: "Sign in to see when someone answers your reflection or comment.",
+};
+
+export const report = {
+  question: {
+    post: "What is wrong with this reflection?",
+    comment: "What is wrong with this comment?",
+  },
+  privacy: "A moderator will read it. Nobody is told who reported it.",
+  reasons: {
+    offensive: "Offensive or unkind",
+    spam: "Spam or advertising",
+    off_topic: "Off topic",
+    other: "Other",
+  },
+  chooseReason: "Please choose a reason.",
+  note: "Note for the moderator (optional)",
+  send: "Send report",
+  sent: "Thank you. A moderator will look at it.",
+  discardQuestion: "Discard this report?",
+  ownWords: "You wrote this, so you can edit or delete it yourself.",
+};
+
+export const blocks = {
+  block: "Block",
+  question: "Block {{name}}?",
+  questionHint:
+    "You will no longer see their reflections or comments. They are not told. You can undo this in Settings.",
+  blocked: "{{name}} is blocked.",
+  since: "Since {{date}}",
+  unblock: "Unblock",
+  unblockQuestion: "Unblock {{name}}?",
+  unblocked: "You will see what {{name}} writes again.",
+  empty: "You have not blocked anyone",
+  emptyHint:
+    "To stop seeing what someone writes, choose Block in the menu of their post or comment.",
+};
+
+export const moderation = {
+  title: "Moderation",
+  notAllowed: "This page is for moderators",
+  offline: "You can read this list. Changes need a connection.",
+  needsConnection: "This can be sent once you are connected.",
+  waitingCount: "{{count}} waiting for a decision",
+  lists: {
+    waiting: "Queue",
+    hidden: "Hidden",
+    removed: "Removed",
+    suspended: "Suspended",
+    history: "History",
+  },
+  empty: {
+    waiting: "Nothing is waiting",
+    hidden: "Nothing is hidden",
+    removed: "Nothing has been removed",
+    suspended: "Nobody is suspended",
+    history: "No decisions yet",
+  },
+  emptyHint: {
+    waiting: "Newcomers’ posts and anything reported will come here. Thank you for your care.",
+    hidden: "Whatever is hidden stays here, where you can restore it.",
+    removed: "Whatever is removed stays here, where you can restore it.",
+    suspended: "To suspend a member, open the menu of something they wrote.",
+    history: "Each decision will be listed here, with who made it.",
+  },
+  whyWaiting: { pending: "Needs approval", visible: "Reported", hidden: "Hidden by reports" },
+  record: {
+    joined: "Joined {{date}}",
+    approvedPosts_one: "{{count}} approved post",
+    approvedPosts_other: "{{count}} approved posts",
+    hiddenItems: "{{count}} hidden",
+    removedItems: "{{count}} removed",
+    suspensions_one: "{{count}} suspension",
+    suspensions_other: "{{count}} suspensions",
+  },
+  under: "Under the reflection",
+  answering: "In answer to",
+  open: "Open the discussion",
+  reports_one: "{{count}} report",
+  reports_other: "{{count}} reports",
+  settledReports: "Earlier reports",
+  asReported: "The text when it was reported",
+  actions: { approve: "Approve", hide: "Hide", restore: "Restore", remove: "Remove" },
+  keepHidden: "Keep hidden",
+  actionHints: {
+    approve: "Everyone will see it",
+    hide: "Its writer will still see it",
+    restore: "Everyone will see it again",
+    remove: "Only moderators will see it",
+  },
+  removeQuestion: { post: "Remove this reflection?", comment: "Remove this comment?" },
+  removeHint: "Even its writer will no longer see it. A moderator can restore it.",
+  done: {
+    approve: "Approved.",
+    hide: "Hidden. You can restore it in Moderation.",
+    restore: "Restored.",
+    remove: "Removed. You can restore it in Moderation.",
+  },
+  outcome: {
+    visible: "Everyone can see it now",
+    hidden: "It is hidden now",
+    removed: "It is removed now",
+  },
+  textChanged: "Its writer has just changed the text. Please read it again before you decide.",
+  statusChanged: "Another moderator or a new report got there first. Please look at it again.",
+  history: {
+    approve: "Approved by {{name}}",
+    hide: "Hidden by {{name}}",
+    restore: "Restored by {{name}}",
+    remove: "Removed by {{name}}",
+    auto_hide: "Hidden by reports",
+    suspend: "Suspended by {{name}}",
+    lift_suspension: "Lifted by {{name}}",
+  },
+  writtenBy: { post: "Reflection by {{name}}", comment: "Comment by {{name}}" },
+  deleted: "It has since been deleted.",
+};
+
+export const suspensions = {
+  title: "Suspend a member",
+  suspendMember: "Suspend {{name}}",
+  suspend: "Suspend",
+  length: "For how long",
+  days: "For {{count}} days",
+  permanently: "Permanently",
+  explanation:
+    "They can still read, but not post, comment or react. What they have written stays. This replaces any suspension they have now, and you can lift it at any time.",
+  outranked: "Only an editor can suspend a moderator.",
+  begun: "{{name}} is suspended.",
+  until: "Suspended until {{date}}",
+  forGood: "Suspended permanently",
+  over: "No longer suspended",
+  lift: "Lift suspension",
+  liftQuestion: "Lift this suspension?",
+  liftHint: "{{name}} will be able to post, comment and react again.",
+  lifted: "{{name}} can take part again.",
+};

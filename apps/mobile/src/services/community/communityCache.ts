@@ -36,15 +36,19 @@ export class CommunityCache {
 
   changeInFeeds(postId: string, fields: Partial<Post>): void {
     const change = (post: Post): Post => (post.id === postId ? { ...post, ...fields } : post);
-    this.change<Pages<Post>>(communityKeys.feeds, (feed) =>
-      withItems(feed, (posts) => posts.map(change)),
-    );
+    this.changeLists<Post>(communityKeys.feeds, (posts) => posts.map(change));
   }
 
   removeFromFeeds(postId: string): void {
-    this.change<Pages<Post>>(communityKeys.feeds, (feed) =>
-      withItems(feed, (posts) => posts.filter((post) => post.id !== postId)),
-    );
+    this.removeFromLists(communityKeys.feeds, postId);
+  }
+
+  changeLists<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]): void {
+    this.change<Pages<Item>>(queryKey, (list) => withItems(list, change));
+  }
+
+  removeFromLists(queryKey: QueryKey, id: string): void {
+    this.changeLists<{ id: string }>(queryKey, (items) => items.filter((item) => item.id !== id));
   }
 
   changePost(postId: string, fields: Partial<Post>): void {
@@ -52,7 +56,7 @@ export class CommunityCache {
     this.change<Post>(communityKeys.post(postId), (post) => ({ ...post, ...fields }));
   }
 
-  changeComment({ id, postId }: Comment, fields: Partial<Comment>): void {
+  changeComment({ id, postId }: Pick<Comment, "id" | "postId">, fields: Partial<Comment>): void {
     const change = <Item extends Comment>(comment: Item): Item =>
       comment.id === id ? { ...comment, ...fields } : comment;
     const changeThread = (thread: Thread): Thread =>
@@ -66,6 +70,10 @@ export class CommunityCache {
 
   refresh(...queryKeys: QueryKey[]): void {
     for (const queryKey of queryKeys) void this.queryClient.invalidateQueries({ queryKey });
+  }
+
+  refreshWhenNextShown(queryKey: QueryKey): void {
+    void this.queryClient.invalidateQueries({ queryKey, refetchType: "none" });
   }
 
   private change<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {

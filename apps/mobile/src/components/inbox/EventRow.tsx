@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { WrittenAt } from "../community/WrittenAt";
+
+interface EventRowProps {
+  picture: ReactNode;
+  headline: string;
+  createdAt: string;
+  isNew?: boolean;
+  /** Left out when there is nothing to open. */
+  onPress?(): void;
+  children: ReactNode;
+}
+
+/** Something that happened: a picture, a line that says what and when, and the words under it. */
+export function EventRow({
+  picture,
+  headline,
+  createdAt,
+  isNew,
+  onPress,
+  children,
+}: EventRowProps): ReactNode {
+  const { t } = useTranslation();
+  const content = (
+    <View className={`flex-row gap-3 px-gutter py-3 ${isNew ? "bg-faint" : "bg-transparent"}`}>
+      {picture}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="secondary" strong className="shrink">
+            {headline}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <WrittenAt createdAt={createdAt} isShort />
+            {isNew && <Icon name="circle" size={10} tone="danger" label={t("inbox.new")} />}
+          </View>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()}>{content}</Touchable>
+  ) : (
+    <View accessible>{content}</View>
+  );
+}

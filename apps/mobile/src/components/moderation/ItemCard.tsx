@@ -1,0 +1,72 @@
+import type { ModerationItem } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Badge } from "../common/Badge";
+import { Card } from "../common/Card";
+import { IconButton } from "../common/IconButton";
+import { Notice } from "../common/Notice";
+import { AuthorLine } from "../community/AuthorLine";
+import { AuthorRecordLines } from "./AuthorRecordLines";
+import { DecisionButtons } from "./DecisionButtons";
+import { ItemMenu } from "./ItemMenu";
+import { ItemText } from "./ItemText";
+import { Reports } from "./Reports";
+
+function Badges({ item }: { item: ModerationItem }): ReactNode {
+  const { t } = useTranslation();
+  const { targetType, status, waitingSince } = item;
+  const canWait = status !== "removed" && status !== "deleted";
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <Badge
+        variant="neutral"
+        label={t(targetType === "post" ? "community.reflection" : "comments.comment")}
+      />
+      {canWait && waitingSince !== null && (
+        <Badge
+          variant={status === "pending" ? "accent" : "danger"}
+          label={t(`moderation.whyWaiting.${status}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ItemCardProps {
+  item: ModerationItem;
+  /** It then says what was decided, in place of its buttons. */
+  isJustDecided: boolean;
+}
+
+/** All that a moderator needs in order to decide about a post or a comment. */
+export function ItemCard({ item, isJustDecided }: ItemCardProps): ReactNode {
+  const { t } = useTranslation();
+  // The menu holds its own item, because the list may give this row to another.
+  const [menuItem, setMenuItem] = useState<ModerationItem | null>(null);
+  return (
+    <Card role="article" className="mx-gutter mt-3 gap-2.5 p-4">
+      <Badges item={item} />
+      <View>
+        <AuthorLine author={item.author} createdAt={item.createdAt} editedAt={item.editedAt}>
+          <IconButton
+            label={t("common.more")}
+            onPress={() => setMenuItem(item)}
+            icon="dots-horizontal"
+            iconSize={22}
+            tone="muted"
+          />
+        </AuthorLine>
+        {item.authorRecord && <AuthorRecordLines record={item.authorRecord} />}
+      </View>
+      <ItemText item={item} />
+      <Reports item={item} />
+      {isJustDecided && item.status !== "pending" && item.status !== "deleted" ? (
+        <Notice icon="check" variant="neutral" title={t(`moderation.outcome.${item.status}`)} />
+      ) : (
+        <DecisionButtons item={item} />
+      )}
+      {menuItem && <ItemMenu item={menuItem} onClose={() => setMenuItem(null)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { hasSinhalaLetters, type ModerationItem } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useOpenTarget } from "../../hooks/moderation/useOpenTarget";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { Quotation } from "./Quotation";
+
+/** The words in full, since all of them are being judged, under what they were answering. */
+export function ItemText({ item }: { item: ModerationItem }): ReactNode {
+  const { t } = useTranslation();
+  const openTarget = useOpenTarget();
+  const { context, title, body } = item;
+  return (
+    <Touchable
+      accessibilityHint={t("moderation.open")}
+      onPress={() => openTarget(item)}
+      className="min-h-target justify-center gap-1.5"
+    >
+      {context && <Quotation label={t("moderation.under")} text={context.postText} lines={2} />}
+      {context && context.answeredText !== null && (
+        <Quotation label={t("moderation.answering")} text={context.answeredText} lines={3} />
+      )}
+      {title !== null && (
+        <Text variant={hasSinhalaLetters(title) ? "heading" : "title"}>{title}</Text>
+      )}
+      <Text>{body}</Text>
+    </Touchable>
+  );
+}

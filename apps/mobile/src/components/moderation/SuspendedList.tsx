@@ -1,0 +1,46 @@
+import type { SuspendedMember } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCanRespond } from "../../hooks/community/useCanRespond";
+import { useLiftSuspension } from "../../hooks/moderation/useLiftSuspension";
+import { useModerationList } from "../../hooks/moderation/useModerationList";
+import { useLanguage } from "../../hooks/useLanguage";
+import { fetchSuspended } from "../../services/api/moderationApi";
+import { moderationKeys } from "../../services/moderation/queryKeys";
+import { suspensionWording } from "../../services/moderation/suspensionWording";
+import { PagedList } from "../common/PagedList";
+import { CardSkeleton } from "./CardSkeleton";
+import { EmptyList } from "./EmptyList";
+import { MemberCard } from "./MemberCard";
+
+function SuspendedCard({ member }: { member: SuspendedMember }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const canAct = useCanRespond();
+  const liftSuspension = useLiftSuspension();
+  return (
+    <MemberCard
+      member={member}
+      detail={suspensionWording(member.suspendedUntil, language, t)}
+      action={{
+        label: t("suspensions.lift"),
+        spokenLabel: `${t("suspensions.lift")}: ${member.displayName}`,
+        disabled: !canAct,
+        onPress: () => liftSuspension(member),
+      }}
+    />
+  );
+}
+
+export function SuspendedList(): ReactNode {
+  const list = useModerationList(moderationKeys.suspended, fetchSuspended);
+  return (
+    <PagedList
+      list={list}
+      skeleton={<CardSkeleton />}
+      empty={<EmptyList name="suspended" />}
+      keyExtractor={(member) => member.id}
+      renderItem={({ item }) => <SuspendedCard member={item} />}
+    />
+  );
+}

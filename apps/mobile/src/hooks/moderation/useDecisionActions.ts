@@ -1,0 +1,40 @@
+import type { ModerationAction } from "@savana/core";
+import { useTranslation } from "react-i18next";
+import type { SheetAction } from "../../components/common/ActionSheet";
+import { ACTION_ICONS } from "../../components/moderation/actionIcons";
+import type { SeenItem } from "../../services/moderation/decisions";
+import { offeredActions } from "../../services/moderation/offeredActions";
+import { useServices } from "../useServices";
+import { useAttempt } from "./useAttempt";
+
+export type DecisionAction = SheetAction & { action: ModerationAction };
+
+/** The decisions open to a moderator on this item, for buttons or for a menu. */
+export function useDecisionActions(item: SeenItem): DecisionAction[] {
+  const { t } = useTranslation();
+  const { decisions } = useServices().community.moderation;
+  const attempt = useAttempt();
+  const removalQuestion = {
+    title: t(`moderation.removeQuestion.${item.targetType}`),
+    message: t("moderation.removeHint"),
+    confirmLabel: t("moderation.actions.remove"),
+    isDestructive: true,
+  };
+
+  return offeredActions(item).map((action) => ({
+    action,
+    label:
+      action === "hide" && item.status === "hidden"
+        ? t("moderation.keepHidden")
+        : t(`moderation.actions.${action}`),
+    hint: t(`moderation.actionHints.${action}`),
+    icon: ACTION_ICONS[action],
+    isDestructive: action === "remove",
+    onPress: () =>
+      void attempt({
+        question: action === "remove" ? removalQuestion : undefined,
+        work: () => decisions.make(action, item),
+        doneMessage: t(`moderation.done.${action}`),
+      }),
+  }));
+}

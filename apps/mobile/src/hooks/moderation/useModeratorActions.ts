@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { maySuspend, type Member, type Profile } from "@savana/core";
+import { useTranslation } from "react-i18next";
+import type { SheetAction } from "../../components/common/ActionSheet";
+import { ACTION_ICONS } from "../../components/moderation/actionIcons";
+import type { SeenItem } from "../../services/moderation/decisions";
+import { isModerator } from "../../services/moderation/moderation";
+import { useProfile } from "../account/useProfile";
+import { useCanRespond } from "../community/useCanRespond";
+import { useDecisionActions } from "./useDecisionActions";
+import { useLiftSuspension } from "./useLiftSuspension";
+
+/** The feed does not say who is a moderator, so there the server has the last word. */
+function suspendableAuthor({ author, authorRecord }: SeenItem, moderator: Profile): Member | null {
+  if (author.id === null || author.id === moderator.id) return null;
+  const role = authorRecord?.role ?? (author.isMonastery ? "editor" : "listener");
+  return maySuspend(moderator.role, role) ? { ...author, id: author.id } : null;
+}
+
+/** What a moderator finds in the menu of a post or a comment. Anyone else finds nothing. */
+export function useModeratorActions(item: SeenItem): SheetAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const canAct = useCanRespond();
+  const decisions = useDecisionActions(item);
+  const liftSuspension = useLiftSuspension();
+  if (!profile || !isModerator(profile) || !canAct) return [];
+
+  const actions: SheetAction[] = decisions.map(({ action: _action, ...row }) => row);
+  const member = suspendableAuthor(item, profile);
+  if (member) {
+    actions.push({
+      label: t("suspensions.suspendMember", { name: member.displayName }),
+      icon: ACTION_ICONS.suspend,
+      onPress: () => navigation.navigate("Suspend", { member }),
+    });
+  }
+  if (member && item.authorRecord?.suspendedUntil) {
+    actions.push({
+      label: t("suspensions.lift"),
+      icon: ACTION_ICONS.lift_suspension,
+      onPress: () => liftSuspension(member),
+    });
+  }
+  return actions;
+}

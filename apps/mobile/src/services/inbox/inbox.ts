@@ -1,0 +1,41 @@
+import type { InboxEntry } from "@savana/core";
+import { fetchUnreadCount, markInboxRead } from "../api/inboxApi";
+import type { CommunityCache } from "../community/communityCache";
+import type { Foundation } from "../foundation";
+import { inboxKeys } from "./queryKeys";
+
+export class Inbox {
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly cache: CommunityCache,
+  ) {}
+
+  /** News also reaches an inbox that was left open. A closed one fetches nothing. */
+  async countUnread(): Promise<number> {
+    const { api, owner } = this.foundation;
+    const count = owner.isGuest ? 0 : await fetchUnreadCount(api);
+    if (count > 0) this.cache.refresh(inboxKeys.entries);
+    return count;
+  }
+
+  checkForNews(): void {
+    this.cache.refresh(inboxKeys.unreadCount);
+  }
+
+  /** Clears the dot. The entries keep their marks for this visit, to show which are new. */
+  async markRead(upToId: number): Promise<void> {
+    try {
+      await markInboxRead(this.foundation.api, upToId);
+      this.checkForNews();
+    } catch {
+      // The dot stays, and the next visit tries again.
+    }
+  }
+
+  endVisit(): void {
+    this.cache.changeLists<InboxEntry>(inboxKeys.entries, (entries) =>
+      entries.map((entry) => ({ ...entry, isRead: true })),
+    );
+    this.cache.refreshWhenNextShown(inboxKeys.entries);
+  }
+}

@@ -1,0 +1,5 @@
+export const inboxKeys = {
+  all: ["inbox"],
+  entries: ["inbox", "entries"],
+  unreadCount: ["inbox", "unreadCount"],
+};
