@@ -1,6 +1,12 @@
 import { type BrowserContext, test as base } from "@playwright/test";
 import { type Stack, startThrowawayStack } from "../../dev/throwawayStack";
+import { signedInStorage } from "./member";
 import { Phone, type PhoneOptions } from "./phone";
+
+interface OpenPhoneOptions extends Partial<PhoneOptions> {
+  /** An e-mail address. The app opens signed in to it, which is quicker than its screens. */
+  signedInAs?: string;
+}
 
 interface Fixtures {
   /** Set it to false with `test.use` for a server that has published nothing. */
@@ -8,7 +14,7 @@ interface Fixtures {
   /** A real server for this test alone. */
   stack: Stack;
   /** Installs the app on another phone, and opens it. */
-  openPhone(options?: Partial<PhoneOptions>): Promise<Phone>;
+  openPhone(options?: OpenPhoneOptions): Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -25,10 +31,15 @@ export const test = base.extend<Fixtures>({
 
   openPhone: async ({ browser, stack }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async (options) => {
-      const context = await browser.newContext();
-      contexts.push(context);
+    await provide(async ({ signedInAs, ...options } = {}) => {
       const addresses = { apiUrl: stack.apiUrl, previewUrl: process.env.PREVIEW_URL ?? "" };
+      const origins = [];
+      if (signedInAs) {
+        const localStorage = await signedInStorage(stack, signedInAs, options.language);
+        origins.push({ origin: addresses.previewUrl, localStorage });
+      }
+      const context = await browser.newContext({ storageState: { cookies: [], origins } });
+      contexts.push(context);
       return Phone.install(await context.newPage(), { ...addresses, ...options });
     });
     await Promise.all(contexts.map((context) => context.close()));
