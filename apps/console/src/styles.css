@@ -43,20 +43,32 @@
   }
 
   .reader :is(h1, h2, h3, h4, h5, h6) {
-    @apply font-display text-heading font-bold;
+    @apply font-bold leading-[1.4];
   }
 
-  .reader p {
+  .reader h1 {
+    @apply text-[1.3em];
+  }
+
+  .reader h2 {
+    @apply text-[1.15em];
+  }
+
+  .reader h3 {
+    @apply text-[1.05em];
+  }
+
+  .reader :is(p, li:not(:has(p, ul, ol))) {
     @apply whitespace-pre-line;
   }
 
   /* A hard break is followed by a line end, which pre-line has broken at already. */
-  .reader p br {
+  .reader :is(p, li:not(:has(p, ul, ol))) br {
     @apply hidden;
   }
 
   .reader blockquote {
-    @apply border-l-4 border-progress pl-4;
+    @apply border-l-4 border-progress pl-4 [&>*+*]:mt-4;
   }
 
   .reader ul {
@@ -68,6 +80,26 @@
   }
 
   .reader pre {
-    @apply whitespace-pre-wrap;
+    @apply whitespace-pre-wrap rounded-thumbnail p-3;
+  }
+
+  .reader code {
+    @apply font-reading;
+  }
+
+  .reader :is(pre, thead, :not(pre) > code) {
+    @apply bg-sepiaInk/[0.07];
+  }
+
+  .reader table {
+    @apply w-full;
+  }
+
+  .reader :is(th, td) {
+    @apply min-w-[7.5em] border-b border-sepiaInk/15 p-2 !text-left align-top;
+  }
+
+  .reader hr {
+    @apply mx-auto my-6 w-[72px] border-progress;
   }
 }

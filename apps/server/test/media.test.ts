@@ -66,6 +66,12 @@ test("sends the whole file when If-Range names another version", async () => {
   expect(await bytesOf(await fetch(await addAudio(), { headers }))).toEqual(audio);
 });
 
+test("compresses a whole book", async () => {
+  const { key } = await storeMedia(settings.mediaDirectory, "json", "a".repeat(9000));
+  await insertItem(database, { kind: "book", mediaKey: key });
+  expect((await fetch(`${url}/media/${key}`)).headers.get("content-encoding")).toBe("gzip");
+});
+
 test("never compresses a range of a book, so that its parts can be joined", async () => {
   const { key } = await storeMedia(settings.mediaDirectory, "json", "a".repeat(9000));
   await insertItem(database, { kind: "book", mediaKey: key });

@@ -10,6 +10,7 @@ export * from "./editor";
 export * from "./playback";
 export * from "./practice";
 export * from "./quotes";
+export * from "./reading";
 export * from "./search/matching";
 export * from "./search/searchKey";
 export * from "./sync";

@@ -1,19 +1,11 @@
 import { mdiChevronLeft, mdiChevronRight } from "@mdi/js";
-import { hasSinhalaLetters, inLanguage } from "@savana/core";
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { inLanguage } from "@savana/core";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import Markdown, { type Components } from "react-markdown";
 import { splitForPreview } from "../../services/items/markdown";
 import { IconButton } from "../common/Button";
 import type { PreviewProps } from "./PhonePreview";
-
-const SteadyMarkdown = memo(Markdown);
-
-// As in the app, no picture is fetched. A link must not lead the editor away from their work.
-const COMPONENTS: Components = {
-  img: () => null,
-  a: ({ children }) => <span className="text-accentText underline">{children}</span>,
-};
+import { PreviewBlock } from "./PreviewBlock";
 
 export function ReaderPreview({ item, language }: PreviewProps): ReactElement {
   const { t } = useTranslation();
@@ -21,19 +13,18 @@ export function ReaderPreview({ item, language }: PreviewProps): ReactElement {
   const parts = useMemo(() => splitForPreview(body), [body]);
   const [wantedPart, setWantedPart] = useState(1);
   const part = Math.min(wantedPart, parts.length);
-  const text = parts[part - 1] ?? "";
 
   return (
     <div className="flex min-h-0 grow flex-col bg-sepiaPage text-sepiaInk">
       <p className="shrink-0 truncate px-gutter py-4 text-center font-semibold">
         {inLanguage(item, "title", language)}
       </p>
-      <div
-        key={part}
-        lang={hasSinhalaLetters(text) ? "si" : "en"}
-        className="reader grow overflow-y-auto px-gutter pb-gutter"
-      >
-        <SteadyMarkdown components={COMPONENTS}>{text}</SteadyMarkdown>
+      <div key={part} className="grow overflow-y-auto px-gutter pb-gutter">
+        {parts[part - 1]?.map(({ markdown, isCutShort }, index) => (
+          <div key={index} className={isCutShort ? "" : "mb-4"}>
+            <PreviewBlock markdown={markdown} />
+          </div>
+        ))}
       </div>
       {parts.length > 1 && (
         <div className="flex items-center justify-between border-t border-sepiaInk/10 px-2 text-secondary">

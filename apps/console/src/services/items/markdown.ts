@@ -1,3 +1,5 @@
+import { splitIntoBlocks, type TextBlock } from "@savana/core";
+
 const PREVIEW_CHARACTERS = 6000;
 
 export type Mark = "heading" | "bold" | "italic" | "quote" | "list";
@@ -36,14 +38,12 @@ export function applyMark(mark: Mark, body: string, start: number, end: number):
   return { start: lineStart, end: lineEnd, text: toggled.join("\n") };
 }
 
-/** Cuts a text between paragraphs, so that the preview draws one part of a long book at a time. */
-export function splitForPreview(body: string): string[] {
-  const parts: string[] = [];
-  for (let start = 0; start < body.length;) {
-    const gap = body.indexOf("\n\n", start + PREVIEW_CHARACTERS);
-    const end = gap === -1 ? body.length : gap;
-    parts.push(body.slice(start, end));
-    start = end;
+/** Groups the app's own blocks, so that the preview draws one part of a long book at a time. */
+export function splitForPreview(body: string): TextBlock[][] {
+  const parts: TextBlock[][] = [];
+  for (const block of splitIntoBlocks(body)) {
+    if (block.start >= parts.length * PREVIEW_CHARACTERS) parts.push([]);
+    parts.at(-1)?.push(block);
   }
   return parts;
 }

@@ -10,9 +10,12 @@ import { type ReactNode, use, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors } from "../../constants/colors";
 import { useServices } from "../../hooks/useServices";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+
+const SHEET_SHADOW = { boxShadow: `0 -4px 16px ${colors.ink}24` };
 
 // The library's own parts carry English labels for screen readers. Ours have the Close button.
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -27,8 +30,12 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+function ClearBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} style={[style, { backgroundColor: "transparent" }]} />;
+}
+
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={style} className="rounded-t-sheet bg-surface" />;
+  return <View style={[style, SHEET_SHADOW]} className="rounded-t-sheet bg-surface" />;
 }
 
 function Handle(): ReactNode {
@@ -37,6 +44,8 @@ function Handle(): ReactNode {
 
 interface SheetProps {
   title: string;
+  /** Does not dim the page, for a sheet whose choices show on it. */
+  leavesPageClear?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -45,7 +54,7 @@ interface SheetProps {
  * A bottom sheet, open for as long as it is rendered. It has no side padding of its own. Put
  * typing on a screen and not in a sheet, where the keyboard leaves too little room.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, leavesPageClear, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { device, overlays } = useServices();
   const insets = useSafeAreaInsets();
@@ -74,7 +83,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       accessibilityLabel={title}
       stackBehavior="push"
       topInset={insets.top + 16}
-      backdropComponent={Backdrop}
+      backdropComponent={leavesPageClear ? ClearBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >

@@ -1,5 +1,19 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useTextsUnderWay } from "../../hooks/reader/useTextsUnderWay";
+import { SectionHeading } from "../common/SectionHeading";
+import { ItemRow } from "../library/ItemRow";
 
 export function ContinueReading(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const items = useTextsUnderWay();
+  if (items.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={t("reader.continueReading")} />
+      {items.map((item) => (
+        <ItemRow key={item.id} item={item} />
+      ))}
+    </>
+  );
 }

@@ -1,7 +1,8 @@
 import type { ContentItem, ContentSummary } from "@savana/core";
-import { type QueryClient, useQuery } from "@tanstack/react-query";
+import { type QueryClient, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { ApiError, hasStatus } from "../../services/api/apiError";
 import { fetchContentItem } from "../../services/api/contentApi";
+import type { Services } from "../../services/services";
 import { useDownloads } from "../downloads/useDownloads";
 import type { Pages } from "../usePagedQuery";
 import { useServices } from "../useServices";
@@ -25,11 +26,13 @@ function dropFromLists(queryClient: QueryClient, itemId: string): void {
   });
 }
 
-/** A downloaded item is answered from its copy, whatever the server says. */
-export function useContentItem(itemId: string): ContentItemResult {
-  const { api, downloads, playback, queryClient, savedQueries } = useServices();
-  const downloaded = useDownloads(() => downloads.keptItem(itemId));
-  const { data, error, refetch } = useQuery({
+/** Its data is null for an item that is not published. */
+export function contentItemQuery(
+  services: Services,
+  itemId: string,
+): UseQueryOptions<ContentItem | null> {
+  const { api, downloads, playback, queryClient, savedQueries } = services;
+  return {
     ...savedQueries.options<ContentItem | null>(["content", "item", itemId]),
     queryFn: async () => {
       try {
@@ -45,7 +48,13 @@ export function useContentItem(itemId: string): ContentItemResult {
         return null;
       }
     },
-  });
+  };
+}
+
+/** A downloaded item is answered from its copy, whatever the server says. */
+export function useContentItem(itemId: string): ContentItemResult {
+  const downloaded = useDownloads((downloads) => downloads.keptItem(itemId));
+  const { data, error, refetch } = useQuery(contentItemQuery(useServices(), itemId));
 
   if (downloaded) return { data: downloaded, error: null, refetch };
   return data === null ? { data: undefined, error: WITHDRAWN, refetch } : { data, error, refetch };

@@ -1,0 +1,52 @@
+import { type ContentItem, inLanguage, type ReadingText } from "@savana/core";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useReaderLook } from "../../hooks/reader/useReaderLook";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useServices } from "../../hooks/useServices";
+import { IconButton } from "../common/IconButton";
+import { PageHeader } from "../common/PageHeader";
+import { Text } from "../common/Text";
+import { DownloadIconButton } from "../downloads/DownloadIconButton";
+import { Contents } from "./Contents";
+import { ReaderFooter } from "./ReaderFooter";
+import { SpotOfferBar } from "./SpotOfferBar";
+import { TextPages } from "./TextPages";
+
+export function OpenText({ item, text }: { item: ContentItem; text: ReadingText }): ReactNode {
+  const { t } = useTranslation();
+  const { reading } = useServices();
+  const language = useLanguage();
+  const { ink, quiet } = useReaderLook();
+  const [isInContents, setIsInContents] = useState(false);
+  const bookmark = useMemo(() => reading.bookmarkIn(item.id, text), [item.id, reading, text]);
+  useEffect(() => bookmark.open(), [bookmark]);
+
+  return (
+    <View className="flex-1">
+      <View aria-hidden={isInContents} collapsable={false} className="flex-1">
+        <PageHeader title={inLanguage(item, "title", language)} tone={ink}>
+          <DownloadIconButton item={item} tone={ink} />
+          {text.headings.length > 1 && (
+            <IconButton
+              icon="format-list-bulleted"
+              tone={ink}
+              label={t("reader.contents")}
+              onPress={() => setIsInContents(true)}
+            />
+          )}
+        </PageHeader>
+        {text.language !== language && (
+          <Text variant="caption" tone={quiet} className="px-6 pb-2 text-center">
+            {t(`reader.onlyIn.${text.language}`)}
+          </Text>
+        )}
+        <TextPages item={item} bookmark={bookmark} />
+        <SpotOfferBar bookmark={bookmark} />
+        <ReaderFooter bookmark={bookmark} />
+      </View>
+      {isInContents && <Contents bookmark={bookmark} onClose={() => setIsInContents(false)} />}
+    </View>
+  );
+}

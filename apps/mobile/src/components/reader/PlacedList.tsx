@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from "react";
+import { type NativeScrollEvent, View } from "react-native";
+
+const ROWS_AT_A_TIME = 40;
+// Rounding moves a list by less than this, and a reader by more.
+const SLACK = 4;
+
+/** A point in a list: a row, and how far down that row. */
+export interface ListPoint {
+  index: number;
+  fraction: number;
+}
+
+interface PlacedListProps<Row> {
+  label: string;
+  rows: Row[];
+  /** What to put at the top. It is read once: give the list a new `key` to move it. */
+  opensAt: ListPoint;
+  renderRow(row: Row, index: number): ReactElement;
+  /** Tells what is at the top after the reader has scrolled, and never after the list's own moves. */
+  onScroll?(top: ListPoint, distanceToEnd: number): void;
+}
+
+/**
+ * A list of any length that opens at an exact point. FlashList guesses the height of every row that
+ * it has not drawn, and misses across thousands of them. So it is given only the rows around the
+ * point, and more as either end comes near.
+ */
+export function PlacedList<Row>({
+  label,
+  rows,
+  opensAt,
+  renderRow,
+  onScroll,
+}: PlacedListProps<Row>): ReactNode {
+  const list = useRef<FlashListRef<Row>>(null);
+  const hasScrolled = useRef(false);
+  const [opening] = useState(opensAt);
+  const [isPlaced, setIsPlaced] = useState(opening.index === 0 && opening.fraction === 0);
+  const [first, setFirst] = useState(Math.max(opening.index - ROWS_AT_A_TIME, 0));
+  const [end, setEnd] = useState(opening.index + ROWS_AT_A_TIME);
+  const givenRows = useMemo(() => rows.slice(first, end), [end, first, rows]);
+
+  function openingOffset(view: FlashListRef<Row>): number {
+    const { y = 0, height = 0 } = view.getLayout(opening.index - first) ?? {};
+    const furthest = view.getChildContainerDimensions().height - view.getWindowSize().height;
+    return Math.max(Math.min(y + height * opening.fraction, furthest), 0);
+  }
+
+  async function goToOpening(): Promise<void> {
+    if (isPlaced) return;
+    // That point of the row meets the same point of the window, and then moves up to its top.
+    await list.current?.scrollToIndex({
+      index: opening.index - first,
+      viewPosition: opening.fraction,
+      viewOffset: opening.fraction * list.current.getWindowSize().height,
+      animated: false,
+    });
+    // A phone stops short if the rows just measured had not yet made its content any longer.
+    if (!hasScrolled.current) {
+      list.current?.scrollToOffset({ offset: openingOffset(list.current), animated: false });
+    }
+    setIsPlaced(true);
+  }
+
+  function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const view = list.current;
+    if (!view) return;
+    const isAtOpening = Math.abs(contentOffset.y - openingOffset(view)) < SLACK;
+    if (isAtOpening && !hasScrolled.current) return setIsPlaced(true);
+    if (!isPlaced) return;
+
+    hasScrolled.current = true;
+    const index = Math.max(view.getFirstVisibleIndex(), 0);
+    const { y = 0, height = 1 } = view.getLayout(index) ?? {};
+    const fraction = Math.min(Math.max((contentOffset.y - y) / height, 0), 1);
+    const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    onScroll?.({ index: first + index, fraction }, end < rows.length ? Infinity : below);
+  }
+
+  return (
+    <View style={{ flex: 1, opacity: isPlaced ? 1 : 0 }}>
+      <FlashList
+        ref={list}
+        aria-label={label}
+        aria-busy={!isPlaced}
+        data={givenRows}
+        keyExtractor={(_row, index) => String(first + index)}
+        renderItem={({ item, index }) => renderRow(item, first + index)}
+        // The bar would measure the rows given so far, and not the whole.
+        showsVerticalScrollIndicator={false}
+        // On iOS a stray tap on the clock would throw the place away.
+        scrollsToTop={false}
+        scrollEventThrottle={16}
+        onLoad={() => void goToOpening()}
+        onScroll={({ nativeEvent }) => follow(nativeEvent)}
+        onStartReached={isPlaced ? () => setFirst(Math.max(first - ROWS_AT_A_TIME, 0)) : undefined}
+        onStartReachedThreshold={1}
+        onEndReached={() => setEnd(Math.min(end + ROWS_AT_A_TIME, rows.length))}
+        onEndReachedThreshold={2}
+      />
+    </View>
+  );
+}

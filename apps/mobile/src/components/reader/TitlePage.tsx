@@ -1,0 +1,35 @@
+import { type ContentItem, inLanguage } from "@savana/core";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useReaderLook } from "../../hooks/reader/useReaderLook";
+import { useLanguage } from "../../hooks/useLanguage";
+import { Text } from "../common/Text";
+import { Cover } from "../library/Cover";
+
+export function TitlePage({ item }: { item: ContentItem }): ReactNode {
+  const language = useLanguage();
+  const { ink, quiet, ruleColor } = useReaderLook();
+  const description = inLanguage(item, "description", language);
+  return (
+    <View className="mb-5 gap-3 border-b pb-5 pt-2" style={{ borderColor: ruleColor }}>
+      <View className="flex-row items-center gap-4">
+        <Cover item={item} className="h-20 w-20 rounded-control" />
+        <View className="flex-1">
+          <Text variant="heading" tone={ink}>
+            {inLanguage(item, "title", language)}
+          </Text>
+          {item.speaker !== "" && (
+            <Text variant="secondary" tone={quiet}>
+              {inLanguage(item, "speaker", language)}
+            </Text>
+          )}
+        </View>
+      </View>
+      {description !== "" && (
+        <Text variant="secondary" tone={quiet}>
+          {description}
+        </Text>
+      )}
+    </View>
+  );
+}

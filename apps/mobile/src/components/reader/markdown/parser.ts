@@ -1,0 +1,36 @@
+import { MarkdownIt } from "react-native-markdown-display";
+
+interface Token {
+  type: string;
+  content: string;
+  children: Token[] | null;
+}
+
+function wordsOf(token: Token): string {
+  if (token.type === "softbreak") return " ";
+  return token.children ? token.children.map(wordsOf).join("") : token.content;
+}
+
+/** The library would fetch a picture, and it loses the emphasis that runs across a hard break. */
+function keepToText({ tokens }: { tokens: Token[] }): void {
+  for (const token of tokens.flatMap((block) => block.children ?? [])) {
+    if (token.type === "hardbreak") token.type = "softbreak";
+    if (token.type === "image") {
+      Object.assign(token, { type: "text", content: wordsOf(token), children: null });
+    }
+  }
+}
+
+// An indent is far likelier to be a verse than code, and a block cannot see another's references.
+export const parser = MarkdownIt({ html: false, linkify: true }).disable(["code", "reference"]);
+parser.core.ruler.push("keepToText", keepToText);
+// Otherwise a missing space after a full stop can make a link of two words.
+parser.linkify.set({ fuzzyLink: false });
+// The link rule decides what opens. Refused here, a link would show its brackets and address.
+parser.validateLink = () => true;
+
+/** A heading's words without their signs. */
+export function plainText(markdown: string): string {
+  const tokens: Token[] = parser.parse(markdown, {});
+  return tokens.map(wordsOf).join("");
+}

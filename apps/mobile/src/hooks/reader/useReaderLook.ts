@@ -1,0 +1,15 @@
+import { useMemo } from "react";
+import { colors } from "../../constants/colors";
+import { READER_THEMES, type ReaderLook } from "../../constants/readerLook";
+import { useServices } from "../useServices";
+import { useStoredValue } from "../useStored";
+
+export function useReaderLook(): ReaderLook {
+  const { reading } = useServices();
+  const fontSize = useStoredValue(reading.fontSize);
+  const theme = READER_THEMES[useStoredValue(reading.theme)];
+  return useMemo(() => {
+    const ink = colors[theme.ink];
+    return { ...theme, fontSize, fillColor: `${ink}12`, ruleColor: `${ink}29` };
+  }, [fontSize, theme]);
+}

@@ -1,0 +1,46 @@
+import { type BookFile, type ContentItem, type ReadingText, toReadingText } from "@savana/core";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { useMemo, useState } from "react";
+import { useContentItem } from "../library/useContentItem";
+import { useLanguage } from "../useLanguage";
+import { useServices } from "../useServices";
+
+interface ReadingTextResult {
+  item: ContentItem | undefined;
+  text: ReadingText | undefined;
+  error: Error | null;
+  retry(): void;
+}
+
+export function useReadingText(itemId: string): ReadingTextResult {
+  const { reading } = useServices();
+  const language = useLanguage();
+  const { data: item, error, refetch } = useContentItem(itemId);
+  const isBook = item?.kind === "book";
+  const book = useQuery<BookFile>({
+    queryKey: ["content", "book", item?.mediaKey],
+    queryFn: isBook ? ({ signal }) => reading.loadBook(item, signal) : skipToken,
+    // A key's bytes never change, so only a failure is worth asking about again.
+    staleTime: ({ state }) => (state.data ? "static" : 0),
+  });
+
+  // When an editor replaces an open book, the old text stays until the new one has arrived.
+  const [bookFile, setBookFile] = useState(book.data);
+  if (book.data && book.data !== bookFile) setBookFile(book.data);
+
+  const { bodySi, bodyEn } = (isBook ? bookFile : item) ?? {};
+  const text = useMemo(() => {
+    if (bodySi === undefined || bodyEn === undefined) return undefined;
+    return toReadingText({ bodySi, bodyEn }, language);
+  }, [bodyEn, bodySi, language]);
+
+  return {
+    item,
+    text,
+    error: item ? book.error : error,
+    retry() {
+      void refetch();
+      if (isBook) void book.refetch();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from "./blocks";
+export * from "./links";
+export * from "./place";
+export * from "./readingText";
