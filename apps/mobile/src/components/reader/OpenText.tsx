@@ -8,7 +8,6 @@ import { useServices } from "../../hooks/useServices";
 import { IconButton } from "../common/IconButton";
 import { PageHeader } from "../common/PageHeader";
 import { Text } from "../common/Text";
-import { DownloadIconButton } from "../downloads/DownloadIconButton";
 import { Contents } from "./Contents";
 import { ReaderFooter } from "./ReaderFooter";
 import { SpotOfferBar } from "./SpotOfferBar";
@@ -18,7 +17,7 @@ export function OpenText({ item, text }: { item: ContentItem; text: ReadingText 
   const { t } = useTranslation();
   const { reading } = useServices();
   const language = useLanguage();
-  const { ink, quiet } = useReaderLook();
+  const { ink, quiet, fillColor } = useReaderLook();
   const [isInContents, setIsInContents] = useState(false);
   const bookmark = useMemo(() => reading.bookmarkIn(item.id, text), [item.id, reading, text]);
   useEffect(() => bookmark.open(), [bookmark]);
@@ -27,7 +26,6 @@ export function OpenText({ item, text }: { item: ContentItem; text: ReadingText 
     <View className="flex-1">
       <View aria-hidden={isInContents} collapsable={false} className="flex-1">
         <PageHeader title={inLanguage(item, "title", language)} tone={ink}>
-          <DownloadIconButton item={item} tone={ink} />
           {text.headings.length > 1 && (
             <IconButton
               icon="format-list-bulleted"
@@ -42,9 +40,10 @@ export function OpenText({ item, text }: { item: ContentItem; text: ReadingText 
             {t(`reader.onlyIn.${text.language}`)}
           </Text>
         )}
+        <View className="h-px" style={{ backgroundColor: fillColor }} />
         <TextPages item={item} bookmark={bookmark} />
         <SpotOfferBar bookmark={bookmark} />
-        <ReaderFooter bookmark={bookmark} />
+        <ReaderFooter item={item} bookmark={bookmark} />
       </View>
       {isInContents && <Contents bookmark={bookmark} onClose={() => setIsInContents(false)} />}
     </View>

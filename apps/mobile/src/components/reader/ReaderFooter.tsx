@@ -1,4 +1,4 @@
-import { indexAtOffset, percentRead } from "@savana/core";
+import { type ContentItem, indexAtOffset, percentRead } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,11 +7,18 @@ import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import type { Bookmark } from "../../services/reading/bookmark";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
+import { DownloadIconButton } from "../downloads/DownloadIconButton";
 import { AppearanceSheet } from "./AppearanceSheet";
 import { plainText } from "./markdown/parser";
 
-/** The chapter, the progress, and the way to the font size and the colours. */
-export function ReaderFooter({ bookmark }: { bookmark: Bookmark }): ReactNode {
+/** The chapter, the progress, the download, and the way to the font size and the colours. */
+export function ReaderFooter({
+  item,
+  bookmark,
+}: {
+  item: ContentItem;
+  bookmark: Bookmark;
+}): ReactNode {
   const { t } = useTranslation();
   const { ink, quiet, ruleColor } = useReaderLook();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -26,13 +33,19 @@ export function ReaderFooter({ bookmark }: { bookmark: Bookmark }): ReactNode {
       <View aria-hidden className="h-0.5" style={{ backgroundColor: ruleColor }}>
         <View className="h-full bg-progress" style={{ width: `${percent}%` }} />
       </View>
-      <View className="flex-row items-center gap-2 pl-6 pr-2">
+      <View className="flex-row items-center pl-6 pr-2">
         <Text variant="secondary" tone={quiet} numberOfLines={1} className="flex-1">
           {heading && plainText(heading.markdown)}
         </Text>
-        <Text variant="secondary" tone={quiet} aria-label={t("reader.percentRead", { percent })}>
+        <Text
+          variant="secondary"
+          tone={quiet}
+          className="px-2"
+          aria-label={t("reader.percentRead", { percent })}
+        >
           {`${percent}%`}
         </Text>
+        <DownloadIconButton item={item} tone={ink} />
         <IconButton
           icon="format-size"
           tone={ink}

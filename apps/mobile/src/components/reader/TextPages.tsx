@@ -23,6 +23,13 @@ function toOffset(blocks: TextBlock[], { index, fraction }: ListPoint): number {
   return Math.floor(start + fraction * (end - start));
 }
 
+/** In multiples of the font size. It lies in the lower row, so that a place in it points onward. */
+function spaceBetween(above: TextBlock | undefined, block: TextBlock): number {
+  if (above?.isCutShort) return block.kind === "list" ? 0.5 : 0;
+  if (above?.kind === "heading") return 0.6;
+  return block.kind === "heading" ? 1.6 : 1.2;
+}
+
 /** The text itself. Whenever its lines would break differently, it is laid out anew from the spot. */
 export function TextPages({
   item,
@@ -51,7 +58,11 @@ export function TextPages({
       renderRow={(block, index) => (
         <View className="w-full max-w-2xl self-center px-6">
           {index === 0 && <TitlePage item={item} />}
-          <MarkdownBlock block={block} />
+          <View
+            style={{ paddingTop: Math.round(fontSize * spaceBetween(blocks[index - 1], block)) }}
+          >
+            <MarkdownBlock markdown={block.markdown} />
+          </View>
           {index === blocks.length - 1 && (
             <View className="items-center pt-4" style={{ height: END_MARK_HEIGHT }}>
               <Icon name="spa-outline" tone="accentIcon" label={t("reader.end")} />

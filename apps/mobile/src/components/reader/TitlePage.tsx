@@ -11,7 +11,7 @@ export function TitlePage({ item }: { item: ContentItem }): ReactNode {
   const { ink, quiet, ruleColor } = useReaderLook();
   const description = inLanguage(item, "description", language);
   return (
-    <View className="mb-5 gap-3 border-b pb-5 pt-2" style={{ borderColor: ruleColor }}>
+    <View className="gap-3 border-b py-5" style={{ borderColor: ruleColor }}>
       <View className="flex-row items-center gap-4">
         <Cover item={item} className="h-20 w-20 rounded-control" />
         <View className="flex-1">

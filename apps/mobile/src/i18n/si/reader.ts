@@ -17,7 +17,7 @@ export const reader: typeof english.reader = {
     en: "මෙය ඇත්තේ ඉංග්‍රීසියෙන් පමණි.",
   },
   offers: {
-    jump: "කියවමින් සිටි තැනට ආපසු ({{percent}}%)",
+    jump: "කියවමින් සිටි තැනට ({{percent}}%)",
     otherPhone: "අනෙක් දුරකථනයේ නැවතුණු තැනට ({{percent}}%)",
   },
   cannotOpenLink: "එම සබැඳිය විවෘත කළ හැකි යෙදුමක් මෙම දුරකථනයේ නැත.",
