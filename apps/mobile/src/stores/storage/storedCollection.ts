@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { Signal } from "../signal";
 
 export type StoredEntry = [key: string, json: string];
 
@@ -21,17 +22,22 @@ export interface CollectionOptions<Value> {
   isHistory?: boolean;
 }
 
+/** The records that changed. A new one is only in `after`, and a removed one only in `before`. */
+export interface Change<Value> {
+  before: Value[];
+  after: Value[];
+}
+
 /**
  * Records that are read from memory and written through to the phone, each under a key of its own.
  * One that cannot be read back therefore costs none of the others.
  */
 export class StoredCollection<Value> {
-  private values: ReadonlyMap<string, Value> = new Map();
-  // Its state is read from `values`, so that every collection can change owner before any announces.
-  readonly store: StoreApi<ReadonlyMap<string, Value>> = {
-    ...createStore(() => this.values),
-    getState: () => this.values,
-  };
+  private readonly values = new Map<string, Value>();
+  /** What each key that has changed held when listeners were last told. */
+  private readonly lastAnnounced = new Map<string, Value | undefined>();
+  readonly changed = new Signal<Change<Value>>();
+  readonly store: StoreApi<ReadonlyMap<string, Value>> = createStore(() => new Map());
 
   constructor(
     private readonly form: StoredForm<Value>,
@@ -58,21 +64,28 @@ export class StoredCollection<Value> {
 
   remove(keys: string[]): void {
     if (keys.length === 0) return;
-    const next = new Map(this.values);
-    for (const key of keys) next.delete(key);
-    this.values = next;
+    for (const key of keys) this.hold(key, undefined);
     this.writer.erase(keys);
     this.announce();
   }
 
-  /** Tells the store's listeners, if anything has changed since they were last told. */
+  /** Tells listeners, if anything has changed since they were last told. */
   announce(): void {
-    this.store.setState(this.values, true);
+    if (this.lastAnnounced.size === 0) return;
+    const before = Array.from(this.lastAnnounced.values());
+    const after = Array.from(this.lastAnnounced.keys(), (key) => this.get(key));
+    this.lastAnnounced.clear();
+    this.changed.send({
+      before: before.filter((value) => value !== undefined),
+      after: after.filter((value) => value !== undefined),
+    });
+    this.store.setState(new Map(this.values), true);
   }
 
   /** Replaces what is in memory with what was read from the phone. */
   restore(entries: StoredEntry[]): void {
-    this.values = this.parse(entries);
+    for (const key of Array.from(this.values.keys())) this.hold(key, undefined);
+    this.fillIn(this.parse(entries));
   }
 
   /** Restores an account's records, and merges the guest's, which were in memory, into them. */
@@ -90,7 +103,7 @@ export class StoredCollection<Value> {
 
   /** Adds records that were read late. One that was written meanwhile is newer, and stays. */
   fillIn(older: Iterable<[string, Value]>): void {
-    this.values = new Map([...older, ...this.values]);
+    for (const [key, value] of older) if (!this.values.has(key)) this.hold(key, value);
   }
 
   parse(entries: StoredEntry[]): Map<string, Value> {
@@ -107,9 +120,13 @@ export class StoredCollection<Value> {
 
   private write(entries: [key: string, value: Value][]): void {
     if (entries.length === 0) return;
-    const next = new Map(this.values);
-    for (const [key, value] of entries) next.set(key, value);
-    this.values = next;
+    for (const [key, value] of entries) this.hold(key, value);
     this.writer.write(entries.map(([key, value]) => [key, JSON.stringify(this.form.pack(value))]));
+  }
+
+  private hold(key: string, value: Value | undefined): void {
+    if (!this.lastAnnounced.has(key)) this.lastAnnounced.set(key, this.get(key));
+    if (value === undefined) this.values.delete(key);
+    else this.values.set(key, value);
   }
 }
