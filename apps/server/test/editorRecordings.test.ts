@@ -146,14 +146,16 @@ describe.skipIf(SKIP_FFMPEG)("with real ffmpeg", () => {
     expect(requests).toBe(0);
   });
 
-  test("says that ffmpeg is missing, and Retry works once it is there", async () => {
+  test("says that ffmpeg is missing, and one Retry converts the whole batch once it is there", async () => {
     vi.stubEnv("PATH", settings.mediaDirectory);
-    const failed = await convert(toneWav(1));
+    const batch = [await convert(toneWav(1)), await convert(toneWav(1))];
     vi.unstubAllEnvs();
-    await editor.post(`/editor/content/${failed.id}/retry`);
+    await editor.post(`/editor/content/${batch[0].id}/retry`);
 
-    expect(failed.recording.failure).toBe("ffmpeg_missing");
-    expect((await afterConversion(failed.id)).recording.state).toBe("ready");
+    for (const failed of batch) {
+      expect(failed.recording.failure).toBe("ffmpeg_missing");
+      expect((await afterConversion(failed.id)).recording.state).toBe("ready");
+    }
   });
 
   test("gives a published talk's new audio a new key, and keeps both originals", async () => {

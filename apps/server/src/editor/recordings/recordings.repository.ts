@@ -66,10 +66,11 @@ export class RecordingsRepository {
     );
   }
 
-  reopenFailed(sql: Sql, itemId: string): Promise<StoredRecording | undefined> {
-    return sql.firstRow(
+  /** A missing ffmpeg fails a whole batch of uploads, so one retry takes them all up. */
+  reopenFailed(sql: Sql, itemId: string): Promise<StoredRecording[]> {
+    return sql.rows(
       `UPDATE recordings SET state = 'converting', failure = NULL
-       WHERE item_id = $1 AND state = 'failed' RETURNING ${COLUMNS}`,
+       WHERE state = 'failed' AND (item_id = $1 OR failure = 'ffmpeg_missing') RETURNING ${COLUMNS}`,
       [itemId],
     );
   }

@@ -45,8 +45,9 @@ export class RecordingsService {
 
   async retry(itemId: string): Promise<EditorItem> {
     await this.database.transaction(async (sql) => {
-      const recording = await this.repository.reopenFailed(sql, itemId);
-      if (recording) await this.conversions.enqueue(sql, recording);
+      for (const recording of await this.repository.reopenFailed(sql, itemId)) {
+        await this.conversions.enqueue(sql, recording);
+      }
     });
     this.conversions.wake();
     return this.items.item(itemId);
