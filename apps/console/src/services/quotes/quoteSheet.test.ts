@@ -23,6 +23,7 @@ test.each([
   ["Sinhala headings", `දිනය,සිංහල,ඉංග්‍රීසි,මූලාශ්‍රය\n${ROW}`],
   ["the API's names as headings", `showOn,textSi,textEn,source\n${ROW}`],
   ["an extra column", `No.,${HEADINGS}\n1,${ROW}`],
+  ["another column of dates", `Date added,${HEADINGS}\n2026-12-01,${ROW}`],
   [
     "semicolons",
     "sep=;\nDATE;SINHALA;ENGLISH;SOURCE\n2027-02-03;සිත පෙරටු වේ.;Mind leads, always.;Dhp 1",
@@ -48,6 +49,24 @@ test.each([
   "46421",
 ])("reads %s as 3 February 2027", async (date) => {
   expect(daysOf(await check(sheetDated(date)))).toEqual(["2027-02-03"]);
+});
+
+test.each([
+  ["2027 අප්රේල් 3", "2027-04-03"],
+  ["2027 අප්‍රියෙල් 3", "2027-04-03"],
+  ["2027 ජුනි මස 3 වන දින", "2027-06-03"],
+  ["2027 ජූලි 3", "2027-07-03"],
+  ["2027 ඔක්තෝම්බර් 3", "2027-10-03"],
+])("reads the Sinhala spelling %s as %s", async (date, day) => {
+  expect(daysOf(await check(sheetDated(date)))).toEqual([day]);
+});
+
+test.each([
+  ["සිත පෙරටු වේ.", { quote: { textSi: "සිත පෙරටු වේ.", textEn: null } }],
+  ["Be kind.", { quote: { textSi: null, textEn: "Be kind." } }],
+  ["??? ?????", { problem: "notSinhala" }],
+])("under a heading that names no language, goes by the letters of %s", async (text, row) => {
+  expect(await check(`Date,Quote,Source\n2027-02-03,${text},Sn`)).toMatchObject([row]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { daySchema, formatDate, LANGUAGES } from "@savana/core";
+import { daySchema, formatDate, LANGUAGES, searchKey, searchTerms } from "@savana/core";
 import dayjs from "dayjs";
 
 export type DayOrder = "dayFirst" | "monthFirst";
@@ -24,17 +24,18 @@ function numbersIn(text: string, pattern: RegExp): string[] | undefined {
 }
 
 const MONTH_NAMES = Array.from({ length: 12 }, (_names, month) =>
-  LANGUAGES.map((language) => formatDate(new Date(2000, month), language, "month").toLowerCase()),
+  LANGUAGES.map((language) => searchKey([formatDate(new Date(2000, month), language, "month")])),
 );
 
-/** From 1 to 12, or 0 for a word that begins no month's name. */
+/** From 1 to 12, or else 0. It goes by a word's first sounds, because Sinhala spellings vary. */
 function monthNamed(word: string): number {
-  return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+  const start = word.slice(0, 3);
+  return MONTH_NAMES.findIndex((names) => names.some((name) => name.slice(0, 3) === start)) + 1;
 }
 
 /** Such as "3rd Feb 2027", "Wednesday, February 3, 2027" or "2027 පෙබරවාරි 3". */
 function readNamedMonth(text: string): string | undefined {
-  const words = text.toLowerCase().match(/[\p{L}\p{M}\u200D]{3,}/gu) ?? [];
+  const words = searchTerms(text.replace(/\d/g, " "));
   const month = words.map(monthNamed).find(Boolean);
   const [first, second, extra] = text.match(/\d+/g) ?? [];
   if (!month || extra) return undefined;

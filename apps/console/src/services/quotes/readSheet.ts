@@ -1,14 +1,20 @@
-import { MOST_QUOTES_AT_ONCE, normaliseText, type QuoteFields } from "@savana/core";
+import {
+  hasSinhalaLetters,
+  MOST_QUOTES_AT_ONCE,
+  normaliseText,
+  type QuoteFields,
+} from "@savana/core";
 import Papa from "papaparse";
 import { Problem } from "../api/apiError";
 import { extensionOf, readText } from "../files/readText";
 
-type Column = keyof QuoteFields;
+/** `eitherText` is a column of quotes whose heading names no language. */
+type Column = keyof QuoteFields | "eitherText";
 
 export interface SheetRow {
   /** As the spreadsheet numbers it. */
   number: number;
-  cells: Record<Column, string>;
+  cells: Record<keyof QuoteFields, string>;
   /** A stray separator or quotation mark has moved its text out of place. */
   isBroken: boolean;
 }
@@ -22,22 +28,35 @@ const HEADINGS: [Column, RegExp][] = [
   ["textSi", /sinhal|සිංහල|^((text|quote)[\W_]*)?si\W*$/i],
   ["textEn", /english|ඉංග්|^((text|quote)[\W_]*)?en\W*$/i],
   ["showOn", /\bdate\b|^show[\W_]*on$|දිනය/i],
+  ["eitherText", /^(quot(e|ation)s?|text|දහම් පදය?)$/i],
 ];
 
-/** Where each column is, if this row is the headings. */
-function findColumns(row: string[]): Record<Column, number> | undefined {
-  const named = row.map((cell) => HEADINGS.find(([, pattern]) => pattern.test(cell))?.[0]);
-  if (!named.includes("showOn") || !named.includes("source")) return undefined;
-  if (!named.includes("textSi") && !named.includes("textEn")) return undefined;
-  return mapColumns((column) => named.indexOf(column));
+function columnNamed(heading: string): Column | undefined {
+  return HEADINGS.find(([, pattern]) => pattern.test(heading))?.[0];
 }
 
-function mapColumns<Value>(valueOf: (column: Column) => Value): Record<Column, Value> {
+/** Where each column is, if this row is the headings. */
+function findColumns(row: string[]): Map<Column, number> | undefined {
+  const columns = new Map<Column, number>();
+  // The shortest comes last and wins, so "Date" is taken and not "Date added".
+  for (const heading of row.toSorted((first, second) => second.length - first.length)) {
+    const column = columnNamed(heading);
+    if (column) columns.set(column, row.indexOf(heading));
+  }
+  if (columns.has("textSi") || columns.has("textEn")) columns.delete("eitherText");
+  else if (!columns.has("eitherText")) return undefined;
+  return columns.has("showOn") && columns.has("source") ? columns : undefined;
+}
+
+function cellsOf(row: string[], columns: Map<Column, number>): SheetRow["cells"] {
+  const cell = (column: Column): string => row[columns.get(column) ?? -1] ?? "";
+  const text = cell("eitherText");
+  const isEnglish = /[a-z]/i.test(text) && !hasSinhalaLetters(text);
   return {
-    showOn: valueOf("showOn"),
-    textSi: valueOf("textSi"),
-    textEn: valueOf("textEn"),
-    source: valueOf("source"),
+    showOn: cell("showOn"),
+    textSi: text && !isEnglish ? text : cell("textSi"),
+    textEn: isEnglish ? text : cell("textEn"),
+    source: cell("source"),
   };
 }
 
@@ -53,7 +72,7 @@ function rowsBelowHeadings(text: string, delimiter: string): SheetRow[] | undefi
     if (index <= headingIndex || !row.some(Boolean)) return [];
     return {
       number: index + 1,
-      cells: mapColumns((column) => row[columns[column]] ?? ""),
+      cells: cellsOf(row, columns),
       isBroken: misquoted.has(index) || row.slice(headings.length).some(Boolean),
     };
   });
