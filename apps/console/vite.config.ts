@@ -6,5 +6,6 @@ import { defineConfig } from "vite";
 export default defineConfig({
   base: "/console/",
   plugins: [react()],
+  build: { chunkSizeWarningLimit: 1200 },
   css: { postcss: { plugins: [tailwind(path.join(import.meta.dirname, "tailwind.config.js"))] } },
 });

@@ -14,10 +14,17 @@ test("with real ffmpeg, a WAV becomes a talk that is heard in the app until it i
   await desk.link("A quiet morning").click();
   await expect(page.getByText("00:40 · 0.3 MB")).toBeVisible();
 
+  await desk.field("Speaker").fill("abbot");
+  await desk.field("Speaker").blur();
   await desk.button("Publish").click();
   await expect(page.getByRole("alert")).toContainText("It needs a speaker.");
-  await desk.field("Speaker").fill("abbot");
+  await expect(page.getByText("Not added yet.")).toBeVisible();
+  await desk.field("Speaker").click();
   await page.getByRole("option", { name: /^The Abbot/ }).click();
+  await desk.field("Speaker").click();
+  await page.keyboard.press("Enter");
+  await page.keyboard.press("Escape");
+  await expect(desk.button("Remove The Abbot")).toBeVisible();
   await desk.button("Publish").click();
   await expect(desk.button("Unpublish")).toBeVisible();
 
@@ -55,7 +62,10 @@ test("unsaved work survives a reload, an expired sign-in and another editor's sa
   await desk.choose("Import a file (English)", { "patience.md": "# Waiting well" });
   await expect(page.getByRole("heading", { name: "Waiting well" })).toBeVisible();
 
+  await desk.link("Library").click();
+  await expect(desk.link(/Unsaved changes/)).toBeVisible();
   await page.reload();
+  await desk.link(/Unsaved changes/).click();
   await expect(desk.field("Title (English)")).toHaveValue("My title");
 
   const colleague = await EditorConsole.open(await context.browser().newPage(), stack);

@@ -4,29 +4,25 @@ import { createBrowserRouter, Navigate, RouterProvider } from "react-router";
 import { Frame } from "./components/frame/Frame";
 import { SignInAgainDialog } from "./components/signIn/SignInAgainDialog";
 import { CrashPage } from "./pages/CrashPage";
+import { ItemPage } from "./pages/ItemPage";
 import { LibraryPage } from "./pages/LibraryPage";
 import { MembersPage } from "./pages/MembersPage";
 import { NamesPage } from "./pages/NamesPage";
+import { QuotesPage } from "./pages/QuotesPage";
 import { SignInPage } from "./pages/SignInPage";
 import { queryClient } from "./services/queryClient";
 import { useSession } from "./stores/session";
 
+// No page is loaded lazily. One that failed to arrive would need a reload, which ends the uploads.
 const router = createBrowserRouter(
   [
     {
       Component: Frame,
-      HydrateFallback: Frame,
       ErrorBoundary: CrashPage,
       children: [
         { index: true, Component: LibraryPage },
-        {
-          path: "items/:id",
-          lazy: { Component: async () => (await import("./pages/ItemPage")).ItemPage },
-        },
-        {
-          path: "quotes",
-          lazy: { Component: async () => (await import("./pages/QuotesPage")).QuotesPage },
-        },
+        { path: "items/:id", Component: ItemPage },
+        { path: "quotes", Component: QuotesPage },
         { path: "names", Component: NamesPage },
         { path: "members", Component: MembersPage },
         { path: "*", element: <Navigate to="/" replace /> },

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { droppedFiles } from "../services/files/recordings";
 
 /** Takes files dropped anywhere in the window. Returns whether some are being held over it. */
 export function useDroppedFiles(onFiles: (files: File[]) => void): boolean {
@@ -8,7 +9,7 @@ export function useDroppedFiles(onFiles: (files: File[]) => void): boolean {
     if (!event.dataTransfer?.types.includes("Files")) return;
     event.preventDefault();
     setIsHolding(event.type === "dragover");
-    if (event.type === "drop") onFiles([...event.dataTransfer.files]);
+    if (event.type === "drop") void droppedFiles(event.dataTransfer).then(onFiles);
   });
 
   useEffect(() => {

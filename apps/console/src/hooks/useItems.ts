@@ -1,7 +1,7 @@
 import type { EditorItem, EditorSummary } from "@savana/core";
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { listItems, loadItem } from "../services/api/itemsApi";
-import { readUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
+import { idsWithUnsavedWork, readUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
 import type { Filters } from "./useFilters";
 import { POLL_MS, usePagedList } from "./usePagedList";
 
@@ -25,6 +25,12 @@ export function useItem(id: string): UseQueryResult<EditorItem> {
     gcTime: 0,
     refetchInterval: ({ state }) => (isConverting(state.data) ? POLL_MS : false),
   });
+}
+
+export function useIdsWithUnsavedWork(): string[] {
+  return (
+    useQuery({ queryKey: ["unsaved work"], queryFn: idsWithUnsavedWork, gcTime: 0 }).data ?? []
+  );
 }
 
 export function useUnsavedWork(id: string): UseQueryResult<UnsavedWork | null> {

@@ -26,6 +26,7 @@ export const en = {
     members: "Members",
     language: "Language",
     signOut: "Sign out",
+    signOutText: "Signing out stops them. Add the same files again later, and they will go on.",
     uploadsLeft: "Uploads left: {{count}}",
   },
   fieldProblems: {
@@ -34,6 +35,7 @@ export const en = {
     too_long: "This is too long.",
     invalid: "This doesn't look right.",
     eitherLanguage: "Fill this in, in one language at least.",
+    notChosen: "Not added yet. Press the box, and choose from the list.",
     atMost: "Use {{max, number}} characters or fewer.",
   },
   kind: {
@@ -81,6 +83,7 @@ export const si: typeof en = {
     members: "සාමාජිකයෝ",
     language: "භාෂාව",
     signOut: "නික්මෙන්න",
+    signOutText: "නික්මුණහොත් ඒවා නවතී. පසුව එම ගොනු නැවත එක් කළ විට නැවතුණු තැන සිට උඩුගත වේ.",
     uploadsLeft: "උඩුගත වීමට ඉතිරි ගොනු: {{count}}",
   },
   fieldProblems: {
@@ -89,6 +92,7 @@ export const si: typeof en = {
     too_long: "මෙය දිග වැඩියි.",
     invalid: "මෙය නිවැරදි නැති බව පෙනේ.",
     eitherLanguage: "අවම වශයෙන් එක් භාෂාවකින් මෙය පුරවන්න.",
+    notChosen: "තවම එක් කර නැත. කොටුව ඔබා ලැයිස්තුවෙන් තෝරන්න.",
     atMost: "අකුරු {{max, number}}ක් හෝ ඊට අඩුවෙන් ලියන්න.",
   },
   kind: {

@@ -10,6 +10,8 @@ export const en = {
     mail_unavailable: "The code could not be sent. Please try again in a moment.",
     not_found: "This is no longer here. Another editor may have deleted it.",
     changed: "Another editor has just changed this. Close it and open it again to see their work.",
+    not_publishable:
+      "Another editor has just removed something that this needs. Reload the page to see what is missing.",
     name_taken: "This name is in the list already.",
     was_published: "This has been published before, so it can only be unpublished.",
     day_taken: "That day has a quote already. Choose another day.",
@@ -51,6 +53,8 @@ export const si: typeof en = {
     mail_unavailable: "කේතය යැවීමට නොහැකි විය. මොහොතකින් නැවත උත්සාහ කරන්න.",
     not_found: "මෙය දැන් මෙහි නැත. වෙනත් සංස්කාරකවරයෙකු එය මකා තිබිය හැක.",
     changed: "වෙනත් සංස්කාරකවරයෙකු දැන් මෙය වෙනස් කර ඇත. එය බැලීමට මෙය වසා නැවත විවෘත කරන්න.",
+    not_publishable:
+      "මෙයට අවශ්‍ය යමක් වෙනත් සංස්කාරකවරයෙකු දැන් ඉවත් කර ඇත. අඩු දේ බැලීමට පිටුව නැවත විවෘත කරන්න.",
     name_taken: "මෙම නම දැනටමත් ලැයිස්තුවේ ඇත.",
     was_published: "මෙය කලින් පළ කර ඇති නිසා මැකිය නොහැක. යෙදුමෙන් ඉවත් කිරීම පමණක් කළ හැක.",
     day_taken: "එම දිනයට දැනටමත් දහම් පදයක් ඇත. වෙනත් දිනයක් තෝරන්න.",

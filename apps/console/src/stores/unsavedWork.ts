@@ -1,5 +1,5 @@
 import type { ItemFields } from "@savana/core";
-import { createStore, del, get, set } from "idb-keyval";
+import { createStore, del, get, keys, set } from "idb-keyval";
 import { useSession } from "./session";
 
 export interface UnsavedWork {
@@ -18,6 +18,12 @@ function keyOf(itemId: string): string {
 
 export function readUnsavedWork(itemId: string): Promise<UnsavedWork | undefined> {
   return get(keyOf(itemId), store);
+}
+
+export async function idsWithUnsavedWork(): Promise<string[]> {
+  const ownPrefix = keyOf("");
+  const ownKeys = (await keys<string>(store)).filter((key) => key.startsWith(ownPrefix));
+  return ownKeys.map((key) => key.slice(ownPrefix.length));
 }
 
 export function keepUnsavedWork(itemId: string, work: UnsavedWork): Promise<void> {

@@ -1,10 +1,8 @@
 import { MOST_RECORDING_BYTES } from "@savana/core";
 import { create } from "zustand";
 import { sendRecording, type UploadTarget } from "../services/api/uploadApi";
-import { extensionOf } from "../services/files/readText";
+import { isRecording } from "../services/files/recordings";
 import { queryClient } from "../services/queryClient";
-
-export const AUDIO_EXTENSIONS = ".mp3,.m4a,.wav,.flac,.ogg,.oga,.opus,.amr,.wma";
 
 export interface QueuedUpload {
   id: number;
@@ -21,6 +19,10 @@ let lastId = 0;
 
 export function isUnderWay({ state }: QueuedUpload): boolean {
   return state === "waiting" || state === "sending";
+}
+
+export function useUploadsLeft(): number {
+  return useUploads(({ uploads }) => uploads.filter(isUnderWay).length);
 }
 
 function setUploads(change: (uploads: QueuedUpload[]) => QueuedUpload[]): void {
@@ -52,7 +54,7 @@ async function sendNext(): Promise<void> {
 }
 
 function firstStateOf(file: File): QueuedUpload["state"] {
-  if (!AUDIO_EXTENSIONS.split(",").includes(extensionOf(file))) return "notAudio";
+  if (!isRecording(file)) return "notAudio";
   return file.size > MOST_RECORDING_BYTES ? "tooLarge" : "waiting";
 }
 

@@ -1,5 +1,6 @@
 import clsx from "clsx";
 import { type KeyboardEvent, type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import type { ControlProps } from "./Field";
 
 export interface Suggestion {
@@ -17,6 +18,9 @@ interface ComboboxProps extends ControlProps {
   children: ReactNode;
 }
 
+// Until something is typed or an arrow pressed, Enter belongs to the form around the box.
+const NONE_ACTIVE = -1;
+
 function reveal(option: HTMLElement | null): void {
   option?.scrollIntoView({ block: "nearest" });
 }
@@ -28,16 +32,22 @@ export function Combobox({
   children,
   ...input
 }: ComboboxProps): ReactElement {
+  const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [isOpened, setIsOpened] = useState(false);
-  const [activeIndex, setActiveIndex] = useState(0);
+  const [activeIndex, setActiveIndex] = useState(NONE_ACTIVE);
   const suggestions = isOpened || isAlwaysOpen ? suggest(typed) : [];
   const active = suggestions[activeIndex];
 
   function show(text: string, isOpen: boolean): void {
     setTyped(text);
     setIsOpened(isOpen);
-    setActiveIndex(0);
+    setActiveIndex(text ? 0 : NONE_ACTIVE);
+  }
+
+  function moveDown(): void {
+    setIsOpened(true);
+    setActiveIndex(active ? (activeIndex + 1) % suggestions.length : 0);
   }
 
   function choose(suggestion: Suggestion): void {
@@ -48,8 +58,7 @@ export function Combobox({
   function followKey(event: KeyboardEvent): void {
     // A Sinhala input method uses these keys while it builds a letter.
     if (event.nativeEvent.isComposing) return;
-    if (event.key === "ArrowDown" && !active) show(typed, true);
-    else if (event.key === "ArrowDown") setActiveIndex((activeIndex + 1) % suggestions.length);
+    if (event.key === "ArrowDown") moveDown();
     else if (event.key === "ArrowUp") setActiveIndex(Math.max(0, activeIndex - 1));
     else if (event.key === "Enter" && active) choose(active);
     else if (event.key === "Escape" && isOpened) show("", false);
@@ -103,6 +112,9 @@ export function Combobox({
           </li>
         ))}
       </ul>
+      {typed.trim() && !isOpened && !isAlwaysOpen && (
+        <p className="mt-1 text-secondary text-danger">{t("fieldProblems.notChosen")}</p>
+      )}
     </div>
   );
 }

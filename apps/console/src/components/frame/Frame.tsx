@@ -1,18 +1,14 @@
-import { mdiLogout } from "@mdi/js";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Outlet, ScrollRestoration } from "react-router";
-import { signOut } from "../../services/account";
 import { useSession } from "../../stores/session";
-import { IconButton } from "../common/Button";
 import { ConsoleLanguage } from "../common/LanguageChoice";
 import { Scene } from "../common/Scene";
 import { Brand } from "./Brand";
 import { Navigation } from "./Navigation";
+import { SignOutButton } from "./SignOutButton";
 import { Toast } from "./Toast";
 
 function Account(): ReactElement {
-  const { t } = useTranslation();
   const { profile } = useSession();
   return (
     <div className="space-y-3">
@@ -22,12 +18,7 @@ function Account(): ReactElement {
           <p className="truncate text-secondary font-semibold">{profile?.displayName}</p>
           <p className="truncate text-caption text-muted">{profile?.email}</p>
         </div>
-        <IconButton
-          icon={mdiLogout}
-          label={t("frame.signOut")}
-          onClick={signOut}
-          className="-mr-2"
-        />
+        <SignOutButton />
       </div>
     </div>
   );

@@ -9,7 +9,7 @@ import clsx from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Link, useLocation } from "react-router";
-import { isUnderWay, useUploads } from "../../stores/uploads";
+import { useUploadsLeft } from "../../stores/uploads";
 import { Badge } from "../common/Badge";
 import { Icon } from "../common/Icon";
 
@@ -24,7 +24,7 @@ export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const { pathname } = useLocation();
   const current = PAGES.findLast(({ path }) => pathname.startsWith(path));
-  const uploadsLeft = useUploads(({ uploads }) => uploads.filter(isUnderWay).length);
+  const uploadsLeft = useUploadsLeft();
 
   return (
     <nav aria-label={t("frame.pages")} className="grid grid-cols-4 gap-1 lg:grid-cols-1">

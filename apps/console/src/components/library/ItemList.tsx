@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFilters } from "../../hooks/useFilters";
-import { useItems } from "../../hooks/useItems";
+import { useIdsWithUnsavedWork, useItems } from "../../hooks/useItems";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
@@ -29,6 +29,7 @@ export function ItemList(): ReactElement {
   const { t } = useTranslation();
   const { filters } = useFilters();
   const list = useItems(filters);
+  const unsavedIds = useIdsWithUnsavedWork();
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   // Only what is on show: a filter must never hide something that a change would reach.
   const selected = list.data?.filter(({ id }) => tickedIds.includes(id)) ?? [];
@@ -65,6 +66,7 @@ export function ItemList(): ReactElement {
                     <ItemRow
                       key={item.id}
                       item={item}
+                      hasUnsavedWork={unsavedIds.includes(item.id)}
                       isSelected={selected.includes(item)}
                       onToggle={() => toggle(item.id)}
                     />

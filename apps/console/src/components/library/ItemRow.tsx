@@ -1,3 +1,4 @@
+import { mdiCircleEditOutline } from "@mdi/js";
 import {
   type EditorSummary,
   formatClock,
@@ -11,16 +12,23 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Link, useLocation } from "react-router";
 import { useLanguage, useTitleOf } from "../../hooks/useLanguage";
+import { Badge } from "../common/Badge";
 import { Scene } from "../common/Scene";
 import { ItemBadges } from "./ItemBadges";
 
 interface ItemRowProps {
   item: EditorSummary;
+  hasUnsavedWork: boolean;
   isSelected: boolean;
   onToggle: () => void;
 }
 
-export function ItemRow({ item, isSelected, onToggle }: ItemRowProps): ReactElement {
+export function ItemRow({
+  item,
+  hasUnsavedWork,
+  isSelected,
+  onToggle,
+}: ItemRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { search } = useLocation();
@@ -64,6 +72,11 @@ export function ItemRow({ item, isSelected, onToggle }: ItemRowProps): ReactElem
           </div>
           <div className="flex max-w-full shrink-0 flex-wrap gap-1.5 md:max-w-72 md:flex-row-reverse">
             <ItemBadges item={item} />
+            {hasUnsavedWork && (
+              <Badge tone="danger" icon={mdiCircleEditOutline}>
+                {t("library.unsaved")}
+              </Badge>
+            )}
           </div>
           <p className="shrink-0 text-secondary tabular-nums text-muted md:w-32 md:text-right">
             {isAudioKind(item.kind) &&

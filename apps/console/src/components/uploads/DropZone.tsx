@@ -4,7 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useDroppedFiles } from "../../hooks/useDroppedFiles";
 import type { UploadTarget } from "../../services/api/uploadApi";
-import { addUploads, AUDIO_EXTENSIONS } from "../../stores/uploads";
+import { AUDIO_EXTENSIONS } from "../../services/files/recordings";
+import { addUploads } from "../../stores/uploads";
 import { FileButton } from "../common/FileButton";
 import { Scene } from "../common/Scene";
 
