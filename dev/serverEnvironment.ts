@@ -13,6 +13,7 @@ export function serverEnvironment(server: LocalServer): Record<string, string> {
     DATABASE_URL: server.databaseUrl,
     SMTP_URL: server.smtpUrl,
     MAIL_FROM: "Savana <savana@savana.test>",
+    CONTACT_EMAIL: "monastery@savana.test",
     TOKEN_SECRET: server.tokenSecret,
     MEDIA_DIR: server.mediaDirectory,
     PUBLIC_URL: server.publicUrl,

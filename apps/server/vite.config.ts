@@ -7,7 +7,11 @@ export default defineConfig({
     target: "node20",
     sourcemap: true,
     rolldownOptions: {
-      input: { main: "src/main.ts", "set-role": "src/set-role.ts" },
+      input: {
+        main: "src/main.ts",
+        "set-role": "src/set-role.ts",
+        "crash-reports": "src/crash-reports.ts",
+      },
       // paths.ts finds the package's folders from one level below it.
       output: { chunkFileNames: "[name].js" },
     },

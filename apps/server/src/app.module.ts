@@ -1,8 +1,10 @@
 import { type DynamicModule, Module } from "@nestjs/common";
+import { AboutModule } from "./about/about.module";
 import { AccessModule } from "./access/access.module";
 import { AccountsModule } from "./accounts/accounts.module";
 import { CommunityModule } from "./community/community.module";
 import { ContentModule } from "./content/content.module";
+import { CrashesModule } from "./crashes/crashes.module";
 import { EditorModule } from "./editor/editor.module";
 import { HealthController } from "./health/health.controller";
 import { MediaModule } from "./media/media.module";
@@ -15,10 +17,12 @@ import { SyncModule } from "./sync/sync.module";
 
 @Module({
   imports: [
+    AboutModule,
     AccessModule,
     AccountsModule,
     CommunityModule,
     ContentModule,
+    CrashesModule,
     EditorModule,
     MediaModule,
     QuotesModule,

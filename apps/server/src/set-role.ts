@@ -3,11 +3,7 @@ import { emailSchema, NEUTRAL_NAMES, type Role, ROLES, roleSchema } from "@savan
 import { z } from "zod";
 import { migrate } from "./database/migrate";
 import { createPool } from "./database/pool";
-
-function fail(message: string): never {
-  process.stderr.write(`${message}\n`);
-  process.exit(1);
-}
+import { fail } from "./fail";
 
 /** Returns whether the account had to be made. */
 async function setRole(databaseUrl: string, email: string, role: Role): Promise<boolean> {

@@ -1,3 +1,4 @@
+export * from "./about";
 export * from "./accounts";
 export * from "./api/errors";
 export * from "./api/fieldProblems";

@@ -1,0 +1,5 @@
+/** Ends a command with a sentence that says what to put right. */
+export function fail(message: string): never {
+  process.stderr.write(`${message}\n`);
+  process.exit(1);
+}

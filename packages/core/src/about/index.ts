@@ -1,0 +1,3 @@
+export * from "./crashReports";
+export * from "./monastery";
+export * from "./privacy";
