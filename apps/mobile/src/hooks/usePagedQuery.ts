@@ -1,6 +1,7 @@
 import type { Page } from "@savana/core";
 import { type InfiniteData, type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { z } from "zod";
 import { useServices } from "./useServices";
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>;
@@ -18,21 +19,28 @@ export interface PagedItems<Item> {
 interface PagedQuery<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
-  /** Keeps the first page on the phone, to show at the next start and offline. */
-  isSaved?: boolean;
+  /** Given a page's schema, it keeps the first page to show at the next start and offline. */
+  savedAs?: z.ZodType<Page<Item>>;
   enabled?: boolean;
+}
+
+function firstPageSchema<Item>(pageSchema: z.ZodType<Page<Item>>): z.ZodType<Pages<Item>> {
+  return z
+    .object({ pages: z.tuple([pageSchema]) })
+    .transform(({ pages }) => ({ pages, pageParams: [undefined] }));
 }
 
 export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
-  isSaved,
+  savedAs,
   enabled,
 }: PagedQuery<Item>): PagedItems<Item> {
   const { queryClient, savedQueries } = useServices();
+  const savedSchema = useMemo(() => savedAs && firstPageSchema(savedAs), [savedAs]);
   const query = useInfiniteQuery<Page<Item>, Error, Pages<Item>, QueryKey, string | undefined>({
     queryKey,
-    ...(isSaved && savedQueries.options<Pages<Item>>(queryKey)),
+    ...(savedSchema && savedQueries.options(queryKey, savedSchema)),
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,

@@ -1,4 +1,4 @@
-import type { HistoryEntry } from "@savana/core";
+import { type HistoryEntry, historyPageSchema } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useModerationList } from "../../hooks/moderation/useModerationList";
@@ -51,7 +51,7 @@ function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
 }
 
 export function HistoryList(): ReactNode {
-  const list = useModerationList(moderationKeys.history, fetchHistory);
+  const list = useModerationList(moderationKeys.history, historyPageSchema, fetchHistory);
   return (
     <PagedList
       list={list}

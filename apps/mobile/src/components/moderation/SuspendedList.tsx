@@ -1,4 +1,4 @@
-import type { SuspendedMember } from "@savana/core";
+import { type SuspendedMember, suspendedMemberPageSchema } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCanRespond } from "../../hooks/community/useCanRespond";
@@ -33,7 +33,11 @@ function SuspendedCard({ member }: { member: SuspendedMember }): ReactNode {
 }
 
 export function SuspendedList(): ReactNode {
-  const list = useModerationList(moderationKeys.suspended, fetchSuspended);
+  const list = useModerationList(
+    moderationKeys.suspended,
+    suspendedMemberPageSchema,
+    fetchSuspended,
+  );
   return (
     <PagedList
       list={list}

@@ -1,4 +1,4 @@
-import type { Comment, Thread } from "@savana/core";
+import { type Comment, type Thread, threadPageSchema } from "@savana/core";
 import { useQueries } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { hasStatus } from "../../services/api/apiError";
@@ -35,7 +35,7 @@ export function useDiscussion(postId: string, landingId?: string): Discussion {
   const threads = usePagedQuery({
     queryKey: communityKeys.threads(postId),
     fetchPage: (cursor) => fetchThreads(api, { postId, cursor }),
-    isSaved: true,
+    savedAs: threadPageSchema,
   });
   const soughtQueries = useQueries({
     queries: soughtIds.map((commentId) => ({

@@ -1,4 +1,4 @@
-import type { Post } from "@savana/core";
+import { type Post, postPageSchema } from "@savana/core";
 import { communityKeys, type FeedFilter } from "../../services/community/queryKeys";
 import { type PagedItems, usePagedQuery } from "../usePagedQuery";
 import { useServices } from "../useServices";
@@ -8,6 +8,6 @@ export function useFeed(filter: FeedFilter): PagedItems<Post> {
   return usePagedQuery({
     queryKey: communityKeys.feed(filter),
     fetchPage: (cursor) => posts.fetchPage({ ...filter, cursor }),
-    isSaved: true,
+    savedAs: postPageSchema,
   });
 }

@@ -1,4 +1,4 @@
-import type { Post } from "@savana/core";
+import { type Post, postSchema } from "@savana/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { communityKeys } from "../../services/community/queryKeys";
@@ -7,7 +7,7 @@ import { useServices } from "../useServices";
 /** Draws at once from a feed's copy or the saved one, and hands the fresh post back to the feeds. */
 export function usePost(postId: string): UseQueryResult<Post> {
   const { community, savedQueries } = useServices();
-  const saved = savedQueries.options<Post>(communityKeys.post(postId));
+  const saved = savedQueries.options(communityKeys.post(postId), postSchema);
   const query = useQuery({
     ...saved,
     initialData: () => community.cache.findInFeeds(postId) ?? saved.initialData(),

@@ -1,4 +1,4 @@
-import type { Comment, Page } from "@savana/core";
+import { type Comment, commentPageSchema, type Page } from "@savana/core";
 import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { fetchReplies } from "../../services/api/communityApi";
@@ -19,7 +19,7 @@ export function useReplyPages(postId: string): ReplyPages {
   const [ranges, setRanges] = useState<ReplyRange[]>([]);
   const queries = useQueries({
     queries: ranges.map((range) => ({
-      ...savedQueries.options<Page<Comment>>(communityKeys.replies(postId, range)),
+      ...savedQueries.options(communityKeys.replies(postId, range), commentPageSchema),
       queryFn: () => fetchReplies(api, range.threadId, range.cursor),
     })),
   });

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { InboxEntry } from "@savana/core";
+import { type InboxEntry, inboxPageSchema } from "@savana/core";
 import { useEffect } from "react";
 import { fetchInbox } from "../../services/api/inboxApi";
 import { inboxKeys } from "../../services/inbox/queryKeys";
@@ -16,7 +16,7 @@ export function useInbox(): PagedItems<InboxEntry> {
   const list = usePagedQuery({
     queryKey: inboxKeys.entries,
     fetchPage: (cursor) => fetchInbox(api, cursor),
-    isSaved: true,
+    savedAs: inboxPageSchema,
   });
 
   const newestUnreadId = list.items?.find((entry) => !entry.isRead)?.id;

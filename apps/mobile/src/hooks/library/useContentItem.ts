@@ -1,4 +1,4 @@
-import type { ContentItem, ContentSummary } from "@savana/core";
+import { type ContentItem, contentItemSchema, type ContentSummary } from "@savana/core";
 import { type QueryClient, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { ApiError, hasStatus } from "../../services/api/apiError";
 import { fetchContentItem } from "../../services/api/contentApi";
@@ -33,7 +33,7 @@ export function contentItemQuery(
 ): UseQueryOptions<ContentItem | null> {
   const { api, downloads, playback, queryClient, savedQueries } = services;
   return {
-    ...savedQueries.options<ContentItem | null>(["content", "item", itemId]),
+    ...savedQueries.options(["content", "item", itemId], contentItemSchema.nullable()),
     queryFn: async () => {
       try {
         const item = await fetchContentItem(api, itemId);

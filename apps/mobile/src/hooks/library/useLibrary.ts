@@ -1,4 +1,10 @@
-import type { ContentKind, ContentSummary, Label } from "@savana/core";
+import {
+  type ContentKind,
+  contentPageSchema,
+  type ContentSummary,
+  type Label,
+  labelSchema,
+} from "@savana/core";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchContentPage, fetchTopics } from "../../services/api/contentApi";
@@ -15,7 +21,7 @@ export function useLibrary({ kind, q, topic }: LibraryFilter): PagedItems<Conten
   const published = usePagedQuery({
     queryKey: ["content", "list", { kind, q, topic }],
     fetchPage: (cursor) => fetchContentPage(api, { kind, q, topic, cursor }),
-    isSaved: !q && !topic,
+    savedAs: q || topic ? undefined : contentPageSchema,
     enabled: isOnline,
   });
   const publishedItems = useAvailableItems(published.items);
@@ -40,7 +46,7 @@ export function useTopics(kind: ContentKind): Label[] {
   const isOnline = useIsOnline();
   const downloaded = useDownloadedItems();
   const { data } = useQuery({
-    ...savedQueries.options<Label[]>(["content", "topics", kind]),
+    ...savedQueries.options(["content", "topics", kind], labelSchema.array()),
     queryFn: () => fetchTopics(api, kind),
     enabled: isOnline,
   });

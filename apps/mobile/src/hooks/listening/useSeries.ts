@@ -1,4 +1,4 @@
-import type { Series } from "@savana/core";
+import { type Series, seriesSchema } from "@savana/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { fetchSeries } from "../../services/api/contentApi";
 import { useServices } from "../useServices";
@@ -6,7 +6,7 @@ import { useServices } from "../useServices";
 export function useSeries(seriesId: string): UseQueryResult<Series> {
   const { api, downloads, savedQueries } = useServices();
   return useQuery({
-    ...savedQueries.options<Series>(["content", "series", seriesId]),
+    ...savedQueries.options(["content", "series", seriesId], seriesSchema),
     queryFn: () => fetchSeries(api, seriesId),
     select: (series) => ({ ...series, items: series.items.map((item) => downloads.asKept(item)) }),
   });

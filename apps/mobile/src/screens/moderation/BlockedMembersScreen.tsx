@@ -1,4 +1,4 @@
-import { type BlockedMember, formatDate } from "@savana/core";
+import { type BlockedMember, blockedMemberPageSchema, formatDate } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/common/EmptyState";
@@ -45,7 +45,7 @@ function BlockedCard({ member }: { member: BlockedMember }): ReactNode {
 
 export function BlockedMembersScreen(): ReactNode {
   const { t } = useTranslation();
-  const list = useModerationList(moderationKeys.blocked, fetchBlocked);
+  const list = useModerationList(moderationKeys.blocked, blockedMemberPageSchema, fetchBlocked);
   return (
     <Screen background="grouped">
       <PageHeader title={t("account.blockedMembers")} />

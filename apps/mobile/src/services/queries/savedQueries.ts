@@ -24,6 +24,20 @@ function withFirstPageOnly(data: unknown): unknown {
   return { pages: paged.pages.slice(0, 1), pageParams: paged.pageParams.slice(0, 1) };
 }
 
+/** Nothing for what is damaged, or was saved in another shape by an earlier release. */
+function readBack<Data>(json: string, schema: z.ZodType<Data>): Data | undefined {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}
+
+function isSameForEveryone({ hash }: SavedQuery): boolean {
+  const queryKey = readBack(hash, z.array(z.unknown()));
+  return queryKey !== undefined && !isPersonal(queryKey);
+}
+
 interface SavedQueryOptions<Data> {
   queryKey: QueryKey;
   meta: { isSaved: true };
@@ -37,7 +51,7 @@ export class SavedQueries {
 
   constructor(queryClient: QueryClient, ownerStorage: StorageArea) {
     this.saved = ownerStorage.collection("queries", savedQuerySchema, {
-      merge: (held, guests) => (isPersonal(JSON.parse(guests.hash) as QueryKey) ? held : guests),
+      merge: (held, guests) => (isSameForEveryone(guests) ? guests : held),
     });
     queryClient.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === "updated" && event.action.type === "success";
@@ -46,14 +60,14 @@ export class SavedQueries {
   }
 
   /** Spread into a query's options. It then starts from its saved reply, and saves each new one. */
-  options<Data>(queryKey: QueryKey): SavedQueryOptions<Data> {
+  options<Data>(queryKey: QueryKey, schema: z.ZodType<Data>): SavedQueryOptions<Data> {
     return {
       queryKey,
       meta: { isSaved: true },
       initialDataUpdatedAt: 0,
       initialData: () => {
         const saved = this.saved.get(hashKey(queryKey));
-        return saved && (JSON.parse(saved.json) as Data);
+        return saved && readBack(saved.json, schema);
       },
     };
   }

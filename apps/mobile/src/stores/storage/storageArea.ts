@@ -2,6 +2,7 @@ import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "../../device/device";
 import { Signal } from "../signal";
+import { readWhatCanBeRead } from "./readWhatCanBeRead";
 import {
   type CollectionOptions,
   StoredCollection,
@@ -155,7 +156,10 @@ export class StorageArea {
   ): Promise<Entry[]> {
     const entries: Entry[] = [];
     for (let start = 0; start < keys.length; start += KEYS_IN_A_READ) {
-      const batch = await this.storage.multiGet(keys.slice(start, start + KEYS_IN_A_READ));
+      const batch = await readWhatCanBeRead(
+        this.storage,
+        keys.slice(start, start + KEYS_IN_A_READ),
+      );
       entries.push(...take(batch.map(([key, json]) => [key.slice(prefix.length), json ?? ""])));
     }
     return entries;
