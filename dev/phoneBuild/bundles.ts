@@ -3,6 +3,7 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { formatBytes } from "@savana/core";
 import { type Finding, MOBILE_DIRECTORY, runExpo } from "./expo";
+import { describeLicences, LICENCES_FILE } from "./licences";
 
 const MOST_BYTES = 8_000_000;
 const DEVELOPMENT_ONLY = /^(?!.*node_modules).*\/(dev|test)\//;
@@ -15,24 +16,35 @@ const WIDGET_LIBRARIES = {
 
 type Platform = keyof typeof WIDGET_LIBRARIES;
 
+interface Bundle {
+  platform: Platform;
+  file: string;
+  /** The files that went into it. */
+  sources: string[];
+}
+
 async function readJson<Value>(file: string): Promise<Value> {
   return JSON.parse(await readFile(file, "utf8")) as Value;
 }
 
-async function checkBundle(directory: string, platform: Platform): Promise<Finding[]> {
+async function readBundle(directory: string, platform: Platform): Promise<Bundle> {
   const { fileMetadata } = await readJson<{ fileMetadata: Record<Platform, { bundle: string }> }>(
     path.join(directory, "metadata.json"),
   );
-  const bundle = path.join(directory, fileMetadata[platform].bundle);
-  const { size } = await stat(bundle);
-  const { sources } = await readJson<{ sources: string[] }>(`${bundle}.map`);
+  const file = path.join(directory, fileMetadata[platform].bundle);
+  const { sources } = await readJson<{ sources: string[] }>(`${file}.map`);
+  return { platform, file, sources };
+}
+
+async function checkBundle({ platform, file, sources }: Bundle): Promise<Finding[]> {
+  const { size } = await stat(file);
   const strays = sources.filter((source) => DEVELOPMENT_ONLY.test(source));
   const hasOwnWidgetsOnly = Object.entries(WIDGET_LIBRARIES).every(
     ([owner, library]) => sources.some((source) => library.test(source)) === (owner === platform),
   );
 
   return [
-    [`${platform}: the bundle is Hermes bytecode`, bundle.endsWith(".hbc")],
+    [`${platform}: the bundle is Hermes bytecode`, file.endsWith(".hbc")],
     [
       `${platform}: its ${formatBytes(size)} is within ${formatBytes(MOST_BYTES)}`,
       size <= MOST_BYTES,
@@ -45,10 +57,22 @@ async function checkBundle(directory: string, platform: Platform): Promise<Findi
   ];
 }
 
+async function checkLicences(bundles: Bundle[]): Promise<Finding> {
+  const expected = describeLicences(bundles.flatMap((bundle) => bundle.sources));
+  const isUpToDate = (await readFile(LICENCES_FILE, "utf8")) === expected;
+  return ["the licences are those of what ships (`npm run licences` writes them)", isUpToDate];
+}
+
 /** Exports the release bundles, and reads from their source maps what went into them. */
-export async function checkBundles(directory: string): Promise<Finding[]> {
+export async function exportBundles(directory: string): Promise<Bundle[]> {
   // Left to itself, Metro uses one core of two.
   const options = `--source-maps --max-workers ${availableParallelism()}`;
   await runExpo(`export ${options} --output-dir "${directory}"`, MOBILE_DIRECTORY);
-  return [...(await checkBundle(directory, "android")), ...(await checkBundle(directory, "ios"))];
+  return [await readBundle(directory, "android"), await readBundle(directory, "ios")];
+}
+
+export async function checkBundles(directory: string): Promise<Finding[]> {
+  const bundles = await exportBundles(directory);
+  const findings = await Promise.all(bundles.map(checkBundle));
+  return [...findings.flat(), await checkLicences(bundles)];
 }

@@ -1,44 +1,45 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
-import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { ConfirmationHost } from "./components/common/ConfirmationHost";
-import { ToastHost } from "./components/common/ToastHost";
-import { MilestonePopup } from "./components/progress/MilestonePopup";
+import { CrashBoundary } from "./components/about/CrashBoundary";
 import { FONT_FILES } from "./constants/fonts";
-import { ServicesContext } from "./hooks/useServices";
-import { NavigationRoot } from "./navigation/NavigationRoot";
-import { RootStack } from "./navigation/RootStack";
+import { RunningApp } from "./RunningApp";
+import { type Failure, RecoveryScreen } from "./screens/about/RecoveryScreen";
 import type { Services } from "./services/services";
+import type { Supervisor } from "./services/supervisor";
 
 /** The splash screen stays up until the fonts and the phone's stored data have been read. */
-export function App({ getServices }: { getServices: () => Promise<Services> }): ReactNode {
+export function App({ supervisor }: { supervisor: Supervisor }): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [services, setServices] = useState<Services>();
-  useEffect(() => void getServices().then(setServices), [getServices]);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [hasCrashed, setHasCrashed] = useState(false);
 
-  if (!services || !(fontsLoaded || fontError)) return null;
+  useEffect(() => {
+    if (!failure) supervisor.start().then(setServices, () => setFailure("start"));
+  }, [failure, supervisor]);
+
+  function onCrash(error: unknown, componentStack?: string): void {
+    void supervisor.onCrash("screen", error, componentStack);
+    setFailure("screen");
+    setHasCrashed(true);
+  }
+
+  if (!fontsLoaded && !fontError) return null;
   return (
-    <ServicesContext value={services}>
-      <I18nextProvider i18n={services.i18n}>
-        <QueryClientProvider client={services.queryClient}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <NavigationRoot>
-                <BottomSheetModalProvider>
-                  <RootStack />
-                </BottomSheetModalProvider>
-                <MilestonePopup />
-                <ConfirmationHost />
-                <ToastHost />
-              </NavigationRoot>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </QueryClientProvider>
-      </I18nextProvider>
-    </ServicesContext>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {failure && (
+        <RecoveryScreen
+          failure={failure}
+          language={supervisor.language}
+          onContinue={() => setFailure(null)}
+        />
+      )}
+      {!failure && services && (
+        <CrashBoundary onCrash={onCrash}>
+          <RunningApp services={services} isAfterCrash={hasCrashed} />
+        </CrashBoundary>
+      )}
+    </SafeAreaProvider>
   );
 }

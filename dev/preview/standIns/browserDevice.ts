@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import app from "@savana/mobile/package.json";
 import type { Device, Secrets } from "@savana/mobile/src/device/device";
 import { createBrowserAudio } from "./browserAudio";
+import { browserCrashes } from "./browserCrashes";
 import { createBrowserFiles } from "./browserFiles";
 import { browserLifecycle } from "./browserLifecycle";
 import { browserNetwork } from "./browserNetwork";
@@ -27,6 +29,8 @@ export function createBrowserDevice(): Device {
     reminders: createBrowserReminders(),
     widgets: createBrowserWidgets(),
     pictures: createBrowserPictures(),
+    crashes: browserCrashes,
+    appVersion: app.version,
     newId: () => crypto.randomUUID(),
     tapLightly: () => undefined,
     shareText: async (text) => void window.prompt("A phone would now offer to share this:", text),

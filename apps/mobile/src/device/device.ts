@@ -1,4 +1,5 @@
 import type { AudioEngine } from "./audio";
+import type { Crashes } from "./crashes";
 import type { Files } from "./files";
 import type { Pictures } from "./pictures";
 import type { Reminders } from "./reminders";
@@ -38,7 +39,7 @@ export interface Lifecycle {
   /** Takes Android's back button for as long as the listener is subscribed. */
   onBackPress(listener: () => void): Unsubscribe;
   /** Reports the link that started the app, if any, then each link opened later. */
-  onLink(listener: (url: string) => void): Unsubscribe;
+  onLink(listener: (url: string, startedApp?: boolean) => void): Unsubscribe;
 }
 
 /** Everything that only a phone has. The entry point hands one to `createApp`. */
@@ -53,6 +54,8 @@ export interface Device {
   reminders: Reminders;
   widgets: Widgets;
   pictures: Pictures;
+  crashes: Crashes;
+  appVersion: string;
   newId(): string;
   tapLightly(): void;
   shareText(text: string): Promise<void>;

@@ -13,7 +13,12 @@ import type { RootRoutes } from "./routes";
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 
-export function NavigationRoot({ children }: { children: ReactNode }): ReactNode {
+interface NavigationRootProps {
+  isAfterCrash: boolean;
+  children: ReactNode;
+}
+
+export function NavigationRoot({ isAfterCrash, children }: NavigationRootProps): ReactNode {
   const services = useServices();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
@@ -21,8 +26,12 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactNode
 
   useEffect(() => {
     if (!isReady || !hasOnboarded) return;
-    return services.device.lifecycle.onLink((url) => openLink(url, navigation, services));
-  }, [isReady, hasOnboarded, navigation, services]);
+    return services.device.lifecycle.onLink((url, startedApp) => {
+      // That link has been opened once already, and may be what led to the crash.
+      if (startedApp && isAfterCrash) return;
+      openLink(url, navigation, services);
+    });
+  }, [isReady, hasOnboarded, isAfterCrash, navigation, services]);
 
   return (
     <NavigationContainer

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from "axios";
 import type { Device } from "../device/device";
+import { Monastery } from "./about/monastery";
 import { type Account, createAccount } from "./account/account";
 import { type Community, createCommunity } from "./community/community";
 import { createDaily, type Daily } from "./daily/daily";
@@ -16,6 +17,7 @@ export interface Services extends Foundation {
   community: Community;
   daily: Daily;
   downloads: Downloads;
+  monastery: Monastery;
   notes: Notes;
   playback: Playback;
   practice: Practice;
@@ -23,23 +25,26 @@ export interface Services extends Foundation {
 }
 
 /** Each service declares what it stores when it is created, and starts work on `owner.opened`. */
-export async function startServices(device: Device, http: AxiosInstance): Promise<Services> {
+export function createServices(device: Device, http: AxiosInstance): Services {
   const foundation = createFoundation(device, http);
   const downloads = createDownloads(foundation);
   const playback = createPlayback(foundation, downloads);
-  const services = {
+  return {
     ...foundation,
     downloads,
     playback,
     account: createAccount(foundation, playback),
     community: createCommunity(foundation),
     daily: createDaily(foundation, playback),
+    monastery: new Monastery(foundation),
     notes: createNotes(foundation),
     practice: createPractice(foundation, playback),
     reading: createReading(foundation, downloads),
   };
+}
 
-  await foundation.phoneStorage.open("phone");
-  await foundation.owner.open();
-  return services;
+/** Reads what the phone has stored, which sets the services to work. */
+export async function openServices({ phoneStorage, owner }: Services): Promise<void> {
+  await phoneStorage.open("phone");
+  await owner.open();
 }

@@ -13,8 +13,7 @@ export async function settle(action?: () => unknown, seconds = 0.05): Promise<vo
 
 /** Draws the whole app on a phone. Find things on it by role and label. */
 export async function showApp(phone: TestPhone): Promise<void> {
-  const { services } = phone;
-  render(<App getServices={async () => services} />);
+  render(<App supervisor={phone.supervisor} />);
   await settle();
 }
 

@@ -2,9 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { Language } from "@savana/core";
 import { createFakeApi, type FakeApi, type FakeRequest } from "../../../../test/fakeApi";
 import type { Device, NetworkState } from "../../src/device/device";
-import { type Services, startServices } from "../../src/services/services";
+import type { Services } from "../../src/services/services";
+import { Supervisor } from "../../src/services/supervisor";
 import { Signal } from "../../src/stores/signal";
 import { FakeAudio } from "./fakeAudio";
+import { FakeCrashes } from "./fakeCrashes";
 import { createFakeFiles } from "./fakeFiles";
 import { createFakeHttp, type Wire } from "./fakeHttp";
 import { createFakePictures } from "./fakePictures";
@@ -47,6 +49,7 @@ export interface PhoneOptions {
 
 /** The app's real services on a pretend phone, talking to the in-memory API. */
 export class TestPhone {
+  supervisor!: Supervisor;
   services!: Services;
   readonly audio = new FakeAudio();
   readonly stored = new Map<string, string>();
@@ -58,6 +61,7 @@ export class TestPhone {
   readonly reminders = createFakeReminders();
   readonly widgets = createFakeWidgets();
   readonly pictures = createFakePictures();
+  readonly crashes = new FakeCrashes();
   readonly requests: FakeRequest[] = [];
   readonly sharedTexts: string[] = [];
   readonly openedUrls: string[] = [];
@@ -78,14 +82,20 @@ export class TestPhone {
   }
 
   async restart(): Promise<void> {
+    this.relaunch();
+    this.services = await this.supervisor.start();
+    await pass();
+  }
+
+  /** Like `restart`, but it leaves starting the services to the first screen. */
+  relaunch(): void {
     this.kill();
     const run = (this.run = new Run());
     const line = run.whileAlive({ send: (request: FakeRequest) => this.send(request) });
-    this.services = await startServices(
+    this.supervisor = new Supervisor(
       this.deviceFor(run),
       createFakeHttp((request) => line.send(request)),
     );
-    await pass();
   }
 
   setNetwork(kind: keyof typeof NETWORKS): void {
@@ -135,6 +145,8 @@ export class TestPhone {
         onBackPress: (listener) => run.backPresses.subscribe(listener),
         onLink: (listener) => run.links.subscribe(listener),
       },
+      crashes: this.crashes,
+      appVersion: "1.0.0",
       newId: randomUUID,
       tapLightly: () => void (this.lightTaps += 1),
       shareText: async (text) => void this.sharedTexts.push(text),

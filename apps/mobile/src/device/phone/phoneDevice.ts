@@ -1,9 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { Linking, Share } from "react-native";
 import type { Device } from "../device";
 import { createPhoneAudio } from "./audio/phoneAudio";
+import { phoneCrashes } from "./phoneCrashes";
 import { createPhoneFiles } from "./phoneFiles";
 import { phoneLifecycle } from "./phoneLifecycle";
 import { createPhoneNetwork } from "./phoneNetwork";
@@ -25,6 +27,8 @@ export function createPhoneDevice(): Device {
     reminders: createPhoneReminders(),
     widgets: createPhoneWidgets(),
     pictures: createPhonePictures(),
+    crashes: phoneCrashes,
+    appVersion: Constants.expoConfig?.version ?? "0",
     newId: randomUUID,
     tapLightly: () => void impactAsync(ImpactFeedbackStyle.Light),
     shareText: async (message) => void (await Share.share({ message })),

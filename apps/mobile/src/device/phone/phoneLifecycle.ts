@@ -20,7 +20,7 @@ export const phoneLifecycle: Lifecycle = {
   },
 
   onLink(listener) {
-    void Linking.getInitialURL().then((url) => url && listener(url));
+    void Linking.getInitialURL().then((url) => url && listener(url, true));
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },

@@ -7,7 +7,7 @@ import { ApiError, hasStatus, signInEnded, toApiError, unreachable } from "./api
 const DEFAULTS = { timeout: 15_000, transitional: { clarifyTimeoutError: true } };
 
 // These answer everyone alike, so they are never told who asks.
-const PUBLIC_ROUTES = /^\/(auth|content|health|media|quotes|series|topics)\b/;
+const PUBLIC_ROUTES = /^\/(about|auth|content|health|media|quotes|series|topics)\b/;
 
 /** The body of a 204. A Wi-Fi login page is not empty, so it is never taken for one. */
 export const noContentSchema = z.literal("");
