@@ -20,7 +20,7 @@ export function PrivacyCard({ topic }: { topic: PrivacyTopic }): ReactNode {
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
         <Icon name={ICONS[topic]} tone="accentText" />
-        <Text variant="title" role="heading" className="flex-1">
+        <Text variant="heading" role="heading" className="flex-1">
           {heading}
         </Text>
       </View>
