@@ -239,6 +239,14 @@ describe("the lock screen", () => {
     expect(sent("updateOptions")).toMatchObject([{ capabilities, forwardJumpInterval: 15 }]);
   });
 
+  test("Android: the seek to no time that comes before Play on an ended track is dropped", async () => {
+    const { heard } = await playing();
+    await native.states("ended");
+    await native.emit("remote-seek", { position: -(2 ** 63) / 1000 });
+    await native.emit("remote-play");
+    expect(types(heard)).toEqual(["ended", "playPressed"]);
+  });
+
   test.each([
     ["remote-play", undefined, { type: "playPressed" }],
     ["remote-pause", undefined, { type: "pausePressed" }],

@@ -16,9 +16,10 @@ function forwardEvents(current: () => PhoneTrack | undefined): void {
   on(Event.RemotePlay, () => current()?.report({ type: "playPressed" }));
   on(Event.RemotePause, () => current()?.report({ type: "pausePressed" }));
   on(Event.RemoteStop, () => current()?.report({ type: "pausePressed" }));
-  on(Event.RemoteSeek, ({ position }) =>
-    current()?.report({ type: "seekPressed", toSec: position }),
-  );
+  on(Event.RemoteSeek, ({ position }) => {
+    // Once a track has ended, Android sends a seek to "no time", a huge negative, before each Play.
+    if (position >= 0) current()?.report({ type: "seekPressed", toSec: position });
+  });
   on(Event.RemoteJumpForward, ({ interval }) =>
     current()?.report({ type: "skipPressed", bySec: interval }),
   );
