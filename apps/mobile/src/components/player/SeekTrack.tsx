@@ -10,6 +10,9 @@ const SLIDER_INSET = 16;
 // stretched and only takes the touches. iOS sends none to a view that is wholly transparent.
 const UNSEEN_AND_TALL = { height: 48, opacity: 0.02, transform: [{ scaleY: 2.5 }] };
 
+// The slider lists all its steps each time it draws. This many is still finer than a finger.
+const MOST_STEPS = 600;
+
 interface SeekTrackProps {
   positionSec: number;
   durationSec: number;
@@ -49,7 +52,7 @@ export function SeekTrack({ positionSec, durationSec, onDrag, onSeek }: SeekTrac
         <Slider
           value={positionSec}
           maximumValue={durationSec}
-          step={1}
+          step={Math.ceil(durationSec / MOST_STEPS)}
           tapToSeek
           thumbSize={SLIDER_INSET * 2}
           thumbTintColor="transparent"
