@@ -3,7 +3,10 @@ import { expect, test } from "../support/fixtures";
 test("a newcomer plays a talk from the server and resumes it after closing the app", async ({
   openPhone,
 }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ isFreshInstall: true });
+  await phone.control("radio", /English/).click();
+  await phone.press("Continue");
+  await phone.press(phone.t("account.continueAsGuest"));
   await phone.press("Play Mindfulness of Breathing");
   await phone.press("Open the player: Mindfulness of Breathing");
   await phone.control("button", "Forward 15 seconds").click({ clickCount: 4 });
