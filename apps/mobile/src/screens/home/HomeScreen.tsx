@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,11 +12,11 @@ import { StreakPill } from "../../components/progress/StreakPill";
 import { ContinueReading } from "../../components/reader/ContinueReading";
 import { useNow } from "../../hooks/useNow";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useSceneScroll } from "../../hooks/useSceneScroll";
 import { useServices } from "../../hooks/useServices";
 
 const FIRST_LIGHT_HOUR = 5;
 const NIGHTFALL_HOUR = 18;
-const SCROLL_BEFORE_COVERING = 16;
 
 function partOfDay(hour: number): "morning" | "afternoon" | "evening" {
   if (hour < 12) return "morning";
@@ -25,12 +25,12 @@ function partOfDay(hour: number): "morning" | "afternoon" | "evening" {
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { queryClient } = useServices();
+  const { account, queryClient } = useServices();
   const insets = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh(() =>
-    queryClient.invalidateQueries({ queryKey: ["content"] }),
+    Promise.all([queryClient.invalidateQueries({ queryKey: ["content"] }), account.sync.now()]),
   );
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, scrollProps } = useSceneScroll();
   const hour = useNow((nowMs) => new Date(nowMs).getHours());
   const isNight = hour < FIRST_LIGHT_HOUR || hour >= NIGHTFALL_HOUR;
 
@@ -39,10 +39,7 @@ export function HomeScreen(): ReactNode {
       <ScrollView
         contentContainerClassName="pb-4"
         refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={insets.top} />}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > SCROLL_BEFORE_COVERING)
-        }
-        scrollEventThrottle={50}
+        {...scrollProps}
       >
         <View
           className="min-h-[330px] items-start gap-2 px-gutter pb-24"
@@ -60,7 +57,6 @@ export function HomeScreen(): ReactNode {
         <NewItems kind="talk" title={t("home.newTalks")} />
         <NewItems kind="article" title={t("home.newArticles")} isOptional />
       </ScrollView>
-      {/* Once the scene has moved, rows would otherwise run under the clock and the battery. */}
       {isScrolled && (
         <View className="absolute inset-x-0 top-0 bg-surface" style={{ height: insets.top }} />
       )}
