@@ -44,11 +44,44 @@ describe("after a jump from 22:00", () => {
     expect(offeredSecs(phone, talk)).toEqual([1320, 500]);
   });
 
+  test("every place of real listening stays on offer, however many jumps follow", async () => {
+    const { phone, player, talk } = await jumped();
+    await pass(185);
+    player.seek(talk, 2400);
+    await pass(120);
+    player.seek(talk, 900);
+    expect(offeredSecs(phone, talk)).toEqual([1320, 500, 2520]);
+  });
+
+  test("a slip the next day keeps the place where that jump landed", async () => {
+    const { phone, player, talk } = await jumped();
+    player.pause();
+    jest.setSystemTime(Date.now() + 24 * 60 * 60_000);
+    player.seek(talk, 3000);
+    expect(offeredSecs(phone, talk)).toEqual([1320, 315]);
+  });
+
+  test("a second slip straight after going back keeps the place again", async () => {
+    const { phone, player, talk } = await jumped();
+    await pass(185);
+    [3000, 500, 3300].forEach((toSec) => player.seek(talk, toSec));
+    expect(offeredSecs(phone, talk)).toEqual([1320, 500]);
+  });
+
   test("going back uses the offer up", async () => {
     const { phone, player, talk } = await jumped();
     player.seek(talk, 1320);
     expect(offeredSecs(phone, talk)).toEqual([]);
   });
+});
+
+test.each([
+  [3430, [3430]],
+  [3590, []],
+])("a talk left at %i s of 3,600 starts again, and offers %j", async (leftAtSec, offered) => {
+  const { phone, player, talk } = await stoppedAt(leftAtSec);
+  player.play(talk);
+  expect(offeredSecs(phone, talk)).toEqual(offered);
 });
 
 describe("a link's moment", () => {

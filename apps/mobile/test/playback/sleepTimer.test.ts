@@ -65,6 +65,24 @@ test("next time, offers the place where it was set", async () => {
   expect(offeredSecs(phone, talk)).toEqual([600]);
 });
 
+test("offers that place too when a flat headset stopped the talk first", async () => {
+  const { phone, talk } = await inBed(15);
+  await pass(500);
+  phone.audio.interrupt();
+  await pass(1000);
+  await phone.restart();
+  expect(offeredSecs(phone, talk)).toEqual([600]);
+});
+
+test("set before going back to last night's place, it offers that place again", async () => {
+  const { phone, player, sleepTimer, talk } = await inBed(15);
+  await pass(1000);
+  sleepTimer.set(15);
+  player.play(talk, 600);
+  await pass(1000);
+  expect(offeredSecs(phone, talk)).toEqual([600]);
+});
+
 test("set for the end of the talk, it holds Up next back", async () => {
   const { phone, talk, upNext } = await inBed("endOfTalk", 3300);
   upNext.add(phone.server.addItem(), "last");

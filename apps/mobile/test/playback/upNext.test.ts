@@ -53,6 +53,17 @@ test("dragging a paused talk to its end starts nothing", async () => {
   expect(phone.audio.isPlaying).toBe(false);
 });
 
+test.each([
+  ["a slip to the very end of the bar holds the queue back", 3600, ["Giving"]],
+  ["after a jump to the last seconds, the queue follows", 3595, []],
+])("%s", async (_name, toSec, stillQueued) => {
+  const { phone, player, talk } = await playingAt(1320);
+  phone.services.playback.upNext.add(phone.server.addItem({ titleEn: "Giving" }), "last");
+  player.seek(talk, toSec);
+  await pass(10);
+  expect(titlesOn(phone)).toEqual(stillQueued);
+});
+
 test("offline, a talk that is not downloaded stays in the queue", async () => {
   const { phone } = await nearTheEnd("Giving");
   phone.setNetwork("none");

@@ -47,6 +47,15 @@ test("the page follows the queue when its talk ends", async () => {
   expect(screen.getByRole("heading", { name: "On giving" })).toBeOnTheScreen();
 });
 
+test("a slip to the end offers the way back, and the queued talk", async () => {
+  const { phone, player, talk } = await onThePlayer(1320);
+  const next = phone.server.addItem({ titleEn: "On giving" });
+  await settle(() => phone.services.playback.upNext.add(next, "last"));
+  await settle(() => player.seek(talk, 3600), 2);
+  expect(screen.getByRole("button", { name: "Back to 22:00" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Play On giving" })).toBeOnTheScreen();
+});
+
 test("a finished talk offers the next of its series", async () => {
   const { phone, player } = await onThePlayer(0);
   const { id: seriesId } = phone.server.addSeries();

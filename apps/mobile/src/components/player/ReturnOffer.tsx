@@ -1,7 +1,7 @@
 import { type ContentSummary, formatClock } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { CARD_SHADOW } from "../../constants/colors";
 import { useTalkProgress } from "../../hooks/player/useTalkProgress";
@@ -66,15 +66,16 @@ export function ReturnOffer({ item }: { item: ContentSummary }): ReactNode {
   if (!points) return null;
   return (
     <OfferBar>
-      <View className="shrink border-r border-control">
-        {points.map((point) => (
+      {/* The latest comes first. Half a row shows that there are more. */}
+      <ScrollView nestedScrollEnabled className="max-h-[124px] grow-0 border-r border-control">
+        {[...points].reverse().map((point) => (
           <BackButton
             key={point.positionSec}
             point={point}
             onPress={() => player.seek(item, point.positionSec)}
           />
         ))}
-      </View>
+      </ScrollView>
       <IconButton
         icon="close"
         iconSize={20}

@@ -1,14 +1,15 @@
 import { type ContentSummary, sceneFor } from "@savana/core";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCENES } from "../../constants/scenes";
+import { useSceneScroll } from "../../hooks/useSceneScroll";
 import { Screen } from "../common/Screen";
 import { DownloadButton } from "../downloads/DownloadButton";
 import { UpNextButton } from "../listening/UpNextButton";
 import { AddNoteButton } from "../notes/AddNoteButton";
 import { NoteMarks } from "../notes/NoteMarks";
-import { NextInSeries } from "./NextInSeries";
+import { NextTalkOffer } from "./NextTalkOffer";
 import { PlaybackFailure } from "./PlaybackFailure";
 import { ReturnOffer } from "./ReturnOffer";
 import { SeekBar } from "./SeekBar";
@@ -19,29 +20,22 @@ import { Transport } from "./Transport";
 
 // The tabs, and enough under them to show that the page scrolls.
 const ROOM_FOR_TABS = 110;
-const SCROLL_BEFORE_COVERING = 8;
 
 /** A scene above, and a white panel of controls below. The scene takes the room that is left. */
 export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, scrollProps } = useSceneScroll();
   const hasDarkTop = item.coverKey !== null || SCENES[sceneFor(item.id)].isDark;
 
   return (
     <Screen isFullBleed isDark={hasDarkTop && !isScrolled}>
-      <ScrollView
-        bounces={false}
-        onScroll={(event) =>
-          setIsScrolled(event.nativeEvent.contentOffset.y > SCROLL_BEFORE_COVERING)
-        }
-        scrollEventThrottle={50}
-      >
+      <ScrollView bounces={false} {...scrollProps}>
         <View style={{ minHeight: height - insets.bottom - ROOM_FOR_TABS }}>
           {/* Notices lie over the scene, so that the controls stay where they are. */}
           <TalkScene item={item}>
             <ReturnOffer item={item} />
-            {item.seriesId && <NextInSeries item={item} seriesId={item.seriesId} />}
+            <NextTalkOffer item={item} />
             <PlaybackFailure item={item} />
           </TalkScene>
           <View className="-mt-5 rounded-t-sheet bg-surface px-gutter pb-1">

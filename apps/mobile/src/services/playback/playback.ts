@@ -24,12 +24,14 @@ export class Playback {
   readonly upNext: UpNext;
   readonly checks: TalkChecks;
   readonly continueListening: ContinueListening;
+  private readonly places: Places;
 
   constructor(
     private readonly foundation: Foundation,
     private readonly downloads: Downloads,
   ) {
     const { clock, device, ownerStorage, records } = foundation;
+    this.places = new Places(records.playbackStates, clock);
     this.speeds = new Speeds(ownerStorage);
     this.recentTalks = new RecentTalks(ownerStorage);
     this.returnPoints = new ReturnPoints(ownerStorage);
@@ -43,7 +45,7 @@ export class Playback {
     );
     this.player = new Player({
       audio: device.audio,
-      places: new Places(records.playbackStates, clock),
+      places: this.places,
       speeds: this.speeds,
       trackOf: (item, startSec) => this.trackOf(item, startSec),
       asKept: (item) => downloads.asKept(item),
@@ -89,6 +91,8 @@ export class Playback {
     player.started.subscribe((item) => {
       this.recentTalks.notePlayed(item);
       this.upNext.remove(item.id);
+      // From 95% on a talk starts again, although minutes of it may be unheard.
+      this.returnPoints.noteOverwritten(item, this.places.savedSec(item), player.placeOf(item));
     });
     player.jumped.subscribe((jump) => this.returnPoints.noteJump(jump));
     // A guided meditation counts as meditation, never as listening.
@@ -121,13 +125,15 @@ export class Playback {
   }
 
   private playWhatFollows(ended: ContentSummary): void {
-    const { downloads, foundation, sleepTimer, upNext } = this;
-    const endsInSilence = ended.kind === "meditation" || sleepTimer.stopsAtEndOfTalk;
+    const { downloads, foundation, returnPoints, sleepTimer, upNext } = this;
+    const endsInSilence =
+      ended.kind === "meditation" ||
+      sleepTimer.stopsAtEndOfTalk ||
+      returnPoints.hasSlippedToEnd(ended);
     const canStream = foundation.connection.isOnline;
     const next = upNext.items().find((item) => canStream || downloads.isDownloaded(item.id));
     if (endsInSilence || !next) return sleepTimer.finish();
 
-    sleepTimer.keepReturnPoint();
     this.player.play(next);
     upNext.followed.send({ ended, next });
   }

@@ -57,6 +57,11 @@ export class Player {
     return this.cuedSec(item) ?? this.placeOf(item);
   }
 
+  /** The listener's own place, whatever moment a link is showing. */
+  placeOf(item: ContentSummary): number {
+    return this.sessionOf(item) ? this.ticks.getState() : this.parts.places.savedSec(item);
+  }
+
   /** Resumes a talk, or plays it from exactly `atSec`. */
   play(item: ContentSummary, atSec = this.cuedSec(item)): void {
     if (atSec !== undefined) this.seek(item, atSec);
@@ -145,10 +150,6 @@ export class Player {
   private cuedSec(item: ContentSummary): number | undefined {
     const cue = this.cue.getState();
     return cue?.itemId === item.id ? cue.positionSec : undefined;
-  }
-
-  private placeOf(item: ContentSummary): number {
-    return this.sessionOf(item) ? this.ticks.getState() : this.parts.places.savedSec(item);
   }
 
   private isPlaying(item: ContentSummary): boolean {

@@ -1,9 +1,11 @@
+import type { ContentSummary } from "@savana/core";
 import { z } from "zod";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 import type { Jump } from "./player";
 
 const NEARBY_SEC = 60;
+const JUST_NOW_MS = 60_000;
 
 const returnPointSchema = z.object({ positionSec: z.int(), reason: z.enum(["jump", "sleep"]) });
 export type ReturnPoint = z.infer<typeof returnPointSchema>;
@@ -15,19 +17,21 @@ const offerSchema = z.object({
 });
 type Offer = z.infer<typeof offerSchema>;
 
-function areFarApart(firstSec: number, secondSec: number): boolean {
+export function areFarApart(firstSec: number, secondSec: number): boolean {
   return Math.abs(firstSec - secondSec) > NEARBY_SEC;
 }
 
-/** The first point stays until it is used or dismissed. Beside it there is room for the latest. */
+/** A new point takes the place of any within a minute of it, so a talk holds only so many. */
 function withPoint(points: ReturnPoint[], point: ReturnPoint): ReturnPoint[] {
   const others = points.filter((other) => areFarApart(other.positionSec, point.positionSec));
-  return [...others.slice(0, 1), point];
+  return [...others, point];
 }
 
 /** The places that "Back to 22:00" offers, for each talk. Seeking to one uses it up. */
 export class ReturnPoints {
   readonly byItem: StoredCollection<Offer>;
+  /** Going back does not count: it lands on a place that is the listener's own. */
+  private jumpedAtMs = 0;
 
   constructor(ownerStorage: StorageArea) {
     this.byItem = ownerStorage.collection("returnPoints", offerSchema);
@@ -39,14 +43,33 @@ export class ReturnPoints {
 
   noteJump({ item, fromSec, toSec }: Jump): void {
     const offer = this.byItem.get(item.id);
-    const unused = this.of(item.id).filter((point) => point.positionSec !== toSec);
+    const points = this.of(item.id);
+    const unused = points.filter((point) => point.positionSec !== toSec);
     if (!areFarApart(fromSec, toSec)) return this.store(item.id, unused, offer?.landedSec ?? toSec);
 
-    // Jumping again from where the last jump landed is searching, and leaves no place behind.
-    const isSearching = offer !== undefined && !areFarApart(offer.landedSec, fromSec);
-    const leavesPlace = !isSearching && fromSec > 0 && fromSec < (item.durationSec ?? 0);
+    // Where a jump landed is no place of the listener's, if they go back or search on at once.
+    const isWhereItLanded = offer !== undefined && !areFarApart(offer.landedSec, fromSec);
+    const isGoingBack = unused.length < points.length;
+    const isPassing = isWhereItLanded && (isGoingBack || this.hasJustJumped);
+    const leavesPlace = !isPassing && fromSec > 0 && fromSec < (item.durationSec ?? 0);
     const left = { positionSec: fromSec, reason: "jump" } as const;
     this.store(item.id, leavesPlace ? withPoint(unused, left) : unused, toSec);
+    this.jumpedAtMs = isGoingBack ? 0 : Date.now();
+  }
+
+  /** Keeps a place further on, which listening at `presentSec` is about to overwrite. */
+  noteOverwritten(item: ContentSummary, placeSec: number, presentSec: number): void {
+    const leftSec = (item.durationSec ?? 0) - placeSec;
+    if (placeSec - presentSec <= NEARBY_SEC || leftSec <= NEARBY_SEC) return;
+    const point = { positionSec: placeSec, reason: "jump" } as const;
+    this.store(item.id, withPoint(this.of(item.id), point), presentSec);
+  }
+
+  /** Whether the thumb has just gone from well inside the talk to the very end of the bar. */
+  hasSlippedToEnd(item: ContentSummary): boolean {
+    const offer = this.byItem.get(item.id);
+    if (!this.hasJustJumped || offer?.landedSec !== item.durationSec) return false;
+    return offer.points.some((point) => point.positionSec > NEARBY_SEC);
   }
 
   noteSleep(itemId: string, setAtSec: number, stoppedAtSec: number): void {
@@ -57,6 +80,10 @@ export class ReturnPoints {
 
   dismiss(itemId: string): void {
     if (this.byItem.get(itemId)) this.byItem.remove([itemId]);
+  }
+
+  private get hasJustJumped(): boolean {
+    return Math.abs(Date.now() - this.jumpedAtMs) < JUST_NOW_MS;
   }
 
   private store(itemId: string, points: ReturnPoint[], landedSec: number): void {

@@ -1,7 +1,7 @@
 import type { ContentSummary } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import { isSounding, type NowPlaying, type Player } from "./player";
-import type { ReturnPoints } from "./returnPoints";
+import { areFarApart, type ReturnPoints } from "./returnPoints";
 
 export const SLEEP_CHOICES = [15, 30, 45, 60, "endOfTalk"] as const;
 export type SleepChoice = (typeof SLEEP_CHOICES)[number];
@@ -30,6 +30,9 @@ export class SleepTimer {
     player.started.subscribe((item) =>
       item.kind === "meditation" ? this.cancel() : this.markPlace(),
     );
+    player.jumped.subscribe(({ item, fromSec, toSec }) => {
+      if (item.id === this.awakeAt?.item.id && areFarApart(fromSec, toSec)) this.markPlace();
+    });
     player.unloaded.subscribe(() => this.cancel());
   }
 
@@ -49,13 +52,13 @@ export class SleepTimer {
     this.restoreVolume();
   }
 
-  /** The sound has stopped, and the listener may be asleep. */
+  /** Unlike `cancel` it leaves the volume low, so that the last moment of sound wakes nobody. */
   finish(): void {
-    this.keepReturnPoint();
     this.store.setState(null);
   }
 
-  keepReturnPoint(): void {
+  /** Whatever stopped the sound (the timer, the end, a flat headset), the listener may be asleep. */
+  private keepReturnPoint(): void {
     if (!this.store.getState() || !this.awakeAt) return;
     const { item, positionSec } = this.awakeAt;
     this.returnPoints.noteSleep(item.id, positionSec, this.player.positionOf(item));
@@ -81,9 +84,10 @@ export class SleepTimer {
     this.finish();
   }
 
-  /** Someone who presses Play during the fade or after it is awake, and wants to listen. */
   private onStatus(now: NowPlaying, before: NowPlaying): void {
+    if (isSounding(before.status) && !isSounding(now.status)) this.keepReturnPoint();
     if (now.status !== "buffering" || isSounding(before.status)) return;
+    // Someone who presses Play during the fade or after it is awake, and wants to listen.
     if (this.leftMs <= FADE_MS) this.cancel();
     else this.restoreVolume();
   }
