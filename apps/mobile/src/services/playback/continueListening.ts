@@ -33,11 +33,11 @@ export class ContinueListening {
     recentTalks.talks.store.subscribe(() => this.relist());
     checks.missedAtMs.store.subscribe(() => this.relist());
     downloads.changes.subscribe(() => this.relist());
-    records.playbackStates.store.subscribe((states, before) => {
+    records.playbackStates.entries.changed.subscribe(({ after }) => {
       this.relist();
       // This phone's own saves come every ten seconds, and need no look through all the places.
       const firstId = this.store.getState()[0]?.id ?? "";
-      const isOwnSave = states.get(firstId)?.queued && states.get(firstId) !== before.get(firstId);
+      const isOwnSave = after.some(({ record, queued }) => queued && record.itemId === firstId);
       if (!isOwnSave) this.findMissingDetails();
     });
   }
