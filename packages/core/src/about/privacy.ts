@@ -22,7 +22,7 @@ const english: PrivacyText = {
       heading: "Without an account",
       paragraphs: [
         "Your downloads, your place in each talk and book, and your practice record stay on your phone.",
-        "To answer your phone, the server sees its internet address and what it asks for, such as a talk or a search. Savana keeps no record of who asked. To prevent misuse, it keeps a scrambled form of the address for about an hour.",
+        "To answer your phone, the server sees its internet address and what it asks for, such as a talk or a search. Savana keeps no record of who asked. To prevent misuse, it keeps a scrambled form of the address for a few hours.",
       ],
     },
     account: {
@@ -69,7 +69,7 @@ const sinhala: PrivacyText = {
       heading: "ගිණුමක් නැති විට",
       paragraphs: [
         "ඔබ බාගත කළ දේ, එක් එක් දේශනාවේ හා පොතේ ඔබ නැවතුණු තැන සහ ඔබේ පුහුණු වාර්තාව ඔබේ දුරකථනයේම පවතී.",
-        "ඔබේ දුරකථනයට පිළිතුරු දීමේදී, එහි අන්තර්ජාල ලිපිනය සහ එය ඉල්ලන දේශනාව හෝ සෙවුම වැනි දේ සේවාදායකයට පෙනේ. ඉල්ලුවේ කවුරුන්දැයි සවන සටහන් කර නොගනී. අනිසි භාවිතය වැළැක්වීමට, එම ලිපිනය කියවිය නොහැකි ආකාරයකින් පැයක් පමණ තබාගනී.",
+        "ඔබේ දුරකථනයට පිළිතුරු දීමේදී, එහි අන්තර්ජාල ලිපිනය සහ එය ඉල්ලන දේශනාව හෝ සෙවුම වැනි දේ සේවාදායකයට පෙනේ. ඉල්ලුවේ කවුරුන්දැයි සවන සටහන් කර නොගනී. අනිසි භාවිතය වැළැක්වීමට, එම ලිපිනය කියවිය නොහැකි ආකාරයකින් පැය කිහිපයක් තබාගනී.",
       ],
     },
     account: {
