@@ -15,9 +15,14 @@ const OPTIONS: Record<string, NativeStackNavigationOptions> = {
   Sitting: { animation: "fade", gestureEnabled: false },
 };
 
+// The server can end a sign-in at any moment. All screens but these three then close, so that what
+// an account was typing never becomes the guest's.
+const { Player, Reader, Sitting, ...OTHER_SCREENS } = { ...PAGE_SCREENS, ...COVERING_SCREENS };
+
 export function RootStack(): ReactNode {
-  const { overlays, settings } = useServices();
+  const { overlays, owner, settings } = useServices();
   const hasOnboarded = useStoredValue(settings.hasOnboarded);
+  const signOutCount = useStore(owner.signOutCount);
   const isUnderSheet = useStore(overlays.store, ({ openSheets }) => openSheets > 0);
 
   return (
@@ -26,9 +31,10 @@ export function RootStack(): ReactNode {
         screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS[route.name] })}
       >
         {stackScreens(hasOnboarded ? { Tabs } : { Onboarding: OnboardingScreen })}
-        {/* The key closes whatever onboarding had opened, once it is over. */}
-        <Stack.Group navigationKey={String(hasOnboarded)}>
-          {stackScreens({ ...PAGE_SCREENS, ...COVERING_SCREENS })}
+        {stackScreens({ Player, Reader, Sitting })}
+        {/* A new key closes the group's screens, which the end of onboarding needs too. */}
+        <Stack.Group navigationKey={`${hasOnboarded} ${signOutCount}`}>
+          {stackScreens(OTHER_SCREENS)}
         </Stack.Group>
       </Stack.Navigator>
     </View>

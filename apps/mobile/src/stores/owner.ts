@@ -1,5 +1,6 @@
 import { type Profile, profileSchema } from "@savana/core";
 import { z } from "zod";
+import { createStore } from "zustand/vanilla";
 import { Signal } from "./signal";
 import type { StorageArea } from "./storage/storageArea";
 import type { StoredValue } from "./storage/storedValue";
@@ -16,6 +17,8 @@ export class Owner {
   readonly leaving = new Signal();
   /** Sent once an owner's data is shown: at start, and after each change. */
   readonly opened = new Signal();
+  /** How many times an account has left since the app started. */
+  readonly signOutCount = createStore<number>(() => 0);
   /** `GUEST`, or an account's id. */
   readonly id: StoredValue<string>;
   /** Null for the guest. */
@@ -68,6 +71,7 @@ export class Owner {
       this.ownerStorage.show(contents);
       this.heir.set(null);
       this.id.set(GUEST);
+      this.signOutCount.setState((count) => count + 1);
       this.announce();
     });
   }

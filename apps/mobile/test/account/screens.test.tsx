@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { press, settle, showApp, type } from "../support/screens";
+import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { aMember, divert, requestsTo, writeNote } from "./members";
 
@@ -39,6 +40,13 @@ test("turning back from sign-in does not do what was waiting for it", async () =
   await openSignIn();
   await press("Back");
   expect(await screen.findByRole("button", { name: "Continue as a guest" })).toBeOnTheScreen();
+});
+
+test("going back from the code keeps the address", async () => {
+  await openSignIn();
+  await askForCode();
+  await press("Back");
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
 });
 
 test("a code pasted with words around it is accepted", async () => {
@@ -91,6 +99,24 @@ test("Settings says what is waiting, until it has been sent", async () => {
   expect(screen.getByText(/^1 note\sLast synced today at 9:00 am/)).toBeOnTheScreen();
   await settle(() => phone.setNetwork("wifi"));
   expect(screen.getByText("Saved to your account")).toBeOnTheScreen();
+});
+
+test("a comment being typed when the sign-in ends closes, and waits for its writer", async () => {
+  const { phone, member } = await aMember();
+  const { account, community } = phone.services;
+  const post = phone.server.addPost(phone.server.addMember(), { title: "At the bus stop" });
+  await showApp(phone);
+  await press("Community", "tab");
+  await press(/At the bus stop/);
+  await type("Write a kind comment", "Not for the next person");
+  phone.server.endSignIns();
+  await settle(() => account.refreshProfile(), 1);
+  expect(screen.queryByLabelText("Write a kind comment")).toBeNull();
+  expect(community.comments.draftOn(post.id)).toBeUndefined();
+
+  screen.unmount();
+  await signIn(phone, member);
+  expect(community.comments.draftOn(post.id).body).toBe("Not for the next person");
 });
 
 test("an account is deleted only after a second, clear yes", async () => {

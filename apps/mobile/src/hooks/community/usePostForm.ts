@@ -18,27 +18,19 @@ interface PostForm {
 /** The post editor's form. Every change is kept as a draft, so leaving it asks no question. */
 export function usePostForm(initial: PostDraft): PostForm {
   const { t } = useTranslation();
-  const { community, overlays, owner } = useServices();
+  const { community, overlays } = useServices();
   const navigation = useNavigation();
   const form = useForm({ defaultValues: initial, resolver: zodResolver(finishedPostSchema) });
   const { subscribe } = form;
 
-  useEffect(() => {
-    const stopKeeping = subscribe({
-      formState: { values: true },
-      callback: ({ values }) => community.posts.keep(values),
-    });
-    // The server can end a sign-in at any moment, and the account's words must not become the guest's.
-    const stopWatching = owner.leaving.subscribe(() => {
-      if (owner.isGuest) return;
-      stopKeeping();
-      navigation.dispatch(StackActions.popToTop());
-    });
-    return () => {
-      stopKeeping();
-      stopWatching();
-    };
-  }, [community, navigation, owner, subscribe]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => community.posts.keep(values),
+      }),
+    [community, subscribe],
+  );
 
   function onSuccess(post: Post): void {
     // A held post is not in the feed, so its writer is shown where it is and why.

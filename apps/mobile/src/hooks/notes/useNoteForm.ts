@@ -6,7 +6,6 @@ import { type Control, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { type NoteAnchor, type NoteForm, noteFormSchema } from "../../services/notes/notes";
-import { useProfile } from "../account/useProfile";
 import { useServices } from "../useServices";
 
 interface NoteWriting {
@@ -52,11 +51,10 @@ export function useNoteForm(anchor: NoteAnchor): NoteWriting {
   }
   usePreventRemove(hasChanges, ({ data }) => void askBefore(data.action));
 
-  // If the server ends the sign-in meanwhile, the draft waits with that account for its return.
-  const isOver = useProfile() === null || formState.isSubmitSuccessful;
+  const isSaved = formState.isSubmitSuccessful;
   useEffect(() => {
-    if (isOver) navigation.goBack();
-  }, [isOver, navigation]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return {
     control,

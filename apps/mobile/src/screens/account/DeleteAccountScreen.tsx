@@ -1,18 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccountPage } from "../../components/account/AccountPage";
 import { RequestProblem } from "../../components/account/RequestProblem";
 import { Button } from "../../components/common/Button";
 import { Notice } from "../../components/common/Notice";
+import { useProfile } from "../../hooks/account/useProfile";
 import { useServices } from "../../hooks/useServices";
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { account, overlays, owner } = useServices();
-  const [email] = useState(owner.profile.get()?.email ?? "");
+  const { account, overlays } = useServices();
+  const email = useProfile()?.email ?? "";
   const deletion = useMutation({
     mutationFn: () => account.delete(),
     onSuccess: () => overlays.toast(t("deleteAccount.done")),
@@ -25,7 +26,7 @@ export function DeleteAccountScreen(): ReactNode {
       confirmLabel: t("deleteAccount.confirm"),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    if (isConfirmed) deletion.mutate();
   }
 
   return (

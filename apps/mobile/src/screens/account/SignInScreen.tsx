@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddressStep } from "../../components/account/AddressStep";
@@ -10,12 +10,17 @@ import { useServices } from "../../hooks/useServices";
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { account, settings } = useServices();
+  const { account, owner, settings } = useServices();
   const [step, setStep] = useState<"address" | "code" | "name">("address");
   const [email, setEmail] = useState("");
 
   // However the screen is left: going back from the name is still a sign-in.
   useEffect(() => () => account.releaseHeldAction(), [account]);
+
+  // Back from the code leads to the address, which is slow to type again.
+  usePreventRemove(step === "code", ({ data }) =>
+    owner.isGuest ? setStep("address") : navigation.dispatch(data.action),
+  );
 
   function close(): void {
     if (settings.hasOnboarded.get()) navigation.goBack();
