@@ -33,7 +33,7 @@ export class Overlays {
 
   /** Asks in a dialog, and resolves with whether the person agreed. */
   confirm(question: Question): Promise<boolean> {
-    this.store.getState().question?.answer(false);
+    this.withdrawQuestion();
     return new Promise((resolve) => {
       const answer = (isConfirmed: boolean): void => {
         this.store.setState({ question: null });
@@ -41,6 +41,10 @@ export class Overlays {
       };
       this.store.setState({ question: { ...question, answer } });
     });
+  }
+
+  withdrawQuestion(): void {
+    this.store.getState().question?.answer(false);
   }
 
   countOpenSheet(change: 1 | -1): void {

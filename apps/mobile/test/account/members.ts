@@ -39,6 +39,10 @@ export function noteTexts(phone: TestPhone): string[] {
   return notes.map((note) => note.text).sort();
 }
 
+export function toastOn(phone: TestPhone): string | null {
+  return phone.services.overlays.store.getState().toast;
+}
+
 export function requestsTo(phone: TestPhone, path: string): FakeRequest[] {
   return phone.requests.filter((request) => request.path === path);
 }

@@ -2,17 +2,7 @@ import { z } from "zod";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import {
-  aMember,
-  divert,
-  holdReplies,
-  noteTexts,
-  reopen,
-  requestsTo,
-  secondPhoneOf,
-  WIFI_LOGIN_PAGE,
-  writeNote,
-} from "./members";
+import { aMember, holdReplies, reopen, requestsTo, secondPhoneOf } from "./members";
 
 const CHOSEN = { language: "si", reminderTime: "05:30", wifiOnly: false };
 
@@ -83,37 +73,4 @@ test("a role that was taken away is known at the first 403", async () => {
   await phone.services.api.get("/moderation/queue", z.unknown()).catch(() => undefined);
   await pass();
   expect(phone.services.owner.profile.get().role).toBe("listener");
-});
-
-test("deleting the account leaves nothing of it on the phone", async () => {
-  const { phone, member, talk } = await aMember();
-  writeNote(phone, talk, "private");
-  phone.services.playback.player.play(talk);
-  await pass(25);
-  await phone.services.account.delete();
-  await pass(60);
-  const everything = [...phone.stored, ...phone.storedSecrets].join();
-  expect(everything).not.toMatch(RegExp(`${member.id}|${member.email}|private`));
-  expect(phone.server.findMember(member.email)).toBeUndefined();
-});
-
-test("a Wi-Fi login page is not taken for a deleted account", async () => {
-  const { phone, talk } = await aMember();
-  writeNote(phone, talk, "kept");
-  divert(phone, "/account", async () => WIFI_LOGIN_PAGE);
-  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
-  expect(noteTexts(phone)).toEqual(["kept"]);
-});
-
-test("after deletion, the second phone's push signs it out and recreates nothing", async () => {
-  const { phone, member, talk } = await aMember();
-  const other = await secondPhoneOf(phone);
-  await phone.services.account.delete();
-  writeNote(other, talk, "too late");
-  await pass(2);
-  expect(other.services.owner.isGuest).toBe(true);
-  expect(phone.server.findMember(member.email)).toBeUndefined();
-
-  await signIn(other, { email: member.email });
-  expect(noteTexts(other)).toEqual([]);
 });

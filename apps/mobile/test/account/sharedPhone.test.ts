@@ -65,6 +65,16 @@ test("an account that returns finds everything, and its unsent notes sync", asyn
   expect(noteTexts(await secondPhoneOf(phone))).toEqual(["one", "two"]);
 });
 
+test("an account's reminder leaves with it, and comes back with it", async () => {
+  const { phone, member } = await aMember();
+  const { account, settings } = phone.services;
+  settings.reminderTime.set("04:45");
+  await account.signOut();
+  expect(settings.reminderTime.get()).toBeNull();
+  await signIn(phone, member);
+  expect(settings.reminderTime.get()).toBe("04:45");
+});
+
 test("a pull that arrives after the next person signed in gives them nothing", async () => {
   const { phone, talk } = await aMember();
   writeNote(await secondPhoneOf(phone), talk, "private");

@@ -11,12 +11,12 @@ import {
   requestsTo,
   secondPhoneOf,
   SERVER_FAULT,
+  toastOn,
   WIFI_LOGIN_PAGE,
   writeNote,
 } from "./members";
 
 const storedTokens = (phone) => JSON.parse(phone.storedSecrets.get("tokens"));
-const toastOn = (phone) => phone.services.overlays.store.getState().toast;
 
 test("stays signed in after a restart", async () => {
   const { phone, member } = await aMember();

@@ -1,12 +1,13 @@
 import type { CodeVerify } from "@savana/core";
 import { z } from "zod";
 import type { StoredValue } from "../../stores/storage/storedValue";
-import { deleteAccount, requestCode, verifyCode } from "../api/accountApi";
+import { requestCode, verifyCode } from "../api/accountApi";
 import type { Foundation } from "../foundation";
 import type { Playback } from "../playback/playback";
 import { resetPersonalQueries } from "../queries/personalQueries";
 import { ProfileSync } from "../sync/profileSync";
 import { Sync } from "../sync/sync";
+import { Deletion } from "./deletion";
 import { forgetTokens, Session, storeTokens } from "./session";
 
 /** Signing in and out, and what follows from it. */
@@ -15,6 +16,7 @@ export class Account {
   /** True from when the server ends a sign-in until someone signs in again. */
   readonly wasSignedOut: StoredValue<boolean>;
   private readonly profileSync: ProfileSync;
+  private readonly deletion: Deletion;
   private session: Session | null = null;
   private waitingAction: (() => void) | null = null;
 
@@ -27,6 +29,7 @@ export class Account {
     owner.opened.subscribe(() => this.onOwnerOpened());
     this.profileSync = new ProfileSync(foundation);
     this.sync = new Sync(foundation, playback.player, this.profileSync);
+    this.deletion = new Deletion(foundation, this.profileSync);
     this.wasSignedOut = phoneStorage.value("wasSignedOut", z.boolean(), false);
     api.forbidden.subscribe(() => void this.refreshProfile());
   }
@@ -70,22 +73,24 @@ export class Account {
 
   /** Works offline too. What could not be sent stays queued until the account returns. */
   async signOut(): Promise<void> {
+    this.deletion.callOff();
     this.playback.player.offer(null);
     await this.sync.sendBeforeLeaving();
     await this.leave();
+    // The reminder is the account's, and comes back with it.
+    this.foundation.settings.reminderTime.set(null);
   }
 
   async delete(): Promise<void> {
-    const { api, owner, ownerStorage } = this.foundation;
-    const accountId = owner.id.get();
-    await deleteAccount(api);
+    await this.deletion.request();
     await this.leave();
-    await ownerStorage.erase(accountId);
   }
 
   private async leave(): Promise<void> {
+    const { overlays, owner } = this.foundation;
     this.session?.end();
-    await this.foundation.owner.changeToGuest();
+    await owner.changeToGuest();
+    overlays.withdrawQuestion();
   }
 
   private onOwnerOpened(): void {
@@ -103,10 +108,12 @@ export class Account {
 
   private async onSessionLost(): Promise<void> {
     const { device, i18n, overlays } = this.foundation;
-    this.wasSignedOut.set(true);
+    const wasDeleted = this.deletion.isUnderWay;
+    this.wasSignedOut.set(!wasDeleted);
     await this.leave();
 
-    const tell = (): void => overlays.toast(i18n.t("account.signedOutNotice"));
+    const notice = i18n.t(wasDeleted ? "deleteAccount.done" : "account.signedOutNotice");
+    const tell = (): void => overlays.toast(notice);
     if (device.lifecycle.isForeground()) return tell();
     const stopWaiting = device.lifecycle.onForegroundChange((isForeground) => {
       if (!isForeground) return;

@@ -1,4 +1,5 @@
 import { type ProfileChanges, profileChangesSchema } from "@savana/core";
+import { Signal } from "../../stores/signal";
 import type { StoredValue } from "../../stores/storage/storedValue";
 import { Turns } from "../../stores/turns";
 import { changeProfile, fetchProfile } from "../api/accountApi";
@@ -11,6 +12,8 @@ const FOLLOWING_SETTINGS = ["language", "reminderTime", "wifiOnly"] as const;
 export class ProfileSync {
   /** Settings changed on this phone that the server has not confirmed. They win over the profile. */
   readonly unsent: StoredValue<ProfileChanges>;
+  /** Sent each time the server answers with the profile. */
+  readonly received = new Signal();
   // One request at a time, or a slow old profile could undo a newer one.
   private requests = new Turns();
 
@@ -59,6 +62,7 @@ export class ProfileSync {
       const newer = Object.entries(this.unsent.get()).filter(([name, now]) => now !== sent[name]);
       if (hasChanges) this.unsent.set(Object.fromEntries(newer));
       this.applySettings();
+      this.received.send();
     });
   }
 

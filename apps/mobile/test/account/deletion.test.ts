@@ -1,0 +1,104 @@
+import { signIn } from "../support/signIn";
+import { pass } from "../support/time";
+import {
+  aMember,
+  divert,
+  noteTexts,
+  reopen,
+  secondPhoneOf,
+  toastOn,
+  WIFI_LOGIN_PAGE,
+  writeNote,
+} from "./members";
+
+const lost = () => Promise.reject(new Error("Lost on the way"));
+
+async function memberWithHistory() {
+  const { phone, member, talk } = await aMember();
+  writeNote(phone, talk, "private");
+  phone.services.settings.reminderTime.set("04:45");
+  phone.services.playback.player.play(talk);
+  await pass(25);
+  return { phone, member };
+}
+
+function tracesOf(member, phone) {
+  const trace = RegExp(`${member.id}|${member.email}|private|04:45`);
+  return [...phone.stored, ...phone.storedSecrets].filter((entry) => trace.test(entry.join()));
+}
+
+function divertDeletion(phone, wire) {
+  divert(phone, "/account", (request) =>
+    request.method === "DELETE" ? wire(request) : phone.server.handle(request),
+  );
+}
+
+test("deleting the account leaves nothing of it on the phone", async () => {
+  const { phone, member } = await memberWithHistory();
+  await phone.services.account.delete();
+  await pass(60);
+  expect(tracesOf(member, phone)).toEqual([]);
+  expect(phone.server.findMember(member.email)).toBeUndefined();
+});
+
+test("a deletion whose reply was lost is finished and announced at the next sync", async () => {
+  const { phone, member } = await memberWithHistory();
+  divertDeletion(phone, (request) => phone.server.handle(request).then(lost));
+  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
+  await reopen(phone);
+  expect(tracesOf(member, phone)).toEqual([]);
+  expect(toastOn(phone)).toMatch("Your account has been deleted");
+});
+
+test("a deletion that a kill cut short is finished at the next start", async () => {
+  const { phone, member } = await memberWithHistory();
+  const stuck = jest
+    .spyOn(phone.storage, "multiRemove")
+    .mockReturnValue(new Promise(() => undefined));
+  void phone.services.account.delete();
+  await pass();
+  stuck.mockRestore();
+  await phone.restart();
+  expect(tracesOf(member, phone)).toEqual([]);
+});
+
+test("a deletion that never arrived erases nothing when the sign-in ends later", async () => {
+  const { phone, member, talk } = await aMember();
+  divertDeletion(phone, lost);
+  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
+  await reopen(phone);
+  phone.server.endSignIns();
+  writeNote(phone, talk, "unsent");
+  await pass(2);
+  await signIn(phone, member);
+  expect(noteTexts(phone)).toEqual(["unsent"]);
+});
+
+test("a sign-in that had already ended is not taken for a deleted account", async () => {
+  const { phone } = await aMember();
+  phone.server.endSignIns();
+  await expect(phone.services.account.delete()).rejects.toMatchObject({ status: 401 });
+  await pass();
+  expect(toastOn(phone)).toMatch("You have been signed out");
+});
+
+test("a Wi-Fi login page is not taken for a deleted account", async () => {
+  const { phone, talk } = await aMember();
+  writeNote(phone, talk, "kept");
+  divertDeletion(phone, async () => WIFI_LOGIN_PAGE);
+  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
+  expect(noteTexts(phone)).toEqual(["kept"]);
+});
+
+test("after deletion, the second phone's push signs it out and recreates nothing", async () => {
+  const { phone, member, talk } = await aMember();
+  const other = await secondPhoneOf(phone);
+  await phone.services.account.delete();
+  writeNote(other, talk, "too late");
+  await pass(2);
+  expect(other.services.owner.isGuest).toBe(true);
+  expect(phone.server.findMember(member.email)).toBeUndefined();
+
+  await signIn(other, { email: member.email });
+  expect(noteTexts(other)).toEqual([]);
+});
