@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "../../device/device";
 import { Signal } from "../signal";
 import { readWhatCanBeRead } from "./readWhatCanBeRead";
+import { StorageWriter } from "./storageWriter";
 import {
   type CollectionOptions,
   StoredCollection,
@@ -29,11 +30,13 @@ export class StorageArea {
   /** False for a moment after `open`, until the history has been read too. */
   readonly isWhole = createStore<boolean>(() => false);
   private readonly collections = new Map<string, StoredCollection<unknown>>();
-  private readonly writes = new Set<Promise<void>>();
+  private readonly writer: StorageWriter;
   private historyRead: Promise<void> = Promise.resolve();
   private ownerId = "";
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(private readonly storage: KeyValueStorage) {
+    this.writer = new StorageWriter(storage, () => this.writeFailed.send());
+  }
 
   collection<Value>(
     name: string,
@@ -55,8 +58,8 @@ export class StorageArea {
     const fullKey = (key: string): string => `${this.ownerId}/${name}/${key}`;
     const writer = {
       write: (entries: StoredEntry[]) =>
-        this.watch(this.storage.multiSet(entries.map(([key, json]) => [fullKey(key), json]))),
-      erase: (keys: string[]) => this.watch(this.storage.multiRemove(keys.map(fullKey))),
+        this.writer.write(entries.map(([key, json]) => [fullKey(key), json])),
+      erase: (keys: string[]) => this.writer.erase(keys.map(fullKey)),
     };
     const collection = new StoredCollection(form, writer, options);
     if (this.collections.has(name)) throw new Error(`The collection ${name} is declared twice.`);
@@ -86,8 +89,8 @@ export class StorageArea {
   }
 
   /** Resolves once the writes under way are on the phone, and rejects if one of them fails. */
-  async whenSaved(): Promise<void> {
-    await Promise.all(this.writes);
+  whenSaved(): Promise<void> {
+    return this.writer.whenSaved();
   }
 
   async read(ownerId: string): Promise<Contents> {
@@ -114,6 +117,7 @@ export class StorageArea {
 
   /** Removes all that is stored for an owner who is not being shown. */
   async erase(ownerId: string): Promise<void> {
+    this.writer.dropUnsaved(`${ownerId}/`);
     const keys = await this.keysOf(ownerId);
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }
@@ -163,11 +167,6 @@ export class StorageArea {
       entries.push(...take(batch.map(([key, json]) => [key.slice(prefix.length), json ?? ""])));
     }
     return entries;
-  }
-
-  private watch(write: Promise<void>): void {
-    this.writes.add(write);
-    void write.catch(() => this.writeFailed.send()).finally(() => this.writes.delete(write));
   }
 }
 
