@@ -1,15 +1,21 @@
 import type { StoredValue } from "../stores/storage/storedValue";
 
-// The Date header has whole seconds and arrives late, so a smaller difference says nothing.
+// The Date header has only whole seconds, so a small difference says nothing.
 const LEAST_ERROR_MS = 5000;
 
 /** Stamps changes. Phones' clocks are often wrong, so the server's last reply corrects this one. */
 export class Clock {
   constructor(private readonly errorMs: StoredValue<number>) {}
 
-  correct(serverDate: string): void {
-    const errorMs = Date.now() - Date.parse(serverDate);
-    if (Math.abs(errorMs - this.errorMs.get()) > LEAST_ERROR_MS) this.errorMs.set(errorMs);
+  /**
+   * The server dated its reply at some moment between `askedAtMs` and now. That can span hours, if
+   * the phone suspended the app meanwhile, so the known error moves no further than it must.
+   */
+  correct(serverDate: string, askedAtMs: number): void {
+    const serverMs = Date.parse(serverDate);
+    const knownMs = this.errorMs.get();
+    const errorMs = Math.min(Math.max(knownMs, askedAtMs - serverMs), Date.now() - serverMs);
+    if (Math.abs(errorMs - knownMs) > LEAST_ERROR_MS) this.errorMs.set(errorMs);
   }
 
   nowMs(): number {

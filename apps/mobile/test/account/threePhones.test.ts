@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from "@savana/core";
+import { RECORD_KINDS, recordKey } from "@savana/core";
 import fc from "fast-check";
 import { loggedSec } from "../support/listening";
 import { pass } from "../support/time";
@@ -51,7 +51,8 @@ const ACTIONS = {
     places.save({ itemId: book.id, locator: `page ${amount}`, updatedAt });
   },
   skewClock({ phone, amount }) {
-    phone.services.clock.correct(new Date(Date.now() + (amount - 13) * 3_600_000).toUTCString());
+    const wrongDate = new Date(Date.now() + (amount - 13) * 3_600_000);
+    phone.services.clock.correct(wrongDate.toUTCString(), Date.now());
   },
   restart: ({ phone }) => phone.restart(),
   reopen: ({ phone }) => reopen(phone),
@@ -69,13 +70,12 @@ const stepsArbitrary = fc.array(
 const faultsArbitrary = fc.array(fc.constantFrom(...Object.keys(FAULTS)), { minLength: 40 });
 
 function recordsOn({ services }) {
-  const lists = RECORD_KINDS.map((kind) => [kind, services.records[kind].store.getState()]);
-  // A title that is absent and one that is null are the same.
-  const json = JSON.stringify(
-    lists.map(([kind, entries]) => [kind, Object.fromEntries(entries)]),
-    (_key, value) => value ?? undefined,
+  const entries = RECORD_KINDS.flatMap((kind) =>
+    services.records[kind].entries.all().map((entry) => [kind + recordKey(entry.record), entry]),
   );
-  return Object.fromEntries(JSON.parse(json));
+  // A title that is absent and one that is null are the same.
+  const json = JSON.stringify(Object.fromEntries(entries), (_key, value) => value ?? undefined);
+  return JSON.parse(json);
 }
 
 async function play(steps, faults) {

@@ -81,11 +81,12 @@ export class ApiClient {
   }
 
   private async send<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
+    const askedAtMs = Date.now();
     try {
       const response = await this.http.request({ ...DEFAULTS, ...request });
       const reply = schema.safeParse(response.data);
       if (!reply.success) throw unreachable();
-      this.clock.correct(String(response.headers.date));
+      this.clock.correct(String(response.headers.date), askedAtMs);
       this.reached.send(true);
       return reply.data;
     } catch (thrown) {
