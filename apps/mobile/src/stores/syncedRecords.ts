@@ -45,6 +45,10 @@ export class SyncedRecords<Value> {
   readonly store: StoreApi<ReadonlyMap<string, SyncEntry<Value>>>;
   /** Sent for each change made on this phone, and never for one that a sync or a merge brings. */
   readonly saved = new Signal<Value>();
+  /** Sent for each record that a pull brings, even if this phone's version won. */
+  readonly pulled = new Signal<Value>();
+  /** The few records that are queued or refused, so that a sync never looks through years of others. */
+  private readonly markedKeys = new Set<string>();
 
   constructor(
     ownerStorage: StorageArea,
@@ -56,6 +60,12 @@ export class SyncedRecords<Value> {
       merge: (held, { record }) => ({ record: merge(held?.record, record), queued: true }),
     });
     this.store = this.entries.store;
+    this.entries.changed.subscribe(({ before, after }) => {
+      for (const { record } of before) this.markedKeys.delete(this.keyOf(record));
+      for (const { record, queued, refused } of after) {
+        if (queued || refused) this.markedKeys.add(this.keyOf(record));
+      }
+    });
   }
 
   keyOf(record: Value): string {
@@ -71,8 +81,8 @@ export class SyncedRecords<Value> {
   }
 
   marked(mark: "queued" | "refused"): Value[] {
-    const entries = this.entries.all().filter((entry) => entry[mark]);
-    return entries.map((entry) => entry.record);
+    const entries = Array.from(this.markedKeys, (key) => this.entries.get(key));
+    return entries.flatMap((entry) => (entry?.[mark] ? [entry.record] : []));
   }
 
   /** Saves a change made on this phone, and queues it. */
@@ -99,6 +109,7 @@ export class SyncedRecords<Value> {
         return held?.queued ? { ...held, record: this.merge(record, held.record) } : { record };
       }),
     );
+    for (const record of pulled) this.pulled.send(record);
   }
 
   private write(entries: SyncEntry<Value>[]): void {

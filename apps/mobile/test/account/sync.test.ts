@@ -101,7 +101,7 @@ test("a deleted note leaves the other phone too", async () => {
 test("a phone whose clock is a day slow still has the later word", async () => {
   const { phone, talk } = await aMember();
   const slow = await secondPhoneOf(phone);
-  slow.services.clock.correct(new Date(Date.now() - DAY_MS).toUTCString());
+  slow.services.clock.correct(new Date(Date.now() - DAY_MS).toUTCString(), Date.now());
   slow.wire = async (request) => ({
     ...(await slow.server.handle(request)),
     headers: { date: new Date().toUTCString() },
@@ -114,6 +114,17 @@ test("a phone whose clock is a day slow still has the later word", async () => {
   await pass(2);
   await reopen(phone);
   expect(savedSec(phone, talk)).toBe(300);
+});
+
+test("a reply that waited hours in a suspended app does not put the clock back", async () => {
+  const { phone } = await aMember();
+  divert(phone, "/account", async (request) => {
+    const headers = { date: new Date().toUTCString() };
+    jest.setSystemTime(Date.now() + DAY_MS / 3);
+    return { ...(await phone.server.handle(request)), headers };
+  });
+  await phone.services.account.refreshProfile();
+  expect(phone.services.clock.nowMs()).toBe(Date.now());
 });
 
 test("more records than fit in a push or a pull all arrive", async () => {
@@ -155,6 +166,19 @@ test("a phone paused at 10:00 that pulls 35:00 starts at 34:57", async () => {
   await reopen(phone);
   player.play(talk);
   expect(phone.audio.track.startSec).toBe(34 * 60 + 57);
+});
+
+test("a phone that comes back online sees the other's place before replacing it", async () => {
+  const { phone, talk } = await aMember();
+  const pulledSec = [];
+  phone.services.records.playbackStates.pulled.subscribe((one) => pulledSec.push(one.positionSec));
+  phone.setNetwork("none");
+  savePlace(await secondPhoneOf(phone), talk, 2400);
+  await pass(60);
+  savePlace(phone, talk, 20);
+  phone.setNetwork("wifi");
+  await pass();
+  expect(pulledSec).toEqual([2400, 20]);
 });
 
 test("a pull never moves audio that is playing", async () => {

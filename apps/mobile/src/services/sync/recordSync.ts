@@ -28,6 +28,15 @@ export class RecordSync {
     this.since = foundation.ownerStorage.value("since", z.string().nullable(), null);
   }
 
+  /**
+   * A waiting place may replace one that another phone reached, which the player can offer a way
+   * back to only if it has been pulled first. A pull that fails must not hold up the push.
+   */
+  async lookBeforePushing(accountId: string): Promise<void> {
+    const hasWaitingPlace = this.foundation.records.playbackStates.marked("queued").length > 0;
+    if (hasWaitingPlace) await this.pull(accountId).catch(() => undefined);
+  }
+
   async push(accountId: string): Promise<void> {
     let room = 0;
     while (room === 0 && this.isOwner(accountId)) {

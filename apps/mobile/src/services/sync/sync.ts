@@ -101,6 +101,7 @@ export class Sync {
 
     this.status.setState("syncing");
     try {
+      if (round.profile) await this.recordSync.lookBeforePushing(accountId);
       await this.recordSync.push(accountId);
       if (round.records) await this.recordSync.pull(accountId);
       if (round.profile || this.profileSync.unsentCount > 0) await this.profileSync.exchange();
