@@ -3,7 +3,7 @@ import type * as english from "../en/account";
 export const account: typeof english.account = {
   title: "ගිණුම",
   signIn: "පිවිසෙන්න",
-  continueAsGuest: "ගිණුමක් නොමැතිව ඉදිරියට යන්න",
+  continueAsGuest: "ගිණුමක් නැතිව ඉදිරියට",
   invitationHeading: "ඔබේ පුහුණුව සුරැකිව තබාගන්න",
   invitationMessage:
     "සටහන් ලිවීමට, කල්‍යාණ මිත්‍රයන් හා එක්වීමට සහ ඕනෑම දුරකථනයකින් නැවතුණු තැන සිට ශ්‍රවණය කිරීමට පිවිසෙන්න.",
@@ -12,14 +12,14 @@ export const account: typeof english.account = {
   signedOutNotice: "ඔබ ගිණුමෙන් නික්මී ඇත. ඔබට පහසු වේලාවක නැවත පිවිසෙන්න.",
   name: "ඔබේ නම",
   nameLabel: "නම",
-  nameHeading: "අපි ඔබ අමතන්නේ කෙසේද?",
+  nameHeading: "අපි ඔබ අමතන්නේ කෙසේ ද?",
   nameMessage: "ඔබ බෙදාගන්නා දේ සමඟ අන් අයට පෙනෙන්නේ මේ නමයි. ඔබේ වි-තැපැල් ලිපිනය ඔවුන්ට නොපෙනේ.",
   nameLater: "පසුව",
   addName: "ඔබේ නම එක් කරන්න",
   changeName: "නම වෙනස් කරන්න",
   blockedMembers: "අවහිර කළ සාමාජිකයෝ",
   signOut: "නික්මෙන්න",
-  signOutQuestion: "ගිණුමෙන් නික්මෙනවාද?",
+  signOutQuestion: "ගිණුමෙන් නික්මෙන්න ද?",
   signOutMessage: "ඔබ නැවත පිවිසෙන විට ඔබේ සටහන් සහ පුහුණුව එලෙසම තිබේවි.",
   signOutWaiting:
     "සමහර වෙනස්කම් තවම ඔබේ ගිණුමට ලැබී නැත. දැන් යැවිය නොහැකි දේ, ඔබ මෙහි නැවත පිවිසෙන තුරු මේ දුරකථනයේ රැඳී තිබේවි.",
@@ -27,7 +27,7 @@ export const account: typeof english.account = {
 
 export const signIn: typeof english.signIn = {
   addressHeading: "සාදරයෙන් පිළිගනිමු",
-  addressMessage: "අපි ඔබේ වි-තැපෑලට කේතයක් එවන්නෙමු. ඔබ අලුත් නම්, ඒ සමඟම ඔබේ ගිණුම සෑදේ.",
+  addressMessage: "අපි ඔබේ වි-තැපෑලට කේතයක් එවන්නෙමු. තවම ගිණුමක් නැත්නම්, ඒ සමඟම එය සෑදේ.",
   email: "වි-තැපැල් ලිපිනය",
   invalidEmail: "කරුණාකර name@example.com වැනි ලිපිනයක් ඇතුළත් කරන්න.",
   sendCode: "කේතයක් එවන්න",
@@ -45,13 +45,13 @@ export const signIn: typeof english.signIn = {
 };
 
 export const sync: typeof english.sync = {
-  saved: "ඔබේ ගිණුමේ සුරැකී ඇත",
+  saved: "ගිණුමේ සුරැකී ඇත",
   waiting: "යැවීමට ඉතිරිව ඇත",
   waitingForConnection: "සම්බන්ධතාව ලැබුණු විට යැවේ",
   waitingNotes_one: "සටහන් {{count}}ක්",
   waitingNotes_other: "සටහන් {{count}}ක්",
-  waitingOthers_one: "ප්‍රගතියේ හෝ සැකසුම්වල වෙනස්කම් {{count}}ක්",
-  waitingOthers_other: "ප්‍රගතියේ හෝ සැකසුම්වල වෙනස්කම් {{count}}ක්",
+  waitingOthers_one: "වෙනස්කම් {{count}}ක්",
+  waitingOthers_other: "වෙනස්කම් {{count}}ක්",
   refused_one: "වෙනස්කම් {{count}}ක් සුරැකුණේ මේ දුරකථනයේ පමණි",
   refused_other: "වෙනස්කම් {{count}}ක් සුරැකුණේ මේ දුරකථනයේ පමණි",
   lastToday: "අද {{time}}ට යාවත්කාලීන විය",
@@ -70,7 +70,7 @@ export const deleteAccount: typeof english.deleteAccount = {
   stays: "ඔබේ පළ කිරීම් සහ අදහස් “හිටපු සාමාජිකයෙක්” නමින් ඉතිරි වේ. බාගත කිරීම් මේ දුරකථනයේ ඉතිරි වේ.",
   action: "මගේ ගිණුම මකන්න",
   keep: "ගිණුම තබාගන්න",
-  question: "ඔබේ ගිණුම සදහටම මකනවාද?",
+  question: "ඔබේ ගිණුම සදහටම මකන්න ද?",
   cannotBeUndone: "මෙය ආපසු හැරවිය නොහැක.",
   confirm: "සදහටම මකන්න",
   done: "ඔබේ ගිණුම මකා ඇත. ඔබට දිගටම ධර්මය ශ්‍රවණය කළ හැක.",

@@ -29,7 +29,7 @@ export const notes: typeof english.notes = {
   shareReflection: "සිතුවිල්ලක් බෙදාගන්න",
   deleteQuestion: "{{time}} හි සටහන මකන්න ද?",
   deleteWarning: "එය ඔබේ සියලු උපාංගවලින් මැකී යයි.",
-  deleted: "සටහන මකා දමන ලදී",
+  deleted: "සටහන මැකිණි",
 
   search: "ඔබේ සටහන් සොයන්න",
   noMatches: "ගැළපෙන සටහන් නැත",
