@@ -12,6 +12,9 @@ const STRIKE_SEC = 0.006;
 const RING_SEC = 15;
 const FADE_SEC = 5;
 
+const UNDERTONE_HZ = 20;
+const UNDERTONE_GAIN = 0.002;
+
 /** The modes of a struck bowl. Each is two close tones, whose beating makes the sound swell. */
 const PARTIALS = [
   { ratio: 1, gain: 0.36, decaySec: 5, beatHz: 0.9 },
@@ -31,11 +34,20 @@ function bowlAt(seconds: number): number {
   }, 0);
 }
 
+/**
+ * Xiaomi's phones pause background audio that has been all zeros for a minute, which would stop a
+ * locked sitting. So a tone runs under everything, too low and too faint for anyone to hear.
+ */
+function undertoneAt(seconds: number): number {
+  return UNDERTONE_GAIN * Math.sin(2 * Math.PI * UNDERTONE_HZ * seconds);
+}
+
 /** With no bit reservoir, header or tags, each frame stands alone, so blocks can be cut and joined. */
 function writeBlock(name: string, lengthSec: number, strikesAtSec: number[]): void {
-  const input = Float32Array.from({ length: lengthSec * SAMPLE_RATE }, (_sample, index) =>
-    strikesAtSec.reduce((sum, atSec) => sum + bowlAt(index / SAMPLE_RATE - atSec), 0),
-  );
+  const input = Float32Array.from({ length: lengthSec * SAMPLE_RATE }, (_sample, index) => {
+    const seconds = index / SAMPLE_RATE;
+    return strikesAtSec.reduce((sum, atSec) => sum + bowlAt(seconds - atSec), undertoneAt(seconds));
+  });
   const source = `-v error -f f32le -ac 1 -ar ${SAMPLE_RATE} -i pipe:`;
   const target = `-b:a ${BITS_PER_SECOND} -reservoir 0 -write_xing 0 -id3v2_version 0 -f mp3 pipe:`;
   const frames = execFileSync("ffmpeg", `${source} ${target}`.split(" "), { input });
