@@ -10,7 +10,7 @@ export interface EndNotice {
 /** What a sitting needs from the phone, besides the audio engine and a file. */
 export interface SittingAids {
   readBlock(block: SittingBlock): Promise<Uint8Array<ArrayBuffer>>;
-  /** Strikes one bell outside the audio engine. Resolves once it has faded, or could not ring. */
+  /** Strikes one bell outside the audio engine. Resolves once it is silent, for any reason. */
   ringBell(): Promise<void>;
   keepDisplayOn(): Unsubscribe;
   /** Replaces any earlier notice. Without permission it does nothing, and it never asks. */

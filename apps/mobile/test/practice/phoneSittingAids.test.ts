@@ -47,18 +47,36 @@ test("without permission no notice is scheduled", async () => {
   expect(await noticesAfter(schedule, { isPermitted: false })).toEqual([]);
 });
 
-test("a bell keeps iOS's audio session, and is waited for until it has faded", async () => {
-  let report;
+function ringBell() {
+  const bell = { report: undefined, onSilent: jest.fn() };
   jest.mocked(createAudioPlayer).mockReturnValue({
     seekTo: async () => undefined,
-    play: () => setTimeout(() => report({ didJustFinish: true }), 15_000),
-    addListener: (_event, listener) => ((report = listener), { remove: () => undefined }),
+    play: () => undefined,
+    addListener: (_event, listener) => {
+      bell.report = listener;
+      return { remove: () => undefined };
+    },
   });
-  const onFaded = jest.fn();
-  void createPhoneSittingAids().ringBell().then(onFaded);
-  await pass(14);
-  expect(onFaded).not.toHaveBeenCalled();
-  await pass(1);
-  expect(onFaded).toHaveBeenCalled();
+  void createPhoneSittingAids().ringBell().then(bell.onSilent);
+  return bell;
+}
+
+test("a bell keeps iOS's audio session", () => {
+  ringBell();
   expect(jest.mocked(createAudioPlayer).mock.lastCall[1]).toEqual({ keepAudioSessionActive: true });
+});
+
+test.each([
+  ["it has faded", { playing: false, didJustFinish: true }],
+  ["the phone pauses it", { playing: false, didJustFinish: false }],
+])("a bell is waited for until %s", async (_, lastStatus) => {
+  const bell = ringBell();
+  await pass();
+  bell.report({ playing: false });
+  bell.report({ playing: true });
+  await pass();
+  expect(bell.onSilent).not.toHaveBeenCalled();
+  bell.report(lastStatus);
+  await pass();
+  expect(bell.onSilent).toHaveBeenCalled();
 });

@@ -14,6 +14,20 @@ const KEEP_AWAKE_TAG = "sitting";
 // A sitting's own bells are in its track, so it goes on whichever of these aids fails.
 const goOnWithout = (): void => undefined;
 
+/** A bell that a call or unplugged headphones have paused never reports that it finished. */
+function whenSilent(bell: AudioPlayer): Promise<void> {
+  let hasSounded = false;
+  return new Promise((resolve) => {
+    const subscription = bell.addListener("playbackStatusUpdate", ({ playing, didJustFinish }) => {
+      hasSounded ||= playing;
+      const isSilent = didJustFinish || (hasSounded && !playing);
+      if (!isSilent) return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 async function strike(bell: AudioPlayer): Promise<void> {
   await setAudioModeAsync({
     playsInSilentMode: true,
@@ -23,13 +37,7 @@ async function strike(bell: AudioPlayer): Promise<void> {
   });
   await bell.seekTo(0);
   bell.play();
-  await new Promise<void>((resolve) => {
-    const subscription = bell.addListener("playbackStatusUpdate", ({ didJustFinish }) => {
-      if (!didJustFinish) return;
-      subscription.remove();
-      resolve();
-    });
-  });
+  await whenSilent(bell);
 }
 
 async function schedule({ title, body, afterSec }: EndNotice): Promise<void> {

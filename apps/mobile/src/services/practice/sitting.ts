@@ -15,6 +15,9 @@ import { SittingTrack } from "./sittingTrack";
 
 export const FIRST_PLAN: SittingPlan = { minutes: 10, intervalMinutes: 0, hasStartBell: true };
 
+/** After the planned time the closing bell rings on, until one of these. */
+const SILENCING_EVENTS = ["ended", "replaced", "failed", "paused", "pausePressed"];
+
 /** The sitting that is under way, or the last one. */
 export interface SittingState {
   plan: SittingPlan;
@@ -96,9 +99,8 @@ export class Sitting {
     this.store.setState({ status: "starting" });
     this.track = new SittingTrack(device, plan, details, (event) => {
       if (this.isUnderWay) this.onEvent(event);
-      // After the planned time the closing bell rings on, until the track ends or is silenced.
-      const isSilenced = ["ended", "replaced", "failed", "pausePressed"].includes(event.type);
-      if (isSilenced && !this.isUnderWay) this.track?.release();
+      const isTimeUp = this.state.elapsedSec === this.plannedSec;
+      if (isTimeUp && SILENCING_EVENTS.includes(event.type)) this.track?.release();
     });
   }
 
@@ -116,6 +118,7 @@ export class Sitting {
       case "failed":
         return this.rest("failed");
       case "replaced":
+        this.track?.release();
         return this.finish();
       case "playPressed":
         return this.resume();
