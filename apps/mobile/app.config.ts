@@ -32,7 +32,13 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: colors.accent,
     },
-    permissions: ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_MEDIA_PLAYBACK", "WAKE_LOCK"],
+    permissions: [
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+      "WAKE_LOCK",
+      // Without it, Android 12 and later may ring the reminder up to an hour late.
+      "SCHEDULE_EXACT_ALARM",
+    ],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
       "android.permission.READ_EXTERNAL_STORAGE",

@@ -20,6 +20,7 @@ function checkAndroid(directory: string): Finding[] {
       "android: the microphone permission is removed",
       manifest.includes('"android.permission.RECORD_AUDIO" tools:node="remove"'),
     ],
+    ["android: the reminder may ring on time", asksFor("SCHEDULE_EXACT_ALARM")],
     ["android: savana:// links open the app", manifest.includes('android:scheme="savana"')],
     ...WIDGETS.map((name): Finding => [
       `android: ${name} is declared`,
