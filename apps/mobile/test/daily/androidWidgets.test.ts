@@ -80,6 +80,13 @@ test.each([
   expect(drawn[name].props).toMatchObject(opening(APP_LINKS.home));
 });
 
+test("an English title stands out from its speaker in the phone's own face", async () => {
+  await createAndroidWidgets().showPlayer(await playingTalk());
+  await pass();
+  const lines = partsOf(drawn.PlayerWidget).filter((part) => part.text);
+  expect(lines).toMatchObject([{ fontWeight: "600" }, { fontWeight: "normal" }]);
+});
+
 test("Pause reaches the running app without opening it", async () => {
   const widgets = createAndroidWidgets();
   const talk = await playingTalk();

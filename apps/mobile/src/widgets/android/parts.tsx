@@ -23,19 +23,20 @@ export function opens(uri: string): ClickActionProps {
 
 interface WordsProps {
   text: string;
-  /** A face that plugins/withWidgets.js does not list is drawn in the phone's own. */
   typeface: Typeface;
   tone: ColorName;
   lines?: number;
 }
 
 export function Words({ text, typeface, tone, lines = 1 }: WordsProps): ReactElement {
+  // A face that plugins/withWidgets.js does not list is drawn in the phone's own, at this weight.
+  const fontWeight = typeface.fontFamily.endsWith("SemiBold") ? "600" : "normal";
   return (
     <TextWidget
       text={text}
       maxLines={lines}
       truncate="END"
-      style={{ ...typeface, color: palette[tone] }}
+      style={{ ...typeface, fontWeight, color: palette[tone] }}
     />
   );
 }
