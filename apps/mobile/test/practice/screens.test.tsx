@@ -83,6 +83,16 @@ test("Android's back button asks before it ends a sitting", async () => {
   expect(sessions(phone)).toEqual([]);
 });
 
+test("a question about ending that nobody answered is gone when the time is up", async () => {
+  const phone = await startPhone();
+  await beginSitting(phone, 1);
+  await showApp(phone);
+  await settle(() => phone.pressBack());
+  expect(screen.getByText("End this sitting?")).toBeOnTheScreen();
+  await settle(undefined, 60);
+  expect(screen.queryByText("End this sitting?")).toBeNull();
+});
+
 test("a milestone reached during a guided meditation waits for its end", async () => {
   const phone = await appAfterListening([2, 1]);
   const guided = phone.server.addItem({ kind: "meditation", durationSec: 360 });

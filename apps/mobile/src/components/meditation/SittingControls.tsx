@@ -3,6 +3,7 @@ import { wholeMinutes } from "@savana/core";
 import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useBackEndsSitting } from "../../hooks/meditation/useBackEndsSitting";
 import { useSitting } from "../../hooks/meditation/useSitting";
 import { useServices } from "../../hooks/useServices";
 import { Icon } from "../common/Icon";
@@ -11,7 +12,7 @@ import { Touchable } from "../common/Touchable";
 
 export function SittingControls(): ReactNode {
   const { t } = useTranslation();
-  const { device, overlays, practice } = useServices();
+  const { device, practice } = useServices();
   const { sitting } = practice;
   const status = useSitting((state) => state.status);
   const minutesSat = useSitting(({ elapsedSec }) => wholeMinutes(elapsedSec));
@@ -24,19 +25,7 @@ export function SittingControls(): ReactNode {
       [device, isResting],
     ),
   );
-
-  useFocusEffect(
-    useCallback(() => {
-      const question = {
-        title: t("sitting.endQuestion"),
-        confirmLabel: t("sitting.end"),
-        cancelLabel: t("sitting.keepSitting"),
-      };
-      return device.lifecycle.onBackPress(async () => {
-        if (await overlays.confirm(question)) sitting.endEarly();
-      });
-    }, [device, overlays, sitting, t]),
-  );
+  useBackEndsSitting();
 
   return (
     <View className="items-center gap-4">
