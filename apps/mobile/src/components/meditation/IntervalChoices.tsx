@@ -1,12 +1,13 @@
 import { BELL_INTERVALS, type SittingPlan } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { useLanguage } from "../../hooks/useLanguage";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 
-// In pairs, so that four pills which do not fit on one line make two even ones.
-const PAIRS = [BELL_INTERVALS.slice(0, 2), BELL_INTERVALS.slice(2)];
+/** On a narrower screen the four pills make two even rows. */
+const WIDTH_FOR_ONE_ROW = { en: 350, si: 410 };
 
 type Interval = SittingPlan["intervalMinutes"];
 
@@ -17,17 +18,20 @@ interface IntervalChoicesProps {
 
 export function IntervalChoices({ minutes, onChange }: IntervalChoicesProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width / fontScale >= WIDTH_FOR_ONE_ROW[useLanguage()];
   const pillFor = (count: Interval): ReactNode => (
     <Pill
       key={count}
       isOnTint
+      isTight
       label={count === 0 ? t("practice.intervalOff") : t("common.minutes", { count })}
       spokenLabel={
         count === 0 ? t("practice.intervalOffSpoken") : t("practice.intervalSpoken", { count })
       }
       isSelected={count === minutes}
       onPress={() => onChange(count)}
-      className="shrink grow"
+      className={fitsOneRow ? "grow" : "w-2/5 grow"}
     />
   );
   return (
@@ -36,11 +40,7 @@ export function IntervalChoices({ minutes, onChange }: IntervalChoicesProps): Re
         {t("practice.intervalBell")}
       </Text>
       <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-        {PAIRS.map((pair) => (
-          <View key={pair[0]} className="max-w-full grow flex-row gap-2">
-            {pair.map(pillFor)}
-          </View>
-        ))}
+        {BELL_INTERVALS.map(pillFor)}
       </View>
     </>
   );

@@ -29,7 +29,7 @@ export const reminder: typeof english.reminder = {
   },
   denied: {
     reason: "සවනේ දැනුම්දීම් අක්‍රියයි. දුරකථනයේ සැකසුම්වලින් ඒවා සක්‍රිය කරන්න.",
-    remedy: "දුරකථන සැකසුම් වෙත යන්න",
+    remedy: "සැකසුම් වෙත යන්න",
   },
   failed: {
     reason: "සිහිකැඳවීම සැකසීමට නොහැකි විය.",
