@@ -16,7 +16,8 @@ const NOT_IN_THE_APP = [
 const PLUGINS: Options["remarkPlugins"] = [
   [remarkGfm, { singleTilde: false }],
   function keepToTheAppsMarkdown() {
-    this.data().micromarkExtensions?.push({ disable: { null: NOT_IN_THE_APP } });
+    const { micromarkExtensions } = this.data() as { micromarkExtensions: object[] };
+    micromarkExtensions.push({ disable: { null: NOT_IN_THE_APP } });
   },
 ];
 
