@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from "react";
 import { type NativeScrollEvent, View } from "react-native";
 
-const ROWS_AT_A_TIME = 40;
+const ROWS_AT_A_TIME = 100;
 // Rounding moves a list by less than this, and a reader by more.
 const SLACK = 4;
 
@@ -35,9 +35,12 @@ export function PlacedList<Row>({
   onScroll,
 }: PlacedListProps<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
-  const hasScrolled = useRef(false);
+  /** Where the list last put itself. Null once the reader has scrolled it. */
+  const restingOffset = useRef<number | null>(0);
   const [opening] = useState(opensAt);
-  const [isPlaced, setIsPlaced] = useState(opening.index === 0 && opening.fraction === 0);
+  const isAtStart = opening.index === 0 && opening.fraction === 0;
+  const [isPlaced, setIsPlaced] = useState(isAtStart);
+  const [hasArrived, setHasArrived] = useState(isAtStart);
   const [first, setFirst] = useState(Math.max(opening.index - ROWS_AT_A_TIME, 0));
   const [end, setEnd] = useState(opening.index + ROWS_AT_A_TIME);
   const givenRows = useMemo(() => rows.slice(first, end), [end, first, rows]);
@@ -46,6 +49,13 @@ export function PlacedList<Row>({
     const { y = 0, height = 0 } = view.getLayout(opening.index - first) ?? {};
     const furthest = view.getChildContainerDimensions().height - view.getWindowSize().height;
     return Math.max(Math.min(y + height * opening.fraction, furthest), 0);
+  }
+
+  /** Rows above are still measured after it arrives, and FlashList does not yet make up for them. */
+  function holdOpening(): void {
+    if (!list.current) return;
+    restingOffset.current = openingOffset(list.current);
+    list.current.scrollToOffset({ offset: restingOffset.current, animated: false });
   }
 
   async function goToOpening(): Promise<void> {
@@ -57,21 +67,20 @@ export function PlacedList<Row>({
       viewOffset: opening.fraction * list.current.getWindowSize().height,
       animated: false,
     });
-    // A phone stops short if the rows just measured had not yet made its content any longer.
-    if (!hasScrolled.current) {
-      list.current?.scrollToOffset({ offset: openingOffset(list.current), animated: false });
-    }
+    holdOpening();
     setIsPlaced(true);
   }
 
   function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const view = list.current;
     if (!view) return;
-    const isAtOpening = Math.abs(contentOffset.y - openingOffset(view)) < SLACK;
-    if (isAtOpening && !hasScrolled.current) return setIsPlaced(true);
-    if (!isPlaced) return;
+    const isAt = (offset: number): boolean => Math.abs(contentOffset.y - offset) < SLACK;
+    if (restingOffset.current !== null) {
+      if (isAt(openingOffset(view))) return setHasArrived(true);
+      if (!isPlaced || isAt(restingOffset.current)) return;
+      restingOffset.current = null;
+    }
 
-    hasScrolled.current = true;
     const index = Math.max(view.getFirstVisibleIndex(), 0);
     const { y = 0, height = 1 } = view.getLayout(index) ?? {};
     const fraction = Math.min(Math.max((contentOffset.y - y) / height, 0), 1);
@@ -80,7 +89,7 @@ export function PlacedList<Row>({
   }
 
   return (
-    <View style={{ flex: 1, opacity: isPlaced ? 1 : 0 }}>
+    <View style={{ flex: 1, opacity: hasArrived || isPlaced ? 1 : 0 }}>
       <FlashList
         ref={list}
         aria-label={label}
@@ -94,6 +103,7 @@ export function PlacedList<Row>({
         scrollsToTop={false}
         scrollEventThrottle={16}
         onLoad={() => void goToOpening()}
+        onCommitLayoutEffect={hasArrived && !isPlaced ? holdOpening : undefined}
         onScroll={({ nativeEvent }) => follow(nativeEvent)}
         onStartReached={isPlaced ? () => setFirst(Math.max(first - ROWS_AT_A_TIME, 0)) : undefined}
         onStartReachedThreshold={1}

@@ -1,0 +1,38 @@
+import { expect, test } from "../support/fixtures";
+import {
+  generateBook,
+  openFromLibrary,
+  paragraphAtTop,
+  publishBook,
+  scrollReader,
+  SENTENCES,
+} from "../support/reading";
+
+test("a long book keeps its passage through a font change and a restart on a smaller screen", async ({
+  openPhone,
+  stack,
+}) => {
+  await publishBook(stack, "A long book", { bodyEn: generateBook(SENTENCES.en, 2000, 10) });
+  const phone = await openPhone();
+  await openFromLibrary(phone, "book", /^A long book/);
+  await phone.press("Contents");
+  await phone.press(/^Chapter 7/);
+  await scrollReader(phone, 1500);
+  const passage = await paragraphAtTop(phone);
+  expect(passage).toBeGreaterThan(1201);
+  expect(passage).toBeLessThan(1210);
+
+  await phone.press("Font size and colour");
+  await phone.press("Larger text");
+  await phone.press("Larger text");
+  await phone.press("Close");
+  await expect.poll(() => paragraphAtTop(phone)).toBeCloseTo(passage, 1);
+
+  await phone.press("Back");
+  await phone.text(/% read/).waitFor();
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.page.reload();
+  await phone.text("Continue reading").waitFor();
+  await phone.press(/^A long book/);
+  await expect.poll(() => paragraphAtTop(phone)).toBeCloseTo(passage, 1);
+});
