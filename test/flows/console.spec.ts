@@ -98,9 +98,10 @@ test("an upload goes on from where it was after the server has been away", async
   const desk = await EditorConsole.open(page, stack);
   await desk.signIn();
   const requests = [];
-  await page.route("**/editor/uploads/*", (route) => {
+  await page.route("**/editor/uploads/*", async (route) => {
     const offset = route.request().headers()["upload-offset"];
     const count = requests.push(offset ? `from ${offset}` : "how far?");
+    if (count === 3) await expect(page.getByText("Waiting for the connection.")).toBeVisible();
     return count === 2 || count === 3 ? route.fulfill({ status: 502 }) : route.continue();
   });
 

@@ -8,7 +8,7 @@ export interface QueuedUpload {
   id: number;
   file: File;
   target: UploadTarget;
-  state: "waiting" | "sending" | "sent" | "stopped" | "tooLarge" | "notAudio";
+  state: "waiting" | "sending" | "interrupted" | "sent" | "stopped" | "tooLarge" | "notAudio";
   sentBytes: number;
   cancellation: AbortController;
 }
@@ -17,8 +17,12 @@ export const useUploads = create<{ uploads: QueuedUpload[] }>(() => ({ uploads: 
 
 let lastId = 0;
 
-export function isUnderWay({ state }: QueuedUpload): boolean {
-  return state === "waiting" || state === "sending";
+function hasItsTurn({ state }: QueuedUpload): boolean {
+  return state === "sending" || state === "interrupted";
+}
+
+export function isUnderWay(upload: QueuedUpload): boolean {
+  return upload.state === "waiting" || hasItsTurn(upload);
 }
 
 export function useUploadsLeft(): number {
@@ -37,13 +41,14 @@ function update(id: number, fields: Partial<QueuedUpload>): void {
 async function sendNext(): Promise<void> {
   const { uploads } = useUploads.getState();
   const next = uploads.find(({ state }) => state === "waiting");
-  if (!next || uploads.some(({ state }) => state === "sending")) return;
+  if (!next || uploads.some(hasItsTurn)) return;
 
   update(next.id, { state: "sending" });
   try {
     await sendRecording(next.file, next.target, {
       signal: next.cancellation.signal,
-      onProgress: (sentBytes) => update(next.id, { sentBytes }),
+      onProgress: (sentBytes) => update(next.id, { state: "sending", sentBytes }),
+      onInterrupted: () => update(next.id, { state: "interrupted" }),
     });
     await queryClient.invalidateQueries({ queryKey: ["items"] });
     update(next.id, { state: "sent" });

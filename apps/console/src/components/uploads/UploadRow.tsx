@@ -11,6 +11,7 @@ const FAILED = { icon: mdiAlertCircle, color: "text-danger" };
 const LOOKS = {
   waiting: { icon: mdiClockOutline, color: "text-muted" },
   sending: { icon: mdiUpload, color: "text-accentText" },
+  interrupted: { icon: mdiClockOutline, color: "text-accentText" },
   sent: { icon: mdiCheckCircle, color: "text-done" },
   stopped: FAILED,
   tooLarge: FAILED,
@@ -33,7 +34,7 @@ export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
             ? t("uploads.progress", { sent: formatBytes(sentBytes), total: formatBytes(file.size) })
             : t(`uploads.${state}`)}
         </p>
-        {state === "sending" && (
+        {(state === "sending" || state === "interrupted") && (
           <div
             role="progressbar"
             aria-label={file.name}

@@ -12,6 +12,7 @@ export type UploadTarget = Pick<NewRecording, "itemId" | "kind">;
 interface Watcher {
   signal: AbortSignal;
   onProgress: (sentBytes: number) => void;
+  onInterrupted: () => void;
 }
 
 /**
@@ -44,7 +45,10 @@ function upload(file: File, target: UploadTarget, watcher: Watcher): Promise<str
       removeFingerprintOnSuccess: target.itemId !== undefined,
       onBeforeRequest: (request) => request.setHeader("Authorization", authorization()),
       onAfterResponse: (_request, reply) => throwIfPassing(reply),
-      onShouldRetry: (error) => isWorthRetrying(error.originalResponse),
+      onShouldRetry: (error) => {
+        watcher.onInterrupted();
+        return isWorthRetrying(error.originalResponse);
+      },
       onProgress: watcher.onProgress,
       onSuccess: () => resolve(transfer.url?.split("/").at(-1)),
       onError: reject,
