@@ -13,7 +13,7 @@ import {
 } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { Records } from "../../stores/records";
-import type { SyncedRecords } from "../../stores/syncedRecords";
+import type { SyncedRecords, SyncEntry } from "../../stores/syncedRecords";
 
 export interface Figures {
   /** It changes in place, so select from it and never the map itself. */
@@ -34,23 +34,10 @@ function onChange<Value>(
   records: SyncedRecords<Value>,
   listener: (before: Value[], after: Value[]) => void,
 ): void {
-  records.store.subscribe((entries, earlierEntries) => {
-    const before: Value[] = [];
-    const after: Value[] = [];
-    entries.forEach(({ record }, key) => {
-      const earlier = earlierEntries.get(key)?.record;
-      if (record === earlier) return;
-      if (earlier) before.push(earlier);
-      after.push(record);
-    });
-    const haveSomeGone = earlierEntries.size - before.length > entries.size - after.length;
-    if (haveSomeGone) {
-      earlierEntries.forEach(({ record }, key) => {
-        if (!entries.has(key)) before.push(record);
-      });
-    }
-    listener(before, after);
-  });
+  const recordsIn = (entries: SyncEntry<Value>[]): Value[] => entries.map(({ record }) => record);
+  records.entries.changed.subscribe(({ before, after }) =>
+    listener(recordsIn(before), recordsIn(after)),
+  );
 }
 
 /**
