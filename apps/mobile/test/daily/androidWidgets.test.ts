@@ -108,3 +108,9 @@ test.each([
   expect(drawn.PlayerWidget.props).toMatchObject(opening(APP_LINKS.player));
   expect(button("Play")).toBeDefined();
 });
+
+test("a widget whose snapshot is damaged is still drawn", async () => {
+  await AsyncStorage.setItem("widgets/quotes", '{"quo');
+  await wakeWithoutApp("QuoteWidget");
+  expect(wordsOf(drawn.QuoteWidget)).toContain("දවසේ දහම් පදය බැලීමට සවන විවෘත කරන්න.");
+});

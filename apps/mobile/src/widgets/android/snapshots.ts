@@ -15,8 +15,10 @@ class Snapshot<Content> {
 
   async read(): Promise<Content> {
     if (this.live) return this.live;
-    const json = await AsyncStorage.getItem(this.key);
-    return this.live ?? (json ? (JSON.parse(json) as Content) : this.empty());
+    const stored = await AsyncStorage.getItem(this.key)
+      .then((json) => JSON.parse(json ?? "null") as Content | null)
+      .catch(() => null);
+    return this.live ?? stored ?? this.empty();
   }
 
   write(live: Content, stored = live): Promise<void> {
