@@ -1,4 +1,7 @@
-import { offeredSecs, playingAt, savedSec, stoppedAt } from "../support/listening";
+import { aMember, secondPhoneOf } from "../account/members";
+import { offeredSecs, playingAt, savedSec, savePlace, stoppedAt } from "../support/listening";
+import { signIn } from "../support/signIn";
+import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 
 test.each([
@@ -82,6 +85,32 @@ test.each([
   const { phone, player, talk } = await stoppedAt(leftAtSec);
   player.play(talk);
   expect(offeredSecs(phone, talk)).toEqual(offered);
+});
+
+describe("40:00 from another phone", () => {
+  test("is offered to a guest who signs in during the talk's first minute", async () => {
+    const { phone: oldPhone, member, talk } = await aMember();
+    savePlace(oldPhone, talk, 2400);
+    const phone = await startPhone({ server: oldPhone.server });
+    phone.services.playback.player.play(talk);
+    await pass(20);
+    await signIn(phone, { email: member.email });
+    expect(offeredSecs(phone, talk)).toEqual([2400]);
+  });
+
+  test.each([
+    ["is offered when it arrives just after Play", () => undefined, [2400]],
+    ["needs no offer when it moves a paused talk", (player) => player.pause(), []],
+  ])("%s", async (_name, afterPlay, offered) => {
+    const { phone, talk } = await aMember();
+    const { account, playback } = phone.services;
+    playback.player.play(talk);
+    afterPlay(playback.player);
+    savePlace(await secondPhoneOf(phone), talk, 2400);
+    await pass(3);
+    await account.sync.now();
+    expect(offeredSecs(phone, talk)).toEqual(offered);
+  });
 });
 
 describe("a link's moment", () => {

@@ -39,7 +39,7 @@ export function SeekTrack({ positionSec, durationSec, onDrag, onSeek }: SeekTrac
   }
 
   return (
-    <View aria-hidden className="h-target justify-center">
+    <View aria-hidden className="h-target select-none justify-center">
       <ProgressBar fraction={fraction} />
       <View
         className="absolute top-3.5 -ml-2.5 h-5 w-5 rounded-full bg-progress"

@@ -1,4 +1,4 @@
-import { type ContentSummary, inLanguage, sceneFor } from "@savana/core";
+import { type ContentSummary, inLanguage, type PlaybackState, sceneFor } from "@savana/core";
 import { SCENES } from "../../constants/scenes";
 import type { Track } from "../../device/audio";
 import type { Downloads } from "../downloads/downloads";
@@ -60,6 +60,7 @@ export class Playback {
       this.speeds.byItem.remove(itemIds);
       this.returnPoints.byItem.remove(itemIds);
     });
+    records.playbackStates.pulled.subscribe((state) => this.onPlacePulled(state));
     this.checks.found.subscribe((item) => this.refresh(item));
     this.checks.missed.subscribe((itemId) => this.onUnpublished(itemId));
   }
@@ -136,6 +137,12 @@ export class Playback {
 
     this.player.play(next);
     upNext.followed.send({ ended, next });
+  }
+
+  /** The latest listening wins a sync, even a few seconds of it, so the loser stays on offer. */
+  private onPlacePulled({ itemId, positionSec }: PlaybackState): void {
+    const item = this.recentTalks.get(itemId);
+    if (item) this.returnPoints.noteOverwritten(item, positionSec, this.player.placeOf(item));
   }
 
   private onUnpublished(itemId: string): void {
