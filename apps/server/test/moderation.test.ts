@@ -313,8 +313,8 @@ describe("the moderators' mail", () => {
     await Promise.all([remind(), remind()]);
     await remind();
     expect([english, sinhala, author].map(({ email }) => inbox.mailsTo(email))).toMatchObject([
-      [{ text: expect.stringContaining("waiting for review: 1") }],
-      [{ text: expect.stringContaining("ගණන: 1") }],
+      [{ text: expect.stringContaining("waiting for review:\n\n1\n") }],
+      [{ text: expect.stringContaining("ගණන:\n\n1\n") }],
       [],
     ]);
   });
