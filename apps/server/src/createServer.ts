@@ -5,7 +5,7 @@ import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
 import { AppModule } from "./app.module";
 import { answerUnchangedWith304 } from "./http/conditionalRequests";
-import { ErrorFilter } from "./http/error.filter";
+import { ErrorFilter, refuseUnreadable, sendError } from "./http/error.filter";
 import { serveOpenApi } from "./http/openApi";
 import { createValidationPipe, parseQueryString } from "./http/validation";
 import type { Log } from "./platform/log";
@@ -14,6 +14,10 @@ import type { Settings } from "./platform/settings";
 export async function createServer(settings: Settings, log: Log): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
     trustProxy: settings.trustProxy,
+    frameworkErrors: (error, _request, reply) => sendError(error, reply, log),
+    clientErrorHandler: refuseUnreadable,
+    // A request that arrives on an open connection during a shutdown is served like any other.
+    return503OnClosing: false,
     routerOptions: { querystringParser: parseQueryString },
   });
   const server = await NestFactory.create<NestFastifyApplication>(

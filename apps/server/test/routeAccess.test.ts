@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { subscribe } from "node:diagnostics_channel";
 import { RequestMethod } from "@nestjs/common";
 import { METHOD_METADATA, PATH_METADATA } from "@nestjs/common/constants";
 import { MetadataScanner, ModulesContainer, Reflector } from "@nestjs/core";
@@ -7,6 +6,7 @@ import { expect, test } from "vitest";
 import { ACCESS_RULE } from "../src/access/access";
 import { AccessGuard } from "../src/access/access.guard";
 import { AccessService } from "../src/access/access.service";
+import { watchRoutes } from "./support/servedRoutes";
 import { startTestServer } from "./support/testServer";
 
 /** Routes that plugins put straight on Fastify. The guard never sees them, so they declare here. */
@@ -21,13 +21,7 @@ const OUTCOMES = {
   editor: [401, 403, 403, "in"],
 };
 
-const served = [];
-subscribe("fastify.initialization", ({ fastify }) => {
-  fastify.addHook("onRoute", ({ method, url }) => {
-    served.push(...[method].flat().map((each) => ({ method: each, path: url })));
-  });
-});
-
+const served = watchRoutes();
 const { url, app, member } = await startTestServer();
 
 function declaredBy(controller) {

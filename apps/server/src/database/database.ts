@@ -1,16 +1,34 @@
 import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
-import type { Pool } from "pg";
+import type { Pool, PoolClient, PoolConfig } from "pg";
 import { Log } from "../platform/log";
 import { Settings } from "../platform/settings";
+import { isOutage } from "./outage";
 import { createPool } from "./pool";
 import { Sql } from "./sql";
+
+const TIMEOUTS: PoolConfig = {
+  // Both are shorter than the app's 15 s. The first is kept by PostgreSQL, and the second by us,
+  // for a database that has stopped answering.
+  statement_timeout: 10_000,
+  query_timeout: 11_000,
+  // Frees the rows that were locked by an instance which froze or lost its network.
+  idle_in_transaction_session_timeout: 60_000,
+};
+
+/** Returns whether it worked. Its own error would only hide the one that led here. */
+function rollBack(client: PoolClient): Promise<boolean> {
+  return client.query("ROLLBACK").then(
+    () => true,
+    () => false,
+  );
+}
 
 @Injectable()
 export class Database extends Sql implements OnApplicationShutdown {
   readonly pool: Pool;
 
   constructor(settings: Settings, log: Log) {
-    const pool = createPool(settings.databaseUrl);
+    const pool = createPool(settings.databaseUrl, TIMEOUTS);
     super(pool);
     this.pool = pool;
 
@@ -23,16 +41,18 @@ export class Database extends Sql implements OnApplicationShutdown {
 
   async transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
     const client = await this.pool.connect();
+    let isBroken = false;
     try {
       await client.query("BEGIN");
       const result = await work(new Sql(client));
       await client.query("COMMIT");
       return result;
     } catch (error) {
-      await client.query("ROLLBACK");
+      // A broken connection is closed and not reused, which rolls back as well.
+      isBroken = isOutage(error) || !(await rollBack(client));
       throw error;
     } finally {
-      client.release();
+      client.release(isBroken);
     }
   }
 

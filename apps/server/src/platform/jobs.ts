@@ -1,13 +1,37 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { type BeforeApplicationShutdown, Injectable, type OnModuleInit } from "@nestjs/common";
 import PgBoss from "pg-boss";
+import { Database } from "../database/database";
+import { isOutage } from "../database/outage";
 import { Log } from "./log";
-import { Settings } from "./settings";
+
+const RETRY_MS = 1000;
+const GRACE_MS = 5000;
+
+/**
+ * The queue's statements wait out an outage. pg-boss records a job's outcome once and catches no
+ * error from doing so: a failure there would end the process and strand the job until it expires.
+ */
+function patiently(database: Database): PgBoss.Db {
+  return {
+    async executeSql(text, values) {
+      for (;;) {
+        try {
+          return await database.pool.query(text, values);
+        } catch (error) {
+          if (!isOutage(error)) throw error;
+          await delay(RETRY_MS, undefined, { ref: !database.pool.ending });
+        }
+      }
+    },
+  };
+}
 
 /** The job queue in PostgreSQL. Areas register their workers in `onApplicationBootstrap`. */
 @Injectable()
 export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutdown {
-  constructor(settings: Settings, log: Log) {
-    super({ connectionString: settings.databaseUrl, max: 2 });
+  constructor(database: Database, log: Log) {
+    super({ db: patiently(database) });
     this.on("error", (error) => log.error("The job queue failed", error));
   }
 
@@ -15,7 +39,9 @@ export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutd
     await this.start();
   }
 
+  /** Stopping hands unfinished jobs back, which must not wait for a database that is away. */
   async beforeApplicationShutdown(): Promise<void> {
-    await this.stop({ timeout: 5000 });
+    const deadline = delay(2 * GRACE_MS, undefined, { ref: false });
+    await Promise.race([this.stop({ timeout: GRACE_MS }), deadline]);
   }
 }

@@ -30,6 +30,17 @@ export interface TestServer {
   member(role?: Role, fields?: Record<string, unknown>): Promise<Member>;
 }
 
+/** Starts one instance as `npm start` does. The caller closes it. */
+export async function startInstance(
+  settings: Settings,
+  logLines: string[] = [],
+): Promise<NestFastifyApplication> {
+  await migrate(settings.databaseUrl);
+  const app = await createServer(settings, new Log({ write: (line) => logLines.push(line) }));
+  await app.listen(0, "127.0.0.1");
+  return app;
+}
+
 /** The real server on a database of its own. Await it once, at the top of a test file. */
 export async function startTestServer(): Promise<TestServer> {
   const throwaway = await createThrowawayDatabase(process.env.DATABASE_URL ?? "");
@@ -43,9 +54,7 @@ export async function startTestServer(): Promise<TestServer> {
     PUBLIC_URL: "https://savana.example.org",
   });
   const logLines: string[] = [];
-  await migrate(settings.databaseUrl);
-  const app = await createServer(settings, new Log({ write: (line) => logLines.push(line) }));
-  await app.listen(0, "127.0.0.1");
+  const app = await startInstance(settings, logLines);
 
   afterAll(async () => {
     await app.close();

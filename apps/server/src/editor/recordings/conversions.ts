@@ -1,6 +1,7 @@
 import { rename, rm } from "node:fs/promises";
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from "@nestjs/common";
 import { Database } from "../../database/database";
+import { isOutage } from "../../database/outage";
 import type { Sql } from "../../database/sql";
 import { newMediaKey } from "../../media/mediaFiles";
 import { Jobs } from "../../platform/jobs";
@@ -71,7 +72,8 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
     try {
       await this.convert(recording);
     } catch (error) {
-      if (this.shutdown.signal.aborted) throw error;
+      // Neither is the recording's fault, so the queue tries again.
+      if (this.shutdown.signal.aborted || isOutage(error)) throw error;
       const failure = error instanceof ConversionError ? error.failure : "unknown";
       if (failure === "unknown") this.log.error("A conversion failed", error, { ...recording });
       await this.repository.markFailed(recording.id, failure);

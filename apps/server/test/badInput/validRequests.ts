@@ -1,0 +1,123 @@
+import { randomUUID } from "node:crypto";
+import sharp from "sharp";
+import { aLog, aNote, aPosition, aReadingPlace, aSitting, at, dayAt } from "../support/records";
+import type { Route } from "../support/servedRoutes";
+import type { RawRequest } from "./rawRequest";
+import { freeDay, type Scene } from "./scene";
+
+type Examples = Record<string, Partial<RawRequest>>;
+
+const PICTURE = await sharp({ create: { width: 8, height: 8, channels: 3, background: "orange" } })
+  .png()
+  .toBuffer();
+
+function listenerExamples({ ids }: Scene): Examples {
+  const email = `${randomUUID()}@example.org`;
+  return {
+    "POST /auth/code/request": { body: { email, language: "si" } },
+    "POST /auth/code/verify": { body: { email, code: "004217" } },
+    "POST /auth/refresh": { body: { refreshToken: "a token" } },
+    "POST /auth/sign-out": { body: { refreshToken: "a token" } },
+    "POST /delete-account": { body: { email } },
+    "POST /delete-account/confirm": { body: { email, code: "004217" } },
+    "PATCH /account": {
+      body: { displayName: "A name", language: "en", reminderTime: "05:30", wifiOnly: true },
+    },
+    "GET /content": { query: { kind: "talk", q: "talk", topic: "Virtue", limit: 5 } },
+    "GET /topics": { query: { kind: "talk" } },
+    "GET /quotes/today": { query: { date: freeDay() } },
+    "GET /quotes/upcoming": { query: { date: dayAt(0) } },
+    "GET /talk/:id": { query: { t: 310, lang: "en" } },
+    "GET /sync/pull": { query: { since: 0, limit: 5 } },
+    "POST /sync/push": {
+      body: {
+        notes: [aNote(ids.talk), aNote(ids.talk, { deletedAt: at(1) })],
+        listeningLogs: [aLog(ids.talk, { seconds: 400 })],
+        meditationSessions: [aSitting({ itemId: ids.talk }), aSitting({ day: undefined })],
+        playbackStates: [aPosition(ids.talk, { completed: true })],
+        readingPositions: [aReadingPlace(ids.talk)],
+      },
+    },
+  };
+}
+
+function communityExamples({ ids }: Scene): Examples {
+  const id = randomUUID();
+  const body = "A reflection on the breath.";
+  const post = { title: "A title", body, linkedItemId: ids.talk, linkedPositionSec: 310 };
+  const target = { targetType: "post", targetId: ids.othersPost };
+  return {
+    "GET /posts": { query: { mine: "true", linkedItemId: ids.talk, limit: 5 } },
+    "GET /posts/count": { query: { linkedItemId: ids.talk } },
+    "POST /posts": { body: { id, ...post } },
+    "PATCH /posts/:id": { body: post },
+    "GET /comments": { query: { postId: ids.ownPost, limit: 5 } },
+    "POST /comments": { body: { id, postId: ids.ownPost, parentId: ids.comment, body } },
+    "PATCH /comments/:id": { body: { body } },
+    "GET /reactions/:postId": { query: { type: "sadhu", limit: 5 } },
+    "PUT /reactions/:postId": { body: { type: "sadhu" } },
+    "POST /inbox/read": { body: { upToId: 1 } },
+    "POST /reports": { body: { ...target, reason: "other", note: "A note" } },
+    "GET /moderation/items": { query: { status: "hidden", limit: 5 } },
+    "POST /moderation/actions": { body: { ...target, action: "hide", editedAt: at(0) } },
+    "POST /moderation/suspensions": { body: { userId: ids.member, days: 7 } },
+  };
+}
+
+function editorExamples({ ids, mediaKey }: Scene): Examples {
+  const titles = { titleSi: "දේශනාව", titleEn: "A title", descriptionEn: "A description" };
+  const filing = { speaker: "The Abbot", seriesId: ids.series, status: "published" };
+  const dates = { givenOn: dayAt(0), publishedAt: at(0) };
+  const item = { ...titles, ...filing, ...dates, topics: ["Virtue"], seriesPosition: 1 };
+  const quote = { showOn: freeDay(), textSi: "ගාථාව", textEn: "A verse", source: "A book" };
+  const part = { "content-type": "application/offset+octet-stream", "upload-offset": "0" };
+  return {
+    "GET /previews/:mediaKey": { query: { expires: 1, signature: "0".repeat(64) } },
+    "GET /editor/content": { query: { q: "talk", kind: "talk", status: "draft", limit: 5 } },
+    "POST /editor/content": { body: { ...item, id: randomUUID(), kind: "book", bodyEn: "A text" } },
+    "PATCH /editor/content/:id": { body: { ...item, mediaKey, durationSec: 3600 } },
+    "PATCH /editor/content": { body: { ...filing, items: [{ id: ids.draft }], addTopic: "Joy" } },
+    "PUT /editor/content/:id/cover": { headers: { "content-type": "image/png" }, body: PICTURE },
+    "GET /editor/members": { query: { q: "example", limit: 5 } },
+    "PATCH /editor/members/:id": { body: { role: "listener" } },
+    "PUT /editor/labels": { body: { type: "topic", name: "Joy", nameSi: "ප්‍රීතිය", nameEn: "Joy" } },
+    "POST /editor/series": { body: { ...titles, descriptionSi: null } },
+    "PUT /editor/series/:id": { body: { ...titles, descriptionSi: null, version: 1 } },
+    "GET /editor/quotes": { query: { month: "2025-03" } },
+    "POST /editor/quotes": { body: quote },
+    "PUT /editor/quotes/:id": { body: quote },
+    "POST /editor/quotes/taken-days": { body: { days: [dayAt(0)] } },
+    "POST /editor/quotes/import": { body: { quotes: [quote] } },
+    "POST /editor/uploads": { headers: { "upload-length": "1000" } },
+    "PATCH /editor/uploads/:id": { headers: part, body: Buffer.from("a part") },
+    "POST /editor/recordings": { body: { uploadId: ids.finishedUpload, fileName: "A talk.mp3" } },
+  };
+}
+
+function parameterFor(path: string, { ids, mediaKey }: Scene): string {
+  const parameters: [RegExp, string][] = [
+    [/^\/(media|previews)/, mediaKey],
+    [/^\/(posts|reactions)/, ids.ownPost],
+    [/^\/comments/, ids.comment],
+    [/:userId|members/, ids.member],
+    [/series/, ids.series],
+    [/quotes/, ids.quote],
+    [/uploads/, ids.openUpload],
+    [/^\/editor/, ids.draft],
+  ];
+  return parameters.find(([pattern]) => pattern.test(path))?.[1] ?? ids.talk;
+}
+
+/** A well-formed request. A route that takes a body or its own query needs an example above. */
+export function validRequest(route: Route, scene: Scene): RawRequest {
+  const all = { ...listenerExamples(scene), ...communityExamples(scene), ...editorExamples(scene) };
+  const example = all[`${route.method} ${route.path}`];
+  const headers = { authorization: `Bearer ${scene.accessToken}`, "tus-resumable": "1.0.0" };
+  return {
+    ...route,
+    parameter: parameterFor(route.path, scene),
+    query: { limit: 5 },
+    ...example,
+    headers: { ...headers, ...example?.headers },
+  };
+}
