@@ -8,7 +8,7 @@ import {
   type Language,
   WRONG_CODE_LIMITS,
 } from "@savana/core";
-import { unauthorized, unavailable } from "../http/refusal";
+import { Refusal, unauthorized, unavailable } from "../http/refusal";
 import { Log } from "../platform/log";
 import { Mailer } from "../platform/mailer";
 import { type RateLimit, RateLimits } from "../platform/rateLimits";
@@ -76,6 +76,8 @@ export class CodeService {
       try {
         await this.limits.spend(...use);
       } catch (refusal) {
+        // In an outage, a refund would only make the person wait twice as long.
+        if (!(refusal instanceof Refusal)) throw refusal;
         // The limit that refuses has counted the use too.
         await this.refund(uses.slice(0, index + 1));
         throw refusal;

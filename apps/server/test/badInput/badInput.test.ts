@@ -60,8 +60,9 @@ describe.each(Array.from({ length: ROUNDS }, (_, round) => round))("round %i", (
       const [request] = fc.sample(spoiled, { seed, numRuns: 1, unbiased: true });
       const reply = await sendRaw(server.url, request);
       const evidence = { request, reply, log: server.logLines.splice(0) };
-      const account = inspect(evidence, { depth: 5, maxArrayLength: 3, maxStringLength: 400 });
-      expect(isClear(route, reply), account).toBe(true);
+      if (!isClear(route, reply)) {
+        expect.fail(inspect(evidence, { depth: 5, maxArrayLength: 3, maxStringLength: 400 }));
+      }
     }
   });
 });
