@@ -3,6 +3,7 @@ import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
+import type { FastifyReply } from "fastify";
 import { AppModule } from "./app.module";
 import { answerUnchangedWith304 } from "./http/conditionalRequests";
 import { ErrorFilter, refuseUnreadable, sendError } from "./http/error.filter";
@@ -14,7 +15,8 @@ import type { Settings } from "./platform/settings";
 export async function createServer(settings: Settings, log: Log): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
     trustProxy: settings.trustProxy,
-    frameworkErrors: (error, _request, reply) => sendError(error, reply, log),
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(error, reply, log),
     clientErrorHandler: refuseUnreadable,
     // A request that arrives on an open connection during a shutdown is served like any other.
     return503OnClosing: false,

@@ -11,6 +11,7 @@ const GRACE_MS = 5000;
 /**
  * The queue's statements wait out an outage. pg-boss records a job's outcome once and catches no
  * error from doing so: a failure there would end the process and strand the job until it expires.
+ * Trying again also settles the deadlock of two instances that create the same queue at once.
  */
 function patiently(database: Database): PgBoss.Db {
   return {

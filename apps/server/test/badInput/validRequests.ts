@@ -28,6 +28,16 @@ function listenerExamples({ ids }: Scene): Examples {
     "GET /quotes/today": { query: { date: freeDay() } },
     "GET /quotes/upcoming": { query: { date: dayAt(0) } },
     "GET /talk/:id": { query: { t: 310, lang: "en" } },
+    "POST /crash-reports": {
+      body: {
+        kind: "screen",
+        errorName: "TypeError",
+        frames: ["draw@1:20"],
+        components: ["Home@1:10"],
+        appVersion: "1.0.0",
+        system: "android 34",
+      },
+    },
     "GET /sync/pull": { query: { since: 0, limit: 5 } },
     "POST /sync/push": {
       body: {
