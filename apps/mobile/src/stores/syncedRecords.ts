@@ -2,7 +2,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { RecordLayout } from "./recordLayouts";
 import { Signal } from "./signal";
 import type { StorageArea } from "./storage/storageArea";
-import type { StoredCollection, StoredForm } from "./storage/storedCollection";
+import type { Lookup, StoredCollection, StoredForm } from "./storage/storedCollection";
 
 /** The queue is a mark on the record, so one write both saves a change and queues it. */
 export interface SyncEntry<Value> {
@@ -42,7 +42,7 @@ function listForm<Value>(layout: RecordLayout<Value>): StoredForm<SyncEntry<Valu
 /** One kind of record that is written on the phone first and synced afterwards. */
 export class SyncedRecords<Value> {
   readonly entries: StoredCollection<SyncEntry<Value>>;
-  readonly store: StoreApi<ReadonlyMap<string, SyncEntry<Value>>>;
+  readonly store: StoreApi<Lookup<SyncEntry<Value>>>;
   /** Sent for each change made on this phone, and never for one that a sync or a merge brings. */
   readonly saved = new Signal<Value>();
   /** Sent for each record that a pull brings, even if this phone's version won. */

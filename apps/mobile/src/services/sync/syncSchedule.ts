@@ -40,7 +40,16 @@ export class SyncSchedule {
     this.within(0, round);
   }
 
-  startIfDue(): void {
+  async whenIdle(): Promise<void> {
+    while (this.running) await this.running;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+  }
+
+  private startIfDue(): void {
     clearTimeout(this.timer);
     if (!this.wanted || this.running || this.isStopped || !this.host.hasNetwork()) return;
 
@@ -49,15 +58,6 @@ export class SyncSchedule {
     if (waitMs <= 0 || waitMs > LONGEST_WAIT_MS) return this.start(this.wanted);
     // While the server is down, the connection's own small probe does the asking.
     this.timer = setTimeout(() => this.host.isServerUp() && this.startIfDue(), waitMs);
-  }
-
-  async whenIdle(): Promise<void> {
-    while (this.running) await this.running;
-  }
-
-  stop(): void {
-    this.isStopped = true;
-    clearTimeout(this.timer);
   }
 
   private start(round: Round): void {

@@ -23,10 +23,13 @@ export interface CollectionOptions<Value> {
 }
 
 /** The records that changed. A new one is only in `after`, and a removed one only in `before`. */
-export interface Change<Value> {
+interface Change<Value> {
   before: Value[];
   after: Value[];
 }
+
+/** Always reads the present records. Each change makes a new one, only so that React draws again. */
+export type Lookup<Value> = Pick<ReadonlyMap<string, Value>, "get" | "has" | "values">;
 
 /**
  * Records that are read from memory and written through to the phone, each under a key of its own.
@@ -37,7 +40,7 @@ export class StoredCollection<Value> {
   /** What each key that has changed held when listeners were last told. */
   private readonly lastAnnounced = new Map<string, Value | undefined>();
   readonly changed = new Signal<Change<Value>>();
-  readonly store: StoreApi<ReadonlyMap<string, Value>> = createStore(() => new Map());
+  readonly store: StoreApi<Lookup<Value>> = createStore(() => this.newLookup());
 
   constructor(
     private readonly form: StoredForm<Value>,
@@ -79,7 +82,7 @@ export class StoredCollection<Value> {
       before: before.filter((value) => value !== undefined),
       after: after.filter((value) => value !== undefined),
     });
-    this.store.setState(new Map(this.values), true);
+    this.store.setState(this.newLookup(), true);
   }
 
   /** Replaces what is in memory with what was read from the phone. */
@@ -122,6 +125,14 @@ export class StoredCollection<Value> {
     if (entries.length === 0) return;
     for (const [key, value] of entries) this.hold(key, value);
     this.writer.write(entries.map(([key, value]) => [key, JSON.stringify(this.form.pack(value))]));
+  }
+
+  private newLookup(): Lookup<Value> {
+    return {
+      get: (key) => this.values.get(key),
+      has: (key) => this.values.has(key),
+      values: () => this.values.values(),
+    };
   }
 
   private hold(key: string, value: Value | undefined): void {

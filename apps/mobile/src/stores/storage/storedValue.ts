@@ -1,11 +1,11 @@
 import type { StoreApi } from "zustand/vanilla";
-import type { StoredCollection } from "./storedCollection";
+import type { Lookup, StoredCollection } from "./storedCollection";
 
 const KEY = "value";
 
 /** One small value that outlasts a restart. */
 export class StoredValue<Value> {
-  readonly store: StoreApi<ReadonlyMap<string, Value>>;
+  readonly store: StoreApi<Lookup<Value>>;
 
   constructor(
     private readonly collection: StoredCollection<Value>,
