@@ -84,7 +84,9 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(t("suspensions.suspend"));
     await phone.press(t("moderation.actions.remove"));
     await page.getByRole("dialog").getByLabel(t("moderation.actions.remove")).click();
-    await phone.text(t("moderation.outcome.removed")).evaluate((line) => line.scrollIntoView());
+    await phone
+      .text(t("moderation.outcome.removed"))
+      .evaluate((line) => line.scrollIntoView({ block: "center" }));
     await page.getByRole("alert").waitFor({ state: "detached" });
     await phone.photograph("moderation-queue-decided");
 

@@ -1,16 +1,13 @@
-import { expect } from "@playwright/test";
 import type { Stack } from "../../dev/throwawayStack";
+import { mailedCode } from "./member";
 import type { Phone } from "./phone";
 
 /** Asks for a code on the sign-in screen, and reads it from the mail. */
-export async function askForCode(phone: Phone, stack: Stack, email: string): Promise<string> {
-  const mailsBefore = stack.inbox.mailsTo(email).length;
-  const mailedCode = (): string =>
-    stack.inbox.mailsTo(email)[mailsBefore]?.subject.match(/\d{6}/)?.[0] ?? "";
-  await phone.control("textbox", phone.t("signIn.email")).fill(email);
-  await phone.press(phone.t("signIn.sendCode"));
-  await expect.poll(mailedCode).not.toBe("");
-  return mailedCode();
+export function askForCode(phone: Phone, stack: Stack, email: string): Promise<string> {
+  return mailedCode(stack, email, async () => {
+    await phone.control("textbox", phone.t("signIn.email")).fill(email);
+    await phone.press(phone.t("signIn.sendCode"));
+  });
 }
 
 /** Goes through a sign-in screen that is already open. A new account keeps its neutral name. */

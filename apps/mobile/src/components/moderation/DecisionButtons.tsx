@@ -1,19 +1,13 @@
-import type { ModerationAction, ModerationItem } from "@savana/core";
+import type { ModerationItem } from "@savana/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useCanRespond } from "../../hooks/community/useCanRespond";
 import { useDecisionActions } from "../../hooks/moderation/useDecisionActions";
 import { useServices } from "../../hooks/useServices";
-import { Button, type ButtonProps } from "../common/Button";
+import { Button } from "../common/Button";
 
-const VARIANTS: Record<ModerationAction, ButtonProps["variant"]> = {
-  approve: "primary",
-  restore: "soft",
-  hide: "neutral",
-  remove: "neutral",
-};
-
+/** A newcomer's post is usually fine, so its approval stands out. A report suggests no answer. */
 export function DecisionButtons({ item }: { item: ModerationItem }): ReactNode {
   const { decisions } = useServices().community.moderation;
   const underWay = useStore(decisions.underWay, (actions) => actions[item.targetId]);
@@ -25,7 +19,7 @@ export function DecisionButtons({ item }: { item: ModerationItem }): ReactNode {
         <Button
           key={action}
           label={label}
-          variant={VARIANTS[action]}
+          variant={action === "approve" && item.status === "pending" ? "primary" : "neutral"}
           size="small"
           isBusy={action === underWay}
           disabled={!canAct || (underWay !== undefined && action !== underWay)}

@@ -10,7 +10,6 @@ import { moderationKeys } from "../../services/moderation/queryKeys";
 import { suspensionWording } from "../../services/moderation/suspensionWording";
 import { PagedList } from "../common/PagedList";
 import { RoundIcon } from "../common/RoundIcon";
-import { Text } from "../common/Text";
 import { EventRow } from "../inbox/EventRow";
 import { ACTION_ICONS } from "./actionIcons";
 import { CardSkeleton } from "./CardSkeleton";

@@ -1,4 +1,5 @@
 import type { ModerationAction } from "@savana/core";
+import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import type { SheetAction } from "../../components/common/ActionSheet";
 import { ACTION_ICONS } from "../../components/moderation/actionIcons";
@@ -8,6 +9,15 @@ import { useServices } from "../useServices";
 import { useAttempt } from "./useAttempt";
 
 export type DecisionAction = SheetAction & { action: ModerationAction };
+
+function labelOf(action: ModerationAction, { status, targetType }: SeenItem, t: TFunction): string {
+  if (action === "hide" && status === "hidden") return t("moderation.keepHidden");
+  // Under a report, "Approve" alone could be taken for agreeing with the report.
+  if (action === "approve" && status !== "pending") {
+    return t(`moderation.approveReported.${targetType}`);
+  }
+  return t(`moderation.actions.${action}`);
+}
 
 /** The decisions open to a moderator on this item, for buttons or for a menu. */
 export function useDecisionActions(item: SeenItem): DecisionAction[] {
@@ -23,10 +33,7 @@ export function useDecisionActions(item: SeenItem): DecisionAction[] {
 
   return offeredActions(item).map((action) => ({
     action,
-    label:
-      action === "hide" && item.status === "hidden"
-        ? t("moderation.keepHidden")
-        : t(`moderation.actions.${action}`),
+    label: labelOf(action, item, t),
     hint: t(`moderation.actionHints.${action}`),
     icon: ACTION_ICONS[action],
     isDestructive: action === "remove",

@@ -1,4 +1,5 @@
 import { type ModerationItem, moderationPageSchema } from "@savana/core";
+import { useEffect } from "react";
 import { fetchItemList, type ItemListName } from "../../services/api/moderationApi";
 import { moderationKeys } from "../../services/moderation/queryKeys";
 import type { PagedItems } from "../usePagedQuery";
@@ -7,9 +8,18 @@ import { useModerationList } from "./useModerationList";
 
 export function useItemList(name: ItemListName): PagedItems<ModerationItem> {
   const { cache } = useServices().community;
-  return useModerationList(moderationKeys.itemList(name), moderationPageSchema, (api, cursor) => {
-    // The count stands right above the queue, so the two must agree.
-    if (name === "waiting" && !cursor) cache.refresh(moderationKeys.waitingCount);
-    return fetchItemList(api, name, cursor);
-  });
+  const queryKey = moderationKeys.itemList(name);
+  const list = useModerationList(queryKey, moderationPageSchema, (api, cursor) =>
+    fetchItemList(api, name, cursor),
+  );
+
+  // The waiting count stands right above the list, so a visit or a pull renews both.
+  useEffect(() => cache.refresh(moderationKeys.waitingCount), [cache]);
+  return {
+    ...list,
+    refresh() {
+      cache.refresh(moderationKeys.waitingCount);
+      return list.refresh();
+    },
+  };
 }

@@ -46,7 +46,11 @@ export function useReportForm(target: Target): Reporting {
     if (isOver) navigation.goBack();
   }, [isOver, navigation]);
 
-  const submit = handleSubmit((form) => mutate(form));
+  const submit = handleSubmit(
+    (form) => mutate(form),
+    // With large text, the message under the reasons may be off the screen.
+    ({ reason }) => reason && overlays.toast(t("report.chooseReason")),
+  );
   function send(): Promise<void> {
     Keyboard.dismiss();
     return submit();

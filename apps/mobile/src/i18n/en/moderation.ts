@@ -94,6 +94,7 @@ export const moderation = {
   settledReports: "Earlier reports",
   asReported: "The text when it was reported",
   actions: { approve: "Approve", hide: "Hide", restore: "Restore", remove: "Remove" },
+  approveReported: { post: "Approve post", comment: "Approve comment" },
   keepHidden: "Keep hidden",
   actionHints: {
     approve: "Everyone will see it",

@@ -12,7 +12,7 @@ export const inbox: typeof english.inbox = {
   },
   empty: "තවම පණිවිඩ නැත",
   emptyHint: "ඔබේ සිතුවිලිවලට ලැබෙන අදහස් සහ ඔබට ලැබෙන පිළිතුරු මෙහි දිස් වේ.",
-  guest: "ඔබට ලැබෙන පිළිතුරු මෙහි දිස් වේ",
+  guest: "පිළිතුරු මෙහි දිස් වේ",
   guestHint: "ඔබේ සිතුවිල්ලකට හෝ අදහසකට පිළිතුරක් ලැබුණු විට දැනගැනීමට පිවිසෙන්න.",
 };
 
@@ -104,6 +104,7 @@ export const moderation: typeof english.moderation = {
     restore: "යළි පළ කරන්න",
     remove: "ඉවත් කරන්න",
   },
+  approveReported: { post: "සිතුවිල්ල අනුමත කරන්න", comment: "අදහස අනුමත කරන්න" },
   keepHidden: "සඟවා තබන්න",
   actionHints: {
     approve: "සැමට පෙනේ",

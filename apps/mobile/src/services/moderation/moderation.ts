@@ -5,6 +5,7 @@ import { communityKeys } from "../community/queryKeys";
 import type { Foundation } from "../foundation";
 import { Blocks } from "./blocks";
 import { Decisions } from "./decisions";
+import { moderationKeys } from "./queryKeys";
 import { Suspensions } from "./suspensions";
 
 export interface Moderation {
@@ -20,13 +21,24 @@ export function isModerator(profile: Profile | null): boolean {
 }
 
 export function createModeration(foundation: Foundation, cache: CommunityCache): Moderation {
-  const { api, owner } = foundation;
+  const { api, owner, queryClient } = foundation;
   return {
     blocks: new Blocks(api, cache),
     decisions: new Decisions(api, cache),
     suspensions: new Suspensions(api, cache),
-    // This report may be the one that hides the item, or be refused because others already have.
-    report: (report) => sendReport(api, report).finally(() => cache.refresh(communityKeys.all)),
-    countWaiting: async () => (isModerator(owner.profile.get()) ? fetchWaitingCount(api) : 0),
+
+    async report(report) {
+      await sendReport(api, report);
+      // This report may be the one that hides the item.
+      cache.refresh(communityKeys.all);
+    },
+
+    async countWaiting() {
+      const count = isModerator(owner.profile.get()) ? await fetchWaitingCount(api) : 0;
+      const lastCount = queryClient.getQueryData<number>(moderationKeys.waitingCount) ?? count;
+      // A queue that was left open shows what has arrived.
+      if (count > lastCount) cache.refresh(moderationKeys.itemList("waiting"));
+      return count;
+    },
   };
 }
