@@ -89,7 +89,8 @@ export function PlacedList<Row>({
   }
 
   return (
-    <View style={{ flex: 1, opacity: hasArrived || isPlaced ? 1 : 0 }}>
+    // Flattened once it is opaque, this view would re-attach the list while it is being placed.
+    <View collapsable={false} style={{ flex: 1, opacity: hasArrived || isPlaced ? 1 : 0 }}>
       <FlashList
         ref={list}
         aria-label={label}
