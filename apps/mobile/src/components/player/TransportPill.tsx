@@ -34,6 +34,7 @@ export function TransportPill({
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
           className="shrink"
         >
           {label}
