@@ -12,6 +12,8 @@ import { Tabs } from "./Tabs";
 // None is presented as a native modal, because on iOS that would cover our sheets and toasts.
 const OPTIONS: Record<string, NativeStackNavigationOptions> = {
   Player: { animation: "slide_from_bottom", gestureEnabled: false },
+  // iOS 26 swipes back from anywhere on a screen, which would fight its slider.
+  PostEditor: { fullScreenGestureEnabled: false },
   Sitting: { animation: "fade", gestureEnabled: false },
 };
 

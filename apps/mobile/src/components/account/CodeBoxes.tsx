@@ -37,8 +37,8 @@ export function CodeBoxes({ ref, isWrong, onChange }: CodeBoxesProps): ReactNode
         textProps={{ "aria-hidden": true }}
         textInputProps={{
           "aria-label": t("signIn.code"),
-          // TalkBack skips an input that is wholly transparent.
-          style: { opacity: 0.01 },
+          // Any fainter, and TalkBack may skip it and iOS lets nobody paste into it.
+          style: { opacity: 0.02 },
           maxLength: undefined,
           onChangeText: (text) => ref.current?.setValue(digitsIn(text)),
         }}

@@ -55,7 +55,7 @@ export function SyncRow(): ReactNode {
       hint={lines.filter(Boolean).join("\n")}
       trailing={
         status === "syncing" ? (
-          <ActivityIndicator color={colors.progress} aria-label={t("sync.syncing")} />
+          <ActivityIndicator color={colors.progress} accessibilityLabel={t("sync.syncing")} />
         ) : (
           <Icon name="refresh" tone="muted" label={t("sync.now")} />
         )
