@@ -44,6 +44,7 @@ CREATE TABLE content_items (
   listed_at timestamptz(3) GENERATED ALWAYS AS (
     coalesce(given_on::timestamp AT TIME ZONE 'UTC', published_at)
   ) STORED,
+  -- Each field of the key starts with a space, so that the index can find prefix matches.
   search_key text COLLATE "C" NOT NULL DEFAULT '',
   search_title_length integer NOT NULL DEFAULT 0,
   CONSTRAINT series_has_position CHECK ((series_id IS NULL) = (series_position IS NULL)),
@@ -64,9 +65,30 @@ CREATE INDEX content_by_date ON content_items (listed_at DESC, id DESC) WHERE st
 CREATE INDEX content_by_kind ON content_items (kind, listed_at DESC, id DESC) WHERE status = 'published';
 CREATE INDEX content_by_topic ON content_items USING gin (topics);
 CREATE INDEX content_by_search_key ON content_items USING gin (search_key gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX content_by_title_length ON content_items (search_title_length, id) WHERE status = 'published';
 CREATE INDEX content_by_series ON content_items (series_id, series_position) WHERE series_id IS NOT NULL;
 CREATE INDEX content_by_media_key ON content_items (media_key);
 CREATE INDEX content_by_cover_key ON content_items (cover_key) WHERE cover_key IS NOT NULL;
+
+-- One row, which names the last transaction to change the library. Kept replies belong to a version.
+CREATE TABLE library_version (version text NOT NULL);
+INSERT INTO library_version VALUES ('');
+
+CREATE FUNCTION renew_library_version() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  renewed text := pg_current_xact_id() || ' ' || now();
+BEGIN
+  UPDATE library_version SET version = renewed WHERE version <> renewed;
+  RETURN NULL;
+END $$;
+
+-- Deferred, so that the row is the last thing a transaction locks and editors cannot deadlock on it.
+CREATE CONSTRAINT TRIGGER renew_library_version AFTER INSERT OR UPDATE OR DELETE ON content_items
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_library_version();
+CREATE CONSTRAINT TRIGGER renew_library_version AFTER INSERT OR UPDATE OR DELETE ON labels
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_library_version();
+CREATE CONSTRAINT TRIGGER renew_library_version AFTER INSERT OR UPDATE OR DELETE ON series
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_library_version();
 
 CREATE TABLE quotes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,13 +1,13 @@
 import "reflect-metadata";
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { FastifyReply } from "fastify";
 import { AppModule } from "./app.module";
-import { answerUnchangedWith304 } from "./http/conditionalRequests";
 import { ErrorFilter, refuseUnreadable, sendError } from "./http/error.filter";
+import { answerUnchangedWith304, tagText } from "./http/conditionalRequests";
 import { serveOpenApi } from "./http/openApi";
+import { addSecurityHeaders } from "./http/securityHeaders";
 import { createValidationPipe, parseQueryString } from "./http/validation";
 import type { Log } from "./platform/log";
 import type { Settings } from "./platform/settings";
@@ -20,6 +20,7 @@ export async function createServer(settings: Settings, log: Log): Promise<NestFa
     clientErrorHandler: refuseUnreadable,
     // A request that arrives on an open connection during a shutdown is served like any other.
     return503OnClosing: false,
+    skipMiddie: true,
     routerOptions: { querystringParser: parseQueryString },
   });
   const server = await NestFactory.create<NestFastifyApplication>(
@@ -38,13 +39,19 @@ export async function createServer(settings: Settings, log: Log): Promise<NestFa
       maxAge: 3600,
     });
   }
-  // The proxy in front decides whether pages are served over HTTPS.
-  await server.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    crossOriginResourcePolicy: { policy: "cross-origin" },
+  adapter
+    .getInstance()
+    .addHook("onSend", tagText)
+    .addHook("onSend", answerUnchangedWith304)
+    .addHook("onSend", addSecurityHeaders);
+  await server.register(compress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    // For a page of JSON, setting up a stream costs more than compressing it in one call.
+    syncThreshold: 64 * 1024,
+    // A third of the default level's time, for 5% more bytes.
+    zlibOptions: { level: 3 },
   });
-  adapter.getInstance().addHook("onSend", answerUnchangedWith304);
-  await server.register(compress, { encodings: ["gzip"], globalDecompression: false });
   serveOpenApi(server);
   return server;
 }

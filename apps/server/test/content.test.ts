@@ -108,6 +108,14 @@ describe("search", () => {
     expect(await search("metta")).toEqual(["Metta today", "Metta for hard days", "On metta"]);
   });
 
+  test.each([1, 2, 3])("pages by %i from the prefix matches on to the others", async (limit) => {
+    const ids = [];
+    for (const titleEn of ["Metta today", "Metta for hard days", "On metta", "More on metta"]) {
+      ids.push((await addItem({ titleEn })).id);
+    }
+    expect(await idsOnEveryPage(`/content?q=metta&limit=${limit}`)).toEqual(ids);
+  });
+
   test("finds nothing for a wildcard", async () => {
     await addItem();
     expect(await search("%")).toEqual([]);

@@ -30,6 +30,15 @@ test("compresses a page of JSON", async () => {
   expect((await guest.get("/content")).headers.get("content-encoding")).toBe("gzip");
 });
 
+test("tells a browser not to read JSON as anything else", async () => {
+  expect((await guest.get("/content")).headers.get("x-content-type-options")).toBe("nosniff");
+});
+
+test("lets a page run no script from elsewhere", async () => {
+  const { headers } = await fetch(`${url}/privacy`);
+  expect(headers.get("content-security-policy")).toContain("script-src 'self'");
+});
+
 test("describes its routes in OpenAPI from their schemas", async () => {
   const { parameters } = (await guest.get("/openapi.json")).body.paths["/content"].get;
   expect(parameters.map((parameter) => parameter.name)).toContain("topic");

@@ -1,34 +1,35 @@
-import { subtle, type webcrypto } from "node:crypto";
 import { Injectable } from "@nestjs/common";
-import { jwtVerify, SignJWT } from "jose";
+import { createSigner, createVerifier } from "fast-jwt";
 import { Settings } from "../platform/settings";
 
-const LIFETIME = "1h";
+const LIFETIME_MS = 60 * 60 * 1000;
+
+type Claims = { sub: string };
 
 /** An access token names an account and nothing else: what it may do is read at each request. */
 @Injectable()
 export class AccessTokens {
-  private readonly key: Promise<webcrypto.CryptoKey>;
+  private readonly sign: (claims: Claims) => string;
+  private readonly verify: (token: string) => Claims;
 
-  constructor(settings: Settings) {
-    const secret = Buffer.from(settings.tokenSecret);
-    const algorithm = { name: "HMAC", hash: "SHA-256" };
-    this.key = subtle.importKey("raw", secret, algorithm, false, ["sign", "verify"]);
+  constructor({ tokenSecret: key }: Settings) {
+    this.sign = createSigner({
+      key,
+      algorithm: "HS256",
+      expiresIn: LIFETIME_MS,
+      noTimestamp: true,
+    });
+    this.verify = createVerifier({ key, algorithms: ["HS256"], requiredClaims: ["sub", "exp"] });
   }
 
-  async issue(userId: string): Promise<string> {
-    return new SignJWT()
-      .setProtectedHeader({ alg: "HS256" })
-      .setSubject(userId)
-      .setExpirationTime(LIFETIME)
-      .sign(await this.key);
+  issue(userId: string): string {
+    return this.sign({ sub: userId });
   }
 
   /** The account's id, or undefined for a token that is forged or has expired. */
-  async read(token: string): Promise<string | undefined> {
+  read(token: string): string | undefined {
     try {
-      const { payload } = await jwtVerify(token, await this.key, { algorithms: ["HS256"] });
-      return payload.sub;
+      return this.verify(token).sub;
     } catch {
       return undefined;
     }

@@ -21,14 +21,14 @@ export class TokenService {
   async issue(userId: string): Promise<Tokens> {
     const refreshToken = randomBytes(32).toString("base64url");
     await this.repository.add(userId, hashOf(refreshToken));
-    return { accessToken: await this.accessTokens.issue(userId), refreshToken };
+    return { accessToken: this.accessTokens.issue(userId), refreshToken };
   }
 
   async refresh(usedToken: string): Promise<Tokens> {
     const refreshToken = this.successorOf(usedToken);
     const userId = await this.repository.rotate(hashOf(usedToken), hashOf(refreshToken));
     if (!userId) throw unauthorized();
-    return { accessToken: await this.accessTokens.issue(userId), refreshToken };
+    return { accessToken: this.accessTokens.issue(userId), refreshToken };
   }
 
   revoke(refreshToken: string): Promise<void> {

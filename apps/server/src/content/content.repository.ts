@@ -10,11 +10,15 @@ import {
 } from "@savana/core";
 import { Database } from "../database/database";
 import { SqlValues } from "../database/sql";
+import { fixedRowLimit } from "../http/paging";
 import { ITEM_WITH_SPEAKER, JOIN_SPEAKER, SUMMARY_COLUMNS } from "./contentSql";
 
 const TOPIC_COLUMNS = `
   topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
 const JOIN_TOPIC_LABEL = `LEFT JOIN labels label ON label.type = 'topic' AND label.name = topic`;
+
+type SearchPlace = [rank: number, id: string];
+type Match = ContentSummary & { rank: number };
 
 function filterConditions({ kind, topic }: ContentQuery, values: SqlValues): string[] {
   const conditions = ["status = 'published'"];
@@ -33,37 +37,54 @@ export class ContentRepository {
     if (after) {
       conditions.push(`(listed_at, id) < (${values.add(after[0])}, ${values.add(after[1])})`);
     }
+    const fixedLimit = query.topic ? undefined : fixedRowLimit(query.limit);
     return this.database.rows(
       `SELECT ${SUMMARY_COLUMNS} FROM ${ITEM_WITH_SPEAKER}
        WHERE ${conditions.join(" AND ")}
-       ORDER BY listed_at DESC, id DESC LIMIT ${values.add(query.limit + 1)}`,
+       ORDER BY listed_at DESC, id DESC LIMIT ${fixedLimit ?? values.add(query.limit + 1)}`,
       values.list,
     );
   }
 
-  /** Terms hold only letters and digits, so none of them can act as a LIKE wildcard. */
-  search(
+  /** Prefix matches rank before all others, so the others are read only to fill the page. */
+  async search(terms: string[], query: ContentQuery, after?: SearchPlace): Promise<Match[]> {
+    const isPastPrefixes = after !== undefined && after[0] >= INNER_MATCH_PENALTY;
+    if (isPastPrefixes) return this.matches("inner", terms, query, after);
+    const prefixMatches = await this.matches("prefix", terms, query, after);
+    if (prefixMatches.length > query.limit) return prefixMatches;
+    return [...prefixMatches, ...(await this.matches("inner", terms, query))];
+  }
+
+  /**
+   * A rare term is best found by its trigrams, and a common one by reading the shortest titles until
+   * the page is full. Terms hold only letters and digits, so none can act as a LIKE wildcard.
+   */
+  private matches(
+    type: "prefix" | "inner",
     terms: string[],
     query: ContentQuery,
-    after?: [rank: number, id: string],
-  ): Promise<(ContentSummary & { rank: number })[]> {
+    after?: SearchPlace,
+  ): Promise<Match[]> {
     const values = new SqlValues();
-    const rank = `search_title_length + CASE
-      WHEN ' ' || search_key LIKE ${values.add(`% ${terms[0]}%`)} THEN 0 ELSE ${INNER_MATCH_PENALTY} END`;
+    const penalty = type === "prefix" ? 0 : INNER_MATCH_PENALTY;
+    const holds = (text: string): string => `search_key LIKE ${values.add(`%${text}%`)}`;
+    const [first = "", ...others] = terms;
     const conditions = [
       ...filterConditions(query, values),
-      ...terms.map((term) => `search_key LIKE ${values.add(`%${term}%`)}`),
+      type === "prefix" ? holds(` ${first}`) : `${holds(first)} AND NOT ${holds(` ${first}`)}`,
+      ...others.map(holds),
     ];
     if (after) {
-      conditions.push(`(${rank}, id) > (${values.add(after[0])}, ${values.add(after[1])})`);
+      const place = `${values.add(after[0] - penalty)}, ${values.add(after[1])}`;
+      conditions.push(`(search_title_length, id) > (${place})`);
     }
-    return this.database.rows(
-      `SELECT ${SUMMARY_COLUMNS}, rank
+    return this.database.rowsPlannedAfresh(
+      `SELECT ${SUMMARY_COLUMNS}, search_title_length + ${penalty} AS rank
        FROM (
-         SELECT *, ${rank} AS rank FROM content_items WHERE ${conditions.join(" AND ")}
-         ORDER BY rank, id LIMIT ${values.add(query.limit + 1)}
+         SELECT * FROM content_items WHERE ${conditions.join(" AND ")}
+         ORDER BY search_title_length, id LIMIT ${values.add(query.limit + 1)}
        ) item ${JOIN_SPEAKER}
-       ORDER BY rank, id`,
+       ORDER BY search_title_length, id`,
       values.list,
     );
   }

@@ -21,7 +21,8 @@ export async function refreshSearchKeys(sql: Sql, itemIds: string[]): Promise<vo
   );
   const entries = items.map(({ id, titles, names }) => ({ id, ...searchEntry(titles, names) }));
   await sql.run(
-    `UPDATE content_items item SET search_key = entry.key, search_title_length = entry."titleLength"
+    `UPDATE content_items item
+     SET search_key = ' ' || entry.key, search_title_length = entry."titleLength"
      FROM json_to_recordset($1) AS entry (id uuid, key text, "titleLength" integer)
      WHERE item.id = entry.id`,
     [JSON.stringify(entries)],

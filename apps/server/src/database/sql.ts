@@ -19,6 +19,11 @@ export class Sql {
     return (await this.query(text, values)).rows as Row[];
   }
 
+  /** For a query whose best plan depends so much on its values that none should be reused. */
+  async rowsPlannedAfresh<Row>(text: string, values: unknown[]): Promise<Row[]> {
+    return (await this.connection.query(text, values)).rows as Row[];
+  }
+
   async firstRow<Row>(text: string, values: unknown[] = []): Promise<Row | undefined> {
     return (await this.rows<Row>(text, values))[0];
   }

@@ -46,6 +46,10 @@ function rejectionsStatement({ name, key }: RecordTable): string {
       OR (SELECT version FROM ${name} WHERE ${key} = sent.${key} AND user_id = $1) IS NULL`;
 }
 
+const MERGE_STATEMENTS = Object.fromEntries(
+  Object.entries(RECORD_TABLES).map(([kind, table]) => [kind, mergeStatement(table)]),
+) as Record<RecordKind, string>;
+
 @Injectable()
 export class PushRepository {
   constructor(private readonly database: Database) {}
@@ -54,7 +58,7 @@ export class PushRepository {
   async merge(userId: string, kind: RecordKind, records: SyncRecord[]): Promise<Rejection[]> {
     const table = RECORD_TABLES[kind];
     const rows = JSON.stringify(records.map(toRow));
-    const outcome = await this.database.firstRow<{ written: number }>(mergeStatement(table), [
+    const outcome = await this.database.firstRow<{ written: number }>(MERGE_STATEMENTS[kind], [
       userId,
       records.length,
       rows,

@@ -70,7 +70,7 @@ export async function startTestServer(): Promise<TestServer> {
     const id = randomUUID();
     const user = { id, email: `${id}@example.org`, displayName: `A ${role}`, role, ...fields };
     await insertRow(database, "users", user);
-    const accessToken = await app.get(AccessTokens).issue(id);
+    const accessToken = app.get(AccessTokens).issue(id);
     return { ...createClient(url, accessToken), id, email: user.email, accessToken };
   }
 

@@ -13,7 +13,7 @@ import type { Caller } from "../../access/access";
 import { ITEM_WITH_SPEAKER, SUMMARY_COLUMNS } from "../../content/contentSql";
 import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
-import { toPage } from "../../http/paging";
+import { fixedRowLimit, toPage } from "../../http/paging";
 import { authorOf, countOfBlocked, isNotBlocked, isReadable } from "../communitySql";
 import { pageByMoment } from "../paging";
 import { REACTION_STATE_COLUMNS } from "../reactions/reactions.repository";
@@ -30,16 +30,6 @@ const POST_COLUMNS = `
   post.comment_count - ${countOfBlocked("blocked.post_id = post.id")} AS "commentCount"`;
 
 const IS_IN_FEED = `post.status = 'visible' AND ${isNotBlocked("post.author_id")}`;
-
-const USUAL_PAGE_SIZE = 20;
-
-/**
- * PostgreSQL plans a query afresh each time while its LIMIT is a parameter, which doubles its work
- * for the feed. So the page that nearly everyone asks for has its limit in the text.
- */
-function fixedRowLimit({ mine, linkedItemId, limit }: PostsQuery): string | undefined {
-  return limit === USUAL_PAGE_SIZE && !mine && !linkedItemId ? `${USUAL_PAGE_SIZE + 1}` : undefined;
-}
 
 function toPost(row: Post): Post {
   if (!row.linkedItem) return { ...row, linkedItemId: null, linkedPositionSec: null };
@@ -62,11 +52,12 @@ export class PostsRepository {
     const { mine, linkedItemId, limit } = query;
     // A member's own list goes by when they wrote each post, as some were never published.
     const moment = mine ? "post.created_at" : "post.published_at";
+    const rowLimit = mine || linkedItemId ? undefined : fixedRowLimit(limit);
     const rows = await this.database.rows<Post>(
       `SELECT ${POST_COLUMNS} FROM posts post
        WHERE ${mine ? `post.author_id = $1 AND ${isReadable("post", reader)}` : IS_IN_FEED}
          ${linkedItemId ? `AND post.linked_item_id = ${values.add(linkedItemId)}` : ""}
-       ${pageByMoment([moment, "post.id", "DESC"], query, values, fixedRowLimit(query))}`,
+       ${pageByMoment([moment, "post.id", "DESC"], query, values, rowLimit)}`,
       values.list,
     );
     const posts = rows.map(toPost);

@@ -1,0 +1,81 @@
+import type { OutgoingHttpHeaders } from "node:http";
+import { Injectable } from "@nestjs/common";
+import { RouteConfig } from "@nestjs/platform-fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
+import { Database } from "../database/database";
+import { lookUpTogether } from "../database/lookUpTogether";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    isCachedWithLibrary?: boolean;
+  }
+  interface FastifyRequest {
+    /** Where to keep the reply, if the cache did not have it. */
+    missedCacheKey: string;
+  }
+}
+
+interface KeptReply {
+  headers: OutgoingHttpHeaders;
+  body: Uint8Array;
+}
+
+const MOST_BYTES = 16 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 400;
+const KEPT_HEADERS = ["cache-control", "content-type", "content-encoding", "etag", "vary"];
+
+/** For a route that is open to anyone, and whose reply depends only on its address and the library. */
+export function CachedWithLibrary(): MethodDecorator {
+  return RouteConfig({ isCachedWithLibrary: true });
+}
+
+/**
+ * Keeps finished replies until the library changes. Every request reads the library's version from
+ * the database first, so a change made through any instance shows in the very next reply.
+ */
+@Injectable()
+export class LibraryCache {
+  private readonly replies = new LRUCache<string, KeptReply>({
+    maxSize: MOST_BYTES,
+    sizeCalculation: ({ body }, key) => body.length + key.length + ENTRY_OVERHEAD_BYTES,
+  });
+
+  private readonly findVersion = lookUpTogether<{ id: string; version: string }>(() =>
+    this.database.rows("SELECT 'library' AS id, version FROM library_version"),
+  );
+
+  constructor(private readonly database: Database) {}
+
+  /** Call it after compression is registered, so that replies are kept compressed. */
+  serve(fastify: FastifyInstance): void {
+    fastify.decorateRequest("missedCacheKey", "");
+    fastify.addHook("onRoute", (route) => {
+      if (!route.config?.isCachedWithLibrary || route.method !== "GET") return;
+      route.preHandler = (request, reply) => this.answerIfKept(request, reply);
+      route.onSend = [
+        ...[route.onSend ?? []].flat(),
+        (request, reply, payload, done) => {
+          this.keep(request.missedCacheKey, reply, payload);
+          done(null, payload);
+        },
+      ];
+    });
+  }
+
+  private async answerIfKept(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    const library = await this.findVersion("library");
+    const key = [library?.version, request.url, request.headers["accept-encoding"]].join("\n");
+    const kept = this.replies.get(key);
+    if (kept) await reply.headers(kept.headers).send(kept.body);
+    else request.missedCacheKey = key;
+  }
+
+  private keep(key: string, reply: FastifyReply, payload: unknown): void {
+    if (!key || reply.statusCode !== 200 || !Buffer.isBuffer(payload)) return;
+    const names = KEPT_HEADERS.filter((name) => reply.hasHeader(name));
+    const headers = Object.fromEntries(names.map((name) => [name, reply.getHeader(name)]));
+    // A copy, because a small Buffer is a view that would keep a much larger one alive.
+    this.replies.set(key, { headers, body: new Uint8Array(payload) });
+  }
+}

@@ -1,0 +1,113 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { AccessTokens } from "../src/access/accessTokens";
+import { closeWhenSilent } from "../src/database/closeWhenSilent";
+import { isOutage } from "../src/database/outage";
+import { createPool } from "../src/database/pool";
+import { storeMedia } from "../src/media/mediaFiles";
+import { insertItem, insertRow } from "./support/builders";
+import { startTestServer } from "./support/testServer";
+
+const { url, app, settings, database, guest, member } = await startTestServer();
+
+/** Reads a path, changes the database as another instance would, and reads the path again. */
+async function readAfterChange(path, statement, values) {
+  await guest.get(path);
+  await database.run(statement, values);
+  return guest.get(path);
+}
+
+describe("a library reply that has been sent before", () => {
+  test("is 404 on the first request after its item is unpublished", async () => {
+    const { id } = await insertItem(database);
+    const change = "UPDATE content_items SET status = 'unpublished' WHERE id = $1";
+    expect((await readAfterChange(`/content/${id}`, change, [id])).status).toBe(404);
+  });
+
+  test("is 404 on the first request after its item is deleted", async () => {
+    const { id } = await insertItem(database);
+    const change = "DELETE FROM content_items WHERE id = $1";
+    expect((await readAfterChange(`/content/${id}`, change, [id])).status).toBe(404);
+  });
+
+  test("shows a speaker's new name at once", async () => {
+    const { id } = await insertItem(database, { speaker: "visitor" });
+    const change = "INSERT INTO labels (type, name, name_en) VALUES ('speaker', 'visitor', $1)";
+    const { body } = await readAfterChange(`/content/${id}`, change, ["A Visiting Monk"]);
+    expect(body.speakerEn).toBe("A Visiting Monk");
+  });
+
+  test("shows a series' new title at once", async () => {
+    const id = randomUUID();
+    await insertRow(database, "series", { id, titleEn: "Retreat" });
+    await insertItem(database, { seriesId: id, seriesPosition: 1 });
+    const change = "UPDATE series SET title_en = $1";
+    expect((await readAfterChange(`/series/${id}`, change, ["Rains"])).body.titleEn).toBe("Rains");
+  });
+
+  test("comes again with the same headers and body", async () => {
+    const { id } = await insertItem(database, { descriptionSi: "සවන ".repeat(500) });
+    const read = async () => {
+      const { headers, body } = await guest.get(`/content/${id}`);
+      return { ...Object.fromEntries(headers), date: null, body };
+    };
+    expect(await read()).toEqual(await read());
+  });
+
+  test("is not compressed for a client that cannot read gzip", async () => {
+    const { id } = await insertItem(database, { descriptionEn: "Listen. ".repeat(500) });
+    await guest.get(`/content/${id}`);
+    const headers = { "accept-encoding": "identity" };
+    const reply = await fetch(`${url}/content/${id}`, { headers });
+    expect(reply.headers.get("content-encoding")).toBeNull();
+  });
+});
+
+test("an editor's unfinished change does not hold up a change to another item", async () => {
+  const [first, second] = [await insertItem(database), await insertItem(database)];
+  const rename = "UPDATE content_items SET title_en = 'Renamed' WHERE id = $1";
+  const renamed = await database.transaction(async (sql) => {
+    await sql.run(rename, [first.id]);
+    return database.run(rename, [second.id]);
+  });
+  expect(renamed).toBe(1);
+});
+
+describe("requests that arrive together", () => {
+  test("each get their own account's role", async () => {
+    const members = await Promise.all(
+      ["listener", "editor", "listener"].map((role) => member(role)),
+    );
+    const replies = await Promise.all(members.map((one) => one.get("/editor/content")));
+    expect(replies.map(({ status }) => status)).toEqual([403, 200, 403]);
+  });
+
+  test("each get their own file only if it is published", async () => {
+    const addresses = [];
+    for (const status of ["draft", "published", "unpublished"]) {
+      const { key } = await storeMedia(settings.mediaDirectory, "mp3", "sound");
+      await insertItem(database, { mediaKey: key, status });
+      addresses.push(`${url}/media/${key}`);
+    }
+    const replies = await Promise.all(addresses.map((address) => fetch(address)));
+    expect(replies.map(({ status }) => status)).toEqual([404, 200, 404]);
+  });
+});
+
+test.each([
+  [59, "someone"],
+  [61, undefined],
+])("an access token that is %i minutes old names %s", (minutes, named) => {
+  const tokens = app.get(AccessTokens);
+  const token = tokens.issue("someone");
+  vi.setSystemTime(Date.now() + minutes * 60_000);
+  onTestFinished(() => void vi.useRealTimers());
+  expect(tokens.read(token)).toBe(named);
+});
+
+test("a query that gets no answer fails as an outage", async () => {
+  const pool = createPool(settings.databaseUrl);
+  onTestFinished(() => pool.end());
+  closeWhenSilent(pool, 50);
+  await expect(pool.query("SELECT pg_sleep(600)")).rejects.toSatisfy(isOutage);
+});
