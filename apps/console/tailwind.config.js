@@ -8,7 +8,7 @@ export default {
     fontFamily: {
       sans: ["Inter", "Noto Sans Sinhala", "sans-serif"],
       display: ["Abhaya Libre", "Noto Serif", "serif"],
-      reading: ["Noto Serif", "Abhaya Libre", "serif"],
+      reading: ["Noto Serif", "Abhaya Libre Enlarged", "serif"],
     },
     fontSize: {
       display: ["34px", "1.25"],

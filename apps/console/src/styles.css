@@ -12,6 +12,21 @@
 @tailwind components;
 @tailwind utilities;
 
+/* Abhaya Libre draws small. Enlarging the face leaves Latin words among Sinhala at their size. */
+@font-face {
+  font-family: "Abhaya Libre Enlarged";
+  font-weight: 500;
+  src: url("@fontsource/abhaya-libre/files/abhaya-libre-sinhala-500-normal.woff2");
+  size-adjust: 120%;
+}
+
+@font-face {
+  font-family: "Abhaya Libre Enlarged";
+  font-weight: 700;
+  src: url("@fontsource/abhaya-libre/files/abhaya-libre-sinhala-700-normal.woff2");
+  size-adjust: 120%;
+}
+
 @layer base {
   /* Keeps a focused control's label in view, and the control clear of a docked bar. */
   main :is(a, input, select, textarea, [role="option"]) {
@@ -39,11 +54,11 @@
   }
 
   .reader {
-    @apply font-reading leading-[1.7] [&:lang(si)]:text-[1.2em] [&>*+*]:mt-4;
+    @apply font-reading leading-[1.7] [&:lang(si)]:leading-[2.04] [&>*+*]:mt-4;
   }
 
   .reader :is(h1, h2, h3, h4, h5, h6) {
-    @apply font-bold leading-[1.4];
+    @apply font-bold leading-[1.4] [&:lang(si)]:leading-[1.68];
   }
 
   .reader h1 {
