@@ -22,10 +22,10 @@ test.each([
 });
 
 test.each([
-  [0, "0 MB"],
-  [9000, "0.1 MB"],
-  [25_920_000, "26 MB"],
-  [1_240_000_000, "1.2 GB"],
+  [0, "0\u00A0MB"],
+  [9000, "0.1\u00A0MB"],
+  [25_920_000, "26\u00A0MB"],
+  [1_240_000_000, "1.2\u00A0GB"],
 ])("shows %d bytes as %s", (bytes, shown) => {
   expect(formatBytes(bytes)).toBe(shown);
 });

@@ -47,10 +47,10 @@ export function toMinutes(totalSec: number): number {
   return Math.max(1, Math.round(totalSec / 60));
 }
 
-/** A size as phones' own settings show it: "26 MB", "0.4 MB" or "1.2 GB". */
+/** A size as phones' own settings show it: "26 MB", "0.4 MB" or "1.2 GB", kept on one line. */
 export function formatBytes(bytes: number): string {
   const megabytes = bytes / 1_000_000;
-  if (megabytes >= 999.5) return `${(megabytes / 1000).toFixed(1)} GB`;
-  if (megabytes >= 9.95 || bytes === 0) return `${Math.round(megabytes)} MB`;
-  return `${Math.max(megabytes, 0.1).toFixed(1)} MB`;
+  if (megabytes >= 999.5) return `${(megabytes / 1000).toFixed(1)}\u00A0GB`;
+  if (megabytes >= 9.95 || bytes === 0) return `${Math.round(megabytes)}\u00A0MB`;
+  return `${Math.max(megabytes, 0.1).toFixed(1)}\u00A0MB`;
 }
