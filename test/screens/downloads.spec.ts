@@ -38,7 +38,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("downloads-sheet-done");
     await phone.press(t("downloads.delete"));
     await phone.photograph("downloads-delete");
-    await phone.press(t("common.cancel"));
+    await phone.press(t("downloads.keep"));
     await closeTalk(phone);
 
     // Ranges from the fourth megabyte on are never answered.

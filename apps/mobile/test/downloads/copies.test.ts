@@ -35,6 +35,15 @@ test("a cover that the server has lost does not fail the download", async () => 
   expect(link.hasArrivedWhole(talk)).toBe(true);
 });
 
+test("a talk is kept when the signal goes just as its cover is asked for", async () => {
+  const { phone, link, talk } = await withTalk({ coverKey: "cover.jpg" });
+  const { wire } = phone;
+  phone.wire = (request) =>
+    request.path.endsWith("cover.jpg") ? Promise.reject(new Error("Cut off")) : wire(request);
+  await download(phone, talk);
+  expect(link.hasArrivedWhole(talk)).toBe(true);
+});
+
 test("downloads stay when the phone changes owner", async () => {
   const { phone, link, talk } = await withDownload();
   await phone.services.owner.open(talk.id);

@@ -119,6 +119,19 @@ test("Downloads shows the total, and Delete all empties it after asking", async 
   expect(phone.files.stored.size).toBe(0);
 });
 
+test("a stray tap on a row's cross does not throw away what has arrived", async () => {
+  const { phone, link, talk } = await withTalk({ titleEn: "On patience" });
+  link.bytesPerSec = 50_000;
+  await download(phone, talk);
+  await settle(undefined, 10);
+  phone.setNetwork("mobileData");
+  await openLibrary(phone);
+  await press("Downloads");
+  await press("Cancel the download of On patience");
+  await press("Keep");
+  expect(screen.getByText("0.5 MB of 1.0 MB")).toBeOnTheScreen();
+});
+
 test("Library keeps its rows while a search is on its way", async () => {
   const { phone } = await withTalk({ titleEn: "On patience" });
   await openLibrary(phone);

@@ -37,6 +37,19 @@ describe("a bad reply", () => {
     expect(phone.files.stored.size).toBe(0);
   });
 
+  test("a login page that answers everything saves nothing, and the download goes on once it is gone", async () => {
+    const { phone, link, talk } = await withTalk();
+    const { wire } = phone;
+    phone.wire = async () => ({ ...LOGIN_PAGE, body: "<html>Sign in</html>" });
+    await download(phone, talk);
+    await pass(600);
+    expect(progressOf(phone, talk).status).toBe("waitingForConnection");
+    expect(phone.files.stored.size).toBe(0);
+    phone.wire = wire;
+    await pass(30);
+    expect(link.hasArrivedWhole(talk)).toBe(true);
+  });
+
   test.each([
     ["too short", "bytes 0-999/1000", 999],
     ["from another place in the file", "bytes 1-1000/1001", 1000],

@@ -2,10 +2,13 @@ import { type ContentSummary, formatBytes, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDeleteDownloads, useNextStep } from "../../hooks/downloads/useDownloadActions";
+import {
+  useCancelDownloads,
+  useDeleteDownloads,
+  useNextStep,
+} from "../../hooks/downloads/useDownloadActions";
 import { useDownloadProgress } from "../../hooks/downloads/useDownloads";
 import { useLanguage } from "../../hooks/useLanguage";
-import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -38,7 +41,7 @@ function FinishedRow({ item, bytes }: { item: ContentSummary; bytes: number }): 
 
 function UnfinishedRow({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
-  const { downloads } = useServices();
+  const cancelDownloads = useCancelDownloads();
   const title = inLanguage(item, "title", useLanguage());
   return (
     <ItemRow
@@ -49,7 +52,7 @@ function UnfinishedRow({ item }: { item: ContentSummary }): ReactNode {
           icon="close"
           tone="muted"
           label={t("downloads.cancelItem", { title })}
-          onPress={() => void downloads.cancel([item])}
+          onPress={() => cancelDownloads([item], t("downloads.cancelQuestion", { title }))}
         />
       }
     />

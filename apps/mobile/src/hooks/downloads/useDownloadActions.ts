@@ -33,18 +33,32 @@ export function useNextStep(items: ContentSummary[]): SheetAction | null {
   return null;
 }
 
-/** Asks first, because a download costs data and an unpublished one cannot be had again. */
-export function useDeleteDownloads(): (items: ContentSummary[], question: string) => void {
+type Deletion = (items: ContentSummary[], question: string) => void;
+
+/** Asks before any bytes go: they cost data, and those of an unpublished item cannot be had again. */
+function useDeletion(carryOut: (items: ContentSummary[]) => Promise<void>): Deletion {
   const { t } = useTranslation();
   const { downloads, overlays } = useServices();
   return async (items, question) => {
-    const size = formatBytes(downloads.progressOf(items).receivedBytes);
+    const { receivedBytes } = downloads.progressOf(items);
+    if (receivedBytes === 0) return carryOut(items);
     const isConfirmed = await overlays.confirm({
       title: question,
-      message: t("downloads.deleteHint", { size }),
+      message: t("downloads.deleteHint", { size: formatBytes(receivedBytes) }),
       confirmLabel: t("common.delete"),
+      cancelLabel: t("downloads.keep"),
       isDestructive: true,
     });
-    if (isConfirmed) await downloads.remove(items);
+    if (isConfirmed) await carryOut(items);
   };
+}
+
+export function useDeleteDownloads(): Deletion {
+  const { downloads } = useServices();
+  return useDeletion((items) => downloads.remove(items));
+}
+
+export function useCancelDownloads(): Deletion {
+  const { downloads } = useServices();
+  return useDeletion((items) => downloads.cancel(items));
 }

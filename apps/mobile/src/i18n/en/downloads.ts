@@ -24,6 +24,8 @@ export const downloads = {
   retry: "Retry download",
   cancel: "Cancel download",
   cancelItem: "Cancel the download of {{title}}",
+  cancelQuestion: "Delete the part of “{{title}}” downloaded so far?",
+  keep: "Keep",
   delete: "Delete download",
   deleteItem: "Delete the download of {{title}}",
   deleteQuestion: "Delete “{{title}}” from this phone?",

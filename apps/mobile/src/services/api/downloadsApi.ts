@@ -24,18 +24,15 @@ export async function fetchMediaRange(
   return new Uint8Array(data);
 }
 
-/** Null when the server no longer has it. */
 export async function fetchCover(
   api: ApiClient,
   coverKey: string,
   signal: AbortSignal,
-): Promise<Uint8Array | null> {
-  const { status, headers, data } = await api.http.get<ArrayBuffer>(`/media/${coverKey}`, {
+): Promise<Uint8Array> {
+  const { headers, data } = await api.http.get<ArrayBuffer>(`/media/${coverKey}`, {
     ...BYTES_REQUEST,
     signal,
-    validateStatus: (code) => code === 200 || code === 404,
   });
-  if (status === 404) return null;
   if (!String(headers["content-type"]).startsWith("image/")) throw new Error("This is no picture.");
   return new Uint8Array(data);
 }

@@ -89,7 +89,8 @@ export class Transfer {
       await this.fetchRest(item, item.mediaKey, receivedBytes);
       await files.rename(part, media);
     }
-    return { type: "done", item, hasCover: await this.saveCover(item) };
+    // A recording that has arrived whole must not wait for its picture.
+    return { type: "done", item, hasCover: await this.saveCover(item).catch(() => false) };
   }
 
   private async fetchRest(item: ContentItem, mediaKey: string, fromByte: number): Promise<void> {
@@ -114,8 +115,8 @@ export class Transfer {
 
   private async saveCover(item: ContentItem): Promise<boolean> {
     const { api, device } = this.foundation;
-    const picture = item.coverKey && (await fetchCover(api, item.coverKey, this.stopper.signal));
-    if (!picture) return false;
+    if (!item.coverKey) return false;
+    const picture = await fetchCover(api, item.coverKey, this.stopper.signal);
     await device.files.remove(pathsOf(item).cover);
     await device.files.append(pathsOf(item).cover, picture);
     return true;
