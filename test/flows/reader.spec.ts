@@ -4,6 +4,7 @@ import {
   openFromLibrary,
   paragraphAtTop,
   publishBook,
+  readerPage,
   scrollReader,
   SENTENCES,
 } from "../support/reading";
@@ -35,4 +36,23 @@ test("a long book keeps its passage through a font change and a restart on a sma
   await phone.text("Continue reading").waitFor();
   await phone.press(/^A long book/);
   await expect.poll(() => paragraphAtTop(phone)).toBeCloseTo(passage, 1);
+});
+
+test("opening a text finishes it only if all of it fits on the screen", async ({
+  openPhone,
+  stack,
+}) => {
+  await publishBook(stack, "Several pages", { bodyEn: generateBook(SENTENCES.en, 3, 1) });
+  await publishBook(stack, "One verse", { bodyEn: SENTENCES.en });
+  const phone = await openPhone();
+  for (const title of [/^Several pages/, /^One verse/]) {
+    await openFromLibrary(phone, "book", title);
+    await readerPage(phone)
+      .getByText(/At one time/)
+      .first()
+      .waitFor();
+    await scrollReader(phone, 0);
+    await phone.press("Back");
+  }
+  await expect(phone.control("button", /Finished/)).toHaveText([/^One verse/]);
 });

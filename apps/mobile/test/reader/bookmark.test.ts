@@ -63,6 +63,17 @@ test("the way back from several jumps leads to where the reading stopped", async
   expect(book.offset()).toBe(700);
 });
 
+test("after reading on from a jump, the way back from the next leads to that reading", async () => {
+  const book = openBook(await startPhone());
+  book.readTo(700);
+  book.bookmark.jumpTo(1500);
+  await pass(600);
+  book.readTo(1900);
+  book.bookmark.jumpTo(100);
+  book.bookmark.acceptOffer();
+  expect(book.offset()).toBe(1900);
+});
+
 test("a book that was only opened turns to the place that a sync brings", async () => {
   const { phone, readOnTheOther } = await twoPhones();
   const book = openBook(phone);

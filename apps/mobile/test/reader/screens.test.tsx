@@ -1,6 +1,7 @@
 import { toLocator, toReadingText } from "@savana/core";
 import { screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
+import { MediaLink } from "../support/downloading";
 import { press, settle, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 
@@ -12,6 +13,13 @@ async function openArticle(fields = {}, language = "en") {
   await showApp(phone);
   await press(/On patience/);
   return phone;
+}
+
+async function openBook(phone) {
+  await showApp(phone);
+  await press("Library", "tab");
+  await press("Books", "tab");
+  await press(/A long book/);
 }
 
 /** Puts a place on the phone as a sync would, with none of the item's details. */
@@ -79,16 +87,28 @@ test("a book that failed comes on Retry, and is not fetched again after that", a
     .mockRejectedValueOnce(new Error("Cut off"));
   phone.wire = (request) =>
     request.path.endsWith(book.mediaKey) ? serveBook() : phone.server.handle(request);
-  await showApp(phone);
-  await press("Library", "tab");
-  await press("Books", "tab");
-  await press(/A long book/);
+  await openBook(phone);
   await press("Retry");
   await settle(() => phone.setForeground(false), 600);
   await settle(() => phone.setForeground(true));
   await settle(() => phone.services.queryClient.invalidateQueries({ queryKey: ["content"] }));
   expect(screen.getByText("So I have heard.")).toBeOnTheScreen();
   expect(serveBook).toHaveBeenCalledTimes(2);
+});
+
+test("a book that failed opens by itself once it is downloaded", async () => {
+  const phone = await startPhone();
+  const file = Buffer.from(JSON.stringify({ bodySi: null, bodyEn: "So I have heard." }));
+  const book = new MediaLink(phone).publish({ kind: "book", titleEn: "A long book" }, file);
+  const { wire } = phone;
+  phone.wire = (request) =>
+    request.path.endsWith(book.mediaKey) && !request.headers.range
+      ? Promise.reject(new Error("Cut off"))
+      : wire(request);
+  await openBook(phone);
+  await screen.findByText("Retry");
+  await settle(() => phone.services.downloads.add([book]));
+  expect(await screen.findByText("So I have heard.")).toBeOnTheScreen();
 });
 
 test("Continue reading shows synced places, but not finished or withdrawn books", async () => {

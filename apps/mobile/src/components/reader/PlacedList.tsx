@@ -20,6 +20,12 @@ interface PlacedListProps<Row> {
   renderRow(row: Row, index: number): ReactElement;
   /** Tells what is at the top after the reader has scrolled, and never after the list's own moves. */
   onScroll?(top: ListPoint, distanceToEnd: number): void;
+  /** For a list so short that it opens with its first and last rows in view. */
+  onAllInView?(distanceToEnd: number): void;
+}
+
+function furthestOffset<Row>(view: FlashListRef<Row>): number {
+  return view.getChildContainerDimensions().height - view.getWindowSize().height;
 }
 
 /**
@@ -33,6 +39,7 @@ export function PlacedList<Row>({
   opensAt,
   renderRow,
   onScroll,
+  onAllInView,
 }: PlacedListProps<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
   /** Where the list last put itself. Null once the reader has scrolled it. */
@@ -47,8 +54,7 @@ export function PlacedList<Row>({
 
   function openingOffset(view: FlashListRef<Row>): number {
     const { y = 0, height = 0 } = view.getLayout(opening.index - first) ?? {};
-    const furthest = view.getChildContainerDimensions().height - view.getWindowSize().height;
-    return Math.max(Math.min(y + height * opening.fraction, furthest), 0);
+    return Math.max(Math.min(y + height * opening.fraction, furthestOffset(view)), 0);
   }
 
   /** Rows above are still measured after it arrives, and FlashList does not yet make up for them. */
@@ -58,8 +64,12 @@ export function PlacedList<Row>({
     list.current.scrollToOffset({ offset: restingOffset.current, animated: false });
   }
 
+  function checkAllInView(): void {
+    if (list.current?.computeVisibleIndices().endIndex !== rows.length - 1) return;
+    onAllInView?.(furthestOffset(list.current));
+  }
+
   async function goToOpening(): Promise<void> {
-    if (isPlaced) return;
     // That point of the row meets the same point of the window, and then moves up to its top.
     await list.current?.scrollToIndex({
       index: opening.index - first,
@@ -103,7 +113,7 @@ export function PlacedList<Row>({
         // On iOS a stray tap on the clock would throw the place away.
         scrollsToTop={false}
         scrollEventThrottle={16}
-        onLoad={() => void goToOpening()}
+        onLoad={isAtStart ? checkAllInView : () => void goToOpening()}
         onCommitLayoutEffect={hasArrived && !isPlaced ? holdOpening : undefined}
         onScroll={({ nativeEvent }) => follow(nativeEvent)}
         onStartReached={isPlaced ? () => setFirst(Math.max(first - ROWS_AT_A_TIME, 0)) : undefined}

@@ -55,6 +55,9 @@ export function TextPages({
           isFinished: distanceToEnd < END_MARK_HEIGHT,
         })
       }
+      onAllInView={(distanceToEnd) => {
+        if (distanceToEnd < END_MARK_HEIGHT) bookmark.scrollTo({ offset: 0, isFinished: true });
+      }}
       renderRow={(block, index) => (
         <View className="w-full max-w-2xl self-center px-6">
           {index === 0 && <TitlePage item={item} />}

@@ -1,6 +1,6 @@
 import { type BookFile, type ContentItem, type ReadingText, toReadingText } from "@savana/core";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useContentItem } from "../library/useContentItem";
 import { useLanguage } from "../useLanguage";
 import { useServices } from "../useServices";
@@ -13,7 +13,7 @@ interface ReadingTextResult {
 }
 
 export function useReadingText(itemId: string): ReadingTextResult {
-  const { reading } = useServices();
+  const { downloads, reading } = useServices();
   const language = useLanguage();
   const { data: item, error, refetch } = useContentItem(itemId);
   const isBook = item?.kind === "book";
@@ -23,6 +23,13 @@ export function useReadingText(itemId: string): ReadingTextResult {
     // A key's bytes never change, so only a failure is worth asking about again.
     staleTime: ({ state }) => (state.data ? "static" : 0),
   });
+
+  // A weak signal may fail to bring a book in one piece, and yet manage its download.
+  const { isError: hasBookFailed, refetch: refetchBook } = book;
+  useEffect(() => {
+    if (!hasBookFailed) return undefined;
+    return downloads.finished.subscribe(({ id }) => id === itemId && void refetchBook());
+  }, [downloads, hasBookFailed, itemId, refetchBook]);
 
   // When an editor replaces an open book, the old text stays until the new one has arrived.
   const [bookFile, setBookFile] = useState(book.data);
@@ -40,7 +47,7 @@ export function useReadingText(itemId: string): ReadingTextResult {
     error: item ? book.error : error,
     retry() {
       void refetch();
-      if (isBook) void book.refetch();
+      if (isBook) void refetchBook();
     },
   };
 }

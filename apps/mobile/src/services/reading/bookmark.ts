@@ -4,6 +4,8 @@ import type { Unsubscribe } from "../../device/device";
 import type { Foundation } from "../foundation";
 
 const SAVE_WITHIN_MS = 1000;
+// Whoever stays longer than this after a jump is reading there, and no longer looking around.
+const LOOKING_AROUND_MS = 3 * 60_000;
 
 /** A spot that is one tap away: the one that a jump left, or one reached on another phone. */
 export interface SpotOffer {
@@ -24,6 +26,7 @@ export class Bookmark {
   private knownLocator?: string;
   /** Since the text was opened, or the app last came to the front. */
   private hasMoved = false;
+  private jumpedAtMs = 0;
   /** Set while there is a move to save. */
   private saveTimer?: ReturnType<typeof setTimeout>;
 
@@ -62,7 +65,9 @@ export class Bookmark {
   jumpTo(offset: number): void {
     const { spot, offer } = this.store.getState();
     const wayBack = spot.offset > 0 ? ({ spot, reason: "jump" } as const) : null;
-    this.moveTo({ offset, isFinished: false }, offer ?? wayBack);
+    const hasReadOn = offer?.reason === "jump" && Date.now() - this.jumpedAtMs > LOOKING_AROUND_MS;
+    this.jumpedAtMs = Date.now();
+    this.moveTo({ offset, isFinished: false }, offer && !hasReadOn ? offer : wayBack);
   }
 
   acceptOffer(): void {
