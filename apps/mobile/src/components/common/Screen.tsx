@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, use } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { type ReactNode, use, useState } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ColorName, colors } from "../../constants/colors";
+import { useKeyboardTop } from "../../hooks/useKeyboardTop";
 
 interface ScreenProps {
   children: ReactNode;
@@ -25,19 +26,23 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  // KeyboardAvoidingView would miss a keyboard that is open already, as between sign-in's steps.
+  const keyboardTop = useKeyboardTop();
+  const [height, setHeight] = useState(0);
+  const underKeyboard = isFocused ? height - keyboardTop : 0;
+
   return (
     <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       className="flex-1"
-      style={{ backgroundColor: colors[background], paddingBottom: hasTabBar ? 0 : insets.bottom }}
+      style={{
+        backgroundColor: colors[background],
+        paddingTop: isFullBleed ? 0 : insets.top,
+        paddingBottom: Math.max(underKeyboard, hasTabBar ? 0 : insets.bottom),
+      }}
     >
       {isFocused && <StatusBar style={isDark ? "light" : "dark"} />}
-      {/* Android needs the padding too: an edge-to-edge window does not shrink for the keyboard. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, paddingTop: isFullBleed ? 0 : insets.top }}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      {children}
     </View>
   );
 }
