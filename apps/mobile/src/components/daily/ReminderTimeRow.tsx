@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
-import { Dialog } from "../common/Dialog";
 import { ListRow } from "../common/ListRow";
 import { Text } from "../common/Text";
 
@@ -43,16 +42,16 @@ export function ReminderTimeRow({ time }: { time: Date }): ReactNode {
         }
       />
       {picker.kind === "wheel" && wheelTime && (
-        <Dialog onClose={() => closePicker(null)}>
-          <Text variant="heading" role="heading" className="text-center">
+        <View className="gap-2 px-4 pb-3">
+          <Text variant="secondary" tone="muted" className="text-center">
             {t("reminder.chooseTime")}
           </Text>
-          <View className="-mx-6 items-center overflow-hidden">
+          <View className="-mx-4 items-center overflow-hidden">
             <picker.Wheel time={wheelTime} language={language} onChange={setWheelTime} />
           </View>
           <Button label={buttons.save} onPress={() => closePicker(wheelTime)} />
           <Button variant="neutral" label={buttons.cancel} onPress={() => closePicker(null)} />
-        </Dialog>
+        </View>
       )}
     </>
   );

@@ -19,7 +19,6 @@ export function useMilestoneToShow(): Milestone | undefined {
       playback.player.store,
       ({ item, status }) => item?.kind === "meditation" && isSounding(status),
     ),
-    // iOS cannot show two dialogs at once.
     useStore(overlays.store, ({ question }) => question !== null),
   ];
   if (reasonsToWait.includes(true)) return undefined;
