@@ -32,7 +32,7 @@ function ListEnd({ list }: { list: PagedItems<unknown> }): ReactNode {
           onPress={list.loadMore}
         />
       ) : (
-        <ActivityIndicator color={colors.progress} aria-label={t("common.loading")} />
+        <ActivityIndicator color={colors.progress} accessibilityLabel={t("common.loading")} />
       )}
     </View>
   );

@@ -1,5 +1,9 @@
-import { Children, type ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Children, type ReactNode, useEffect } from "react";
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
 import { type ColorName, colors } from "../../constants/colors";
 import { isDisplayVariant, type TextVariant, typefaceFor } from "../../constants/typography";
 
@@ -20,11 +24,20 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const text = Children.toArray(props.children).filter((child) => typeof child === "string");
+  const text = Children.toArray(props.children)
+    .filter((child) => typeof child === "string")
+    .join("");
+  const isAlert = props.role === "alert";
+
+  // On a phone the role alone makes no screen reader speak.
+  useEffect(() => {
+    if (isAlert) AccessibilityInfo.announceForAccessibility(text);
+  }, [isAlert, text]);
+
   return (
     <NativeText
       maxFontSizeMultiplier={isDisplayVariant(variant) ? MOST_DISPLAY_GROWTH : undefined}
-      style={[typefaceFor(text.join(""), variant, strong), { color: colors[tone] }, style]}
+      style={[typefaceFor(text, variant, strong), { color: colors[tone] }, style]}
       {...props}
     />
   );

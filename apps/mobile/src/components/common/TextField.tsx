@@ -57,13 +57,7 @@ export function TextField<Values extends FieldValues, Output>({
       />
       <View className="flex-row justify-end gap-3">
         {problem && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="secondary"
-            tone="danger"
-            className="flex-1"
-          >
+          <Text role="alert" variant="secondary" tone="danger" className="flex-1">
             {(problem === "invalid" && invalidMessage) || t(`fields.${problem}`, { ...limits })}
           </Text>
         )}

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useServices } from "../../hooks/useServices";
@@ -9,10 +9,6 @@ import { Text } from "./Text";
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const toast = useStore(useServices().overlays.store, (overlays) => overlays.toast);
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast);
-  }, [toast]);
-
   if (!toast) return null;
   return (
     <View

@@ -33,7 +33,7 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
     <View className="gap-2 border-t border-control px-4 py-2.5">
       {draft && <ComposerSubject draft={draft} />}
       {problem !== undefined && (
-        <Text role="alert" aria-live="polite" variant="secondary" tone="danger" className="px-1">
+        <Text role="alert" variant="secondary" tone="danger" className="px-1">
           {problem}
         </Text>
       )}
@@ -51,7 +51,7 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
         />
         {isSending ? (
           <View className="h-target w-target items-center justify-center rounded-full bg-accent">
-            <ActivityIndicator color={colors.onAccent} aria-label={t("comments.sending")} />
+            <ActivityIndicator color={colors.onAccent} accessibilityLabel={t("comments.sending")} />
           </View>
         ) : (
           <IconButton

@@ -25,7 +25,7 @@ export function WeekCard(): ReactNode {
   return (
     <Card className="px-4 pb-4 pt-1">
       <View className="-mr-3 flex-row items-center">
-        <Text strong role="heading" aria-live="polite" className="flex-1">
+        <Text strong role="heading" accessibilityLiveRegion="polite" className="flex-1">
           {weeksAgo === 0 ? t("progress.thisWeek") : dates.join(" – ")}
         </Text>
         <IconButton
