@@ -16,4 +16,9 @@ declare module "*.mp3" {
   export default asset;
 }
 
+declare module "*.ttf" {
+  const asset: number;
+  export default asset;
+}
+
 declare module "*.css";

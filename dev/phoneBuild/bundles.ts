@@ -16,11 +16,15 @@ const WIDGET_LIBRARIES = {
 
 type Platform = keyof typeof WIDGET_LIBRARIES;
 
-interface Bundle {
+interface SourceMap {
+  /** The files that went into a bundle. */
+  sources: string[];
+  sourcesContent: string[];
+}
+
+interface Bundle extends SourceMap {
   platform: Platform;
   file: string;
-  /** The files that went into it. */
-  sources: string[];
 }
 
 async function readJson<Value>(file: string): Promise<Value> {
@@ -32,16 +36,23 @@ async function readBundle(directory: string, platform: Platform): Promise<Bundle
     path.join(directory, "metadata.json"),
   );
   const file = path.join(directory, fileMetadata[platform].bundle);
-  const { sources } = await readJson<{ sources: string[] }>(`${file}.map`);
-  return { platform, file, sources };
+  const { sources, sourcesContent } = await readJson<SourceMap>(`${file}.map`);
+  return { platform, file, sources, sourcesContent };
 }
 
-async function checkBundle({ platform, file, sources }: Bundle): Promise<Finding[]> {
+async function checkBundle({
+  platform,
+  file,
+  sources,
+  sourcesContent,
+}: Bundle): Promise<Finding[]> {
   const { size } = await stat(file);
   const strays = sources.filter((source) => DEVELOPMENT_ONLY.test(source));
   const hasOwnWidgetsOnly = Object.entries(WIDGET_LIBRARIES).every(
     ([owner, library]) => sources.some((source) => library.test(source)) === (owner === platform),
   );
+  // Nativewind compiles the classes into this file, and any Metro that starts meanwhile empties it.
+  const stylesIndex = sources.findIndex((source) => source.endsWith(`/.cache/${platform}.js`));
 
   return [
     [`${platform}: the bundle is Hermes bytecode`, file.endsWith(".hbc")],
@@ -52,6 +63,10 @@ async function checkBundle({ platform, file, sources }: Bundle): Promise<Finding
     [
       [`${platform}: it holds nothing from dev/ or test/`, ...strays].join("\n         "),
       strays.length === 0,
+    ],
+    [
+      `${platform}: it holds the compiled styles`,
+      Boolean(sourcesContent[stylesIndex]?.includes("bg-accent")),
     ],
     [`${platform}: it holds its own widget library and not the other`, hasOwnWidgetsOnly],
   ];

@@ -9,7 +9,8 @@ const BACKGROUND_AUDIO = ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_MEDIA_PLAYBA
 
 function checkAndroid(directory: string): Finding[] {
   const has = (file: string): boolean => existsSync(path.join(directory, file));
-  const manifest = readFileSync(path.join(directory, "AndroidManifest.xml"), "utf8");
+  const read = (file: string): string => readFileSync(path.join(directory, file), "utf8");
+  const manifest = read("AndroidManifest.xml");
   const asksFor = (permission: string): boolean =>
     manifest.includes(`"android.permission.${permission}"/>`);
 
@@ -21,6 +22,11 @@ function checkAndroid(directory: string): Finding[] {
       manifest.includes('"android.permission.RECORD_AUDIO" tools:node="remove"'),
     ],
     ["android: the reminder may ring on time", asksFor("SCHEDULE_EXACT_ALARM")],
+    ["android: a release allows no plain HTTP", !manifest.includes("usesCleartextTraffic")],
+    [
+      "android: no phone may force it dark",
+      /forceDarkAllowed"[^>]*>false</.test(read("res/values/styles.xml")),
+    ],
     ["android: savana:// links open the app", manifest.includes('android:scheme="savana"')],
     ...WIDGETS.map((name): Finding => [
       `android: ${name} is declared`,
@@ -43,6 +49,7 @@ function checkIos(directory: string): Finding[] {
       /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio</.test(info),
     ],
     ["ios: the microphone is never asked for", !info.includes("NSMicrophoneUsageDescription")],
+    ["ios: the icon font is registered", info.includes("<string>MaterialDesignIcons.ttf</string>")],
     ["ios: savana:// links open the app", info.includes("<string>savana</string>")],
     ...WIDGETS.map((name): Finding => [
       `ios: ${name} is declared`,

@@ -1,5 +1,7 @@
+import MaterialDesignIcons from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
 import { createApp } from "@savana/mobile/src/createApp";
 import { registerRootComponent } from "expo";
+import { loadAsync } from "expo-font";
 import { createBrowserDevice } from "./standIns/browserDevice";
 
 declare global {
@@ -8,5 +10,8 @@ declare global {
 }
 
 const apiUrl = globalThis.savanaApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? "";
+
+// On a phone the icon font is part of the native app.
+void loadAsync({ MaterialDesignIcons });
 
 registerRootComponent(createApp(createBrowserDevice(), apiUrl));
