@@ -1,6 +1,7 @@
 import type { SceneName } from "@savana/core";
 import { type ReactNode, useRef } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
+import { useOnShrink } from "../../hooks/useOnShrink";
 import { PageHeader } from "../common/PageHeader";
 import { Scene } from "../common/Scene";
 import { Screen } from "../common/Screen";
@@ -26,9 +27,7 @@ export function AccountPage({
   const formTop = useRef(0);
 
   // On a small phone the keyboard leaves room for the field and its button, but not for the words.
-  function keepFormInView(): void {
-    if (Keyboard.isVisible()) scroller.current?.scrollTo({ y: formTop.current });
-  }
+  const keepFormInView = useOnShrink(() => scroller.current?.scrollTo({ y: formTop.current }));
 
   return (
     <Screen>

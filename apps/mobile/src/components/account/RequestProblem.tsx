@@ -10,7 +10,7 @@ export function RequestProblem({ error }: { error: Error | null }): ReactNode {
   if (!error) return null;
   const code = error instanceof ApiError && error.code;
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" tone="danger">
+    <Text role="alert" variant="secondary" tone="danger">
       {code === "wrong_code" || code === "mail_unavailable"
         ? t(`signIn.${code}`)
         : errorMessage(error, i18n)}

@@ -6,16 +6,17 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import { type ReactNode, use, useEffect, useEffectEvent, useRef } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../constants/colors";
-import { useServices } from "../../hooks/useServices";
+import { useOverlay } from "../../hooks/useOverlay";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const SHEET_SHADOW = { boxShadow: `0 -4px 16px ${colors.ink}24` };
+const DRAG_SLACK: [number, number] = [-8, 8];
 
 // The library's own parts carry English labels for screen readers. Ours have the Close button.
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -56,22 +57,17 @@ interface SheetProps {
  */
 export function Sheet({ title, leavesPageClear, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const { device, overlays } = useServices();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const sheet = useRef<BottomSheetModal>(null);
-  const onBackPress = useEffectEvent(onClose);
+  useOverlay(onClose);
 
   useEffect(() => {
-    Keyboard.dismiss();
-    sheet.current?.present();
-    overlays.countOpenSheet(1);
-    const releaseBackButton = device.lifecycle.onBackPress(() => onBackPress());
-    return () => {
-      overlays.countOpenSheet(-1);
-      releaseBackButton();
-    };
-  }, [device, overlays]);
+    const modal = sheet.current;
+    modal?.present();
+    // The library would leave a sheet open for good if it were unmounted before it began to rise.
+    return () => modal?.dismiss();
+  }, []);
 
   return (
     <BottomSheetModal
@@ -81,6 +77,8 @@ export function Sheet({ title, leavesPageClear, onClose, children }: SheetProps)
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={title}
+      // Otherwise the sheet takes sideways drags too, and tabs within it cannot scroll.
+      activeOffsetY={DRAG_SLACK}
       stackBehavior="push"
       topInset={insets.top + 16}
       backdropComponent={leavesPageClear ? ClearBackdrop : Backdrop}

@@ -25,7 +25,7 @@ export function ReasonField({ control, label }: ReasonFieldProps): ReactNode {
         />
       ))}
       {fieldState.error && (
-        <Text role="alert" aria-live="polite" variant="secondary" tone="danger">
+        <Text role="alert" variant="secondary" tone="danger">
           {t("report.chooseReason")}
         </Text>
       )}

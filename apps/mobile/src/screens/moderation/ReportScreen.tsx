@@ -2,7 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { REPORT_NOTE_LIMITS, type Target } from "@savana/core";
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { OfflineBanner } from "../../components/common/OfflineBanner";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
@@ -11,20 +11,17 @@ import { TextField } from "../../components/common/TextField";
 import { FormFooter } from "../../components/moderation/FormFooter";
 import { ReasonField } from "../../components/moderation/ReasonField";
 import { useReportForm } from "../../hooks/moderation/useReportForm";
+import { useOnShrink } from "../../hooks/useOnShrink";
 import { refusalMessage } from "../../services/community/refusalMessage";
 
 export function ReportScreen({ route: { params } }: StaticScreenProps<Target>): ReactNode {
   const { t, i18n } = useTranslation();
   const { control, send, isSending, error } = useReportForm(params);
   const scroller = useRef<ScrollView>(null);
-  const lastHeight = useRef(0);
   const question = t(`report.question.${params.targetType}`);
 
   // The note is the last field, so it would be the first to go when the keyboard takes room.
-  function keepNoteInView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height < lastHeight.current) scroller.current?.scrollToEnd();
-    lastHeight.current = layout.height;
-  }
+  const keepNoteInView = useOnShrink(() => scroller.current?.scrollToEnd());
 
   return (
     <Screen>
