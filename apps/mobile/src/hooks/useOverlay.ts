@@ -12,10 +12,10 @@ export function useOverlay(onClose: () => void): void {
 
   useEffect(() => {
     Keyboard.dismiss();
-    overlays.countOpenSheet(1);
+    overlays.countOpen(1);
     const releaseBackButton = device.lifecycle.onBackPress(() => onBackPress());
     return () => {
-      overlays.countOpenSheet(-1);
+      overlays.countOpen(-1);
       releaseBackButton();
     };
   }, [device, overlays]);

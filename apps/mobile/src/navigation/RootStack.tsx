@@ -25,10 +25,10 @@ export function RootStack(): ReactNode {
   const { overlays, owner, settings } = useServices();
   const hasOnboarded = useStoredValue(settings.hasOnboarded);
   const signOutCount = useStore(owner.signOutCount);
-  const isUnderSheet = useStore(overlays.store, ({ openSheets }) => openSheets > 0);
+  const isCovered = useStore(overlays.store, ({ openCount }) => openCount > 0);
 
   return (
-    <View aria-hidden={isUnderSheet} collapsable={false} className="flex-1">
+    <View aria-hidden={isCovered} collapsable={false} className="flex-1">
       <Stack.Navigator
         screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS[route.name] })}
       >

@@ -13,7 +13,8 @@ export interface Question {
 interface OverlayState {
   toast: string | null;
   question: (Question & { answer(isConfirmed: boolean): void }) | null;
-  openSheets: number;
+  /** Of sheets and dialogs. */
+  openCount: number;
 }
 
 /** What is shown above the screens. */
@@ -21,7 +22,7 @@ export class Overlays {
   readonly store = createStore<OverlayState>(() => ({
     toast: null,
     question: null,
-    openSheets: 0,
+    openCount: 0,
   }));
   private toastTimer?: ReturnType<typeof setTimeout>;
 
@@ -47,7 +48,7 @@ export class Overlays {
     this.store.getState().question?.answer(false);
   }
 
-  countOpenSheet(change: 1 | -1): void {
-    this.store.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
+  countOpen(change: 1 | -1): void {
+    this.store.setState(({ openCount }) => ({ openCount: openCount + change }));
   }
 }
