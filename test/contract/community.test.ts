@@ -147,6 +147,15 @@ const STORIES = {
     await decide(editor, "hide", post),
     await decide(editor, "restore", post),
   ],
+  "a hidden comment is mended": async ({ author, reader, editor, comment }) => [
+    await report(author, comment),
+    await decide(editor, "hide", comment),
+    await reader.patch(`/comments/${comment.id}`, { body: "Gentler" }),
+  ],
+  "a hidden post is mended": async ({ author, editor, post }) => [
+    await decide(editor, "hide", post),
+    await author.patch(`/posts/${post.id}`, { title: "Gentler" }),
+  ],
   "the inbox is partly read": async ({ author }) => {
     const { items } = (await author.get("/inbox")).body;
     return author.post("/inbox/read", { upToId: items[1].id });

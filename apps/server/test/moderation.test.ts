@@ -141,6 +141,22 @@ describe("the queue", () => {
     ]);
   });
 
+  test("takes back a hidden post that its author has mended, with its earlier reports", async () => {
+    await report(reporters[0], post);
+    await decide(moderator, "hide", post);
+    await author.patch(`/posts/${post.id}`, { body: "Said more gently." });
+    expect(await queue()).toMatchObject([
+      { status: "hidden", body: "Said more gently.", reports: [{ body: post.body }] },
+    ]);
+  });
+
+  test("takes back a hidden comment that its author has mended", async () => {
+    const comment = await writeComment(author, post, "Harsh");
+    await decide(moderator, "hide", comment);
+    await author.patch(`/comments/${comment.id}`, { body: "Gentle" });
+    expect(await queue()).toMatchObject([{ status: "hidden", body: "Gentle" }]);
+  });
+
   test("shows the author's record", async () => {
     await decide(moderator, "remove", await writeComment(author, post));
     await writePost(author);

@@ -129,7 +129,7 @@ export function commentRoutes(store: Store): Route[] {
       const { body } = parse(commentFormSchema, call.body);
       store.requireNotSuspended(caller);
       const comment = store.openOwn("comment", id, caller);
-      if (body !== comment.body) Object.assign(comment, { body, editedAt: store.state.now() });
+      if (body !== comment.body) store.edit(comment, { body });
       return viewComment(store, comment, caller);
     }),
     route("DELETE /comments/:id", "listener", ({ id, caller }) =>

@@ -99,7 +99,9 @@ function viewItem(store: Store, item: Item): ModerationItem {
     authorRecord: recordOf(store, item.authorId),
     context: post ? { postText: textOf(post), answeredText: textUnlessDeleted(answered) } : null,
     openReportCount: open.length,
-    reports: (waitingSince ? open : reports).slice(0, REPORTS_WITH_ITEM).map(({ filed }) => filed),
+    reports: (open.length > 0 ? open : reports)
+      .slice(0, REPORTS_WITH_ITEM)
+      .map(({ filed }) => filed),
   };
 }
 

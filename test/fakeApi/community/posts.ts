@@ -79,7 +79,7 @@ function editPost(store: Store, post: Item, changes: PostChanges, author: Profil
   if (changed.length === 0) return;
 
   if (changed.some((field) => field.startsWith("linked"))) checkLink(store, after);
-  Object.assign(post, after, { editedAt: store.state.now() });
+  store.edit(post, after);
   const status = statusAfter("edit_while_held", post.status);
   if (status && isHeld(store, author)) store.setStatus(post, status, true);
 }

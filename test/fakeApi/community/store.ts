@@ -89,6 +89,11 @@ export class Store {
       if (report.item === item && !isWaiting) report.isOpen = false;
   }
 
+  edit(item: Item, changes: Partial<PostContent>): void {
+    Object.assign(item, changes, { editedAt: this.state.now() });
+    if (item.status === "hidden") this.setStatus(item, "hidden", true);
+  }
+
   notify(notice: InboxNotice, post: Item, comment?: Item): void {
     this.inbox.push({ ...this.newRow(), ...notice, post, comment, isRead: false });
   }

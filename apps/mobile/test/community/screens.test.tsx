@@ -68,7 +68,7 @@ test("the editor closes when the server ends the sign-in, leaving the guest no d
   expect(phone.services.community.posts.waitingDrafts()).toEqual([]);
 });
 
-test("an edited post shows its new words and the mark in the feed", async () => {
+async function editOwnPost() {
   await openCommunity(({ phone }) => {
     phone.server.addPost(phone.services.owner.profile.get());
     phone.services.community.hasAcceptedGuidelines.set(true);
@@ -78,6 +78,15 @@ test("an edited post shows its new words and the mark in the feed", async () => 
   await press("Edit");
   await type("Your reflection", "Said more carefully.");
   await press("Save");
+}
+
+test("a newcomer who edits a post is told that it waits for a moderator again", async () => {
+  await editOwnPost();
+  expect(await screen.findByText(/^Saved. A moderator will read it/)).toBeOnTheScreen();
+});
+
+test("an edited post shows its new words and the mark in the feed", async () => {
+  await editOwnPost();
   expect(await screen.findByText("Said more carefully.")).toBeOnTheScreen();
   expect(screen.getByText(/· edited$/)).toBeOnTheScreen();
 });

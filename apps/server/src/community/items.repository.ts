@@ -87,11 +87,16 @@ export class ItemsRepository {
     );
   }
 
-  /** Each edit gets a later stamp than the last, since a moderator's approval names one. */
+  /**
+   * Each edit gets a later stamp than the last, since a moderator's approval names one. Something
+   * hidden stays hidden, and joins the queue so that its new words are read.
+   */
   async markEdited(sql: Sql, { targetType, targetId }: Target): Promise<void> {
     await sql.run(
       `UPDATE ${TABLES[targetType]}
-       SET edited_at = greatest(now(), edited_at + interval '1 millisecond') WHERE id = $1`,
+       SET edited_at = greatest(now(), edited_at + interval '1 millisecond'),
+         waiting_since = coalesce(waiting_since, CASE status WHEN 'hidden' THEN now() END)
+       WHERE id = $1`,
       [targetId],
     );
   }

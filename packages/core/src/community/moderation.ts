@@ -50,7 +50,7 @@ export const moderationItemSchema = targetSchema.extend({
   /** For a comment: its post's title (or else body), and the comment that it answers. */
   context: z.object({ postText: z.string(), answeredText: z.string().nullable() }).nullable(),
   openReportCount: z.int(),
-  /** The latest few: the open ones while the item waits, and afterwards the resolved ones. */
+  /** The latest few: the open ones, or the resolved ones if none is open. */
   reports: z.array(filedReportSchema),
 });
 export type ModerationItem = z.infer<typeof moderationItemSchema>;

@@ -13,20 +13,27 @@ import { ItemMenu } from "./ItemMenu";
 import { ItemText } from "./ItemText";
 import { Reports } from "./Reports";
 
+/** Null if it is not waiting. */
+function whyWaiting(item: ModerationItem): "pending" | "reported" | "hidden" | "mended" | null {
+  if (item.waitingSince === null) return null;
+  if (item.status === "pending") return "pending";
+  if (item.status === "visible") return "reported";
+  return item.openReportCount > 0 ? "hidden" : "mended";
+}
+
 function Badges({ item }: { item: ModerationItem }): ReactNode {
   const { t } = useTranslation();
-  const { targetType, status, waitingSince } = item;
-  const canWait = status !== "removed" && status !== "deleted";
+  const reason = whyWaiting(item);
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge
         variant="neutral"
-        label={t(targetType === "post" ? "community.reflection" : "comments.comment")}
+        label={t(item.targetType === "post" ? "community.reflection" : "comments.comment")}
       />
-      {canWait && waitingSince !== null && (
+      {reason && (
         <Badge
-          variant={status === "pending" ? "accent" : "danger"}
-          label={t(`moderation.whyWaiting.${status}`)}
+          variant={item.openReportCount > 0 ? "danger" : "accent"}
+          label={t(`moderation.whyWaiting.${reason}`)}
         />
       )}
     </View>

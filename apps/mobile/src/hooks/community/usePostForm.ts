@@ -37,7 +37,8 @@ export function usePostForm(initial: PostDraft): PostForm {
     if (!initial.isEdit && post.status === "pending") {
       return navigation.dispatch(StackActions.replace("Post", { postId: post.id }));
     }
-    overlays.toast(t(initial.isEdit ? "postEditor.saved" : "postEditor.published"));
+    const done = t(initial.isEdit ? "postEditor.saved" : "postEditor.published");
+    overlays.toast(post.status === "visible" ? done : t("postEditor.savedForReview"));
     navigation.goBack();
   }
 

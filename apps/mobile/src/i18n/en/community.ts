@@ -41,7 +41,8 @@ export const community = {
   },
   statusHint: {
     pending: "Others will see it once a moderator has read it.",
-    hidden: "Only its writer and the moderators can see it.",
+    hidden:
+      "Only its writer and the moderators can see it. If it is edited, a moderator reads it again.",
     removed: "Only the moderators can see it.",
   },
   suspended: "Your account is suspended.",
@@ -68,6 +69,7 @@ export const postEditor = {
   publish: "Publish",
   published: "Your reflection is shared. Sadhu!",
   saved: "Your changes are saved.",
+  savedForReview: "Saved. A moderator will read it before others see it.",
   draftKept: "Your draft is kept on this phone.",
   discard: "Discard",
   discardDraft: "Discard this draft",

@@ -8,6 +8,10 @@ export const inbox = {
     restore: "Your post was restored",
     remove: "Your post was removed",
   },
+  withheld: {
+    hidden: "It is hidden now. You can edit it.",
+    removed: "Only the moderators can see it now.",
+  },
   empty: "All is quiet",
   emptyHint: "Comments on your reflections and replies to you will be here.",
   guest: "Replies to you will be here",
@@ -76,7 +80,12 @@ export const moderation = {
     suspended: "To suspend a member, open the menu of something they wrote.",
     history: "Each decision will be listed here, with who made it.",
   },
-  whyWaiting: { pending: "Needs approval", visible: "Reported", hidden: "Hidden by reports" },
+  whyWaiting: {
+    pending: "Needs approval",
+    reported: "Reported",
+    hidden: "Hidden by reports",
+    mended: "Edited since it was hidden",
+  },
   record: {
     joined: "Joined {{date}}",
     approvedPosts_one: "{{count}} approved post",

@@ -10,6 +10,10 @@ export const inbox: typeof english.inbox = {
     restore: "ඔබේ සිතුවිල්ල යළි පළ වුණා",
     remove: "ඔබේ සිතුවිල්ල ඉවත් කෙරුණා",
   },
+  withheld: {
+    hidden: "දැන් සඟවා ඇත. ඔබට එය සංස්කරණය කළ හැක.",
+    removed: "දැන් එය පෙනෙන්නේ පරිපාලකයන්ට පමණි.",
+  },
   empty: "තවම පණිවිඩ නැත",
   emptyHint: "ඔබේ සිතුවිලිවලට ලැබෙන අදහස් සහ ඔබට ලැබෙන පිළිතුරු මෙහි දිස් වේ.",
   guest: "පිළිතුරු මෙහි දිස් වේ",
@@ -79,8 +83,9 @@ export const moderation: typeof english.moderation = {
   },
   whyWaiting: {
     pending: "අනුමැතිය අවශ්‍යයි",
-    visible: "වාර්තා වී ඇත",
+    reported: "වාර්තා වී ඇත",
     hidden: "වාර්තා නිසා සැඟවුණා",
+    mended: "සැඟවූ පසු සංස්කරණය කළා",
   },
   record: {
     joined: "{{date}} එක් වුණා",

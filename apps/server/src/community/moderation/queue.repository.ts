@@ -31,11 +31,12 @@ const COMMENT_CONTEXT = `
   ) FROM posts post WHERE post.id = item.post_id AND item.type = 'comment'`;
 
 const REPORTS_ON_ITEM = "reports WHERE target_type = item.type AND target_id = item.id";
+const OPEN_REPORTS = `${REPORTS_ON_ITEM} AND status = 'open'`;
 
 const LATEST_REPORTS = `
   SELECT coalesce(json_agg(report), '[]') FROM (
     SELECT reason, note, title, body, created_at AS "createdAt"
-    FROM ${REPORTS_ON_ITEM} AND (status = 'open' OR item.waiting_since IS NULL)
+    FROM ${REPORTS_ON_ITEM} AND (status = 'open' OR NOT EXISTS (SELECT FROM ${OPEN_REPORTS}))
     ORDER BY created_at DESC LIMIT ${REPORTS_WITH_ITEM}
   ) report`;
 
@@ -44,7 +45,7 @@ const ITEM_COLUMNS = `
   ${authorOf("item.author_id")} AS author, (${AUTHOR_RECORD}) AS "authorRecord",
   item.title, item.body, item.created_at AS "createdAt", item.edited_at AS "editedAt",
   item.waiting_since AS "waitingSince", (${COMMENT_CONTEXT}) AS context,
-  (SELECT count(*) FROM ${REPORTS_ON_ITEM} AND status = 'open') AS "openReportCount",
+  (SELECT count(*) FROM ${OPEN_REPORTS}) AS "openReportCount",
   (${LATEST_REPORTS}) AS reports`;
 
 @Injectable()
