@@ -65,7 +65,8 @@ export class Comments {
     const { id, postId } = comment;
     this.drafts.discard(id);
     this.cache.changeComment(comment, fields);
-    this.cache.refresh(communityKeys.post(postId), communityKeys.threads(postId));
+    this.cache.refreshPost(postId);
+    this.cache.refresh(communityKeys.threads(postId));
   }
 
   private blankOn(postId: string): CommentDraft {

@@ -1,5 +1,11 @@
 import type { Comment, Page, Post, Thread } from "@savana/core";
-import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  matchQuery,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { communityKeys } from "./queryKeys";
 
 type Pages<Item> = InfiniteData<Page<Item>>;
@@ -18,11 +24,11 @@ export class CommunityCache {
   private readonly afterFetch = new WeakMap<object, (() => void)[]>();
 
   constructor(private readonly queryClient: QueryClient) {
-    queryClient.getQueryCache().subscribe(({ query }) => {
-      const changes = this.afterFetch.get(query);
-      if (!changes || query.state.fetchStatus !== "idle") return;
-      this.afterFetch.delete(query);
-      for (const apply of changes) apply();
+    queryClient.getQueryCache().subscribe((event) => {
+      if (event.type !== "updated") return;
+      const query = event.query as Query;
+      if (query.state.fetchStatus === "idle") this.changeAgain(query);
+      if (event.action.type === "success" && !event.action.manual) this.shareWithFeeds(query);
     });
   }
 
@@ -32,11 +38,6 @@ export class CommunityCache {
       .flatMap(([, feed]) => feed?.pages ?? [])
       .flatMap((page) => page.items)
       .find((post) => post.id === postId);
-  }
-
-  changeInFeeds(postId: string, fields: Partial<Post>): void {
-    const change = (post: Post): Post => (post.id === postId ? { ...post, ...fields } : post);
-    this.changeLists<Post>(communityKeys.feeds, (posts) => posts.map(change));
   }
 
   removeFromFeeds(postId: string): void {
@@ -72,8 +73,31 @@ export class CommunityCache {
     for (const queryKey of queryKeys) void this.queryClient.invalidateQueries({ queryKey });
   }
 
+  /** Even if its screen has been left, because the feeds show its counts. */
+  refreshPost(postId: string): void {
+    void this.queryClient.refetchQueries({ queryKey: communityKeys.post(postId) });
+  }
+
   refreshWhenNextShown(queryKey: QueryKey): void {
     void this.queryClient.invalidateQueries({ queryKey, refetchType: "none" });
+  }
+
+  private changeAgain(query: Query): void {
+    const changes = this.afterFetch.get(query) ?? [];
+    this.afterFetch.delete(query);
+    for (const apply of changes) apply();
+  }
+
+  /** A post that was fetched by itself is newer than the feeds' copies of it. */
+  private shareWithFeeds(fetched: Query): void {
+    if (!matchQuery({ queryKey: communityKeys.posts }, fetched)) return;
+    const post = fetched.state.data as Post;
+    this.changeInFeeds(post.id, post);
+  }
+
+  private changeInFeeds(postId: string, fields: Partial<Post>): void {
+    const change = (post: Post): Post => (post.id === postId ? { ...post, ...fields } : post);
+    this.changeLists<Post>(communityKeys.feeds, (posts) => posts.map(change));
   }
 
   private change<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {

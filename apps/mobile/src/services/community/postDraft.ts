@@ -3,6 +3,7 @@ import {
   contentSummarySchema,
   normaliseText,
   type Post,
+  type PostChanges,
   type PostContent,
   postContentAfter,
   postFormSchema,
@@ -15,7 +16,8 @@ export type TalkLink = z.infer<typeof talkLinkSchema>;
 
 export const postDraftSchema = draftSchema.extend({
   title: z.string(),
-  link: talkLinkSchema.nullable(),
+  /** Null means none. An edit that leaves it out keeps the link that the server has. */
+  link: talkLinkSchema.nullish(),
 });
 export type PostDraft = z.infer<typeof postDraftSchema>;
 
@@ -46,6 +48,11 @@ export function contentOf({ title, body, link }: PostDraft): PostContent {
     linkedItemId: link?.item.id,
     linkedPositionSec: link?.positionSec,
   });
+}
+
+export function changesOf(draft: PostDraft): PostChanges {
+  const content = contentOf(draft);
+  return draft.link === undefined ? { title: content.title, body: content.body } : content;
 }
 
 export function matchesPost(draft: PostDraft, post: Post): boolean {

@@ -5,6 +5,7 @@ import type { Foundation } from "../foundation";
 import type { CommunityCache } from "./communityCache";
 import { Drafts } from "./drafts";
 import {
+  changesOf,
   contentOf,
   hasWords,
   holdsPrefill,
@@ -44,7 +45,9 @@ export class Posts {
 
   draftOfEdit(post: Post): PostDraft {
     const { id, title, body } = post;
-    const asPosted = { id, title: title ?? "", body, link: linkOf(post), isEdit: true };
+    // A post that shows no link may still have one, to a talk that is unpublished for now.
+    const link = linkOf(post) ?? undefined;
+    const asPosted = { id, title: title ?? "", body, link, isEdit: true };
     return this.drafts.kept.get(id) ?? { ...this.drafts.blank(), ...asPosted };
   }
 
@@ -96,9 +99,9 @@ export class Posts {
 
   private async deliver(draft: PostDraft): Promise<Post> {
     const { api } = this.foundation;
-    const content = contentOf(draft);
-    if (draft.isEdit) return editPost(api, draft.id, content);
+    if (draft.isEdit) return editPost(api, draft.id, changesOf(draft));
 
+    const content = contentOf(draft);
     // If an earlier try arrived and its reply was lost, the server answers with that try's words.
     const post = await createPost(api, { id: draft.id, ...content });
     return matchesPost(draft, post) ? post : editPost(api, draft.id, content);

@@ -11,6 +11,7 @@ export const communityKeys = {
   feed: (filter: FeedFilter) => ["community", "feed", filter],
   reflectionCounts: ["community", "reflectionCount"],
   reflectionCount: (itemId: string) => ["community", "reflectionCount", itemId],
+  posts: ["community", "post"],
   post: (postId: string) => ["community", "post", postId],
   discussion,
   threads: (postId: string) => [...discussion(postId), "threads"],
