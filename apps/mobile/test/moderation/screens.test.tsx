@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { memberWithPost } from "../community/support";
+import { memberWithPost, slowDown } from "../community/support";
 import { press, settle, showApp, type } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 import { moderatorWithPost, requestsTo, targetOf, WORDS } from "./support";
@@ -50,6 +50,48 @@ describe("the inbox", () => {
     expect(await screen.findByRole("tab", { name: /^Community$/ })).toBeOnTheScreen();
     await press(/A lay follower replied to you/);
     expect(requestsTo(phone, `/comments/${reply.id}`)).toHaveLength(1);
+  });
+});
+
+describe("an inbox with a comment from the monastery and one that gets hidden", () => {
+  async function openInbox() {
+    const { phone, writer } = await memberWithPost();
+    const { server, services } = phone;
+    const editor = server.addMember({ role: "editor" });
+    const post = server.addPost(services.owner.profile.get());
+    const harsh = server.addComment(writer, post.id, { body: "Harsh words." });
+    server.addComment(editor, post.id, { body: "Kind words." });
+    await openTab(phone, "Community");
+    await press("Inbox, something new");
+    await screen.findByText("Harsh words.");
+    await server.handle({
+      method: "POST",
+      path: "/moderation/actions",
+      headers: { authorization: `Bearer ${editor.accessToken}` },
+      body: { targetType: "comment", targetId: harsh.id, action: "hide" },
+    });
+    return phone;
+  }
+
+  test("badges the monastery", async () => {
+    await openInbox();
+    expect(screen.getByText("Monastery")).toBeOnTheScreen();
+  });
+
+  test("drops the hidden one on coming back to the front, and keeps the other's mark", async () => {
+    await openInbox();
+    await press(/Kind words/);
+    await press("Back");
+    expect(await screen.findByLabelText("New")).toBeOnTheScreen();
+    expect(screen.queryByText("Harsh words.")).toBeNull();
+  });
+
+  test("does not show the hidden one while the next visit loads", async () => {
+    const phone = await openInbox();
+    await press("Back");
+    slowDown(phone);
+    await press("Inbox");
+    expect(screen.queryByText("Harsh words.")).toBeNull();
   });
 });
 

@@ -9,6 +9,8 @@ import { WrittenAt } from "../community/WrittenAt";
 interface EventRowProps {
   picture: ReactNode;
   headline: string;
+  /** Follows the headline. */
+  badge?: ReactNode;
   createdAt: string;
   isNew?: boolean;
   /** Left out when there is nothing to open. */
@@ -20,6 +22,7 @@ interface EventRowProps {
 export function EventRow({
   picture,
   headline,
+  badge,
   createdAt,
   isNew,
   onPress,
@@ -30,11 +33,12 @@ export function EventRow({
     <View className={`flex-row gap-3 px-gutter py-3 ${isNew ? "bg-faint" : "bg-transparent"}`}>
       {picture}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="secondary" strong className="shrink">
             {headline}
           </Text>
-          <View className="flex-row items-center gap-1">
+          {badge}
+          <View className="ml-auto flex-row items-center gap-1">
             <WrittenAt createdAt={createdAt} isShort />
             {isNew && <Icon name="circle" size={10} tone="danger" label={t("inbox.new")} />}
           </View>

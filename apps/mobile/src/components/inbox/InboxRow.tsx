@@ -3,6 +3,7 @@ import type { InboxEntry } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { authorName } from "../../services/community/authorName";
+import { Badge } from "../common/Badge";
 import { RoundIcon } from "../common/RoundIcon";
 import { Text } from "../common/Text";
 import { Avatar } from "../community/Avatar";
@@ -24,13 +25,14 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
     <EventRow
       picture={<EntryPicture entry={entry} />}
       headline={t(`inbox.kinds.${kind}`, { name: comment ? authorName(comment.author, t) : "" })}
+      badge={comment?.author.isMonastery && <Badge label={t("community.monastery")} />}
       createdAt={entry.createdAt}
       isNew={!entry.isRead}
       onPress={postStatus === "removed" ? undefined : open}
     >
       {comment && <Text numberOfLines={3}>{comment.body}</Text>}
       <Text variant="secondary" tone="muted" numberOfLines={comment ? 1 : 2}>
-        {isWithheld ? t(`community.statusHint.${postStatus}`) : `“${postText}”`}
+        {isWithheld ? t(`inbox.withheld.${postStatus}`) : `“${postText}”`}
       </Text>
     </EventRow>
   );

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { EmptyState } from "../../components/common/EmptyState";
-import { OfflineBanner } from "../../components/common/OfflineBanner";
 import { PagedList } from "../../components/common/PagedList";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
@@ -16,16 +15,13 @@ function Entries(): ReactNode {
   const { t } = useTranslation();
   const list = useInbox();
   return (
-    <>
-      <OfflineBanner message={t("community.offline")} />
-      <PagedList
-        list={list}
-        skeleton={<WritingSkeleton count={3} />}
-        empty={<EmptyState scene="lotus" title={t("inbox.empty")} message={t("inbox.emptyHint")} />}
-        keyExtractor={(entry) => String(entry.id)}
-        renderItem={({ item }) => <InboxRow entry={item} />}
-      />
-    </>
+    <PagedList
+      list={list}
+      skeleton={<WritingSkeleton count={3} />}
+      empty={<EmptyState scene="lotus" title={t("inbox.empty")} message={t("inbox.emptyHint")} />}
+      keyExtractor={(entry) => String(entry.id)}
+      renderItem={({ item }) => <InboxRow entry={item} />}
+    />
   );
 }
 

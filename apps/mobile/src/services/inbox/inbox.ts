@@ -1,4 +1,3 @@
-import type { InboxEntry } from "@savana/core";
 import { fetchUnreadCount, markInboxRead } from "../api/inboxApi";
 import type { CommunityCache } from "../community/communityCache";
 import type { Foundation } from "../foundation";
@@ -22,7 +21,6 @@ export class Inbox {
     this.cache.refresh(inboxKeys.unreadCount);
   }
 
-  /** Clears the dot. The entries keep their marks for this visit, to show which are new. */
   async markRead(upToId: number): Promise<void> {
     try {
       await markInboxRead(this.foundation.api, upToId);
@@ -32,10 +30,8 @@ export class Inbox {
     }
   }
 
+  /** No entry outlives a visit, since its text may be hidden before the next. */
   endVisit(): void {
-    this.cache.changeLists<InboxEntry>(inboxKeys.entries, (entries) =>
-      entries.map((entry) => ({ ...entry, isRead: true })),
-    );
-    this.cache.refreshWhenNextShown(inboxKeys.entries);
+    this.foundation.queryClient.removeQueries({ queryKey: inboxKeys.entries });
   }
 }
