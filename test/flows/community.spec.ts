@@ -1,5 +1,7 @@
+import { writeComment, writePost, writeReply } from "../../apps/server/test/support/community";
 import { LOGINS } from "../../dev/logins";
 import { expect, test } from "../support/fixtures";
+import { clientOf } from "../support/member";
 import { completeSignIn } from "../support/signIn";
 
 test("a guest's comment goes through sign-in, and another phone sees it with their reply and reaction", async ({
@@ -37,4 +39,30 @@ test("a guest's comment goes through sign-in, and another phone sees it with the
   await expect(other.control("heading", "6 comments")).toBeVisible();
   await expect(other.control("checkbox", "Grateful 4")).not.toBeChecked();
   await expect(other.text("So did I.")).toBeVisible();
+});
+
+test("a tap in the inbox scrolls to a reply at the end of a long discussion", async ({
+  openPhone,
+  stack,
+}) => {
+  const email = "newcomer@savana.test";
+  const [member, editor] = await Promise.all([
+    clientOf(stack, email),
+    clientOf(stack, LOGINS.editor.email),
+  ]);
+  const lines = (count) => "The mind wandered, and I brought it back to the breath. ".repeat(count);
+  const post = await writePost(editor, { body: lines(25) });
+  for (let count = 0; count < 25; count += 1)
+    await writeComment(editor, post, lines(1 + (count % 7)));
+  const question = await writeComment(member, post, "How long should I sit?");
+  const aside = await writeReply(editor, question);
+  for (let count = 0; count < 6; count += 1) await writeReply(editor, aside, lines(12));
+  await writeReply(editor, question, "Begin with ten minutes.");
+
+  const phone = await openPhone({ signedInAs: email, width: 320 });
+  await phone.openTab("Community");
+  await phone.press(/^Inbox/);
+  await phone.press(/Begin with ten minutes/);
+  await expect(phone.control("textbox", "Write a kind comment")).toBeVisible();
+  await expect(phone.text("Begin with ten minutes.")).toBeInViewport();
 });

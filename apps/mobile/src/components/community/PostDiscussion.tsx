@@ -55,6 +55,8 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
       <PagedList
         {...scrolling}
         list={discussion.list}
+        // Rows that a landing skipped are measured on the way back up, and must not jolt the text.
+        maintainVisibleContentPosition={{ disabled: false }}
         ListHeaderComponent={<PostInFull post={post} />}
         skeleton={<WritingSkeleton count={2} />}
         empty={

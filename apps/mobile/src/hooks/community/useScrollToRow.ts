@@ -1,6 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useRef, useState } from "react";
 
+// The list guesses the height of rows that it has not drawn, so the target moves as it draws them.
+// An animation would end in the wrong place, and a first jump may fall short.
+const JUMPS = 3;
+const ROOM_ABOVE = 120;
+
 interface ScrollingListProps<Row> {
   ref: RefObject<FlashListRef<Row> | null>;
   onLoad(): void;
@@ -21,12 +26,18 @@ export function useScrollToRow<Row extends { key: string }>(
   const index = rows?.findIndex((row) => row.key === key) ?? -1;
 
   useEffect(() => {
-    if (!isLaidOut || index < 0 || key === releasedKey.current) return;
+    if (!isLaidOut || index < 0) return;
+    let isCurrent = true;
+    async function approach(): Promise<void> {
+      for (let jump = 0; jump < JUMPS && isCurrent && key !== releasedKey.current; jump += 1) {
+        await ref.current?.scrollToIndex({ index, viewOffset: -ROOM_ABOVE, animated: false });
+      }
+    }
     // The list measures a new row after this effect has run.
-    const frame = requestAnimationFrame(
-      () => void ref.current?.scrollToIndex({ index, viewPosition: 0.4 }),
-    );
-    return () => cancelAnimationFrame(frame);
+    requestAnimationFrame(() => void approach());
+    return () => {
+      isCurrent = false;
+    };
   }, [isLaidOut, index, key]);
 
   return {
