@@ -7,19 +7,28 @@ import { Button } from "../common/Button";
 interface GapButtonProps {
   row: Exclude<DiscussionRow, { kind: "comment" }>;
   discussion: Discussion;
+  /** A screen reader presses without touching, so the list cannot notice by itself. */
+  onOpen(): void;
 }
 
 /** Stands where comments or replies have not been fetched yet. */
-export function GapButton({ row, discussion }: GapButtonProps): ReactNode {
+export function GapButton({ row, discussion, onOpen }: GapButtonProps): ReactNode {
   const { t } = useTranslation();
   const { list, replies, loadThreads } = discussion;
+
+  function open(): void {
+    onOpen();
+    if (row.kind === "moreThreads") loadThreads();
+    else replies.load(row.range);
+  }
+
   if (row.kind === "moreThreads") {
     return (
       <Button
         variant="soft"
         size="small"
         label={t(list.error ? "common.retry" : "comments.moreComments")}
-        onPress={loadThreads}
+        onPress={open}
         className="mx-gutter mb-3"
       />
     );
@@ -31,7 +40,7 @@ export function GapButton({ row, discussion }: GapButtonProps): ReactNode {
       icon="chevron-down"
       label={t(replies.hasFailed(row.range) ? "common.retry" : "comments.moreReplies")}
       isBusy={replies.isLoading(row.range)}
-      onPress={() => replies.load(row.range)}
+      onPress={open}
       className="ml-14 self-start"
     />
   );

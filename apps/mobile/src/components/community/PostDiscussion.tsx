@@ -21,7 +21,7 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
   const { t } = useTranslation();
   const { comments } = useServices().community;
   const discussion = useDiscussion(post.id, commentId);
-  const scrolling = useScrollToRow(discussion.list.items, discussion.highlightedId);
+  const { release, ...scrolling } = useScrollToRow(discussion.list.items, discussion.highlightedId);
   const input = useRef<TextInput>(null);
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
   const isOpen = post.status === "visible";
@@ -54,6 +54,7 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
       )}
       <PagedList
         {...scrolling}
+        onTouchStart={release}
         list={discussion.list}
         // Rows that a landing skipped are measured on the way back up, and must not jolt the text.
         maintainVisibleContentPosition={{ disabled: false }}
@@ -76,7 +77,7 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
               onOpenMenu={() => setMenuComment(row.comment)}
             />
           ) : (
-            <GapButton row={row} discussion={discussion} />
+            <GapButton row={row} discussion={discussion} onOpen={release} />
           )
         }
       />

@@ -6,20 +6,17 @@ import { type RefObject, useEffect, useRef, useState } from "react";
 const JUMPS = 3;
 const ROOM_ABOVE = 120;
 
-interface ScrollingListProps<Row> {
+interface RowScrolling<Row> {
   ref: RefObject<FlashListRef<Row> | null>;
   onLoad(): void;
-  onTouchStart(): void;
+  release(): void;
 }
 
-/**
- * Props for a list that brings one row into view. It follows that row as others arrive above it,
- * until the reader touches the list.
- */
+/** Brings one row into view, and follows it as others arrive above it, until it is released. */
 export function useScrollToRow<Row extends { key: string }>(
   rows: Row[] | undefined,
   key: string | undefined,
-): ScrollingListProps<Row> {
+): RowScrolling<Row> {
   const ref = useRef<FlashListRef<Row>>(null);
   const releasedKey = useRef<string>(undefined);
   const [isLaidOut, setIsLaidOut] = useState(false);
@@ -43,7 +40,7 @@ export function useScrollToRow<Row extends { key: string }>(
   return {
     ref,
     onLoad: () => setIsLaidOut(true),
-    onTouchStart() {
+    release() {
       if (index >= 0) releasedKey.current = key;
     },
   };
