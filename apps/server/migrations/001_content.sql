@@ -65,7 +65,8 @@ CREATE INDEX content_by_date ON content_items (listed_at DESC, id DESC) WHERE st
 CREATE INDEX content_by_kind ON content_items (kind, listed_at DESC, id DESC) WHERE status = 'published';
 CREATE INDEX content_by_topic ON content_items USING gin (topics);
 CREATE INDEX content_by_search_key ON content_items USING gin (search_key gin_trgm_ops) WITH (fastupdate = off);
-CREATE INDEX content_by_title_length ON content_items (search_title_length, id) WHERE status = 'published';
+CREATE INDEX content_by_title_length ON content_items (search_title_length, id) INCLUDE (kind, search_key)
+  WHERE status = 'published';
 CREATE INDEX content_by_series ON content_items (series_id, series_position) WHERE series_id IS NOT NULL;
 CREATE INDEX content_by_media_key ON content_items (media_key);
 CREATE INDEX content_by_cover_key ON content_items (cover_key) WHERE cover_key IS NOT NULL;

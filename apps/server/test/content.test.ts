@@ -116,6 +116,11 @@ describe("search", () => {
     expect(await idsOnEveryPage(`/content?q=metta&limit=${limit}`)).toEqual(ids);
   });
 
+  test("finds an item that has more text in its topics than an index row holds", async () => {
+    await addItem({ titleEn: "Metta", topics: Array.from({ length: 200 }, () => randomUUID()) });
+    expect(await search("metta")).toEqual(["Metta"]);
+  });
+
   test("finds nothing for a wildcard", async () => {
     await addItem();
     expect(await search("%")).toEqual([]);

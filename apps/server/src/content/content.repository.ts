@@ -9,6 +9,7 @@ import {
   type Series,
 } from "@savana/core";
 import { Database } from "../database/database";
+import { anyOfIds, lookUpTogether } from "../database/lookUpTogether";
 import { SqlValues } from "../database/sql";
 import { fixedRowLimit } from "../http/paging";
 import { ITEM_WITH_SPEAKER, JOIN_SPEAKER, SUMMARY_COLUMNS } from "./contentSql";
@@ -16,6 +17,18 @@ import { ITEM_WITH_SPEAKER, JOIN_SPEAKER, SUMMARY_COLUMNS } from "./contentSql";
 const TOPIC_COLUMNS = `
   topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
 const JOIN_TOPIC_LABEL = `LEFT JOIN labels label ON label.type = 'topic' AND label.name = topic`;
+
+const PUBLISHED_ITEMS = `
+  SELECT ${SUMMARY_COLUMNS}, status,
+    description_si AS "descriptionSi", description_en AS "descriptionEn",
+    CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
+    CASE WHEN kind = 'article' THEN body_en END AS "bodyEn",
+    (SELECT coalesce(json_agg(labelled), '[]') FROM (
+       SELECT ${TOPIC_COLUMNS}
+       FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, place) ${JOIN_TOPIC_LABEL}
+       ORDER BY place
+     ) labelled) AS "topicLabels"
+  FROM ${ITEM_WITH_SPEAKER} WHERE id = ${anyOfIds("uuid")} AND status = 'published'`;
 
 type SearchPlace = [rank: number, id: string];
 type Match = ContentSummary & { rank: number };
@@ -29,6 +42,10 @@ function filterConditions({ kind, topic }: ContentQuery, values: SqlValues): str
 
 @Injectable()
 export class ContentRepository {
+  private readonly findItem = lookUpTogether((ids) =>
+    this.database.rows<ContentItem>(PUBLISHED_ITEMS, [ids]),
+  );
+
   constructor(private readonly database: Database) {}
 
   list(query: ContentQuery, after?: [listedAt: string, id: string]): Promise<ContentSummary[]> {
@@ -81,28 +98,16 @@ export class ContentRepository {
     return this.database.rowsPlannedAfresh(
       `SELECT ${SUMMARY_COLUMNS}, search_title_length + ${penalty} AS rank
        FROM (
-         SELECT * FROM content_items WHERE ${conditions.join(" AND ")}
+         SELECT id FROM content_items WHERE ${conditions.join(" AND ")}
          ORDER BY search_title_length, id LIMIT ${values.add(query.limit + 1)}
-       ) item ${JOIN_SPEAKER}
+       ) found JOIN content_items item USING (id) ${JOIN_SPEAKER}
        ORDER BY search_title_length, id`,
       values.list,
     );
   }
 
   item(id: string): Promise<ContentItem | undefined> {
-    return this.database.firstRow(
-      `SELECT ${SUMMARY_COLUMNS}, status,
-         description_si AS "descriptionSi", description_en AS "descriptionEn",
-         CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
-         CASE WHEN kind = 'article' THEN body_en END AS "bodyEn",
-         (SELECT coalesce(json_agg(labelled), '[]') FROM (
-            SELECT ${TOPIC_COLUMNS}
-            FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, place) ${JOIN_TOPIC_LABEL}
-            ORDER BY place
-          ) labelled) AS "topicLabels"
-       FROM ${ITEM_WITH_SPEAKER} WHERE id = $1 AND status = 'published'`,
-      [id],
-    );
+    return this.findItem(id.toLowerCase());
   }
 
   /** The topics in use, most used first. */

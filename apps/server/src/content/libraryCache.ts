@@ -22,7 +22,7 @@ interface KeptReply {
 }
 
 const MOST_BYTES = 16 * 1024 * 1024;
-const ENTRY_OVERHEAD_BYTES = 400;
+const ENTRY_OVERHEAD_BYTES = 600;
 const KEPT_HEADERS = ["cache-control", "content-type", "content-encoding", "etag", "vary"];
 
 /** For a route that is open to anyone, and whose reply depends only on its address and the library. */
@@ -52,7 +52,12 @@ export class LibraryCache {
     fastify.decorateRequest("missedCacheKey", "");
     fastify.addHook("onRoute", (route) => {
       if (!route.config?.isCachedWithLibrary || route.method !== "GET") return;
-      route.preHandler = (request, reply) => this.answerIfKept(request, reply);
+      route.preHandler = (request, reply, done) => {
+        this.find(request).then((kept) => {
+          if (kept) void reply.headers(kept.headers).send(kept.body);
+          else done();
+        }, done);
+      };
       route.onSend = [
         ...[route.onSend ?? []].flat(),
         (request, reply, payload, done) => {
@@ -63,12 +68,12 @@ export class LibraryCache {
     });
   }
 
-  private async answerIfKept(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  private async find(request: FastifyRequest): Promise<KeptReply | undefined> {
     const library = await this.findVersion("library");
     const key = [library?.version, request.url, request.headers["accept-encoding"]].join("\n");
     const kept = this.replies.get(key);
-    if (kept) await reply.headers(kept.headers).send(kept.body);
-    else request.missedCacheKey = key;
+    if (!kept) request.missedCacheKey = key;
+    return kept;
   }
 
   private keep(key: string, reply: FastifyReply, payload: unknown): void {

@@ -7,6 +7,9 @@ interface SearchableItem {
   names: string[];
 }
 
+// The key is held whole in an index, whose rows may not pass 2,700 bytes. Titles come first in it.
+const MOST_KEY_LENGTH = 2500;
+
 /** Call it, in the same transaction, after changing items' titles, speaker, topics or labels. */
 export async function refreshSearchKeys(sql: Sql, itemIds: string[]): Promise<void> {
   const items = await sql.rows<SearchableItem>(
@@ -22,7 +25,8 @@ export async function refreshSearchKeys(sql: Sql, itemIds: string[]): Promise<vo
   const entries = items.map(({ id, titles, names }) => ({ id, ...searchEntry(titles, names) }));
   await sql.run(
     `UPDATE content_items item
-     SET search_key = ' ' || entry.key, search_title_length = entry."titleLength"
+     SET search_key = ' ' || left(entry.key, ${MOST_KEY_LENGTH}),
+       search_title_length = entry."titleLength"
      FROM json_to_recordset($1) AS entry (id uuid, key text, "titleLength" integer)
      WHERE item.id = entry.id`,
     [JSON.stringify(entries)],

@@ -21,7 +21,7 @@ export class Sql {
 
   /** For a query whose best plan depends so much on its values that none should be reused. */
   async rowsPlannedAfresh<Row>(text: string, values: unknown[]): Promise<Row[]> {
-    return (await this.connection.query(text, values)).rows as Row[];
+    return (await this.connection.query({ text, values })).rows as Row[];
   }
 
   async firstRow<Row>(text: string, values: unknown[] = []): Promise<Row | undefined> {
