@@ -33,6 +33,19 @@ test.each([
   expect(await bytesOf(reply)).toEqual(audio.subarray(first, last + 1));
 });
 
+test("gives listeners of a long recording their own parts, while others leave in the middle", async () => {
+  const recording = randomBytes(6_000_000);
+  const { key } = await storeMedia(settings.mediaDirectory, "mp3", recording);
+  await insertItem(database, { mediaKey: key });
+  const listenFrom = (first) =>
+    fetch(`${url}/media/${key}`, { headers: { range: `bytes=${first}-` } });
+  const outcomes = [1, 300_000, 5_000_000].map(async (first) => {
+    await (await listenFrom(0)).body.cancel();
+    return (await bytesOf(await listenFrom(first))).equals(recording.subarray(first));
+  });
+  expect(await Promise.all(outcomes)).toEqual([true, true, true]);
+});
+
 test("answers a range past the end with 416 and the size", async () => {
   const reply = await fetch(await addAudio(), { headers: { range: "bytes=5000-" } });
   expect(reply.status).toBe(416);

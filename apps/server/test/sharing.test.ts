@@ -64,6 +64,11 @@ test.each([{ status: "draft" }, { status: "unpublished" }, { kind: "book", durat
   },
 );
 
+test("a link typed in capitals finds its talk", async () => {
+  const { id } = await insertItem(database);
+  expect((await guest.get(`/talk/${id.toUpperCase()}`)).status).toBe(200);
+});
+
 test("a link that was cut short gets a page that says so", async () => {
   const reply = await guest.get("/talk/50ad6055-44?lang=en");
   expect(reply).toMatchObject({ status: 404, body: expect.stringContaining("may be incomplete") });

@@ -5,6 +5,7 @@ import { Settings } from "../platform/settings";
 import { closeWhenSilent } from "./closeWhenSilent";
 import { isOutage } from "./outage";
 import { createPool } from "./pool";
+import { queryPool } from "./queryPool";
 import { Sql } from "./sql";
 
 // Both are shorter than the app's 15 s. The first is kept by PostgreSQL, and the second by us, for
@@ -32,7 +33,7 @@ export class Database extends Sql implements OnApplicationShutdown {
 
   constructor(settings: Settings, log: Log) {
     const pool = createPool(settings.databaseUrl, TIMEOUTS);
-    super(pool);
+    super({ query: (query) => queryPool(pool, query) });
     this.pool = pool;
     closeWhenSilent(pool, SILENCE_MS);
 

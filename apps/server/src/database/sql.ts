@@ -1,4 +1,8 @@
-import type { Pool, PoolClient, QueryResult } from "pg";
+import type { QueryConfig, QueryResult } from "pg";
+
+interface Connection {
+  query(query: QueryConfig): Promise<QueryResult>;
+}
 
 const statementNames = new Map<string, string>();
 
@@ -13,7 +17,7 @@ function statementName(text: string): string {
  * so values always go in `values` and never into the text.
  */
 export class Sql {
-  constructor(private readonly connection: Pool | PoolClient) {}
+  constructor(private readonly connection: Connection) {}
 
   async rows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
     return (await this.query(text, values)).rows as Row[];

@@ -1,9 +1,8 @@
+import type { IncomingMessage } from "node:http";
 import send from "@fastify/send";
 import type { FastifyReply } from "fastify";
 import { notFound, Refusal } from "../http/refusal";
-
-// Four times Node's default: a typical range then takes one read.
-const READ_BYTES = 256 * 1024;
+import { sendFilePart } from "./sendFilePart";
 
 /** Answers with a media file, or the range of it that the request asks for. */
 export async function sendMedia(reply: FastifyReply, root: string, key: string): Promise<void> {
@@ -16,14 +15,19 @@ export async function sendMedia(reply: FastifyReply, root: string, key: string):
   }
   if (request.headers["if-range"] === caching.etag) delete request.headers["if-range"];
 
-  const options = { root, highWaterMark: READ_BYTES, cacheControl: false, etag: false };
-  const result = await send(request, key, options);
+  // Audio is nearly all that the server sends, so it takes a leaner way than the library's stream.
+  // Asked as HEAD, the library still works out the range and the headers.
+  const isAudioBody = request.method === "GET" && key.endsWith(".mp3");
+  const asked = { method: isAudioBody ? "HEAD" : request.method, headers: request.headers };
+  const options = { root, cacheControl: false, etag: false };
+  const result = await send(asked as IncomingMessage, key, options);
   if (result.type === "file") {
-    return reply
-      .status(result.statusCode)
-      .headers(result.headers)
-      .headers(caching)
-      .send(result.stream);
+    const { statusCode, headers, metadata, stream } = result;
+    void reply.status(statusCode).headers(headers).headers(caching);
+    if (!isAudioBody || statusCode === 304) return reply.send(stream);
+    const start = Number(headers["Content-Range"]?.match(/\d+/)?.[0] ?? 0);
+    const end = start + Number(headers["Content-Length"]);
+    return sendFilePart(reply, metadata.path, { start, end });
   }
   if (result.statusCode === 416) {
     void reply.header("content-range", result.headers["Content-Range"]);
