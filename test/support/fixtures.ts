@@ -42,7 +42,11 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       return Phone.install(await context.newPage(), { ...addresses, ...options });
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      // A route may still be serving a picture, and must not fail a test that is over.
+      for (const page of context.pages()) await page.unrouteAll({ behavior: "ignoreErrors" });
+      await context.close();
+    }
   },
 });
 
