@@ -1,8 +1,14 @@
-import { QueryClient } from "@tanstack/react-query";
+import { type InfiniteData, type Query, QueryClient } from "@tanstack/react-query";
 import type { Lifecycle } from "../../device/device";
 import type { Connection } from "../connection";
 
 const FRESH_MS = 60_000;
+
+/** Fetching every page of a long list again costs data, so that waits for a pull to refresh. */
+function isOneRequest({ state }: Query): boolean {
+  const pages = (state.data as Partial<InfiniteData<unknown>> | null | undefined)?.pages;
+  return pages === undefined || pages.length === 1;
+}
 
 export function createQueryClient(connection: Connection, lifecycle: Lifecycle): QueryClient {
   // A failure shows at once. `Connection` finds out when it is worth trying again.
@@ -19,7 +25,10 @@ export function createQueryClient(connection: Connection, lifecycle: Lifecycle):
   });
 
   const refreshScreens = (): void =>
-    void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+    void queryClient.refetchQueries(
+      { type: "active", stale: true, predicate: isOneRequest },
+      { cancelRefetch: false },
+    );
   connection.cameOnline.subscribe(refreshScreens);
   lifecycle.onForegroundChange((isForeground) => isForeground && refreshScreens());
   return queryClient;
