@@ -11,7 +11,7 @@ import {
 import { createFakeApi, type FakeApi } from "../fakeApi";
 
 /** One implementation of the API, with the means to arrange its state. */
-export interface Backend {
+interface Backend {
   name: string;
   guest: Client;
   withToken(accessToken: string): Client;

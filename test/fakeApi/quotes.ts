@@ -1,8 +1,13 @@
-import { localDay, type Quote, QUOTE_DAYS_AHEAD, quoteFor, quoteQuerySchema } from "@savana/core";
+import {
+  DAY_MS,
+  localDay,
+  type Quote,
+  QUOTE_DAYS_AHEAD,
+  quoteFor,
+  quoteQuerySchema,
+} from "@savana/core";
 import { type FakeArea, parse, refuse, route } from "./routing";
 import type { FakeState } from "./state";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface QuoteHelpers {
   /** Takes the place of any quote on the same day. */

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { Housekeeping } from "../src/editor/housekeeping";
+import { HousekeepingJob } from "../src/editor/housekeeping.job";
 import { storeMedia } from "../src/media/mediaFiles";
 import { insertItem } from "./support/builders";
 import { aSitting } from "./support/records";
@@ -153,7 +153,7 @@ describe("the list", () => {
     await editor.post("/sync/push", { listeningLogs: [{ ...log, id: randomUUID(), seconds: 60 }] });
 
     expect((await load(talk)).minutesHeard).toBe(6);
-    await app.get(Housekeeping).tidy();
+    await app.get(HousekeepingJob).tidy();
     expect((await load(talk)).minutesHeard).toBe(6);
   });
 

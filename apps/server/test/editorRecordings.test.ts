@@ -7,7 +7,7 @@ import path from "node:path";
 import { MOST_RECORDING_BYTES } from "@savana/core";
 import { afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { createServer } from "../src/createServer";
-import { Housekeeping } from "../src/editor/housekeeping";
+import { HousekeepingJob } from "../src/editor/housekeeping.job";
 import { Log } from "../src/platform/log";
 import { SKIP_FFMPEG, toneWav } from "./support/audio";
 import { insertRow } from "./support/builders";
@@ -91,7 +91,7 @@ test("clears away an abandoned upload but never an original", async () => {
   const { uploadId: original } = await addRecording(Buffer.alloc(0));
   const files = [abandoned, original].map((id) => mediaPath("originals", id));
   await Promise.all(files.map((file) => utimes(file, 0, 0)));
-  await app.get(Housekeeping).tidy();
+  await app.get(HousekeepingJob).tidy();
   expect(files.map((file) => existsSync(file))).toEqual([false, true]);
 });
 

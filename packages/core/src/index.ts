@@ -18,3 +18,4 @@ export * from "./sync";
 export * from "./text/format";
 export * from "./text/language";
 export * from "./text/text";
+export * from "./time";

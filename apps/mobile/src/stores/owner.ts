@@ -6,7 +6,7 @@ import type { StorageArea } from "./storage/storageArea";
 import type { StoredValue } from "./storage/storedValue";
 import { Turns } from "./turns";
 
-export const GUEST = "guest";
+const GUEST = "guest";
 
 /** A release that stores anything differently raises this, and converts older data in `open`. */
 const STORAGE_FORMAT = 1;

@@ -1,4 +1,4 @@
-import { PULL_PAGE_SIZE } from "@savana/core";
+import { DAY_MS, PULL_PAGE_SIZE } from "@savana/core";
 import { loggedSec, savedSec, savePlace } from "../support/listening";
 import { pass } from "../support/time";
 import {
@@ -13,8 +13,6 @@ import {
   WIFI_LOGIN_PAGE,
   writeNote,
 } from "./members";
-
-const DAY_MS = 86_400_000;
 
 test("a note and a 200 s log pushed three times, two at once, are one note and 200 s", async () => {
   const { phone, talk } = await aMember();

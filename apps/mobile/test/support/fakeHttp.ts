@@ -6,7 +6,7 @@ import axios, {
 } from "axios";
 import type { FakeReply, FakeRequest } from "../../../../test/fakeApi";
 
-export const API_URL = "https://savana.example.org";
+const API_URL = "https://savana.example.org";
 
 export type WireReply = FakeReply & { headers?: Record<string, string> };
 

@@ -16,9 +16,7 @@ export class ExpiryJob implements OnApplicationBootstrap {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.jobs.createQueue(QUEUE);
-    await this.jobs.schedule(QUEUE, HOURLY);
-    await this.jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () => this.run());
+    await this.jobs.repeat(QUEUE, HOURLY, () => this.run());
   }
 
   async run(): Promise<void> {

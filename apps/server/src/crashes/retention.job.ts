@@ -13,8 +13,6 @@ export class RetentionJob implements OnApplicationBootstrap {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.jobs.createQueue(QUEUE);
-    await this.jobs.schedule(QUEUE, HOURLY);
-    await this.jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () => this.crashes.deleteOld());
+    await this.jobs.repeat(QUEUE, HOURLY, () => this.crashes.deleteOld());
   }
 }

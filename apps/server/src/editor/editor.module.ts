@@ -3,7 +3,7 @@ import { HttpAdapterHost } from "@nestjs/core";
 import type { FastifyInstance } from "fastify";
 import { AccessService } from "../access/access.service";
 import { ConsoleController } from "./console.controller";
-import { Housekeeping } from "./housekeeping";
+import { HousekeepingJob } from "./housekeeping.job";
 import { BulkChanges } from "./items/bulkChanges";
 import { ItemFiles } from "./items/itemFiles";
 import { ItemsController } from "./items/items.controller";
@@ -37,7 +37,7 @@ import { Uploads } from "./recordings/uploads";
   providers: [
     BulkChanges,
     Conversions,
-    Housekeeping,
+    HousekeepingJob,
     ItemFiles,
     ItemsRepository,
     ItemsService,

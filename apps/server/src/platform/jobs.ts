@@ -40,6 +40,18 @@ export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutd
     await this.start();
   }
 
+  /** Runs `task` on one of the instances at each time that `cron` names. */
+  async repeat(
+    queue: string,
+    cron: string,
+    task: () => Promise<unknown>,
+    timeZone = "UTC",
+  ): Promise<void> {
+    await this.createQueue(queue);
+    await this.schedule(queue, cron, {}, { tz: timeZone });
+    await this.work(queue, { pollingIntervalSeconds: 60 }, task);
+  }
+
   /** Stopping hands unfinished jobs back, which must not wait for a database that is away. */
   async beforeApplicationShutdown(): Promise<void> {
     const deadline = delay(2 * GRACE_MS, undefined, { ref: false });

@@ -4,7 +4,7 @@ import path from "node:path";
 import getPort from "get-port";
 import { MailDev } from "maildev";
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;

@@ -6,7 +6,7 @@ export interface ThrowawayDatabase {
   drop(): Promise<void>;
 }
 
-export function withDatabaseName(databaseUrl: string, name: string): string {
+function withDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;

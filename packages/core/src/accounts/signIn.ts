@@ -11,7 +11,7 @@ export const CODES_VALID_AT_ONCE = 3;
 
 export const emailSchema = textSchema({ min: 1, max: 254 }).toLowerCase().pipe(z.email("invalid"));
 
-export const codeSchema = textSchema({ min: CODE_LENGTH, max: CODE_LENGTH }).pipe(
+const codeSchema = textSchema({ min: CODE_LENGTH, max: CODE_LENGTH }).pipe(
   z.string().regex(/^\d+$/, "invalid"),
 );
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** What can be wrong with one field. Clients translate these. */
-export const FIELD_PROBLEMS = ["required", "too_short", "too_long", "invalid"] as const;
+const FIELD_PROBLEMS = ["required", "too_short", "too_long", "invalid"] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 
 /** Our schemas name the problem as their message. Any of zod's own messages means "invalid". */

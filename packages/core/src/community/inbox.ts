@@ -5,8 +5,8 @@ import { authorSchema } from "./members";
 import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
 
 /** A comment on my post, a reply to me, or what was decided about my post. */
-export const inboxKindSchema = z.enum(["comment", "reply", ...MODERATION_ACTIONS]);
-export type InboxKind = z.infer<typeof inboxKindSchema>;
+const inboxKindSchema = z.enum(["comment", "reply", ...MODERATION_ACTIONS]);
+type InboxKind = z.infer<typeof inboxKindSchema>;
 
 export interface InboxNotice {
   userId: string;
@@ -28,7 +28,7 @@ export function whoHearsOfComment(
 }
 
 /** A row of `GET /inbox`, newest first. */
-export const inboxEntrySchema = z.object({
+const inboxEntrySchema = z.object({
   id: z.int(),
   kind: inboxKindSchema,
   postId: idSchema,

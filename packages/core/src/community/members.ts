@@ -2,6 +2,7 @@ import { z } from "zod";
 import { type Role, roleIncludes } from "../accounts/profile";
 import { pageOf } from "../api/paging";
 import { idSchema, instantSchema } from "../api/values";
+import { DAY_MS } from "../time";
 
 /** All that one member ever learns about another. */
 export const memberSchema = z.object({
@@ -19,18 +20,16 @@ export type Author = z.infer<typeof authorSchema>;
 export const FORMER_MEMBER: Author = { id: null, displayName: "Former member", isMonastery: false };
 
 /** A row of `GET /blocks`. `PUT` and `DELETE /blocks/{userId}` change the list. */
-export const blockedMemberSchema = memberSchema.extend({ blockedAt: instantSchema });
+const blockedMemberSchema = memberSchema.extend({ blockedAt: instantSchema });
 export type BlockedMember = z.infer<typeof blockedMemberSchema>;
 export const blockedMemberPageSchema = pageOf(blockedMemberSchema);
 
 /** The `suspendedUntil` of a suspension that has no end. */
 export const PERMANENT_SUSPENSION = "9999-12-31T00:00:00.000Z";
 
-const MILLISECONDS_IN_A_DAY = 24 * 60 * 60 * 1000;
-
 export function suspensionEnd(days: number | null, now: Date): string {
   if (days === null) return PERMANENT_SUSPENSION;
-  return new Date(now.getTime() + days * MILLISECONDS_IN_A_DAY).toISOString();
+  return new Date(now.getTime() + days * DAY_MS).toISOString();
 }
 
 /** Only a higher role suspends or frees someone, so moderators cannot lock each other out. */

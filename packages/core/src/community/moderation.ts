@@ -37,7 +37,7 @@ const authorRecordSchema = z.object({
 export type AuthorRecord = z.infer<typeof authorRecordSchema>;
 
 /** A row of `GET /moderation/queue` (longest wait first) or `/moderation/items` (newest first). */
-export const moderationItemSchema = targetSchema.extend({
+const moderationItemSchema = targetSchema.extend({
   postId: idSchema,
   status: discussionStatusSchema,
   author: authorSchema,
@@ -100,7 +100,7 @@ export type SuspendedMember = z.infer<typeof suspendedMemberSchema>;
 export const suspendedMemberPageSchema = pageOf(suspendedMemberSchema);
 
 /** A row of `GET /moderation/history`, newest first. */
-export const historyEntrySchema = z.object({
+const historyEntrySchema = z.object({
   id: z.int(),
   action: z.enum([...MODERATION_ACTIONS, "auto_hide", "suspend", "lift_suspension"]),
   /** Null when reports hid the item. */

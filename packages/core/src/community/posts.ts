@@ -17,7 +17,6 @@ export const postFormSchema = z.object({
   linkedItemId: idSchema.nullish(),
   linkedPositionSec: secondsSchema.nullish(),
 });
-export type PostForm = z.infer<typeof postFormSchema>;
 
 /** `POST /posts`. Sending the same id again gives back the first post, unchanged. */
 export const newPostSchema = postFormSchema.extend({ id: idSchema });

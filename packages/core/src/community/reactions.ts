@@ -4,7 +4,7 @@ import { instantSchema } from "../api/values";
 import { memberSchema } from "./members";
 
 export const REACTION_TYPES = ["sadhu", "grateful", "inspired"] as const;
-export const reactionTypeSchema = z.enum(REACTION_TYPES);
+const reactionTypeSchema = z.enum(REACTION_TYPES);
 export type ReactionType = z.infer<typeof reactionTypeSchema>;
 
 export const setReactionSchema = z.object({ type: reactionTypeSchema });
@@ -32,7 +32,7 @@ export const reactionsQuerySchema = pageQuerySchema.extend({ type: reactionTypeS
 export type ReactionsQuery = z.infer<typeof reactionsQuerySchema>;
 
 /** A row of `GET /reactions/{postId}`, newest first. */
-export const reactionSchema = z.object({
+const reactionSchema = z.object({
   member: memberSchema,
   type: reactionTypeSchema,
   createdAt: instantSchema,

@@ -11,7 +11,6 @@ export type Target = z.infer<typeof targetSchema>;
 
 export const REPORT_REASONS = ["offensive", "spam", "off_topic", "other"] as const;
 export const reportReasonSchema = z.enum(REPORT_REASONS);
-export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const REPORT_NOTE_LIMITS: TextLimits = { min: 0, max: 500 };
 

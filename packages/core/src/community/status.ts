@@ -11,7 +11,7 @@ export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
 export type StatusEvent = ModerationAction | "auto_hide" | "edit_while_held";
 
-export const APPROVALS_TO_POST_FREELY = 3;
+const APPROVALS_TO_POST_FREELY = 3;
 export const REPORTERS_TO_HIDE = 3;
 
 // Approving what is visible, or hiding what is hidden, settles its reports and leaves it as it is.

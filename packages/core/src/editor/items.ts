@@ -72,7 +72,7 @@ export const newItemSchema = itemChangeSchema
   .extend({ id: idSchema.optional(), kind: contentKindSchema });
 export type NewItem = z.infer<typeof newItemSchema>;
 
-export const editorSummarySchema = contentSummarySchema.extend({
+const editorSummarySchema = contentSummarySchema.extend({
   status: contentStatusSchema,
   /** When it was first published. Null for an item that listeners have never seen. */
   publishedAt: instantSchema.nullable(),

@@ -20,7 +20,6 @@ export const recordingSchema = z.object({
   state: z.enum(["converting", "ready", "failed"]),
   failure: conversionFailureSchema.nullable(),
 });
-export type Recording = z.infer<typeof recordingSchema>;
 
 /** Gives a finished upload to an item, or without `itemId` to a new draft of `kind`. */
 export const newRecordingSchema = z.object({

@@ -1,9 +1,8 @@
+import { DAY_MS } from "../time";
 import { type DailyTotals, practiceOn, practiceSeconds, type PracticeTime } from "./totals";
 
 /** A day counts towards a streak from this much listening and meditation together. */
 export const DAILY_GOAL_SEC = 300;
-
-const MS_IN_A_DAY = 24 * 60 * 60 * 1000;
 
 export interface Streak {
   current: number;
@@ -19,7 +18,7 @@ export interface Run {
 
 // A bare date parses as midnight in UTC, where no clock change makes a day longer or shorter.
 function dayNumber(day: string): number {
-  return Date.parse(day) / MS_IN_A_DAY;
+  return Date.parse(day) / DAY_MS;
 }
 
 export function isDayCounted(time: PracticeTime): boolean {

@@ -1,6 +1,6 @@
 import { cutLongBlock, LONGEST_PARAGRAPH } from "./longBlocks";
 
-export type BlockKind = "paragraph" | "heading" | "rule" | "list" | "quote" | "code" | "table";
+type BlockKind = "paragraph" | "heading" | "rule" | "list" | "quote" | "code" | "table";
 
 /** A part of a text that can be parsed and drawn without the rest. */
 export interface TextBlock {

@@ -3,7 +3,7 @@ import { daySchema, idSchema, instantSchema, secondsSchema } from "../api/values
 import { contentKindSchema } from "../content/schemas";
 import { textSchema } from "../text/text";
 
-export const playbackStateSchema = z.object({
+const playbackStateSchema = z.object({
   itemId: idSchema,
   positionSec: secondsSchema,
   completed: z.boolean(),
@@ -14,7 +14,7 @@ export const playbackStateSchema = z.object({
 export type PlaybackState = z.infer<typeof playbackStateSchema>;
 
 /** One growing row for an installation, an item and a local day. */
-export const listeningLogSchema = z.object({
+const listeningLogSchema = z.object({
   id: idSchema,
   itemId: idSchema,
   seconds: secondsSchema,

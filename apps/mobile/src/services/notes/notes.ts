@@ -16,7 +16,7 @@ const draftSchema = z.object({
   positionSec: z.int(),
   text: z.string(),
 });
-export type NoteDraft = z.infer<typeof draftSchema>;
+type NoteDraft = z.infer<typeof draftSchema>;
 
 /** Which note is being written, and for which moment of which talk. */
 export type NoteAnchor = Omit<NoteDraft, "text">;

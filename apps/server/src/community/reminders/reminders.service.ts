@@ -6,7 +6,7 @@ import { QueueRepository } from "../moderation/queue.repository";
 import { reminderMail } from "./reminderMail";
 import { MONASTERY_TIME_ZONE, type Recipient, RemindersRepository } from "./reminders.repository";
 
-const JOB = "remind-moderators";
+const QUEUE = "remind-moderators";
 const HOURLY_IN_DAYTIME = "0 7-20 * * *";
 
 /** Sends each moderator one mail a day, at the first daytime hour that finds anything waiting. */
@@ -21,9 +21,12 @@ export class RemindersService implements OnApplicationBootstrap {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.jobs.createQueue(JOB);
-    await this.jobs.schedule(JOB, HOURLY_IN_DAYTIME, {}, { tz: MONASTERY_TIME_ZONE });
-    await this.jobs.work(JOB, { pollingIntervalSeconds: 60 }, () => this.remindModerators());
+    await this.jobs.repeat(
+      QUEUE,
+      HOURLY_IN_DAYTIME,
+      () => this.remindModerators(),
+      MONASTERY_TIME_ZONE,
+    );
   }
 
   async remindModerators(): Promise<void> {

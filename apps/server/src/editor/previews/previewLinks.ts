@@ -1,9 +1,8 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { z } from "zod";
+import { DAY_MS } from "@savana/core";
 import { Settings } from "../../platform/settings";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const previewPassSchema = z.object({
   expires: z.coerce.number().int(),

@@ -8,7 +8,7 @@ const QUEUE = "editor-housekeeping";
 const HOURLY = "17 * * * *";
 
 @Injectable()
-export class Housekeeping implements OnApplicationBootstrap {
+export class HousekeepingJob implements OnApplicationBootstrap {
   constructor(
     private readonly jobs: Jobs,
     private readonly items: ItemsRepository,
@@ -17,9 +17,7 @@ export class Housekeeping implements OnApplicationBootstrap {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.jobs.createQueue(QUEUE);
-    await this.jobs.schedule(QUEUE, HOURLY);
-    await this.jobs.work(QUEUE, { pollingIntervalSeconds: 60 }, () => this.tidy());
+    await this.jobs.repeat(QUEUE, HOURLY, () => this.tidy());
   }
 
   async tidy(): Promise<void> {
