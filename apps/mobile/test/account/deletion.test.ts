@@ -1,15 +1,7 @@
+import { divert, WIFI_LOGIN_PAGE } from "../support/network";
 import { signIn } from "../support/signIn";
 import { pass } from "../support/time";
-import {
-  aMember,
-  divert,
-  noteTexts,
-  reopen,
-  secondPhoneOf,
-  toastOn,
-  WIFI_LOGIN_PAGE,
-  writeNote,
-} from "./members";
+import { aMember, noteTexts, reopen, secondPhoneOf, toastOn, writeNote } from "./support";
 
 const lost = () => Promise.reject(new Error("Lost on the way"));
 

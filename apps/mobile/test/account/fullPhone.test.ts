@@ -1,5 +1,5 @@
 import { pass } from "../support/time";
-import { aMember, noteTexts, rewriteNote, toastOn, writeNote } from "./members";
+import { aMember, noteTexts, rewriteNote, toastOn, writeNote } from "./support";
 
 /** A note is written offline on a full phone, and then some room is made. */
 async function refusedNote() {

@@ -3,7 +3,7 @@ import { loggedSec, playingAt, savedSec, savePlace } from "../support/listening"
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import { aMember, secondPhoneOf } from "./members";
+import { aMember, secondPhoneOf } from "./support";
 
 const FIRST = { email: "first@example.org" };
 

@@ -1,8 +1,9 @@
 import { z } from "zod";
+import { holdReplies, requestsTo } from "../support/network";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import { aMember, holdReplies, reopen, requestsTo, secondPhoneOf } from "./members";
+import { aMember, reopen, secondPhoneOf } from "./support";
 
 const CHOSEN = { language: "si", reminderTime: "05:30", wifiOnly: false };
 

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { divert, requestsTo } from "../support/network";
 import { press, settle, showApp, type } from "../support/screens";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
-import { aMember, divert, requestsTo, writeNote } from "./members";
+import { aMember, writeNote } from "./support";
 
 const EMAIL = "newcomer@example.org";
 

@@ -1,11 +1,12 @@
 import { useFeed } from "../../src/hooks/community/useFeed";
 import { fetchProfile } from "../../src/services/api/accountApi";
-import { mount } from "../community/support";
-import { logListening, streak } from "../practice/practising";
+import { logListening, streak } from "../practice/support";
+import { mount } from "../support/mount";
+import { holdReplies } from "../support/network";
 import { settle } from "../support/screens";
 import { signIn } from "../support/signIn";
 import { pass } from "../support/time";
-import { aMember, holdReplies, noteTexts, reopen, secondPhoneOf, writeNote } from "./members";
+import { aMember, noteTexts, reopen, secondPhoneOf, writeNote } from "./support";
 
 const NOTHING = { notes: [], drafts: [], streak: 0, widgetTalk: null };
 

@@ -1,18 +1,8 @@
 import { DAY_MS, PULL_PAGE_SIZE } from "@savana/core";
 import { loggedSec, savedSec, savePlace } from "../support/listening";
+import { divert, holdReplies, requestsTo, WIFI_LOGIN_PAGE } from "../support/network";
 import { pass } from "../support/time";
-import {
-  aMember,
-  divert,
-  holdReplies,
-  noteTexts,
-  reopen,
-  requestsTo,
-  rewriteNote,
-  secondPhoneOf,
-  WIFI_LOGIN_PAGE,
-  writeNote,
-} from "./members";
+import { aMember, noteTexts, reopen, rewriteNote, secondPhoneOf, writeNote } from "./support";
 
 test("a note and a 200 s log pushed three times, two at once, are one note and 200 s", async () => {
   const { phone, talk } = await aMember();

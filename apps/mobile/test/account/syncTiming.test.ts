@@ -1,15 +1,7 @@
 import { loggedSec, playingAt, savedSec } from "../support/listening";
+import { divert, requestsTo, SERVER_FAULT, WIFI_LOGIN_PAGE } from "../support/network";
 import { pass } from "../support/time";
-import {
-  aMember,
-  divert,
-  noteTexts,
-  requestsTo,
-  secondPhoneOf,
-  SERVER_FAULT,
-  WIFI_LOGIN_PAGE,
-  writeNote,
-} from "./members";
+import { aMember, noteTexts, secondPhoneOf, writeNote } from "./support";
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -2,7 +2,7 @@ import { RECORD_KINDS, recordKey } from "@savana/core";
 import fc from "fast-check";
 import { loggedSec } from "../support/listening";
 import { pass } from "../support/time";
-import { aMember, reopen, rewriteNote, secondPhoneOf, writeNote } from "./members";
+import { aMember, reopen, rewriteNote, secondPhoneOf, writeNote } from "./support";
 
 const lost = () => Promise.reject(new Error("Lost on the way"));
 

@@ -1,20 +1,9 @@
 import { fetchProfile } from "../../src/services/api/accountApi";
 import { fetchContentItem } from "../../src/services/api/contentApi";
+import { divert, holdReplies, requestsTo, SERVER_FAULT, WIFI_LOGIN_PAGE } from "../support/network";
 import { signIn } from "../support/signIn";
 import { pass } from "../support/time";
-import {
-  aMember,
-  divert,
-  holdReplies,
-  noteTexts,
-  reopen,
-  requestsTo,
-  secondPhoneOf,
-  SERVER_FAULT,
-  toastOn,
-  WIFI_LOGIN_PAGE,
-  writeNote,
-} from "./members";
+import { aMember, noteTexts, reopen, secondPhoneOf, toastOn, writeNote } from "./support";
 
 const storedTokens = (phone) => JSON.parse(phone.storedSecrets.get("tokens"));
 

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { useFeed } from "../../src/hooks/community/useFeed";
 import { usePost } from "../../src/hooks/community/usePost";
+import { mount } from "../support/mount";
 import { settle } from "../support/screens";
-import { memberWithPost, mount } from "./support";
+import { memberWithPost } from "./support";
 
 async function editLinkedPost({ isTalkPublished, changes }) {
   const { phone } = await memberWithPost();

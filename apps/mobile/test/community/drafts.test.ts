@@ -1,7 +1,8 @@
+import { loseNextReply } from "../support/network";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import { loseNextReply, memberWithPost } from "./support";
+import { memberWithPost } from "./support";
 
 const SIX_HUNDRED_CHARACTERS = "සාධු!!".repeat(100);
 

@@ -1,8 +1,9 @@
 import { useDiscussion } from "../../src/hooks/community/useDiscussion";
 import { useFeed } from "../../src/hooks/community/useFeed";
+import { mount } from "../support/mount";
 import { settle } from "../support/screens";
 import { startPhone } from "../support/testPhone";
-import { memberWithPost, mount } from "./support";
+import { memberWithPost } from "./support";
 
 const numbered = (prefix, first, last) =>
   Array.from({ length: last - first + 1 }, (_each, index) => `${prefix}${first + index}`);

@@ -1,8 +1,10 @@
 import { useFeed } from "../../src/hooks/community/useFeed";
 import { usePost } from "../../src/hooks/community/usePost";
+import { mount } from "../support/mount";
+import { loseNextReply, slowDown } from "../support/network";
 import { settle } from "../support/screens";
 import { pass } from "../support/time";
-import { loseNextReply, memberWithPost, mount, slowDown } from "./support";
+import { memberWithPost } from "./support";
 
 async function readingPostWithFourSadhus() {
   const { phone, post } = await memberWithPost();

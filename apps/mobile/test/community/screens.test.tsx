@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { slowDown } from "../support/network";
 import { press, settle, showApp, type } from "../support/screens";
-import { memberWithPost, slowDown } from "./support";
+import { memberWithPost } from "./support";
 
 async function openCommunity(arrange) {
   const arranged = await memberWithPost();

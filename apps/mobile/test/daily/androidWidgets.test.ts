@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { APP_LINKS } from "@savana/core";
 import { AppRegistry, NativeModules, PixelRatio, Platform } from "react-native";
 import { pass } from "../support/time";
-import { MIDNIGHT, playingTalk, scheduledQuotes } from "./widgetBuilders";
+import { MIDNIGHT, playingTalk, scheduledQuotes } from "./support";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -5,7 +5,7 @@ import { APP_LINKS } from "@savana/core";
 import { PLAYING_BELIEVED_MS } from "../../src/device/widgets";
 import { createIosWidgets } from "../../src/widgets/ios/iosWidgets";
 import { startPhone } from "../support/testPhone";
-import { MIDNIGHT, playingTalk, scheduledQuotes } from "./widgetBuilders";
+import { MIDNIGHT, playingTalk, scheduledQuotes } from "./support";
 
 const mockStored = {};
 jest.mock("expo-widgets", () => ({

@@ -41,9 +41,7 @@ test("acceptance check 6: on mobile data a download stays queued until Wi-Fi ret
   await press(/^On patience/);
   await press("Download (26 MB)");
   await settle(undefined, 600);
-  expect(
-    screen.getByText("Use mobile data (26 MB)", { includeHiddenElements: true }),
-  ).toBeOnTheScreen();
+  expect(screen.getByText("Use mobile data (26 MB)")).toBeOnTheScreen();
   expect(link.starts).toEqual([]);
 
   await settle(() => phone.pressBack());

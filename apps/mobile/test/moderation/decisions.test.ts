@@ -2,7 +2,8 @@ import { useDiscussion } from "../../src/hooks/community/useDiscussion";
 import { useFeed } from "../../src/hooks/community/useFeed";
 import { useItemList } from "../../src/hooks/moderation/useItemList";
 import { offeredActions } from "../../src/services/moderation/offeredActions";
-import { loseNextReply, mount, slowDown } from "../community/support";
+import { mount } from "../support/mount";
+import { loseNextReply, slowDown } from "../support/network";
 import { settle } from "../support/screens";
 import { asSeen, moderatorWithPost, targetOf } from "./support";
 

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { memberWithPost, slowDown } from "../community/support";
+import { memberWithPost } from "../community/support";
+import { requestsTo, slowDown } from "../support/network";
 import { press, settle, showApp, type } from "../support/screens";
 import { startPhone } from "../support/testPhone";
-import { moderatorWithPost, requestsTo, targetOf, WORDS } from "./support";
+import { moderatorWithPost, targetOf, WORDS } from "./support";
 
 async function openTab(phone, tab) {
   await showApp(phone);

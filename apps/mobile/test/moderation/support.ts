@@ -1,5 +1,5 @@
 import type { Post, Target } from "@savana/core";
-import type { FakeMember, FakeRequest } from "../../../../test/fakeApi";
+import type { FakeMember } from "../../../../test/fakeApi";
 import type { SeenItem } from "../../src/services/moderation/decisions";
 import { signIn } from "../support/signIn";
 import { startPhone, type TestPhone } from "../support/testPhone";
@@ -23,8 +23,4 @@ export function targetOf(post: Post): Target {
 
 export function asSeen(post: Post): SeenItem {
   return { ...post, ...targetOf(post), postId: post.id };
-}
-
-export function requestsTo(phone: TestPhone, path: string): FakeRequest[] {
-  return phone.requests.filter((request) => request.path.startsWith(path));
 }

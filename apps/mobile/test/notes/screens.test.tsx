@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { press, settle, showApp, type } from "../support/screens";
-import { noteTaker } from "./noteTaker";
+import { noteTaker } from "./support";
 
 const savedNotes = (phone) => phone.services.records.notes.all().filter((note) => !note.deletedAt);
 const positionOf = (phone, talk) => Math.floor(phone.services.playback.player.positionOf(talk));
@@ -22,9 +22,7 @@ async function openMyNotes(phone) {
 
 async function chooseFromMenu(action) {
   await press("Options for the note at 05:10");
-  // The sheet's mock draws it inside the screen, which is hidden while a sheet is open.
-  const row = screen.getByText(action, { includeHiddenElements: true });
-  await settle(() => fireEvent.press(row));
+  await press(action);
 }
 
 test("acceptance check 4: a note added at 05:10 is saved at 05:10, and tapping it later seeks there", async () => {

@@ -1,5 +1,5 @@
 import { signIn } from "../support/signIn";
-import { noteTaker } from "./noteTaker";
+import { noteTaker } from "./support";
 
 const stored = (phone, id) => phone.services.records.notes.get(id);
 const draftTexts = (phone) => phone.services.notes.drafts.all().map((draft) => draft.text);

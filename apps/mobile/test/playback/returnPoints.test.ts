@@ -1,4 +1,4 @@
-import { aMember, secondPhoneOf } from "../account/members";
+import { aMember, secondPhoneOf } from "../account/support";
 import { offeredSecs, playingAt, savedSec, savePlace, stoppedAt } from "../support/listening";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";

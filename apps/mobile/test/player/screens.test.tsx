@@ -1,7 +1,7 @@
 import { APP_LINKS, talkLink } from "@savana/core";
 import Slider from "@react-native-community/slider";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { beginSitting } from "../practice/practising";
+import { beginSitting } from "../practice/support";
 import { playingAt, savedSec, savePlace } from "../support/listening";
 import { press, settle, showApp } from "../support/screens";
 
@@ -70,7 +70,7 @@ test("a finished talk offers the next of its series", async () => {
 test("a shared moment is a link to its public page", async () => {
   const { phone, talk } = await onThePlayer(747);
   await press("Share");
-  fireEvent.press(screen.getByText("From 12:27", { includeHiddenElements: true }));
+  fireEvent.press(screen.getByText("From 12:27"));
   expect(phone.sharedTexts).toEqual([
     `On patience · The Abbot · From 12:27\nhttps://savana.example.org/talk/${talk.id}?lang=en&t=747`,
   ]);

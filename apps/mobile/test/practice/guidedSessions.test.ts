@@ -1,6 +1,6 @@
 import { playingAt } from "../support/listening";
 import { pass } from "../support/time";
-import { beginSitting, sessions } from "./practising";
+import { beginSitting, sessions } from "./support";
 
 const following = () => playingAt(0, { kind: "meditation", durationSec: 600 });
 

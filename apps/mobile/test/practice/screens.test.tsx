@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { press, settle, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
-import { awards, beginSitting, logListening, sessions } from "./practising";
+import { awards, beginSitting, logListening, sessions } from "./support";
 
 const POPUP = "A milestone on your path";
 

@@ -2,7 +2,7 @@ import { CLOSING_BELL_SEC } from "@savana/core";
 import { loggedSec, playingAt, savedSec } from "../support/listening";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import { beginSitting, sessions } from "./practising";
+import { beginSitting, sessions } from "./support";
 
 async function sittingFor(minutes, bells?) {
   const phone = await startPhone();

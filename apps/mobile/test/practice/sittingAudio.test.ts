@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { SKIP_FFMPEG } from "../../../server/test/support/audio";
 import { startPhone } from "../support/testPhone";
-import { beginSitting } from "./practising";
+import { beginSitting } from "./support";
 
 const RATE = 8000;
 

@@ -1,12 +1,7 @@
 import type { ContentItem, Note, Profile } from "@savana/core";
-import type { FakeRequest } from "../../../../test/fakeApi";
-import type { Wire } from "../support/fakeHttp";
 import { signIn } from "../support/signIn";
 import { startPhone, type TestPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-
-export const WIFI_LOGIN_PAGE = { status: 200, body: "<html>Log in to the Wi-Fi</html>" };
-export const SERVER_FAULT = { status: 500, body: { code: "internal", message: "A fault" } };
 
 export async function aMember(): Promise<{ phone: TestPhone; member: Profile; talk: ContentItem }> {
   const phone = await startPhone();
@@ -41,32 +36,6 @@ export function noteTexts(phone: TestPhone): string[] {
 
 export function toastOn(phone: TestPhone): string | null {
   return phone.services.overlays.store.getState().toast;
-}
-
-export function requestsTo(phone: TestPhone, path: string): FakeRequest[] {
-  return phone.requests.filter((request) => request.path === path);
-}
-
-/** Sends one route's requests over `wire`. The function it returns puts things right again. */
-export function divert(phone: TestPhone, path: string, wire: Wire): () => void {
-  const usual = phone.wire;
-  phone.wire = (request) => (request.path === path ? wire(request) : usual(request));
-  return () => void (phone.wire = usual);
-}
-
-/** The server acts at once, but its replies arrive only when the returned function is called. */
-export function holdReplies(phone: TestPhone, path: string): () => Promise<void> {
-  let release = (): void => undefined;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  divert(phone, path, async (request) => {
-    const reply = await phone.server.handle(request);
-    await released;
-    return reply;
-  });
-  return () => {
-    release();
-    return pass();
-  };
 }
 
 export async function reopen(phone: TestPhone): Promise<void> {
