@@ -90,12 +90,16 @@ describe("the server's crash reports", () => {
 });
 
 describe("the privacy page", () => {
-  test("holds the app's text in both languages, and leads to deleting an account", async () => {
+  test("holds the app's text in both languages", async () => {
     const { body } = await server.guest.get("/privacy");
     const topics = Object.values(PRIVACY_TEXT).flatMap((text) => Object.values(text.topics));
     for (const paragraph of topics.flatMap((topic) => topic.paragraphs)) {
       expect(body).toContain(paragraph);
     }
+  });
+
+  test("leads to deleting an account", async () => {
+    const { body } = await server.guest.get("/privacy");
     expect(body).toContain('href="/delete-account"');
   });
 

@@ -1,12 +1,11 @@
-import { randomUUID } from "node:crypto";
 import { signInReplySchema } from "@savana/core";
 import { describe, expect, test } from "vitest";
+import { anAddress } from "../../apps/server/test/support/builders";
 import { aNote } from "../../apps/server/test/support/records";
 import { startBackends } from "./backends";
 
 const { backends } = await startBackends();
 
-const anAddress = () => `${randomUUID()}@example.org`;
 const otherThan = (code) => (code === "000000" ? "000001" : "000000");
 const times = (count, act) => Promise.all(Array.from({ length: count }, act));
 const statuses = (replies) => replies.map((reply) => reply.status).sort();

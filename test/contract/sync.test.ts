@@ -71,11 +71,16 @@ describe.each(backends)("$name", ({ member, addItem, unpublish }) => {
       expect((await account.get(`/sync/pull?since=${at(0)}`)).status).toBe(422);
     });
 
-    test("a note keeps the title of an unpublished talk, and never tells a draft's", async () => {
-      const draft = await addItem({ status: "draft" });
+    test("a note keeps the title of an unpublished talk", async () => {
       await unpublish(talkId);
-      await phone.push({ notes: [aNote(talkId), aNote(draft.id)] });
-      expect((await phone.pull()).notes.map((note) => note.itemTitleEn)).toEqual(["A talk", null]);
+      await phone.push({ notes: [aNote(talkId)] });
+      expect((await phone.pull()).notes.map((note) => note.itemTitleEn)).toEqual(["A talk"]);
+    });
+
+    test("a note never tells the title of a draft", async () => {
+      const draft = await addItem({ status: "draft" });
+      await phone.push({ notes: [aNote(draft.id)] });
+      expect((await phone.pull()).notes.map((note) => note.itemTitleEn)).toEqual([null]);
     });
   });
 

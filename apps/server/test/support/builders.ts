@@ -32,3 +32,7 @@ export async function insertItem(sql: Sql, fields: Fields = {}): Promise<Fields 
   await refreshSearchKeys(sql, [item.id]);
   return item;
 }
+
+export function anAddress(): string {
+  return `${randomUUID()}@example.org`;
+}

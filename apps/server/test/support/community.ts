@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Comment, ModerationAction, Post, Target } from "@savana/core";
+import type { Comment, InboxEntry, ModerationAction, Post, Target, Thread } from "@savana/core";
 import type { Client, Reply } from "./client";
 
 type Fields = Record<string, unknown>;
@@ -20,6 +20,18 @@ function created<Created>({ status, body }: Reply): Created {
 
 export async function writePost(author: Client, fields: Fields = {}): Promise<Post> {
   return created(await author.post("/posts", newPost(fields)));
+}
+
+export function writePosts(author: Client, count: number): Promise<Post[]> {
+  return Promise.all(Array.from({ length: count }, () => writePost(author)));
+}
+
+export function editPost(author: Client, post: Post, changes: Fields): Promise<Reply> {
+  return author.patch(`/posts/${post.id}`, changes);
+}
+
+export async function openPost(reader: Client, post: Post): Promise<Post> {
+  return (await reader.get(`/posts/${post.id}`)).body;
 }
 
 export async function writeComment(author: Client, post: Post, body = "Sadhu!"): Promise<Comment> {
@@ -54,4 +66,26 @@ export async function everyItem(reader: Client, path: string, cursor = ""): Prom
   const { body } = await reader.get(`${path}${path.includes("?") ? "&" : "?"}cursor=${cursor}`);
   const rest = body.nextCursor ? await everyItem(reader, path, body.nextCursor) : [];
   return [...body.items, ...rest];
+}
+
+export async function idsAt(reader: Client, path: string): Promise<string[]> {
+  const items: { id: string }[] = await everyItem(reader, path);
+  return items.map((item) => item.id);
+}
+
+export function threads(reader: Client, post: Post): Promise<Thread[]> {
+  return everyItem(reader, `/comments?postId=${post.id}&limit=2`);
+}
+
+export async function commentCount(reader: Client, post: Post): Promise<number> {
+  return (await openPost(reader, post)).commentCount;
+}
+
+export async function inboxKinds(reader: Client): Promise<string[]> {
+  const entries: InboxEntry[] = await everyItem(reader, "/inbox?limit=2");
+  return entries.map((entry) => entry.kind);
+}
+
+export async function unread(reader: Client): Promise<number> {
+  return (await reader.get("/inbox/unread")).body.count;
 }

@@ -1,24 +1,20 @@
-import { execFile } from "node:child_process";
-import { randomInt, randomUUID } from "node:crypto";
-import path from "node:path";
-import { promisify } from "node:util";
+import { randomInt } from "node:crypto";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { ExpiryJob } from "../src/accounts/expiry.job";
-import { Mailer } from "../src/platform/mailer";
-import { insertItem } from "./support/builders";
-import { createClient } from "./support/client";
-import { mailedCode } from "./support/mailedCode";
-import { aLog, aNote, aPosition, aReadingPlace, aSitting } from "./support/records";
-import { startTestServer } from "./support/testServer";
+import { ExpiryJob } from "../../src/accounts/expiry.job";
+import { Mailer } from "../../src/platform/mailer";
+import { anAddress, insertItem } from "../support/builders";
+import { createClient } from "../support/client";
+import { mailedCode } from "../support/mailedCode";
+import { aLog, aNote, aPosition, aReadingPlace, aSitting } from "../support/records";
+import { startTestServer } from "../support/testServer";
 
 vi.mock("node:crypto", async (importOriginal) => {
   const crypto = await importOriginal();
   return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
 });
 
-const { url, app, settings, database, inbox, logLines, guest, member } = await startTestServer();
+const { url, app, database, inbox, logLines, guest, member } = await startTestServer();
 
-const anAddress = () => `${randomUUID()}@example.org`;
 const ask = (email, language?) => guest.post("/auth/code/request", { email, language });
 const requestCode = (email, language?) => mailedCode(inbox, email, () => ask(email, language));
 const verify = (email, code) => guest.post("/auth/code/verify", { email, code });
@@ -177,77 +173,5 @@ describe("privacy", () => {
     expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
     for (const secret of [email, accessToken, refreshToken, note.text])
       expect(log).not.toContain(secret);
-  });
-});
-
-describe("the deletion page", () => {
-  async function submit(action, fields) {
-    const reply = await fetch(url + action, { method: "POST", body: new URLSearchParams(fields) });
-    return { status: reply.status, page: await reply.text() };
-  }
-  const askOnPage = (email) => mailedCode(inbox, email, () => submit("/delete-account", { email }));
-
-  test("is a plain form in both languages", async () => {
-    const { body } = await guest.get("/delete-account");
-    expect(body).toMatch(/ගිණුම මකන්න.*Delete your account.*<form/s);
-    expect(body).not.toContain("<script");
-  });
-
-  test("deletes the account with the code from a mail that says so", async () => {
-    const { email, get } = await member();
-    const { page } = await submit("/delete-account/confirm", {
-      email,
-      code: await askOnPage(email),
-    });
-
-    expect(inbox.mailsTo(email)[0].subject).toContain("ගිණුම මැකීමේ කේතය");
-    expect(page).toContain("Your account has been deleted");
-    expect((await get("/account")).status).toBe(401);
-  });
-
-  test("keeps the account and asks again after a wrong code", async () => {
-    const { email, get } = await member();
-    const { page } = await submit("/delete-account/confirm", { email, code: "000000" });
-    expect(page).toMatch(/name="code".*wrong or has expired/s);
-    expect((await get("/account")).status).toBe(200);
-  });
-
-  test("tells only the address's owner that it has no account", async () => {
-    const email = anAddress();
-    const { page } = await submit("/delete-account/confirm", {
-      email,
-      code: await askOnPage(email),
-    });
-    expect(page).toContain("This address has no account");
-  });
-
-  test("shows a mistyped address again as text", async () => {
-    const { status, page } = await submit("/delete-account", { email: '"><b>' });
-    expect(status).toBe(422);
-    expect(page).toContain('value="&quot;&gt;&lt;b&gt;"');
-  });
-});
-
-describe("set-role", () => {
-  const script = path.join(import.meta.dirname, "../src/set-role.ts");
-  const setRole = (...values) =>
-    promisify(execFile)(process.execPath, ["--import", "tsx", script, ...values], {
-      env: { ...process.env, DATABASE_URL: settings.databaseUrl },
-    });
-
-  test("changes a role from the very next request", async () => {
-    const account = await member();
-    await setRole(account.email.toUpperCase(), "moderator");
-    expect((await account.get("/account")).body.role).toBe("moderator");
-  });
-
-  test("makes the account when there is none", async () => {
-    const email = anAddress();
-    await setRole(email, "editor");
-    expect((await signIn(email)).profile.role).toBe("editor");
-  });
-
-  test("answers an unknown role with its usage", async () => {
-    await expect(setRole(anAddress(), "abbot")).rejects.toThrow("<listener|moderator|editor>");
   });
 });

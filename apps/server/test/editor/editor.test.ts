@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { insertItem, insertRow } from "./support/builders";
-import { startTestServer } from "./support/testServer";
+import { insertItem, insertRow } from "../support/builders";
+import { startTestServer } from "../support/testServer";
 
 const { url, database, guest, member } = await startTestServer();
 const editor = await member("editor");

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { HousekeepingJob } from "../src/editor/housekeeping.job";
-import { storeMedia } from "../src/media/mediaFiles";
-import { insertItem } from "./support/builders";
-import { aSitting } from "./support/records";
-import { startTestServer } from "./support/testServer";
+import { HousekeepingJob } from "../../src/editor/housekeeping.job";
+import { storeMedia } from "../../src/media/mediaFiles";
+import { insertItem } from "../support/builders";
+import { aSitting } from "../support/records";
+import { startTestServer } from "../support/testServer";
 
 const { url, app, settings, database, guest, member } = await startTestServer();
 const editor = await member("editor");
