@@ -46,7 +46,7 @@ export class Supervisor {
   }
 
   private async open(): Promise<Services> {
-    // They listen to the phone from when they are created, so a second try opens the same ones.
+    // Services subscribe to the phone when they are created, so a second try reuses them.
     if (!this.services) {
       this.services = createServices(this.device, this.http);
       this.services.connection.cameOnline.subscribe(() => void this.outbox.send());

@@ -35,7 +35,7 @@ export class TokenService {
     return this.repository.delete(hashOf(refreshToken));
   }
 
-  // Derived and not drawn, so that a repeated refresh gives the same token. Whichever reply
+  // Derived and not random, so that a repeated refresh gives the same token. Whichever reply
   // reaches the phone, and in whatever order, the token that it keeps is good.
   private successorOf(refreshToken: string): string {
     const hmac = createHmac("sha256", this.settings.tokenSecret);

@@ -1,6 +1,6 @@
 const NETWORK_CODE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENETUNREACH)$/;
 
-// Whatever their code: the Unix socket of a stopped server gives ENOENT, like any missing file.
+// Any code counts: the Unix socket of a stopped server gives ENOENT, like any missing file.
 const NETWORK_CALL = /^(connect|getaddrinfo)$/;
 
 // PostgreSQL's classes for connections, resources, and shutdowns or timeouts; then a transaction

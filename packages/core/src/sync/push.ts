@@ -57,7 +57,7 @@ const sentKeySchema = z.union([
   z.object({ itemId: z.string() }).transform(({ itemId }) => itemId),
 ]);
 
-/** Parts a push into the records to store and the ones to report. */
+/** Splits a push into the records to store and the ones to report. */
 export function readPush(request: PushRequest): { records: RecordLists; rejected: Rejection[] } {
   const records = emptyRecordLists();
   const rejected: Rejection[] = [];

@@ -44,7 +44,7 @@ export function contentItemQuery(
         if (!hasStatus(thrown, 404)) throw thrown;
         dropFromLists(queryClient, itemId);
         playback.checks.noteUnpublished(itemId);
-        // As an answer it replaces the saved reply, which an error would leave showing.
+        // Null replaces the saved reply. An error would leave that reply showing.
         return null;
       }
     },

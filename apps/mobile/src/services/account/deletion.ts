@@ -5,7 +5,7 @@ import type { Foundation } from "../foundation";
 import type { ProfileSync } from "../sync/profileSync";
 
 /**
- * Deletes an account, and erases it from this phone once it has left. The wish is written down
+ * Deletes an account, and erases it from this phone once it has left. The request is written down
  * before it is sent, so that the erasing still happens if the reply is lost or the app is killed.
  */
 export class Deletion {
@@ -29,7 +29,7 @@ export class Deletion {
 
   async request(): Promise<void> {
     const { api, owner } = this.foundation;
-    // This proves the sign-in good, so if it is refused from now on, the deletion is why.
+    // This shows that the sign-in works, so a later refusal means that the account was deleted.
     await this.profileSync.exchange();
     const accountId = owner.id.get();
     this.accountId.set(accountId);

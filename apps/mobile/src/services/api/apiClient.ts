@@ -18,7 +18,7 @@ export interface Credentials {
   renew(refused: string): Promise<string>;
 }
 
-/** One owner's stay in the app. The guest has no credentials. */
+/** Lasts from one change of owner to the next. The guest has no credentials. */
 interface Caller {
   credentials: Credentials | null;
 }

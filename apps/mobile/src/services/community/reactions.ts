@@ -7,7 +7,7 @@ import type { CommunityCache } from "./communityCache";
 import { communityKeys } from "./queryKeys";
 import { refusalMessage } from "./refusalMessage";
 
-/** Null is a wish for no reaction. */
+/** The reaction that the reader last asked for. Null asks for none. */
 type Wish = ReactionType | null;
 
 /**

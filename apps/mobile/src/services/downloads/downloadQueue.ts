@@ -52,7 +52,7 @@ export class DownloadQueue {
   }
 
   async add(items: ContentSummary[]): Promise<void> {
-    // Checked now as well as at its turn, so that nobody waits for Wi-Fi only to learn of it then.
+    // Space is checked now as well, so that nobody waits for Wi-Fi only to find the phone full.
     const freeBytes = await this.foundation.device.files.freeBytes();
     const nextTurn = (this.inTurn().at(-1)?.turn ?? 0) + 1;
     const rows = items

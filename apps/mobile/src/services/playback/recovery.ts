@@ -1,5 +1,5 @@
 const SHOW_FAILURE_AFTER_MS = 15_000;
-// Any later, and a talk that starts by itself would startle.
+// After a longer silence, a talk that starts again by itself would startle the listener.
 const GIVE_UP_AFTER_MS = 5 * 60_000;
 const RETRY_SPACING_MS = 2500;
 // A dead connection can hang with no error. A slow one needs this long to prove itself.

@@ -45,7 +45,7 @@ export class StorageWriter {
       this.underWay.delete(change);
     }
     const hasRefused = this.underWay.size === 0 && this.unsaved.size > 0;
-    // The person was told the first time.
+    // The first failure has been announced already.
     if (hasRefused) await this.save(Array.from(this.unsaved)).catch(() => undefined);
   }
 }

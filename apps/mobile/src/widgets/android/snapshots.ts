@@ -5,7 +5,7 @@ import { playerWidgetContent, quoteWidgetContent } from "../../services/daily/wi
 
 /** What a widget last showed, kept for when Android wakes the widget without the app. */
 class Snapshot<Content> {
-  /** Undefined until the app has spoken in this process. */
+  /** Undefined until the app has sent it something in this process. */
   private live?: Content;
 
   constructor(

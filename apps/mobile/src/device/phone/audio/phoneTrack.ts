@@ -8,7 +8,7 @@ import { playerOptions } from "./playerSetUp";
 import { SeekGuard } from "./seekGuard";
 
 const MISSES_BEFORE_SEEKING_AGAIN = 3;
-// One proves nothing: iOS also ticks as the sound stops.
+// A single tick proves nothing, because iOS also ticks as the sound stops.
 const TICKS_THAT_PROVE_SOUND = 2;
 // iOS can report the pause that a call causes just before it reports the call.
 const INTERRUPTION_LAG_MS = 2000;
@@ -81,7 +81,7 @@ export class PhoneTrack implements LoadedTrack {
   /** Resolves once the player is free. Android's reset clears it 300 ms late, whatever it holds. */
   giveWay(): Promise<unknown> {
     const wasOver = this.phase === "over";
-    // Over first, so that a listener which answers by stopping cannot reset the next track.
+    // Marked as over first, so that a listener which calls `stop` cannot reset the next track.
     this.phase = "over";
     if (!wasOver) this.listener({ type: "replaced" });
     return Promise.all([this.loading, this.stopping]);
