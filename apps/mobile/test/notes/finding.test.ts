@@ -58,9 +58,13 @@ describe("search", () => {
   });
 });
 
-test("notes close together share a mark, and one past the end stays on the bar", () => {
-  const notes = [0, 900, 905, 4000].map((positionSec) => aNote({ positionSec }));
-  expect(markPercents(notes, 3600)).toEqual([0, 25, 100]);
+test("notes close together share a mark", () => {
+  const notes = [0, 900, 905].map((positionSec) => aNote({ positionSec }));
+  expect(markPercents(notes, 3600)).toEqual([0, 25]);
+});
+
+test("the mark of a note past the end stays on the bar", () => {
+  expect(markPercents([aNote({ positionSec: 4000 })], 3600)).toEqual([100]);
 });
 
 test("shared text names the talk in the other language when it has no translation", () => {

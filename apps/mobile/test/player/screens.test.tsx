@@ -100,9 +100,13 @@ test("a widget's links pause and play the current talk", async () => {
   expect(phone.audio.isPlaying).toBe(true);
 });
 
-test("a guided meditation has no sleep timer or queue, and can be begun again", async () => {
-  const { player, talk } = await onThePlayer(200, { kind: "meditation" });
+test("a guided meditation has no sleep timer or queue", async () => {
+  await onThePlayer(200, { kind: "meditation" });
   expect(screen.queryByRole("button", { name: /Sleep timer|Up next/ })).toBeNull();
+});
+
+test("a guided meditation can be begun again", async () => {
+  const { player, talk } = await onThePlayer(200, { kind: "meditation" });
   await press("Play from the beginning");
   expect(player.positionOf(talk)).toBe(0);
 });

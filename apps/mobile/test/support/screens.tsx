@@ -24,6 +24,12 @@ export async function press(name: string | RegExp, role = "button"): Promise<voi
   await settle();
 }
 
+/** Draws the app and goes to a tab, whether or not its label says that it has news. */
+export async function openTab(phone: TestPhone, tab: string): Promise<void> {
+  await showApp(phone);
+  await press(new RegExp(`^${tab}(,|$)`), "tab");
+}
+
 export async function type(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();
