@@ -38,7 +38,7 @@ test("acceptance check 8: a new user's post is pending, and hidden from others u
 
   await newcomer.press("Back");
   await newcomer.press(/^Inbox/);
-  await expect(newcomer.text("Your post was approved")).toBeVisible();
+  await expect(newcomer.text("Your reflection was approved")).toBeVisible();
 });
 
 test("acceptance check 9: a post that three users report is hidden, and appears in the queue", async ({

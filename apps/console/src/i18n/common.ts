@@ -69,7 +69,7 @@ export const si: typeof en = {
     showMore: "තවත් පෙන්වන්න",
     loading: "පූරණය වෙමින්",
     inLanguage: "{{field}} ({{language}})",
-    discardTitle: "ඔබ ලියූ දේ අත්හරින්න ද?",
+    discardTitle: "ඔබ ලියූ දේ අත්හරින්නද?",
     discardText: "ඔබ කළ වෙනස්කම් තවම සුරැකී නැත.",
     discard: "වෙනස්කම් අත්හරින්න",
   },

@@ -111,7 +111,7 @@ export const si: typeof en = {
     checkFields: "රතු පැහැයෙන් දක්වා ඇති තැන් නිවැරදි කරන්න.",
     missing: "මෙය තවම ශ්‍රාවකයන්ට පෙන්විය නොහැක:",
     deleteDraft: "කෙටුම්පත මකන්න",
-    deleteTitle: "මෙම කෙටුම්පත මකන්න ද?",
+    deleteTitle: "මෙම කෙටුම්පත මකන්නද?",
     deleteText: "එහි පෙළ සහ පටිගත කිරීම මැකී යයි. එය නැවත ලබාගත නොහැක.",
   },
   gaps: {
@@ -146,7 +146,7 @@ export const si: typeof en = {
   body: {
     hint: "මෙහි ලියන්න, නැතහොත් Word (.docx), පෙළ (.txt) හෝ Markdown (.md) ගොනුවකින් ගන්න. ශීර්ෂ පොතක පරිච්ඡේද බවට පත් වේ.",
     import: "ගොනුවකින් ගන්න",
-    replaceTitle: "පෙළ මාරු කරන්න ද?",
+    replaceTitle: "පෙළ මාරු කරන්නද?",
     replaceText: "දැන් මෙම කොටුවේ ඇති දේ වෙනුවට ගොනුවේ පෙළ යෙදේ.",
     replace: "මාරු කරන්න",
     heading: "ශීර්ෂය",

@@ -95,7 +95,7 @@ export const si: typeof en = {
     series: "මාලාවකට එක් කරන්න",
     seriesOrder: "දේශනා කළ දිනය ද ඉන්පසු මාතෘකාව ද අනුව ඒවා මාලාවේ අගට එක් වේ.",
     apply: "තෝරාගත් {{count}}ට යොදන්න",
-    publishTitle: "තෝරාගත් {{count}} පළ කරන්න ද?",
+    publishTitle: "තෝරාගත් {{count}} පළ කරන්නද?",
     publishText: "ඒවා වහාම ශ්‍රාවකයන්ට පෙනේ. තවම සූදානම් නැති ඒවා එලෙසම පවතී.",
     done: "{{total}}න් {{done}}ක් සිදු කෙරිණි",
     skipped: "මේවා වෙනස් නොවීය:",

@@ -69,7 +69,7 @@ export const si: typeof en = {
     roleOf: "{{email}} ගේ භූමිකාව",
     noMatchTitle: "එම ලිපිනය ඇති කිසිවෙකු නැත",
     noMatchText: "එක් වරක් යෙදුමට පිවිසෙන ලෙස ඔවුන්ට දන්වා නැවත සොයන්න.",
-    changeTitle: "භූමිකාව “{{role}}” ලෙස වෙනස් කරන්න ද?",
+    changeTitle: "භූමිකාව “{{role}}” ලෙස වෙනස් කරන්නද?",
     change: "භූමිකාව වෙනස් කරන්න",
     selfWarning: "ඉන්පසු ඔබට මෙම පුවරුව භාවිත කළ නොහැක.",
   },

@@ -61,7 +61,7 @@ export const si: typeof en = {
     day: "දිනය",
     text: "දහම් පදය",
     source: "මූලාශ්‍රය",
-    deleteTitle: "මෙම දහම් පදය මකන්න ද?",
+    deleteTitle: "මෙම දහම් පදය මකන්නද?",
     deleteText: "එම දිනය නැවත හිස් වේ.",
   },
   quoteImport: {
@@ -72,7 +72,7 @@ export const si: typeof en = {
     row: "පේළිය",
     ready: "සූදානම්: {{count}}",
     leftOut: "අත්හැරෙන පේළි: {{count}}",
-    whichOrder: "ඇතැම් දින දෙආකාරයකට කියවිය හැක. මෙම පැතුරුම්පතේ මුලින් ලියා ඇත්තේ කුමක් ද?",
+    whichOrder: "ඇතැම් දින දෙආකාරයකට කියවිය හැක. මෙම පැතුරුම්පතේ මුලින් ලියා ඇත්තේ කුමක්ද?",
     dayFirst: "දිනය",
     monthFirst: "මාසය",
     save_one: "දහම් පද {{count}}ක් සුරකින්න",

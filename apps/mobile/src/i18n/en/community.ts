@@ -117,7 +117,7 @@ export const guidelines = {
   topic: "Keep to the Dhamma",
   topicHint: "Share your own practice. No advertising, politics or requests for money.",
   privacy: "Respect privacy",
-  privacyHint: "Anyone can read this. Leave out phone numbers and other people's affairs.",
+  privacyHint: "Anyone can read this. Leave out phone numbers and other people’s affairs.",
   care: "Look after one another",
   careHint: "Report what is harmful. Moderators may remove it and suspend its writer.",
   accept: "I agree",

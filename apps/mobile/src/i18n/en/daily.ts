@@ -31,7 +31,7 @@ export const reminder = {
   },
   failed: {
     reason: "The reminder could not be set.",
-    remedy: "Try again",
+    remedy: "Retry",
   },
 };
 

@@ -3,10 +3,10 @@ export const inbox = {
   kinds: {
     comment: "{{name}} commented",
     reply: "{{name}} replied to you",
-    approve: "Your post was approved",
-    hide: "Your post was hidden",
-    restore: "Your post was restored",
-    remove: "Your post was removed",
+    approve: "Your reflection was approved",
+    hide: "Your reflection was hidden",
+    restore: "Your reflection was restored",
+    remove: "Your reflection was removed",
   },
   withheld: {
     hidden: "It is hidden now. You can edit it.",
@@ -50,7 +50,7 @@ export const blocks = {
   unblocked: "You will see what {{name}} writes again.",
   empty: "You have not blocked anyone",
   emptyHint:
-    "To stop seeing what someone writes, choose Block in the menu of their post or comment.",
+    "To stop seeing what someone writes, choose Block in the menu of their reflection or comment.",
 };
 
 export const moderation = {
@@ -74,7 +74,7 @@ export const moderation = {
     history: "No decisions yet",
   },
   emptyHint: {
-    waiting: "Newcomers’ posts and anything reported will come here. Thank you for your care.",
+    waiting: "Newcomers’ reflections and anything reported will come here. Thank you for your care.",
     hidden: "Whatever is hidden stays here, where you can restore it.",
     removed: "Whatever is removed stays here, where you can restore it.",
     suspended: "To suspend a member, open the menu of something they wrote.",
@@ -103,7 +103,7 @@ export const moderation = {
   settledReports: "Earlier reports",
   asReported: "The text when it was reported",
   actions: { approve: "Approve", hide: "Hide", restore: "Restore", remove: "Remove" },
-  approveReported: { post: "Approve post", comment: "Approve comment" },
+  approveReported: { post: "Approve reflection", comment: "Approve comment" },
   keepHidden: "Keep hidden",
   actionHints: {
     approve: "Everyone will see it",

@@ -31,7 +31,7 @@ export const notes = {
 
   search: "Search your notes",
   noMatches: "No notes match",
-  noMatchesHint: "Try another word from the note, or the talk's title.",
+  noMatchesHint: "Try another word from the note, or the talk’s title.",
   showAll: "Show all notes",
   none: "No notes yet",
   noneOnTalk: "No notes on this talk yet",
@@ -40,6 +40,6 @@ export const notes = {
   guestTitle: "Keep what you learn",
   guestHint: "Sign in to write notes as you listen. Other members cannot see them.",
   offline: "These are the notes on this phone. You can still read and change them.",
-  talkUnpublished: "This talk has left the library, so it can't be played. Your notes stay here.",
+  talkUnpublished: "This talk has left the library, so it cannot be played. Your notes stay here.",
   talkNotDownloaded: "This talk is not on your phone. You can play it when you are back online.",
 };

@@ -59,7 +59,7 @@ export const listening = {
   empty: "Nothing left unfinished",
   emptyOffline: "No unfinished downloads",
   emptyHint: "A talk that you pause part of the way through will wait for you here.",
-  openLibrary: "Open the Library",
+  openLibrary: "Go to the Library",
   offline: "Only downloaded talks can be played just now.",
   markFinished: "Mark as finished",
   markedFinished: "Marked as finished",

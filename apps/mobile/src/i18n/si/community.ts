@@ -81,7 +81,7 @@ export const postEditor: typeof english.postEditor = {
   linkGone: "මෙම දේශනාව හෝ එම තැන දැන් ලබාගත නොහැක. කරුණාකර ඇමුණුම වෙනස් කරන්න, නැතහොත් ඉවත් කරන්න.",
   wholeTalk: "මුළු දේශනාව",
   fromMoment: "එක් තැනක සිට",
-  earlier: "තත්පර {{count}}ක් ආපස්සට",
+  earlier: "තත්පර {{count}}ක් පසුපසට",
   later: "තත්පර {{count}}ක් ඉදිරියට",
   lastHeard: "ඔබ අසමින් සිටි දේශනාව",
 };
