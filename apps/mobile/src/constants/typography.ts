@@ -3,12 +3,17 @@ import type { FontFamily } from "./fonts";
 
 const DISPLAY_SIZES = { display: 30, heading: 23, title: 20 };
 const SIZES = { ...DISPLAY_SIZES, figure: 20, body: 16, secondary: 14, caption: 12 };
+// Abhaya Libre's Sinhala is smaller than its Latin, and would be outweighed by the body text.
+const SINHALA_SIZES = { ...SIZES, heading: 25, title: 23 };
 const LINE_HEIGHT = 1.5;
 // Noto Serif draws larger than Abhaya Libre at the same size.
 const SERIF_SCALE = 0.85;
 
 // Latin Extended Additional holds Pali's ṃ, ṅ, ṭ and their kin, which Abhaya Libre lacks.
 const DOTTED_PALI = /[\u1E00-\u1EFF]/;
+
+/** A prompt in a one-line field cannot wrap, so it grows less than what is typed there. */
+export const MOST_PROMPT_GROWTH = 1.4;
 
 export type TextVariant = keyof typeof SIZES;
 
@@ -34,7 +39,7 @@ function familyFor(text: string, variant: TextVariant, strong: boolean): FontFam
 /** The face follows the text and not the interface language, since either holds both scripts. */
 export function typefaceFor(text: string, variant: TextVariant, strong = false): Typeface {
   const fontFamily = familyFor(text, variant, strong);
-  const size = SIZES[variant];
+  const size = (hasSinhalaLetters(text) ? SINHALA_SIZES : SIZES)[variant];
   return {
     fontFamily,
     fontSize: fontFamily === "NotoSerif_600SemiBold" ? size * SERIF_SCALE : size,

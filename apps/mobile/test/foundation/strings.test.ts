@@ -26,6 +26,10 @@ test("no Sinhala string was left in English", () => {
   expect(flatten(sinhala).filter(([, text]) => isEnglish(text))).toEqual([]);
 });
 
+test("a Sinhala question's last letter is joined to its word, so that it never wraps alone", () => {
+  expect(flatten(sinhala).filter(([, text]) => text.includes(" ද?"))).toEqual([]);
+});
+
 test("plurals work without Intl.PluralRules, which Hermes lacks", () => {
   const missing = jest.spyOn(Intl, "PluralRules").mockImplementation(() => {
     throw new TypeError("undefined is not a constructor");

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { type PressableProps, View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -24,13 +25,14 @@ export function ListRow({
   trailing = <Icon name="chevron-right" tone="idle" />,
   ...props
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       onPress={() => onPress()}
       className="min-h-button flex-row items-center gap-3.5 px-4 py-2.5"
       {...props}
     >
-      {icon && <Icon name={icon} tone={isDestructive ? "danger" : "accentText"} />}
+      {icon && !isTextLarge && <Icon name={icon} tone={isDestructive ? "danger" : "accentText"} />}
       <View className="flex-1">
         <Text tone={isDestructive ? "danger" : "ink"}>{label}</Text>
         {hint !== undefined && (

@@ -2,6 +2,7 @@ import { SEARCH_LIMITS } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { MOST_PROMPT_GROWTH } from "../../constants/typography";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
@@ -24,6 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         value={value}
         onChangeText={onChange}
         maxLength={SEARCH_LIMITS.max}
+        maxFontSizeMultiplier={value ? undefined : MOST_PROMPT_GROWTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -7,8 +7,8 @@ import {
 import { type ColorName, colors } from "../../constants/colors";
 import { isDisplayVariant, type TextVariant, typefaceFor } from "../../constants/typography";
 
-// Headings start large, so they grow less than body text when the system's text size is raised.
-const MOST_DISPLAY_GROWTH = 1.5;
+// When the system's text size is raised, headings stop here: a little above doubled body text.
+const LARGEST_HEADING = 40;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,6 +27,7 @@ export function Text({
   const text = Children.toArray(props.children)
     .filter((child) => typeof child === "string")
     .join("");
+  const typeface = typefaceFor(text, variant, strong);
   const isAlert = props.role === "alert";
 
   // On a phone the role alone makes no screen reader speak.
@@ -36,8 +37,10 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplayVariant(variant) ? MOST_DISPLAY_GROWTH : undefined}
-      style={[typefaceFor(text, variant, strong), { color: colors[tone] }, style]}
+      maxFontSizeMultiplier={
+        isDisplayVariant(variant) ? LARGEST_HEADING / typeface.fontSize : undefined
+      }
+      style={[typeface, { color: colors[tone] }, style]}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, type TextInput, useWindowDimensions, View } from "react-native";
 import { colors } from "../../constants/colors";
+import { MOST_PROMPT_GROWTH } from "../../constants/typography";
 import { useComposer } from "../../hooks/community/useComposer";
 import { useSuspendedUntil } from "../../hooks/community/useSuspendedUntil";
 import { IconButton } from "../common/IconButton";
@@ -27,7 +28,8 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
   const isSuspended = useSuspendedUntil() !== null;
   const body = draft?.body ?? "";
   const length = countCharacters(body);
-  const oneLineHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * PADDING;
+  const promptScale = Math.min(useWindowDimensions().fontScale, MOST_PROMPT_GROWTH);
+  const oneLineHeight = LINE_HEIGHT * promptScale + 2 * PADDING;
 
   return (
     <View className="gap-2 border-t border-control px-4 py-2.5">
@@ -43,6 +45,7 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
           multiline
           aria-label={t("comments.prompt")}
           placeholder={t(isSuspended ? "community.suspended" : "comments.prompt")}
+          maxFontSizeMultiplier={body ? undefined : MOST_PROMPT_GROWTH}
           value={body}
           readOnly={isSending || isSuspended}
           onChangeText={composer.write}

@@ -2,6 +2,7 @@ import { formatClock, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import type { TalkLink } from "../../services/community/postDraft";
 import { Text } from "../common/Text";
@@ -16,9 +17,10 @@ interface TalkLinkCardProps {
 export function TalkLinkCard({ link, children }: TalkLinkCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row items-center gap-2.5 rounded-control bg-faint p-2">
-      <Cover item={link.item} className="h-11 w-11 rounded-thumbnail" />
+      {!isTextLarge && <Cover item={link.item} className="h-11 w-11 rounded-thumbnail" />}
       <View className="flex-1">
         <Text variant="secondary" strong numberOfLines={2}>
           {inLanguage(link.item, "title", language)}

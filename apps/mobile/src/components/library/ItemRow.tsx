@@ -2,6 +2,7 @@ import { type ContentSummary, inLanguage, isAudioKind } from "@savana/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -43,13 +44,14 @@ function ItemDetails({ item, badge }: Pick<ItemRowProps, "item" | "badge">): Rea
 export function ItemRow({ item, onPress, details, badge, trailing }: ItemRowProps): ReactNode {
   const language = useLanguage();
   const openItem = useOpenItem();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row items-center gap-2 px-gutter py-2">
       <Touchable
         onPress={onPress ?? (() => openItem(item))}
         className="flex-1 flex-row items-center gap-3.5"
       >
-        <Cover item={item} className="h-20 w-20 rounded-thumbnail" />
+        {!isTextLarge && <Cover item={item} className="h-20 w-20 rounded-thumbnail" />}
         <View className="flex-1 gap-0.5">
           <Text strong numberOfLines={3}>
             {inLanguage(item, "title", language)}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
 import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useTalkProgress } from "../../hooks/player/useTalkProgress";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
@@ -18,9 +19,10 @@ export function ContinueCard({ item }: { item: ContentSummary }): ReactNode {
   const language = useLanguage();
   const openItem = useOpenItem();
   const { fraction, secondsLeft } = useTalkProgress(item);
+  const isTextLarge = useIsTextLarge();
   useTalkCheck(item.id);
   return (
-    <View className="w-[152px]">
+    <View className={isTextLarge ? "w-[250px]" : "w-[152px]"}>
       <Touchable onPress={() => openItem(item)}>
         <Cover item={item} className="h-28 rounded-control" />
         <ProgressBar fraction={fraction} className="my-1.5" />

@@ -31,7 +31,7 @@ export function IntervalChoices({ minutes, onChange }: IntervalChoicesProps): Re
       }
       isSelected={count === minutes}
       onPress={() => onChange(count)}
-      className={fitsOneRow ? "grow" : "w-2/5 grow"}
+      className={fitsOneRow ? "grow" : "min-w-[45%] grow"}
     />
   );
   return (

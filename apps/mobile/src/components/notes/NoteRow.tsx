@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { useDeleteNote } from "../../hooks/notes/useDeleteNote";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -26,6 +27,7 @@ interface NoteRowProps {
 export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
   const deleteNote = useDeleteNote();
+  const isTextLarge = useIsTextLarge();
   // These two name their note, because a list may hand this row another one.
   const [menuNote, setMenuNote] = useState<Note>();
   const [unfoldedId, setUnfoldedId] = useState<string>();
@@ -43,7 +45,7 @@ export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode
             aria-busy={isBusy}
             // Letting go of a swipe is not a tap.
             onPress={() => !isMoving && onPlay()}
-            className="min-h-target flex-1 flex-row items-start gap-3 pl-gutter pt-2.5"
+            className={`min-h-target flex-1 items-start gap-x-3 pl-gutter pt-2.5 ${isTextLarge ? "" : "flex-row"}`}
           >
             <View>
               <TimePill positionSec={note.positionSec} />
@@ -54,7 +56,10 @@ export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode
                 />
               )}
             </View>
-            <Text numberOfLines={isFolded ? FOLDED_LINES : undefined} className="flex-1 pt-0.5">
+            <Text
+              numberOfLines={isFolded ? FOLDED_LINES : undefined}
+              className="min-w-0 max-w-full shrink pt-0.5"
+            >
               {note.text}
             </Text>
           </Touchable>

@@ -6,6 +6,7 @@ import { CARD_SHADOW } from "../../constants/colors";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
 import { usePosition, useTalkStatus } from "../../hooks/player/usePlayer";
 import { useTalkProgress } from "../../hooks/player/useTalkProgress";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { isSounding } from "../../services/playback/player";
@@ -43,6 +44,7 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
   const { playback } = useServices();
   const { player } = playback;
   const openItem = useOpenItem();
+  const isTextLarge = useIsTextLarge();
   const title = inLanguage(item, "title", useLanguage());
   const status = useTalkStatus(item.id);
   const action = isSounding(status) ? "pause" : "play";
@@ -56,7 +58,7 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
           onPress={() => openItem(item)}
           className="flex-1 flex-row items-center gap-3 p-2.5"
         >
-          <Cover item={item} className="h-11 w-11 rounded-thumbnail" />
+          {!isTextLarge && <Cover item={item} className="h-11 w-11 rounded-thumbnail" />}
           <View className="flex-1">
             <Text variant="secondary" strong numberOfLines={1}>
               {title}

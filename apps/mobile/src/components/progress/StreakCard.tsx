@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useStreak } from "../../hooks/progress/useStreak";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useServices } from "../../hooks/useServices";
 import { Card } from "../common/Card";
 import { Scene } from "../common/Scene";
@@ -12,6 +13,7 @@ import { Text } from "../common/Text";
 export function StreakCard(): ReactNode {
   const { t } = useTranslation();
   const streak = useStreak();
+  const isTextLarge = useIsTextLarge();
   const { total, talksCompleted } = useStore(useServices().practice.progress.store);
   const figures = [
     { value: wholeMinutes(total.listeningSec), label: t("progress.minutesListened") },
@@ -22,7 +24,7 @@ export function StreakCard(): ReactNode {
   return (
     <Card className="gap-3 p-4">
       <View accessible className="flex-row items-center gap-3">
-        <Scene name="lamp" className="h-[60px] w-[60px] rounded-full" />
+        {!isTextLarge && <Scene name="lamp" className="h-[60px] w-[60px] rounded-full" />}
         <View className="flex-1">
           <Text variant="heading">{streak.title}</Text>
           <Text variant="secondary" tone="muted">

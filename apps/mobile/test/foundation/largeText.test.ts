@@ -1,0 +1,15 @@
+import { renderHook } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import { useIsTextLarge } from "../../src/hooks/useIsTextLarge";
+
+test.each([
+  [320, 1.15, false],
+  [390, 1.5, false],
+  [320, 1.5, true],
+  [390, 2, true],
+  [800, 2, false],
+])("%d wide with text at %d times, words need the whole row: %s", async (width, fontScale, is) => {
+  Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
+  const { result } = await renderHook(useIsTextLarge);
+  expect(result.current).toBe(is);
+});
