@@ -58,7 +58,7 @@ export const en = {
 export const si: typeof en = {
   common: {
     save: "සුරකින්න",
-    saved: "සුරැකිණි",
+    saved: "සුරැකුණා",
     cancel: "අවලංගු කරන්න",
     close: "වසන්න",
     delete: "මකන්න",
@@ -69,9 +69,9 @@ export const si: typeof en = {
     showMore: "තවත් පෙන්වන්න",
     loading: "පූරණය වෙමින්",
     inLanguage: "{{field}} ({{language}})",
-    discardTitle: "ඔබ ලියූ දේ අත්හරින්නද?",
+    discardTitle: "ඔබ ලියූ දේ ඉවත දමන්නද?",
     discardText: "ඔබ කළ වෙනස්කම් තවම සුරැකී නැත.",
-    discard: "වෙනස්කම් අත්හරින්න",
+    discard: "වෙනස්කම් ඉවත දමන්න",
   },
   languages: { si: "සිංහල", en: "ඉංග්‍රීසි" },
   frame: {

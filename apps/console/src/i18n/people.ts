@@ -63,7 +63,7 @@ export const si: typeof en = {
   members: {
     about: "යෙදුමට පිවිස ඇති අයෙකු සොයා, ඔවුන්ට කළ හැකි දේ තෝරන්න.",
     search: "වි-තැපැල් ලිපිනයෙන් සොයන්න",
-    staff: "සංස්කාරකවරු සහ අධීක්ෂකවරු",
+    staff: "සංස්කාරකවරු සහ පරිපාලකවරු",
     found: "හමු වූ සාමාජිකයෝ",
     you: "ඔබ",
     roleOf: "{{email}} ගේ භූමිකාව",
@@ -73,7 +73,7 @@ export const si: typeof en = {
     change: "භූමිකාව වෙනස් කරන්න",
     selfWarning: "ඉන්පසු ඔබට මෙම පුවරුව භාවිත කළ නොහැක.",
   },
-  roles: { listener: "ශ්‍රාවක", moderator: "අධීක්ෂක", editor: "සංස්කාරක" },
+  roles: { listener: "ශ්‍රාවක", moderator: "පරිපාලක", editor: "සංස්කාරක" },
   roleDuties: {
     listener: "ශ්‍රවණය කරයි, කියවයි, සාකච්ඡාවලට එක් වෙයි.",
     moderator: "ඊට අමතරව, යෙදුම තුළ පළ කිරීම් සහ වාර්තා සමාලෝචනය කරයි.",

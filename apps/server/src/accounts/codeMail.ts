@@ -33,7 +33,7 @@ const WORDING: Record<Language, Record<CodePurpose, Wording>> = {
 };
 
 const VALIDITY: Record<Language, string> = {
-  si: `මෙය මිනිත්තු ${CODE_LIFETIME_MINUTES}ක් ඇතුළත එක් වරක් භාවිත කළ හැක. කරුණාකර එය කිසිවෙකුට නොදෙන්න.`,
+  si: `මෙය විනාඩි ${CODE_LIFETIME_MINUTES}ක් ඇතුළත එක් වරක් භාවිත කළ හැක. කරුණාකර එය කිසිවෙකුට නොදෙන්න.`,
   en: `It works once, within ${CODE_LIFETIME_MINUTES} minutes. Please do not give it to anyone.`,
 };
 

@@ -37,7 +37,7 @@ export function describeProblem({ code, fields, retryAfterSec }: ErrorBody): Phr
   if (retryAfterSec !== undefined) {
     const minutes = Math.ceil(retryAfterSec / 60);
     return {
-      si: `වාර ගණන වැඩියි. කරුණාකර මිනිත්තු ${minutes}කින් නැවත උත්සාහ කරන්න.`,
+      si: `වාර ගණන වැඩියි. කරුණාකර විනාඩි ${minutes}කින් නැවත උත්සාහ කරන්න.`,
       en: `There have been too many tries. Please try again in ${minutes} min.`,
     };
   }
