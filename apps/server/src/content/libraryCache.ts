@@ -23,6 +23,12 @@ interface KeptReply {
 
 const MOST_BYTES = 16 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 600;
+
+// A dropped reply's memory comes back only at a full garbage collection. So a nearly full cache
+// takes few new replies: those in demand soon get in, and a crawler's do not swell the process.
+const NEARLY_FULL_BYTES = 0.9 * MOST_BYTES;
+const SHARE_TAKEN_WHEN_FULL = 0.2;
+
 const KEPT_HEADERS = ["cache-control", "content-type", "content-encoding", "etag", "vary"];
 
 /** For a route that is open to anyone, and whose reply depends only on its address and the library. */
@@ -36,6 +42,7 @@ export function CachedWithLibrary(): MethodDecorator {
  */
 @Injectable()
 export class LibraryCache {
+  private version?: string;
   private readonly replies = new LRUCache<string, KeptReply>({
     maxSize: MOST_BYTES,
     sizeCalculation: ({ body }, key) => body.length + key.length + ENTRY_OVERHEAD_BYTES,
@@ -70,7 +77,10 @@ export class LibraryCache {
 
   private async find(request: FastifyRequest): Promise<KeptReply | undefined> {
     const library = await this.findVersion("library");
-    const key = [library?.version, request.url, request.headers["accept-encoding"]].join("\n");
+    if (library?.version !== this.version) this.replies.clear();
+    this.version = library?.version;
+    // The version is in the key too, for a reply that is still being made when the library changes.
+    const key = [this.version, request.url, request.headers["accept-encoding"]].join("\n");
     const kept = this.replies.get(key);
     if (!kept) request.missedCacheKey = key;
     return kept;
@@ -78,6 +88,9 @@ export class LibraryCache {
 
   private keep(key: string, reply: FastifyReply, payload: unknown): void {
     if (!key || reply.statusCode !== 200 || !Buffer.isBuffer(payload)) return;
+    const isFull = this.replies.calculatedSize > NEARLY_FULL_BYTES;
+    if (isFull && Math.random() > SHARE_TAKEN_WHEN_FULL) return;
+
     const names = KEPT_HEADERS.filter((name) => reply.hasHeader(name));
     const headers = Object.fromEntries(names.map((name) => [name, reply.getHeader(name)]));
     // A copy, because a small Buffer is a view that would keep a much larger one alive.
