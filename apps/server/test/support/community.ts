@@ -3,7 +3,7 @@ import type { Comment, InboxEntry, ModerationAction, Post, Target, Thread } from
 import type { Client, Reply } from "./client";
 
 type Fields = Record<string, unknown>;
-type Item = Post | Comment;
+export type Item = Post | Comment;
 
 export function newPost(fields: Fields = {}): Fields {
   return { id: randomUUID(), body: "A reflection on the breath.", ...fields };

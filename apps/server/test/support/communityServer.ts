@@ -3,7 +3,7 @@ import { beforeEach } from "vitest";
 import { decide, writePost } from "./community";
 import { type Member, startTestServer, type TestServer } from "./testServer";
 
-interface CommunityServer extends TestServer {
+export interface CommunityServer extends TestServer {
   moderator: Member;
   members(count: number): Promise<Member[]>;
   /** Writes a post and has it approved. */

@@ -1,0 +1,98 @@
+import { beforeEach, describe, expect, test } from "vitest";
+import { REPORT_LIMIT } from "../../src/community/limits";
+import { decide, everyItem, report, writeComment } from "../support/community";
+import { startModerationServer } from "../support/moderationServer";
+
+const {
+  database,
+  guest,
+  member,
+  moderator,
+  publish,
+  reporters,
+  queue,
+  history,
+  actionsOn,
+  statusOf,
+  reportByThree,
+} = await startModerationServer();
+
+let author, post;
+beforeEach(async () => {
+  author = await member();
+  post = await publish(author);
+});
+
+describe("reports", () => {
+  test("acceptance check 9: three different users' reports hide a post and put it in the queue", async () => {
+    for (const reporter of reporters) {
+      expect(await everyItem(guest, "/posts")).toHaveLength(1);
+      await report(reporter, post);
+    }
+    expect(await everyItem(guest, "/posts")).toEqual([]);
+    expect(await queue()).toMatchObject([
+      { targetId: post.id, status: "hidden", openReportCount: 3 },
+    ]);
+  });
+
+  test("sent by three people at once hide an item once", async () => {
+    const comment = await writeComment(author, post);
+    await reportByThree(comment);
+    expect([await statusOf(comment), await actionsOn(comment)]).toEqual(["hidden", ["auto_hide"]]);
+  });
+
+  test("by one person of three wordings hide nothing", async () => {
+    const comment = await writeComment(author, post);
+    for (const body of ["One", "Two", "Three"]) {
+      await author.patch(`/comments/${comment.id}`, { body });
+      await report(reporters[0], comment);
+    }
+    expect(await queue()).toMatchObject([{ status: "visible", openReportCount: 3 }]);
+  });
+
+  test("by the same three after an approval change nothing, while a fourth person's opens", async () => {
+    await reportByThree(post);
+    await decide(moderator, "approve", post);
+    await reportByThree(post);
+    expect([await statusOf(post), await queue()]).toEqual(["visible", []]);
+
+    await report(await member(), post);
+    expect(await queue()).toMatchObject([{ status: "visible", openReportCount: 1 }]);
+  });
+
+  test("of one's own words are refused", async () => {
+    expect((await report(author, post)).body.code).toBe("own_content");
+  });
+
+  test("past the hourly limit are refused", async () => {
+    const reporter = await member();
+    await Promise.all(Array.from({ length: REPORT_LIMIT.uses }, () => report(reporter, post)));
+    expect((await report(reporter, post)).status).toBe(429);
+  });
+
+  test("never tell anyone who made them", async () => {
+    await reportByThree(post);
+    const seen = JSON.stringify([
+      await queue(),
+      await history(),
+      await everyItem(author, "/inbox"),
+    ]);
+    for (const secret of ["@", ...reporters.map(({ id }) => id)])
+      expect(seen).not.toContain(secret);
+  });
+
+  test("stay in the queue when the reporter's account is deleted", async () => {
+    const reporter = await member();
+    await report(reporter, post);
+    await database.run("DELETE FROM users WHERE id = $1", [reporter.id]);
+    expect(await queue()).toMatchObject([{ openReportCount: 1 }]);
+  });
+
+  test("on a post and its comments close when the author deletes it", async () => {
+    await report(reporters[0], await writeComment(moderator, post));
+    await report(reporters[0], post);
+    await author.delete(`/posts/${post.id}`);
+    expect(await queue()).toEqual([]);
+    expect(await database.rows("SELECT id FROM reports WHERE status = 'open'")).toEqual([]);
+  });
+});
