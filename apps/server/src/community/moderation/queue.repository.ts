@@ -66,7 +66,7 @@ export class QueueRepository {
     );
   }
 
-  /** The items that have this moment, in its order. */
+  /** The items whose `moment` column is set, sorted by it. */
   private async page(
     moment: string,
     direction: "ASC" | "DESC",
