@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { press, settle, showApp, type } from "../support/screens";
 import { noteTaker } from "./support";
 

@@ -6,8 +6,8 @@ import { useServices } from "../../hooks/useServices";
 import type { NoteGroup } from "../../services/notes/noteGroups";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { PagedList } from "../common/PagedList";
+import { NoteGroupHeading } from "./NoteGroupHeading";
 import { NoteRow } from "./NoteRow";
-import { TalkHeading } from "./TalkHeading";
 import { UnfinishedNote } from "./UnfinishedNote";
 
 interface NoteListProps {
@@ -46,7 +46,7 @@ export function NoteList({ groups, empty }: NoteListProps): ReactNode {
       keyExtractor={(row) => (isHeading(row) ? row.newest.itemId : row.id)}
       renderItem={({ item: row }) =>
         isHeading(row) ? (
-          <TalkHeading group={row} />
+          <NoteGroupHeading group={row} />
         ) : (
           <NoteRow note={row} isBusy={row.id === waitingNoteId} onPlay={() => play(row)} />
         )

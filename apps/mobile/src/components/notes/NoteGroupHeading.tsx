@@ -12,7 +12,7 @@ import { Text } from "../common/Text";
 import { Cover } from "../library/Cover";
 
 /** Names the talk that the notes below it belong to. */
-export function TalkHeading({ group }: { group: NoteGroup }): ReactNode {
+export function NoteGroupHeading({ group }: { group: NoteGroup }): ReactNode {
   const { t } = useTranslation();
   const { device, downloads } = useServices();
   const language = useLanguage();
