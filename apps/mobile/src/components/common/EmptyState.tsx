@@ -1,9 +1,12 @@
 import { type SceneName } from "@savana/core";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button, type ButtonProps } from "./Button";
 import { Scene } from "./Scene";
 import { Text } from "./Text";
+
+// On a shorter screen the picture shrinks, to leave the words in sight.
+const LEAST_TALL_HEIGHT = 700;
 
 interface EmptyStateProps {
   scene: SceneName;
@@ -14,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ scene, title, message, action }: EmptyStateProps): ReactNode {
+  const isTall = useWindowDimensions().height >= LEAST_TALL_HEIGHT;
   return (
-    <View className="items-center gap-2 px-8 py-10">
-      <Scene name={scene} className="mb-3 h-36 w-36 rounded-full" />
+    <View className={`items-center gap-2 px-8 ${isTall ? "py-10" : "py-5"}`}>
+      <Scene name={scene} className={`rounded-full ${isTall ? "mb-3 h-36 w-36" : "h-24 w-24"}`} />
       <Text variant="heading" className="text-center">
         {title}
       </Text>

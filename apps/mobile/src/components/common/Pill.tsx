@@ -42,7 +42,7 @@ export function Pill({
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-target min-w-target max-w-full justify-center ${className}`}
+      className={`min-h-target min-w-target max-w-full justify-center py-1 ${className}`}
     >
       <View
         className={`min-h-[38px] flex-row items-center justify-center rounded-full py-1 ${spacing} ${isSelected ? "bg-selected" : restingFill}`}

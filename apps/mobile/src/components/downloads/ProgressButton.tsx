@@ -24,7 +24,7 @@ export function ProgressButton({ face, offer }: ProgressButtonProps): ReactNode 
     failed: { icon: "refresh", label: t("downloads.retry") },
   };
   return (
-    <View className="grow">
+    <View className="shrink grow">
       <Button
         variant="neutral"
         size="small"

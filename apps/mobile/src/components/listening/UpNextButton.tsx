@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useUpNext } from "../../hooks/listening/useUpNext";
-import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Badge } from "../common/Badge";
 import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
@@ -13,13 +12,12 @@ export function UpNextButton({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const count = useUpNext().length;
   const [isOpen, setIsOpen] = useState(false);
-  const isTextLarge = useIsTextLarge();
   return (
     <>
       <Touchable
         aria-label={count > 0 ? `${t("upNext.title")}: ${count}` : t("upNext.title")}
         onPress={() => setIsOpen(true)}
-        className={`min-h-target w-14 items-center justify-center rounded-control bg-control ${isTextLarge ? "grow" : ""}`}
+        className="min-h-target w-14 items-center justify-center rounded-control bg-control"
       >
         <Icon name="playlist-play" size={26} />
         {count > 0 && (

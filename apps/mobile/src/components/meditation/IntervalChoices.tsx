@@ -2,11 +2,12 @@ import { BELL_INTERVALS, type SittingPlan } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 
-/** On a narrower screen the four pills make two even rows. */
+/** On a narrower screen the four pills make two even rows, or four with large text. */
 const WIDTH_FOR_ONE_ROW = { en: 350, si: 410 };
 
 type Interval = SittingPlan["intervalMinutes"];
@@ -20,6 +21,7 @@ export function IntervalChoices({ minutes, onChange }: IntervalChoicesProps): Re
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const fitsOneRow = width / fontScale >= WIDTH_FOR_ONE_ROW[useLanguage()];
+  const wrappedWidth = useIsTextLarge() ? "w-full" : "w-2/5 grow";
   const pillFor = (count: Interval): ReactNode => (
     <Pill
       key={count}
@@ -31,7 +33,7 @@ export function IntervalChoices({ minutes, onChange }: IntervalChoicesProps): Re
       }
       isSelected={count === minutes}
       onPress={() => onChange(count)}
-      className={fitsOneRow ? "grow" : "min-w-[45%] grow"}
+      className={fitsOneRow ? "grow" : wrappedWidth}
     />
   );
   return (

@@ -53,8 +53,11 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
             <Transport item={item} />
             <View className="flex-row flex-wrap gap-2">
               <AddNoteButton item={item} />
-              <DownloadButton item={item} />
-              {item.kind !== "meditation" && <UpNextButton item={item} />}
+              {/* These two wrap together, so that the small one is never alone on a line. */}
+              <View className="max-w-full grow flex-row gap-2">
+                <DownloadButton item={item} />
+                {item.kind !== "meditation" && <UpNextButton item={item} />}
+              </View>
             </View>
           </View>
         </View>

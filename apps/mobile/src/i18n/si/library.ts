@@ -2,7 +2,7 @@ import type * as english from "../en/library";
 
 export const library: typeof english.library = {
   title: "පුස්තකාලය",
-  search: "මාතෘකාව හෝ නම සොයන්න",
+  search: "මාතෘකාව හෝ නම",
   kinds: {
     talk: "දේශනා",
     short_talk: "කෙටි දේශනා",
