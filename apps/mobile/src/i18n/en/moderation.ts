@@ -74,7 +74,8 @@ export const moderation = {
     history: "No decisions yet",
   },
   emptyHint: {
-    waiting: "Newcomers’ reflections and anything reported will come here. Thank you for your care.",
+    waiting:
+      "Newcomers’ reflections and anything reported will come here. Thank you for your care.",
     hidden: "Whatever is hidden stays here, where you can restore it.",
     removed: "Whatever is removed stays here, where you can restore it.",
     suspended: "To suspend a member, open the menu of something they wrote.",
