@@ -1,7 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import type { EditorItem, EditorQuery, EditorSummary } from "@savana/core";
 import { JOIN_SPEAKER, SUMMARY_COLUMNS } from "../../content/contentSql";
-import { refreshSearchKeys } from "../../content/searchIndex";
+import { refreshSearchKeys, waitForTurnToChange } from "../../content/searchIndex";
 import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
 import type { StoredItem } from "./storedItem";
@@ -84,7 +84,8 @@ export class ItemsRepository {
   }
 
   /** Holds off other editors until the transaction ends. Listeners' writes are not held. */
-  lock(sql: Sql, id: string): Promise<StoredItem | undefined> {
+  async lock(sql: Sql, id: string): Promise<StoredItem | undefined> {
+    await waitForTurnToChange(sql, "item");
     return sql.firstRow(
       `SELECT ${select(FIELDS)} FROM content_items item WHERE id = $1 FOR NO KEY UPDATE`,
       [id],
@@ -93,6 +94,7 @@ export class ItemsRepository {
 
   /** False if the id is taken. */
   async insert(sql: Sql, item: StoredItem): Promise<boolean> {
+    await waitForTurnToChange(sql, "item");
     const inserted = await sql.run(
       `INSERT INTO content_items (${COLUMNS}) VALUES (${PLACEHOLDERS}) ON CONFLICT DO NOTHING`,
       FIELDS.map((field) => item[field]),

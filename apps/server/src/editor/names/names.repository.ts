@@ -6,7 +6,7 @@ import type {
   SeriesChange,
   SeriesFields,
 } from "@savana/core";
-import { refreshSearchKeys } from "../../content/searchIndex";
+import { refreshSearchKeys, waitForTurnToChange } from "../../content/searchIndex";
 import { Database } from "../../database/database";
 import { requireUnchanged } from "../versions";
 
@@ -32,6 +32,7 @@ export class NamesRepository {
 
   saveLabel({ type, name, nameSi, nameEn, version }: LabelChange): Promise<void> {
     return this.database.transaction(async (sql) => {
+      await waitForTurnToChange(sql, "label");
       const replaced = await sql.oneRow<{ version: number }>(
         `INSERT INTO labels (type, name, name_si, name_en) VALUES ($1, $2, $3, $4)
          ON CONFLICT (type, name) DO UPDATE SET name_si = $3, name_en = $4, version = labels.version + 1
