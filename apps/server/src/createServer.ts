@@ -23,6 +23,8 @@ export async function createServer(settings: Settings, log: Log): Promise<NestFa
     skipMiddie: true,
     routerOptions: { querystringParser: parseQueryString },
   });
+  // Many clients name a content type on every request, and Fastify would then require a body.
+  adapter.getInstance().addHttpMethod("DELETE", { hasBody: false, overrideExisting: true });
   const server = await NestFactory.create<NestFastifyApplication>(
     AppModule.with(settings, log),
     adapter,

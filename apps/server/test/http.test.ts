@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { insertItem } from "./support/builders";
 import { startTestServer } from "./support/testServer";
 
-const { url, database, guest } = await startTestServer();
+const { url, database, guest, member } = await startTestServer();
 
 test("is healthy while the database answers", async () => {
   expect((await guest.get("/health")).status).toBe(200);
@@ -10,6 +10,12 @@ test("is healthy while the database answers", async () => {
 
 test("answers an unknown address in the one error shape", async () => {
   expect(await guest.get("/nowhere")).toMatchObject({ status: 404, body: { code: "not_found" } });
+});
+
+test("takes a DELETE that names a content type and has no body", async () => {
+  const { accessToken } = await member();
+  const headers = { authorization: `Bearer ${accessToken}`, "content-type": "application/json" };
+  expect((await fetch(`${url}/account`, { method: "DELETE", headers })).status).toBe(204);
 });
 
 test("answers an unchanged list with 304", async () => {
