@@ -24,7 +24,7 @@ export function PlayableRow({ item, number, onMenu }: PlayableRowProps): ReactNo
         <>
           <PlayItemButton item={item} />
           <IconButton
-            icon="dots-vertical"
+            icon="dots-horizontal"
             tone="muted"
             label={`${t("common.more")}: ${title}`}
             onPress={() => onMenu(item)}

@@ -1,6 +1,7 @@
 import { type ContentSummary, inLanguage, isAudioKind } from "@savana/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -20,6 +21,7 @@ interface TalkRowProps {
 /** Slimmer than the Library's row, to leave room for two buttons. */
 export function TalkRow({ item, number, onPress, children }: TalkRowProps): ReactNode {
   const language = useLanguage();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row items-center pl-gutter pr-2">
       <Touchable
@@ -27,7 +29,7 @@ export function TalkRow({ item, number, onPress, children }: TalkRowProps): Reac
         className="flex-1 flex-row items-center gap-3 py-2.5 pr-2"
       >
         {number === undefined ? (
-          <Cover item={item} className="h-14 w-14 rounded-thumbnail" />
+          !isTextLarge && <Cover item={item} className="h-14 w-14 rounded-thumbnail" />
         ) : (
           <Text strong tone="accentText" className="min-w-5 text-center">
             {String(number)}

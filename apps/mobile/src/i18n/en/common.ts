@@ -7,7 +7,6 @@ export const common = {
   save: "Save",
   edit: "Edit",
   delete: "Delete",
-  remove: "Remove",
   share: "Share",
   more: "More options",
   retry: "Retry",

@@ -9,7 +9,6 @@ export const common: typeof english.common = {
   save: "සුරකින්න",
   edit: "සංස්කරණය",
   delete: "මකන්න",
-  remove: "ඉවත් කරන්න",
   share: "බෙදාගන්න",
   more: "තවත් විකල්ප",
   retry: "නැවත උත්සාහ කරන්න",
