@@ -18,16 +18,12 @@ declare module "fastify" {
 
 interface KeptReply {
   headers: OutgoingHttpHeaders;
-  body: Uint8Array;
+  /** A character for each byte. Dropped Buffers would pile up unseen by the garbage collector. */
+  body: string;
 }
 
-const MOST_BYTES = 16 * 1024 * 1024;
+const MOST_BYTES = 8 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 600;
-
-// A dropped reply's memory comes back only at a full garbage collection. So a nearly full cache
-// takes few new replies: those in demand soon get in, and a crawler's do not swell the process.
-const NEARLY_FULL_BYTES = 0.9 * MOST_BYTES;
-const SHARE_TAKEN_WHEN_FULL = 0.2;
 
 const KEPT_HEADERS = ["cache-control", "content-type", "content-encoding", "etag", "vary"];
 
@@ -61,7 +57,7 @@ export class LibraryCache {
       if (!route.config?.isCachedWithLibrary || route.method !== "GET") return;
       route.preHandler = (request, reply, done) => {
         this.find(request).then((kept) => {
-          if (kept) void reply.headers(kept.headers).send(kept.body);
+          if (kept) void reply.headers(kept.headers).send(Buffer.from(kept.body, "latin1"));
           else done();
         }, done);
       };
@@ -88,12 +84,8 @@ export class LibraryCache {
 
   private keep(key: string, reply: FastifyReply, payload: unknown): void {
     if (!key || reply.statusCode !== 200 || !Buffer.isBuffer(payload)) return;
-    const isFull = this.replies.calculatedSize > NEARLY_FULL_BYTES;
-    if (isFull && Math.random() > SHARE_TAKEN_WHEN_FULL) return;
-
     const names = KEPT_HEADERS.filter((name) => reply.hasHeader(name));
     const headers = Object.fromEntries(names.map((name) => [name, reply.getHeader(name)]));
-    // A copy, because a small Buffer is a view that would keep a much larger one alive.
-    this.replies.set(key, { headers, body: new Uint8Array(payload) });
+    this.replies.set(key, { headers, body: payload.toString("latin1") });
   }
 }
