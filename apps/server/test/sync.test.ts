@@ -1,12 +1,11 @@
-import { afterEach, expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { insertItem } from "./support/builders";
+import { countStatements } from "./support/countStatements";
 import { aLog, aNote, aPosition, at } from "./support/records";
 import { startTestServer } from "./support/testServer";
 
 const { database, member } = await startTestServer();
 const talk = await insertItem(database);
-
-afterEach(() => vi.restoreAllMocks());
 
 test("a phone that pulls while others push misses nothing", async () => {
   const account = await member();
@@ -75,8 +74,6 @@ test("a deleted note keeps no text in the database", async () => {
 
 test("a position takes one statement after the access check", async () => {
   const account = await member();
-  const statements = vi.spyOn(database.pool, "query");
-  await account.post("/sync/push", { playbackStates: [aPosition(talk.id)] });
-  const ours = statements.mock.calls.filter(([{ values }]) => values.includes(account.id));
-  expect(ours).toHaveLength(2);
+  const push = () => account.post("/sync/push", { playbackStates: [aPosition(talk.id)] });
+  expect(await countStatements(push)).toBe(2);
 });

@@ -1,6 +1,7 @@
 import { postPageSchema } from "@savana/core";
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, test } from "vitest";
 import { insertItem } from "../support/builders";
+import { countStatements } from "../support/countStatements";
 import {
   decide,
   editPost,
@@ -38,10 +39,10 @@ describe("the feed", () => {
 
   test("takes one query after the access check, however many posts a page holds", async () => {
     await writePosts(await member("editor"), 20);
-    const query = vi.spyOn(database.pool, "query");
-    const { body } = await moderator.get("/posts");
-    expect([body.items.length, query.mock.calls.length]).toEqual([20, 2]);
-    query.mockRestore();
+    const statements = await countStatements(async () => {
+      expect((await moderator.get("/posts")).body.items).toHaveLength(20);
+    });
+    expect(statements).toBe(2);
   });
 
   test("of my posts holds my pending and hidden ones, and no removed one", async () => {
