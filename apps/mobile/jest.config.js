@@ -14,7 +14,12 @@ module.exports = {
   preset: "jest-expo",
   resolver: "react-native-worklets/jest/resolver",
   setupFilesAfterEnv: ["./test/support/setUp.ts"],
-  moduleNameMapper: { "\\.(svg|css)$": "<rootDir>/test/support/Drawing.ts" },
+  moduleNameMapper: {
+    "\\.(svg|css)$": "<rootDir>/test/support/Drawing.ts",
+    // Metro reads this source. In the prebuilt file that Jest would pick, Babel finds no worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${NEEDS_TRANSFORM.join("|")})`,
     "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
