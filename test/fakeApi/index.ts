@@ -1,16 +1,19 @@
 // The API in memory, for tests that have no server. test/contract/ holds it to the real one.
-// To add an area, write a function that returns a `FakeArea` and list it in `createFakeApi`.
+// New routes are not added here: a test gives the reply that it needs with `reply`.
 import { aboutArea } from "./about";
 import { accountsArea } from "./accounts";
 import { communityArea } from "./community";
 import { contentArea } from "./content";
 import { quotesArea } from "./quotes";
-import { answer, type FakeReply, type FakeRequest } from "./routing";
+import { answer, type Call, type FakeReply, type FakeRequest, route } from "./routing";
 import { createState } from "./state";
 import { syncArea } from "./sync";
 
 export type { FakeMember } from "./accounts";
-export type { FakeReply, FakeRequest } from "./routing";
+export { type FakeReply, type FakeRequest, refuse } from "./routing";
+
+/** A body, nothing for a 204, or a function that returns either or calls `refuse`. */
+type GivenReply = ((call: Call) => unknown) | object | undefined;
 
 export type FakeApi = ReturnType<typeof aboutArea>["helpers"] &
   ReturnType<typeof accountsArea>["helpers"] &
@@ -18,6 +21,8 @@ export type FakeApi = ReturnType<typeof aboutArea>["helpers"] &
   ReturnType<typeof contentArea>["helpers"] &
   ReturnType<typeof quotesArea>["helpers"] & {
     handle(request: FakeRequest): Promise<FakeReply>;
+    /** Answers a route, such as "GET /posts/:id", from now on. The reply given last is used. */
+    reply(address: string, given?: GivenReply, status?: number): void;
   };
 
 /** `clock` is the server's own, for tests in which a phone's clock is wrong. */
@@ -38,5 +43,9 @@ export function createFakeApi(clock = (): number => Date.now()): FakeApi {
     ...content.helpers,
     ...quotes.helpers,
     handle: async (request) => answer(request, routes, state),
+    reply(address, given, status) {
+      const handler = (call: Call): unknown => (typeof given === "function" ? given(call) : given);
+      routes.unshift(route(address, "guest", handler, status));
+    },
   };
 }

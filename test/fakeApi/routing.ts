@@ -26,7 +26,7 @@ export interface FakeReply {
 /** The server's access rules, with the caller that each gives a handler. */
 type Callers = Record<Role, Profile> & { anyone: undefined; guest: Profile | undefined };
 
-interface Call<Caller> {
+export interface Call<Caller = Profile | undefined> {
   /** What stood in the path where the route has `:id`. */
   id: string;
   query: Record<string, string>;
@@ -37,7 +37,7 @@ interface Call<Caller> {
 export interface Route {
   pattern: RegExp;
   access: keyof Callers;
-  handler(call: Call<Profile | undefined>): unknown;
+  handler(call: Call): unknown;
   status: number;
 }
 
@@ -54,7 +54,7 @@ export function route<Rule extends keyof Callers>(
   handler: (call: Call<Callers[Rule]>) => unknown,
   status = 200,
 ): Route {
-  const pattern = new RegExp(`^${address.replace(/:\w+/, "([^/]+)")}$`);
+  const pattern = new RegExp(`^${address.replace(/:\w+/g, "([^/]+)")}$`);
   return { pattern, access, handler, status };
 }
 
