@@ -46,12 +46,17 @@ function buildItem(fields: Partial<ContentItem>, state: FakeState): ContentItem 
     speakerEn: speaker,
     topics,
     topicLabels: topics.map((name) => ({ name, nameSi: name, nameEn: name })),
+    spokenLanguage: null,
     durationSec: isAudioKind(kind) ? 3600 : null,
+    readingMinutes: null,
     mediaKey: hasMedia ? `${id}.${isAudioKind(kind) ? "mp3" : "json"}` : null,
     mediaBytes: hasMedia ? 1000 : null,
     coverKey: null,
     seriesId: null,
     seriesPosition: null,
+    seriesTitleSi: null,
+    seriesTitleEn: null,
+    seriesCoverKey: null,
     givenOn: null,
     publishedAt: state.now(),
     ...fields,
@@ -132,8 +137,8 @@ export function contentArea(state: FakeState): FakeArea<ContentHelpers> {
         state.items.set(id, { ...item, status: "unpublished" });
       },
       addSeries(fields = {}) {
-        const untranslated = { titleSi: null, descriptionSi: null, descriptionEn: null };
-        const heading = { id: state.newId(), titleEn: "A series", ...untranslated, ...fields };
+        const blanks = { titleSi: null, descriptionSi: null, descriptionEn: null, coverKey: null };
+        const heading = { id: state.newId(), titleEn: "A series", ...blanks, ...fields };
         headings.set(heading.id, heading);
         return heading;
       },

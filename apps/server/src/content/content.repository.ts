@@ -12,7 +12,7 @@ import { Database } from "../database/database";
 import { anyOfIds, lookUpTogether } from "../database/lookUpTogether";
 import { SqlValues } from "../database/sql";
 import { fixedRowLimit } from "../http/paging";
-import { ITEM_WITH_SPEAKER, JOIN_SPEAKER, SUMMARY_COLUMNS } from "./contentSql";
+import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "./contentSql";
 
 const TOPIC_COLUMNS = `
   topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
@@ -28,7 +28,7 @@ const PUBLISHED_ITEMS = `
        FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, place) ${JOIN_TOPIC_LABEL}
        ORDER BY place
      ) labelled) AS "topicLabels"
-  FROM ${ITEM_WITH_SPEAKER} WHERE id = ${anyOfIds("uuid")} AND status = 'published'`;
+  FROM ${SUMMARY_TABLES} WHERE id = ${anyOfIds("uuid")} AND status = 'published'`;
 
 type SearchPlace = [rank: number, id: string];
 type Match = ContentSummary & { rank: number };
@@ -56,7 +56,7 @@ export class ContentRepository {
     }
     const fixedLimit = query.topic ? undefined : fixedRowLimit(query.limit);
     return this.database.rows(
-      `SELECT ${SUMMARY_COLUMNS} FROM ${ITEM_WITH_SPEAKER}
+      `SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
        WHERE ${conditions.join(" AND ")}
        ORDER BY listed_at DESC, id DESC LIMIT ${fixedLimit ?? values.add(query.limit + 1)}`,
       values.list,
@@ -100,7 +100,7 @@ export class ContentRepository {
        FROM (
          SELECT id FROM content_items WHERE ${conditions.join(" AND ")}
          ORDER BY search_title_length, id LIMIT ${values.add(query.limit + 1)}
-       ) found JOIN content_items item USING (id) ${JOIN_SPEAKER}
+       ) found JOIN (${SUMMARY_TABLES}) USING (id)
        ORDER BY search_title_length, id`,
       values.list,
     );
@@ -126,7 +126,7 @@ export class ContentRepository {
   seriesHeading(id: string): Promise<Omit<Series, "items">> {
     return this.database.oneRow(
       `SELECT id, title_si AS "titleSi", title_en AS "titleEn",
-         description_si AS "descriptionSi", description_en AS "descriptionEn"
+         description_si AS "descriptionSi", description_en AS "descriptionEn", cover_key AS "coverKey"
        FROM series WHERE id = $1`,
       [id],
     );
@@ -134,7 +134,7 @@ export class ContentRepository {
 
   seriesItems(seriesId: string): Promise<ContentSummary[]> {
     return this.database.rows(
-      `SELECT ${SUMMARY_COLUMNS} FROM ${ITEM_WITH_SPEAKER}
+      `SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
        WHERE series_id = $1 AND status = 'published' ORDER BY series_position, listed_at, id`,
       [seriesId],
     );

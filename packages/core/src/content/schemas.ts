@@ -14,13 +14,21 @@ export function isAudioKind(kind: ContentKind): boolean {
 export const contentStatusSchema = z.enum(["draft", "published", "unpublished"]);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
+/** ISO 639-1 codes: Sinhala, English and Pali. */
+export const SPOKEN_LANGUAGES = ["si", "en", "pi"] as const;
+export const spokenLanguageSchema = z.enum(SPOKEN_LANGUAGES);
+export type SpokenLanguage = z.infer<typeof spokenLanguageSchema>;
+
 const translation = z.string().nullable();
 
 /** A topic or speaker as it is stored (`name`), with the form that each language shows. */
 export const labelSchema = z.object({ name: z.string(), nameSi: z.string(), nameEn: z.string() });
 export type Label = z.infer<typeof labelSchema>;
 
-/** What a list row needs. It leaves the long texts out to save the listener's data. */
+/**
+ * What a list row needs. It leaves the long texts out to save the listener's data. A field with a
+ * default may be missing from an item that an older release saved on the phone.
+ */
 export const contentSummarySchema = z.object({
   id: idSchema,
   kind: contentKindSchema,
@@ -30,12 +38,18 @@ export const contentSummarySchema = z.object({
   speakerSi: z.string(),
   speakerEn: z.string(),
   topics: z.array(z.string()),
+  spokenLanguage: spokenLanguageSchema.nullable().default(null),
   durationSec: z.int().nullable(),
+  /** For a book or an article. */
+  readingMinutes: z.int().nullable().default(null),
   mediaKey: z.string().nullable(),
   mediaBytes: z.int().nullable(),
   coverKey: z.string().nullable(),
   seriesId: idSchema.nullable(),
   seriesPosition: z.int().nullable(),
+  seriesTitleSi: translation.default(null),
+  seriesTitleEn: translation.default(null),
+  seriesCoverKey: z.string().nullable().default(null),
   givenOn: daySchema.nullable(),
   publishedAt: instantSchema,
 });
@@ -62,6 +76,7 @@ export const seriesSchema = z.object({
   titleEn: translation,
   descriptionSi: translation,
   descriptionEn: translation,
+  coverKey: z.string().nullable().default(null),
   items: z.array(contentSummarySchema),
 });
 export type Series = z.infer<typeof seriesSchema>;

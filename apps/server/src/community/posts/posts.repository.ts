@@ -10,7 +10,7 @@ import {
   type PostsQuery,
 } from "@savana/core";
 import type { Caller } from "../../access/access";
-import { ITEM_WITH_SPEAKER, SUMMARY_COLUMNS } from "../../content/contentSql";
+import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "../../content/contentSql";
 import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
 import { fixedRowLimit, toPage } from "../../http/paging";
@@ -22,7 +22,7 @@ const POST_COLUMNS = `
   post.id, ${authorOf("post.author_id")} AS author, post.title, post.body, post.status,
   post.linked_item_id AS "linkedItemId", post.linked_position_sec AS "linkedPositionSec",
   (SELECT to_json(summary) FROM (
-     SELECT ${SUMMARY_COLUMNS} FROM ${ITEM_WITH_SPEAKER}
+     SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
      WHERE item.id = post.linked_item_id AND item.status = 'published'
    ) summary) AS "linkedItem",
   post.created_at AS "createdAt", post.edited_at AS "editedAt", post.published_at AS "publishedAt",

@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import type { EditorItem, EditorQuery, EditorSummary } from "@savana/core";
-import { JOIN_SPEAKER, SUMMARY_COLUMNS } from "../../content/contentSql";
+import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "../../content/contentSql";
 import { refreshSearchKeys, waitForTurnToChange } from "../../content/searchIndex";
 import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
@@ -68,7 +68,7 @@ export class ItemsRepository {
       conditions.push(`(created_at, id) < (${values.add(after[0])}, ${values.add(after[1])})`);
     }
     return this.database.rows(
-      `SELECT ${EDITOR_COLUMNS} FROM content_items item ${JOIN_SPEAKER}
+      `SELECT ${EDITOR_COLUMNS} FROM ${SUMMARY_TABLES}
        WHERE ${conditions.join(" AND ") || "true"}
        ORDER BY created_at DESC, id DESC LIMIT ${values.add(query.limit + 1)}`,
       values.list,
@@ -78,7 +78,7 @@ export class ItemsRepository {
   item(id: string): Promise<WithoutLinks<EditorItem> | undefined> {
     return this.database.firstRow(
       `SELECT ${EDITOR_COLUMNS}, ${select(["descriptionSi", "descriptionEn", "bodySi", "bodyEn"])}
-       FROM content_items item ${JOIN_SPEAKER} WHERE id = $1`,
+       FROM ${SUMMARY_TABLES} WHERE id = $1`,
       [id],
     );
   }
