@@ -33,11 +33,11 @@ class AccountRecords {
   }
 
   merge<Kind extends RecordKind>(kind: Kind, incoming: SyncRecords[Kind]): void {
-    const held = this.find(kind, recordKey(incoming));
+    const held = this.find(kind, recordKey(kind, incoming));
     const sent = { ...held, ...incoming };
     if (JSON.stringify(sent) === JSON.stringify(held)) return;
     const merged = cutFutureStamps(mergeRecords(kind, held, incoming), this.state.now());
-    this.write(kind, recordKey(merged), merged);
+    this.write(kind, recordKey(kind, merged), merged);
   }
 
   awardMilestones(): void {
@@ -89,7 +89,7 @@ export function syncArea(state: FakeState): FakeArea {
     const others = [...accounts.values()].filter((other) => other !== account);
     for (const kind of RECORD_KINDS) {
       for (const record of records[kind]) {
-        const id = recordKey(record);
+        const id = recordKey(kind, record);
         if (record.itemId !== null && !state.items.has(record.itemId)) {
           rejected.push({ kind, id, code: "unknown_item" });
         } else if ("id" in record && others.some((other) => other.find(kind, id))) {

@@ -1,4 +1,4 @@
-import { RECORD_KINDS, RECORD_SCHEMAS } from "@savana/core";
+import { RECORD_KINDS, RECORD_TYPES } from "@savana/core";
 import { loggedSec, playingAt, savedSec } from "../support/listening";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
@@ -60,7 +60,7 @@ test.each(RECORD_KINDS)("%s stored in format 1 open with every field", async (ki
   await phone.restart();
   const [record] = phone.services.records[kind].marked("queued");
   expect(record).toEqual(RECORDS[kind]);
-  expect(Object.keys(record).sort()).toEqual(Object.keys(RECORD_SCHEMAS[kind].shape).sort());
+  expect(Object.keys(record).sort()).toEqual(Object.keys(RECORD_TYPES[kind].schema.shape).sort());
 });
 
 test("the app starts and plays before its history is read, and then has all of it", async () => {

@@ -21,7 +21,7 @@ import { PushRepository } from "./push.repository";
 function oneVersionEach(kind: RecordKind, records: SyncRecord[]): SyncRecord[] {
   const merged = new Map<string, SyncRecord>();
   for (const record of records) {
-    const key = recordKey(record);
+    const key = recordKey(kind, record);
     merged.set(key, mergeRecords(kind, merged.get(key), record));
   }
   return [...merged.values()];

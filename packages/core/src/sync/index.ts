@@ -1,4 +1,4 @@
-export * from "./merge";
 export * from "./pull";
 export * from "./push";
 export * from "./records";
+export * from "./recordTypes";

@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { type EarnedMilestone, earnedMilestoneSchema } from "../practice/milestones";
-import { emptyRecordLists, RECORD_SCHEMAS, type RecordKind, type SyncRecord } from "./records";
+import {
+  emptyRecordLists,
+  type RecordKind,
+  recordListsSchema,
+  type SyncRecord,
+} from "./recordTypes";
 
 export const PULL_PAGE_SIZE = 500;
 
@@ -11,12 +16,7 @@ export const pullQuerySchema = z.object({
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
-export const pullReplySchema = z.object({
-  notes: z.array(RECORD_SCHEMAS.notes),
-  listeningLogs: z.array(RECORD_SCHEMAS.listeningLogs),
-  meditationSessions: z.array(RECORD_SCHEMAS.meditationSessions),
-  playbackStates: z.array(RECORD_SCHEMAS.playbackStates),
-  readingPositions: z.array(RECORD_SCHEMAS.readingPositions),
+export const pullReplySchema = recordListsSchema.extend({
   milestones: z.array(earnedMilestoneSchema),
   since: z.string(),
   hasMore: z.boolean(),

@@ -1,16 +1,15 @@
 import { z } from "zod";
 import { errorBodySchema } from "../api/errors";
 import { toFieldProblems } from "../api/fieldProblems";
-import { daySchema } from "../api/values";
 import {
+  byKind,
   emptyRecordLists,
-  meditationSessionSchema,
-  noteSchema,
   RECORD_KINDS,
-  RECORD_SCHEMAS,
+  RECORD_TYPES,
   type RecordKind,
   type RecordLists,
-} from "./records";
+  type SyncRecord,
+} from "./recordTypes";
 
 /** A push of this many records in all fits the 1 MiB limit, even when each is a full-length note. */
 export const PUSH_BATCH_SIZE = 80;
@@ -20,13 +19,7 @@ export const MOST_RECORDS_IN_A_LIST = 2000;
 // Records are checked one at a time by `readPush`, so that a bad one never blocks the rest.
 const pushedListSchema = z.array(z.unknown()).max(MOST_RECORDS_IN_A_LIST, "too_long").optional();
 
-export const pushRequestSchema = z.object({
-  notes: pushedListSchema,
-  listeningLogs: pushedListSchema,
-  meditationSessions: pushedListSchema,
-  playbackStates: pushedListSchema,
-  readingPositions: pushedListSchema,
-});
+export const pushRequestSchema = z.object(byKind(() => pushedListSchema));
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 const rejectionSchema = z.object({
@@ -42,16 +35,6 @@ export type Rejection = z.infer<typeof rejectionSchema>;
 export const pushReplySchema = z.object({ rejected: z.array(rejectionSchema) });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
-const PUSHED_SCHEMAS: typeof RECORD_SCHEMAS = {
-  ...RECORD_SCHEMAS,
-  notes: noteSchema.transform((note) => (note.deletedAt ? { ...note, text: "" } : note)),
-  // The date as written is the sender's local day. Parsing `endedAt` first would move it to UTC.
-  meditationSessions: z
-    .looseObject({ endedAt: z.string(), day: daySchema.nullish() })
-    .transform((sent): unknown => ({ ...sent, day: sent.day ?? sent.endedAt.split("T")[0] }))
-    .pipe(meditationSessionSchema),
-};
-
 const sentKeySchema = z.union([
   z.object({ id: z.string() }).transform(({ id }) => id),
   z.object({ itemId: z.string() }).transform(({ itemId }) => itemId),
@@ -63,7 +46,8 @@ export function readPush(request: PushRequest): { records: RecordLists; rejected
   const rejected: Rejection[] = [];
 
   function read<Kind extends RecordKind>(kind: Kind, sent: unknown): void {
-    const result = PUSHED_SCHEMAS[kind].safeParse(sent);
+    const { schema, pushedSchema = schema } = RECORD_TYPES[kind];
+    const result = pushedSchema.safeParse(sent);
     if (result.success) {
       records[kind].push(result.data);
     } else {
@@ -75,4 +59,14 @@ export function readPush(request: PushRequest): { records: RecordLists; rejected
 
   for (const kind of RECORD_KINDS) request[kind]?.forEach((sent) => read(kind, sent));
   return { records, rejected };
+}
+
+const STAMPS = ["createdAt", "updatedAt", "deletedAt", "endedAt"];
+
+/** Without this, one write from a phone whose clock runs ahead would beat every later one. */
+export function cutFutureStamps<Version extends SyncRecord>(record: Version, now: string): Version {
+  const cuts = Object.entries(record)
+    .filter(([field, value]) => STAMPS.includes(field) && typeof value === "string" && value > now)
+    .map(([field]) => [field, now] as const);
+  return { ...record, ...Object.fromEntries(cuts) };
 }

@@ -3,7 +3,7 @@ import { daySchema, idSchema, instantSchema, secondsSchema } from "../api/values
 import { contentKindSchema } from "../content/schemas";
 import { textSchema } from "../text/text";
 
-const playbackStateSchema = z.object({
+export const playbackStateSchema = z.object({
   itemId: idSchema,
   positionSec: secondsSchema,
   completed: z.boolean(),
@@ -14,7 +14,7 @@ const playbackStateSchema = z.object({
 export type PlaybackState = z.infer<typeof playbackStateSchema>;
 
 /** One growing row for an installation, an item and a local day. */
-const listeningLogSchema = z.object({
+export const listeningLogSchema = z.object({
   id: idSchema,
   itemId: idSchema,
   seconds: secondsSchema,
@@ -62,38 +62,12 @@ export const readingPositionSchema = z.object({
 });
 export type ReadingPosition = z.infer<typeof readingPositionSchema>;
 
-/** Each kind of record, under the name of its list in a push or a pull. */
-export interface SyncRecords {
-  notes: Note;
-  listeningLogs: ListeningLog;
-  meditationSessions: MeditationSession;
-  playbackStates: PlaybackState;
-  readingPositions: ReadingPosition;
-}
-export type RecordKind = keyof SyncRecords;
-export type SyncRecord = SyncRecords[RecordKind];
-export type RecordLists = { [Kind in RecordKind]: SyncRecords[Kind][] };
+export const pushedNoteSchema = noteSchema.transform((note) =>
+  note.deletedAt ? { ...note, text: "" } : note,
+);
 
-export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<SyncRecords[Kind]> } = {
-  notes: noteSchema,
-  listeningLogs: listeningLogSchema,
-  meditationSessions: meditationSessionSchema,
-  playbackStates: playbackStateSchema,
-  readingPositions: readingPositionSchema,
-};
-export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
-
-/** What identifies a record among an account's records of its kind. */
-export function recordKey(record: SyncRecord): string {
-  return "id" in record ? record.id : record.itemId;
-}
-
-export function emptyRecordLists(): RecordLists {
-  return {
-    notes: [],
-    listeningLogs: [],
-    meditationSessions: [],
-    playbackStates: [],
-    readingPositions: [],
-  };
-}
+// The date as written is the sender's local day. Parsing `endedAt` first would move it to UTC.
+export const pushedSessionSchema = z
+  .looseObject({ endedAt: z.string(), day: daySchema.nullish() })
+  .transform((sent): unknown => ({ ...sent, day: sent.day ?? sent.endedAt.split("T")[0] }))
+  .pipe(meditationSessionSchema);
