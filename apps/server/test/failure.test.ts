@@ -2,6 +2,8 @@ import { readdir } from "node:fs/promises";
 import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { Database } from "../src/database/database";
+import { isOutage } from "../src/database/outage";
+import { createPool } from "../src/database/pool";
 import { MIGRATIONS_DIRECTORY } from "../src/paths";
 import { Jobs } from "../src/platform/jobs";
 import { createClient } from "./support/client";
@@ -80,6 +82,12 @@ test("a transaction that cannot roll back still reports its first error", async 
   });
   await expect(failing).rejects.toThrow("The first error");
   expect((await guest.get("/health")).status).toBe(200);
+});
+
+test("a query that gets no answer fails as an outage", async () => {
+  const pool = createPool(settings.databaseUrl, { query_timeout: 50 });
+  onTestFinished(() => pool.end());
+  await expect(pool.query("SELECT pg_sleep(600)")).rejects.toSatisfy(isOutage);
 });
 
 describe("while the database is away", () => {

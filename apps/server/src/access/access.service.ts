@@ -1,21 +1,12 @@
 import { Injectable } from "@nestjs/common";
 import { roleIncludes } from "@savana/core";
 import { Database } from "../database/database";
-import { anyOfIds, lookUpTogether } from "../database/lookUpTogether";
 import { forbidden, unauthorized } from "../http/refusal";
 import type { AccessRule, Caller } from "./access";
 import { AccessTokens } from "./accessTokens";
 
 @Injectable()
 export class AccessService {
-  private readonly findCaller = lookUpTogether((ids) =>
-    this.database.rows<Caller>(
-      `SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
-       FROM users WHERE id = ${anyOfIds("uuid")}`,
-      [ids],
-    ),
-  );
-
   constructor(
     private readonly tokens: AccessTokens,
     private readonly database: Database,
@@ -33,6 +24,11 @@ export class AccessService {
 
   private async identify(authorization: string): Promise<Caller | undefined> {
     const userId = this.tokens.read(authorization.replace(/^Bearer /i, ""));
-    return userId ? this.findCaller(userId) : undefined;
+    if (!userId) return undefined;
+    return this.database.firstRow(
+      `SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
+       FROM users WHERE id = $1`,
+      [userId],
+    );
   }
 }

@@ -13,13 +13,12 @@ export function pageByMoment(
   order: [moment: string, id: string, direction: "ASC" | "DESC"],
   { cursor, limit }: PageQuery,
   values: SqlValues,
-  rowLimit = values.add(limit + 1),
 ): string {
   const [moment, id, direction] = order;
   const after = readCursor(cursor, momentPlaceSchema)?.map((value) => values.add(value));
   const beyond = direction === "ASC" ? ">" : "<";
   return `${after ? `AND (${moment}, ${id}) ${beyond} (${after.join(", ")})` : ""}
-    ORDER BY ${moment} ${direction}, ${id} ${direction} LIMIT ${rowLimit}`;
+    ORDER BY ${moment} ${direction}, ${id} ${direction} LIMIT ${values.add(limit + 1)}`;
 }
 
 /** The cursor of a list that is ordered by a serial number. */

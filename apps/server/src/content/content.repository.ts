@@ -9,16 +9,14 @@ import {
   type Series,
 } from "@savana/core";
 import { Database } from "../database/database";
-import { anyOfIds, lookUpTogether } from "../database/lookUpTogether";
 import { SqlValues } from "../database/sql";
-import { fixedRowLimit } from "../http/paging";
 import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "./contentSql";
 
 const TOPIC_COLUMNS = `
   topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
 const JOIN_TOPIC_LABEL = `LEFT JOIN labels label ON label.type = 'topic' AND label.name = topic`;
 
-const PUBLISHED_ITEMS = `
+const PUBLISHED_ITEM = `
   SELECT ${SUMMARY_COLUMNS}, status,
     description_si AS "descriptionSi", description_en AS "descriptionEn",
     CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
@@ -28,7 +26,7 @@ const PUBLISHED_ITEMS = `
        FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, place) ${JOIN_TOPIC_LABEL}
        ORDER BY place
      ) labelled) AS "topicLabels"
-  FROM ${SUMMARY_TABLES} WHERE id = ${anyOfIds("uuid")} AND status = 'published'`;
+  FROM ${SUMMARY_TABLES} WHERE id = $1 AND status = 'published'`;
 
 type SearchPlace = [rank: number, id: string];
 type Match = ContentSummary & { rank: number };
@@ -42,10 +40,6 @@ function filterConditions({ kind, topic }: ContentQuery, values: SqlValues): str
 
 @Injectable()
 export class ContentRepository {
-  private readonly findItem = lookUpTogether((ids) =>
-    this.database.rows<ContentItem>(PUBLISHED_ITEMS, [ids]),
-  );
-
   constructor(private readonly database: Database) {}
 
   list(query: ContentQuery, after?: [listedAt: string, id: string]): Promise<ContentSummary[]> {
@@ -54,11 +48,10 @@ export class ContentRepository {
     if (after) {
       conditions.push(`(listed_at, id) < (${values.add(after[0])}, ${values.add(after[1])})`);
     }
-    const fixedLimit = query.topic ? undefined : fixedRowLimit(query.limit);
     return this.database.rows(
       `SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
        WHERE ${conditions.join(" AND ")}
-       ORDER BY listed_at DESC, id DESC LIMIT ${fixedLimit ?? values.add(query.limit + 1)}`,
+       ORDER BY listed_at DESC, id DESC LIMIT ${values.add(query.limit + 1)}`,
       values.list,
     );
   }
@@ -95,7 +88,7 @@ export class ContentRepository {
       const place = `${values.add(after[0] - penalty)}, ${values.add(after[1])}`;
       conditions.push(`(search_title_length, id) > (${place})`);
     }
-    return this.database.rowsPlannedAfresh(
+    return this.database.rows(
       `SELECT ${SUMMARY_COLUMNS}, search_title_length + ${penalty} AS rank
        FROM (
          SELECT id FROM content_items WHERE ${conditions.join(" AND ")}
@@ -107,7 +100,7 @@ export class ContentRepository {
   }
 
   item(id: string): Promise<ContentItem | undefined> {
-    return this.findItem(id.toLowerCase());
+    return this.database.firstRow(PUBLISHED_ITEM, [id]);
   }
 
   /** The topics in use, most used first. */

@@ -2,19 +2,14 @@ import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
 import type { Pool, PoolClient, PoolConfig } from "pg";
 import { Log } from "../platform/log";
 import { Settings } from "../platform/settings";
-import { closeWhenSilent } from "./closeWhenSilent";
 import { isOutage } from "./outage";
 import { createPool } from "./pool";
-import { queryPool } from "./queryPool";
 import { Sql } from "./sql";
 
-// Both are shorter than the app's 15 s. The first is kept by PostgreSQL, and the second by us, for
-// a database that has stopped answering.
-const STATEMENT_MS = 10_000;
-const SILENCE_MS = 11_000;
-
 const TIMEOUTS: PoolConfig = {
-  statement_timeout: STATEMENT_MS,
+  // Both are under the app's 15 s. The second covers a database that has stopped answering.
+  statement_timeout: 10_000,
+  query_timeout: 11_000,
   // Frees the rows that were locked by an instance which froze or lost its network.
   idle_in_transaction_session_timeout: 60_000,
 };
@@ -33,11 +28,10 @@ export class Database extends Sql implements OnApplicationShutdown {
 
   constructor(settings: Settings, log: Log) {
     const pool = createPool(settings.databaseUrl, TIMEOUTS);
-    super({ query: (query) => queryPool(pool, query) });
+    super(pool);
     this.pool = pool;
-    closeWhenSilent(pool, SILENCE_MS);
 
-    // An unheard error event would end the process. The pool replaces a lost connection by itself.
+    // An unhandled error event would end the process. The pool replaces a lost connection by itself.
     pool.on("connect", (client) => {
       client.on("error", (error) => log.error("A database connection was lost", error));
     });

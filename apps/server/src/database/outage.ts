@@ -9,7 +9,7 @@ const POSTGRES_CODE = /^(08...|53...|57...|25P03|40P01)$/;
 
 // pg gives these errors no code.
 const DRIVER_MESSAGE =
-  /^(Connection terminated|timeout exceeded|timeout expired)|not queryable|end on the pool/;
+  /^(Connection terminated|timeout exceeded|timeout expired|Query read timeout)|not queryable|end on the pool/;
 
 /** Whether an error means that the database cannot do the work for now, so a later try may succeed. */
 export function isOutage(error: unknown): boolean {

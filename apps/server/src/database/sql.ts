@@ -1,30 +1,10 @@
-import type { QueryConfig, QueryResult } from "pg";
+import type { Pool, PoolClient } from "pg";
 
-interface Connection {
-  query(query: QueryConfig): Promise<QueryResult>;
-}
-
-const statementNames = new Map<string, string>();
-
-function statementName(text: string): string {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
-}
-
-/**
- * Runs SQL on the pool or inside a transaction. Each distinct text is prepared once per connection,
- * so values always go in `values` and never into the text.
- */
+/** Runs SQL on the pool or inside a transaction. Values go in `values`, never into the text. */
 export class Sql {
-  constructor(private readonly connection: Connection) {}
+  constructor(private readonly connection: Pool | PoolClient) {}
 
   async rows<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
-    return (await this.query(text, values)).rows as Row[];
-  }
-
-  /** For a query whose best plan depends so much on its values that none should be reused. */
-  async rowsPlannedAfresh<Row>(text: string, values: unknown[]): Promise<Row[]> {
     return (await this.connection.query({ text, values })).rows as Row[];
   }
 
@@ -41,11 +21,7 @@ export class Sql {
 
   /** Returns how many rows were changed. */
   async run(text: string, values: unknown[] = []): Promise<number> {
-    return (await this.query(text, values)).rowCount ?? 0;
-  }
-
-  private query(text: string, values: unknown[]): Promise<QueryResult> {
-    return this.connection.query({ name: statementName(text), text, values });
+    return (await this.connection.query({ text, values })).rowCount ?? 0;
   }
 }
 

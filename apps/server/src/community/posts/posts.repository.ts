@@ -13,7 +13,7 @@ import type { Caller } from "../../access/access";
 import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "../../content/contentSql";
 import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
-import { fixedRowLimit, toPage } from "../../http/paging";
+import { toPage } from "../../http/paging";
 import { authorOf, countOfBlocked, isNotBlocked, isReadable } from "../communitySql";
 import { pageByMoment } from "../paging";
 import { REACTION_STATE_COLUMNS } from "../reactions/reactions.repository";
@@ -52,12 +52,11 @@ export class PostsRepository {
     const { mine, linkedItemId, limit } = query;
     // A member's own list goes by when they wrote each post, as some were never published.
     const moment = mine ? "post.created_at" : "post.published_at";
-    const rowLimit = mine || linkedItemId ? undefined : fixedRowLimit(limit);
     const rows = await this.database.rows<Post>(
       `SELECT ${POST_COLUMNS} FROM posts post
        WHERE ${mine ? `post.author_id = $1 AND ${isReadable("post", reader)}` : IS_IN_FEED}
          ${linkedItemId ? `AND post.linked_item_id = ${values.add(linkedItemId)}` : ""}
-       ${pageByMoment([moment, "post.id", "DESC"], query, values, rowLimit)}`,
+       ${pageByMoment([moment, "post.id", "DESC"], query, values)}`,
       values.list,
     );
     const posts = rows.map(toPost);
