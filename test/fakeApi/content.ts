@@ -51,6 +51,7 @@ function buildItem(fields: Partial<ContentItem>, state: FakeState): ContentItem 
     readingMinutes: null,
     mediaKey: hasMedia ? `${id}.${isAudioKind(kind) ? "mp3" : "json"}` : null,
     mediaBytes: hasMedia ? 1000 : null,
+    smallMediaKey: null,
     coverKey: null,
     seriesId: null,
     seriesPosition: null,

@@ -7,6 +7,7 @@ export * from "./api/values";
 export * from "./community";
 export * from "./content/scenes";
 export * from "./content/schemas";
+export * from "./content/smallCopies";
 export * from "./editor";
 export * from "./playback";
 export * from "./practice";

@@ -7,11 +7,28 @@ import * as library from "./library";
 import * as people from "./people";
 import * as problems from "./problems";
 import * as quotes from "./quotes";
+import * as recordings from "./recordings";
 
 const STORAGE_KEY = "savana-console-language";
 
-const en = { ...common.en, ...item.en, ...library.en, ...people.en, ...problems.en, ...quotes.en };
-const si = { ...common.si, ...item.si, ...library.si, ...people.si, ...problems.si, ...quotes.si };
+const en = {
+  ...common.en,
+  ...item.en,
+  ...library.en,
+  ...people.en,
+  ...problems.en,
+  ...quotes.en,
+  ...recordings.en,
+};
+const si = {
+  ...common.si,
+  ...item.si,
+  ...library.si,
+  ...people.si,
+  ...problems.si,
+  ...quotes.si,
+  ...recordings.si,
+};
 
 export const TRANSLATIONS = { en, si };
 

@@ -6,6 +6,7 @@ export const SUMMARY_COLUMNS = `
   to_json(item.topics) AS topics, item.spoken_language AS "spokenLanguage",
   item.duration_sec AS "durationSec", item.reading_minutes AS "readingMinutes",
   item.media_key AS "mediaKey", item.media_bytes AS "mediaBytes", item.cover_key AS "coverKey",
+  item.small_media_key AS "smallMediaKey",
   item.series_id AS "seriesId", item.series_position AS "seriesPosition",
   series_title_si AS "seriesTitleSi", series_title_en AS "seriesTitleEn",
   series_cover_key AS "seriesCoverKey",

@@ -22,6 +22,7 @@ import { Conversions } from "./recordings/conversions";
 import { RecordingsController } from "./recordings/recordings.controller";
 import { RecordingsRepository } from "./recordings/recordings.repository";
 import { RecordingsService } from "./recordings/recordings.service";
+import { SmallCopies } from "./recordings/smallCopies";
 import { Uploads } from "./recordings/uploads";
 
 @Module({
@@ -47,6 +48,7 @@ import { Uploads } from "./recordings/uploads";
     QuoteCalendarRepository,
     RecordingsRepository,
     RecordingsService,
+    SmallCopies,
     Uploads,
   ],
 })

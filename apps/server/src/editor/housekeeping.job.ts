@@ -2,6 +2,7 @@ import { Injectable, type OnApplicationBootstrap } from "@nestjs/common";
 import { Jobs } from "../platform/jobs";
 import { ItemsRepository } from "./items/items.repository";
 import { RecordingsRepository } from "./recordings/recordings.repository";
+import { SmallCopies } from "./recordings/smallCopies";
 import { Uploads } from "./recordings/uploads";
 
 const QUEUE = "editor-housekeeping";
@@ -14,6 +15,7 @@ export class HousekeepingJob implements OnApplicationBootstrap {
     private readonly items: ItemsRepository,
     private readonly recordings: RecordingsRepository,
     private readonly uploads: Uploads,
+    private readonly smallCopies: SmallCopies,
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
@@ -23,5 +25,6 @@ export class HousekeepingJob implements OnApplicationBootstrap {
   async tidy(): Promise<void> {
     await this.items.foldSecondsHeard();
     await this.uploads.removeAbandoned(await this.recordings.allIds());
+    await this.smallCopies.enqueueMissing();
   }
 }

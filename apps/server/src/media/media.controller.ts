@@ -1,4 +1,5 @@
 import { Controller, Get, Param, Res } from "@nestjs/common";
+import { fullSizeKey } from "@savana/core";
 import type { FastifyReply } from "fastify";
 import { Access } from "../access/access";
 import { notFound } from "../http/refusal";
@@ -6,6 +7,7 @@ import { Settings } from "../platform/settings";
 import { MediaRepository } from "./media.repository";
 import { isMediaKey } from "./mediaFiles";
 import { sendMedia } from "./sendMedia";
+import { ensureSmallCover } from "./smallCover";
 
 @Controller("media")
 @Access("anyone")
@@ -17,7 +19,9 @@ export class MediaController {
 
   @Get(":mediaKey")
   async file(@Param("mediaKey") key: string, @Res() reply: FastifyReply): Promise<void> {
-    if (!isMediaKey(key) || !(await this.repository.isPublished(key))) throw notFound();
+    const sourceKey = fullSizeKey(key);
+    if (!isMediaKey(sourceKey) || !(await this.repository.isPublished(sourceKey))) throw notFound();
+    await ensureSmallCover(this.settings.mediaDirectory, key);
     await sendMedia(reply, this.settings.mediaDirectory, key);
   }
 }

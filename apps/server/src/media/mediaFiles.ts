@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { smallCopyKey } from "@savana/core";
 
 /** Audio, a cover, or a book's text. */
 export type MediaExtension = "mp3" | "jpg" | "json";
@@ -28,4 +29,10 @@ export async function storeMedia(
   await mkdir(mediaDirectory, { recursive: true });
   await writeFile(path.join(mediaDirectory, key), content, { flush: true });
   return { key, bytes: Buffer.byteLength(content) };
+}
+
+/** Deletes a file, and its small copy if it has one. */
+export async function removeMedia(mediaDirectory: string, key: string): Promise<void> {
+  await rm(path.join(mediaDirectory, key), { force: true });
+  await rm(path.join(mediaDirectory, smallCopyKey(key)), { force: true });
 }

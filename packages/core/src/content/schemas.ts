@@ -44,6 +44,8 @@ export const contentSummarySchema = z.object({
   readingMinutes: z.int().nullable().default(null),
   mediaKey: z.string().nullable(),
   mediaBytes: z.int().nullable(),
+  /** The same audio at 32 kbit/s, for mobile data. Null until the server has made it. */
+  smallMediaKey: z.string().nullable().default(null),
   coverKey: z.string().nullable(),
   seriesId: idSchema.nullable(),
   seriesPosition: z.int().nullable(),

@@ -8,7 +8,11 @@ export const MOST_RECORDING_BYTES = 2 * 1024 ** 3;
 const conversionFailureSchema = z.enum([
   "not_audio",
   "empty",
+  "silent",
   "too_long",
+  "cut_short",
+  "disk_full",
+  "original_missing",
   "ffmpeg_missing",
   "unknown",
 ]);

@@ -1,9 +1,9 @@
-import { rm, stat } from "node:fs/promises";
+import { readdir, stat } from "node:fs/promises";
 import path from "node:path";
 import { Injectable } from "@nestjs/common";
 import { type BookFile, isAudioKind, type ItemChange } from "@savana/core";
 import { invalidInput } from "../../http/refusal";
-import { isMediaKey, storeMedia } from "../../media/mediaFiles";
+import { isMediaKey, removeMedia, storeMedia } from "../../media/mediaFiles";
 import { Settings } from "../../platform/settings";
 import { ItemsRepository } from "./items.repository";
 import type { StoredItem } from "./storedItem";
@@ -18,6 +18,10 @@ export class ItemFiles {
 
   pathOf(key: string): string {
     return path.join(this.settings.mediaDirectory, key);
+  }
+
+  async storedKeys(): Promise<Set<string>> {
+    return new Set(await readdir(this.settings.mediaDirectory));
   }
 
   /** Points an item at the MP3 that a change names, which must be in the media folder. */
@@ -53,7 +57,7 @@ export class ItemFiles {
   async removeUnused(before: Pick<StoredItem, "mediaKey" | "coverKey">): Promise<void> {
     for (const key of [before.mediaKey, before.coverKey]) {
       if (key === null || (await this.repository.isFileInUse(key))) continue;
-      await rm(this.pathOf(key), { force: true });
+      await removeMedia(this.settings.mediaDirectory, key);
     }
   }
 }

@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { invalidInput } from "../../http/refusal";
 
 const SIDE_PIXELS = 800;
@@ -8,8 +9,6 @@ export async function resizeCover(body: unknown): Promise<Buffer> {
   const refusal = invalidInput({ cover: "invalid" });
   // Given a string, sharp would read the file of that name.
   if (!Buffer.isBuffer(body)) throw refusal;
-  // Loaded on first use, because it takes 20 MB that most instances never need.
-  const { default: sharp } = await import("sharp");
   try {
     const picture = sharp(body, { autoOrient: true });
     if (!FORMATS.includes((await picture.metadata()).format)) throw refusal;

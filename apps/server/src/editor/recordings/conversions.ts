@@ -8,13 +8,14 @@ import { Jobs } from "../../platform/jobs";
 import { Log } from "../../platform/log";
 import { ItemFiles } from "../items/itemFiles";
 import { ItemsService } from "../items/items.service";
-import { ConversionError, convertToMp3, LONGEST_STEP_SEC } from "./ffmpeg";
+import { ConversionError, convertToMp3, STEP_TIMEOUT_SEC } from "./ffmpeg";
 import { RecordingsRepository, type StoredRecording } from "./recordings.repository";
+import { SmallCopies } from "./smallCopies";
 import { Uploads } from "./uploads";
 
 const QUEUE = "convert-recording";
 const JOB_OPTIONS = {
-  expireInSeconds: 3 * LONGEST_STEP_SEC,
+  expireInSeconds: 3 * STEP_TIMEOUT_SEC,
   retryLimit: 10,
   retryDelay: 5,
   retryBackoff: true,
@@ -36,6 +37,7 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly uploads: Uploads,
     private readonly items: ItemsService,
     private readonly files: ItemFiles,
+    private readonly smallCopies: SmallCopies,
     private readonly log: Log,
   ) {}
 
@@ -91,6 +93,7 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
         await rename(unfinished, this.files.pathOf(mediaKey));
         return { ...item, ...audio, mediaKey };
       });
+      await this.smallCopies.enqueue([mediaKey]);
     } finally {
       await rm(unfinished, { force: true });
     }

@@ -74,4 +74,37 @@ export class RecordingsRepository {
       [itemId],
     );
   }
+
+  async mediaKeysWithoutSmallCopy(): Promise<string[]> {
+    const items = await this.database.rows<{ mediaKey: string }>(
+      `SELECT media_key AS "mediaKey" FROM content_items
+       WHERE media_key LIKE '%.mp3' AND small_media_key IS NULL`,
+    );
+    return items.map(({ mediaKey }) => mediaKey);
+  }
+
+  async needsSmallCopy(mediaKey: string): Promise<boolean> {
+    const item = await this.database.firstRow(
+      "SELECT 1 FROM content_items WHERE media_key = $1 AND small_media_key IS NULL",
+      [mediaKey],
+    );
+    return item !== undefined;
+  }
+
+  /** False if no item has that audio any more. */
+  async setSmallCopy(mediaKey: string, smallKey: string): Promise<boolean> {
+    const changed = await this.database.run(
+      "UPDATE content_items SET small_media_key = $2 WHERE media_key = $1",
+      [mediaKey, smallKey],
+    );
+    return changed > 0;
+  }
+
+  async forgetSmallCopiesExcept(storedKeys: string[]): Promise<void> {
+    await this.database.run(
+      `UPDATE content_items SET small_media_key = NULL
+       WHERE small_media_key IS NOT NULL AND small_media_key NOT IN (SELECT unnest($1::text[]))`,
+      [storedKeys],
+    );
+  }
 }
