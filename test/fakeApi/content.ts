@@ -12,7 +12,6 @@ import {
   searchEntry,
   searchItems,
   type Series,
-  topicsQuerySchema,
 } from "@savana/core";
 import { toPage } from "./paging";
 import { type FakeArea, parse, refuse, route } from "./routing";
@@ -121,7 +120,7 @@ export function contentArea(state: FakeState): FakeArea<ContentHelpers> {
         return item?.status === "published" ? item : refuse(404, "not_found");
       }),
       route("GET /topics", "anyone", ({ query }) => ({
-        items: topicsByUse(published(parse(topicsQuerySchema, query).kind)),
+        items: topicsByUse(published(parse(contentQuerySchema, query).kind)),
         nextCursor: null,
       })),
       route("GET /series/:id", "anyone", ({ id }) => series(parse(idSchema, id))),

@@ -157,8 +157,8 @@ test("topics are those in use for a kind, most used first, in both languages", a
   await addItem({ topics: ["walking"], kind: "meditation" });
   await addItem({ topics: ["secret"], status: "draft" });
   expect((await guest.get("/topics?kind=talk")).body.items).toEqual([
-    { name: "metta", nameSi: "මෛත්\u200Dරිය", nameEn: "Kindness" },
-    { name: "breath", nameSi: "breath", nameEn: "breath" },
+    { name: "metta", nameSi: "මෛත්\u200Dරිය", nameEn: "Kindness", count: 2 },
+    { name: "breath", nameSi: "breath", nameEn: "breath", count: 1 },
   ]);
 });
 

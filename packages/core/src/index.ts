@@ -5,6 +5,8 @@ export * from "./api/fieldProblems";
 export * from "./api/paging";
 export * from "./api/values";
 export * from "./community";
+export * from "./content/browsing";
+export * from "./content/listing";
 export * from "./content/scenes";
 export * from "./content/schemas";
 export * from "./content/smallCopies";

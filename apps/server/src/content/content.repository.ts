@@ -1,125 +1,90 @@
 import { Injectable } from "@nestjs/common";
 import {
+  type ContentCount,
+  type ContentFilter,
+  type ContentIds,
   type ContentItem,
-  type ContentKind,
   type ContentQuery,
   type ContentSummary,
-  INNER_MATCH_PENALTY,
-  type Label,
+  idSchema,
+  instantSchema,
+  type Page,
   type Series,
 } from "@savana/core";
+import { z } from "zod";
 import { Database } from "../database/database";
 import { SqlValues } from "../database/sql";
-import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "./contentSql";
+import { readCursor, toPage } from "../http/paging";
+import { DETAIL_COLUMNS, SUMMARY_COLUMNS, SUMMARY_TABLES } from "./contentSql";
+import { filterCondition, sortingOf } from "./filterSql";
 
-const TOPIC_COLUMNS = `
-  topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
-const JOIN_TOPIC_LABEL = `LEFT JOIN labels label ON label.type = 'topic' AND label.name = topic`;
+const CURSOR_SCHEMAS = {
+  instant: z.tuple([instantSchema, idSchema]),
+  integer: z.tuple([z.int32(), idSchema]),
+};
 
-const PUBLISHED_ITEM = `
-  SELECT ${SUMMARY_COLUMNS}, status,
-    description_si AS "descriptionSi", description_en AS "descriptionEn",
-    CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
-    CASE WHEN kind = 'article' THEN body_en END AS "bodyEn",
-    (SELECT coalesce(json_agg(labelled), '[]') FROM (
-       SELECT ${TOPIC_COLUMNS}
-       FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, place) ${JOIN_TOPIC_LABEL}
-       ORDER BY place
-     ) labelled) AS "topicLabels"
-  FROM ${SUMMARY_TABLES} WHERE id = $1 AND status = 'published'`;
-
-type SearchPlace = [rank: number, id: string];
-type Match = ContentSummary & { rank: number };
-
-function filterConditions({ kind, topic }: ContentQuery, values: SqlValues): string[] {
-  const conditions = ["status = 'published'"];
-  if (kind) conditions.push(`kind = ${values.add(kind)}`);
-  if (topic) conditions.push(`topics @> ARRAY[${values.add(topic)}]`);
-  return conditions;
-}
-
+/** The published library. Drafts and unpublished items do not exist here. */
 @Injectable()
 export class ContentRepository {
   constructor(private readonly database: Database) {}
 
-  list(query: ContentQuery, after?: [listedAt: string, id: string]): Promise<ContentSummary[]> {
+  async page(query: ContentQuery): Promise<Page<ContentSummary>> {
     const values = new SqlValues();
-    const conditions = filterConditions(query, values);
+    const { expression, type, direction } = sortingOf(query, values);
+    const conditions = [filterCondition(query, values)];
+    if (query.ids) conditions.push(`id = ANY (${values.add(query.ids.split(","))})`);
+    const after = readCursor<unknown[]>(query.cursor, CURSOR_SCHEMAS[type]);
     if (after) {
-      conditions.push(`(listed_at, id) < (${values.add(after[0])}, ${values.add(after[1])})`);
+      const lastRow = `(${values.add(after[0])}, ${values.add(after[1])})`;
+      conditions.push(`(${expression}, id) ${direction === "ASC" ? ">" : "<"} ${lastRow}`);
     }
-    return this.database.rows(
-      `SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
-       WHERE ${conditions.join(" AND ")}
-       ORDER BY listed_at DESC, id DESC LIMIT ${values.add(query.limit + 1)}`,
+    const rows = await this.database.rows<ContentSummary & { sortValue: unknown }>(
+      `SELECT ${SUMMARY_COLUMNS}, "sortValue"
+       FROM (
+         SELECT id, ${expression} AS "sortValue" FROM content_items WHERE ${conditions.join(" AND ")}
+         ORDER BY "sortValue" ${direction}, id ${direction} LIMIT ${values.add(query.limit + 1)}
+       ) page JOIN (${SUMMARY_TABLES}) USING (id)
+       ORDER BY "sortValue" ${direction}, id ${direction}`,
+      values.list,
+    );
+    const { items, nextCursor } = toPage(rows, query.limit, (row) => [row.sortValue, row.id]);
+    return { items: items.map(({ sortValue: _sortValue, ...item }) => item), nextCursor };
+  }
+
+  count(filter: ContentFilter): Promise<ContentCount> {
+    const values = new SqlValues();
+    return this.database.oneRow(
+      `SELECT count(*) FROM content_items WHERE ${filterCondition(filter, values)}`,
       values.list,
     );
   }
 
-  /** Prefix matches rank before all others, so the others are read only to fill the page. */
-  async search(terms: string[], query: ContentQuery, after?: SearchPlace): Promise<Match[]> {
-    const isPastPrefixes = after !== undefined && after[0] >= INNER_MATCH_PENALTY;
-    if (isPastPrefixes) return this.matches("inner", terms, query, after);
-    const prefixMatches = await this.matches("prefix", terms, query, after);
-    if (prefixMatches.length > query.limit) return prefixMatches;
-    return [...prefixMatches, ...(await this.matches("inner", terms, query))];
-  }
-
-  /**
-   * A rare term is best found by its trigrams, and a common one by reading the shortest titles until
-   * the page is full. Terms hold only letters and digits, so none can act as a LIKE wildcard.
-   */
-  private matches(
-    type: "prefix" | "inner",
-    terms: string[],
-    query: ContentQuery,
-    after?: SearchPlace,
-  ): Promise<Match[]> {
+  ids(filter: ContentFilter): Promise<ContentIds> {
     const values = new SqlValues();
-    const penalty = type === "prefix" ? 0 : INNER_MATCH_PENALTY;
-    const holds = (text: string): string => `search_key LIKE ${values.add(`%${text}%`)}`;
-    const [first = "", ...others] = terms;
-    const conditions = [
-      ...filterConditions(query, values),
-      type === "prefix" ? holds(` ${first}`) : `${holds(first)} AND NOT ${holds(` ${first}`)}`,
-      ...others.map(holds),
-    ];
-    if (after) {
-      const place = `${values.add(after[0] - penalty)}, ${values.add(after[1])}`;
-      conditions.push(`(search_title_length, id) > (${place})`);
-    }
-    return this.database.rows(
-      `SELECT ${SUMMARY_COLUMNS}, search_title_length + ${penalty} AS rank
-       FROM (
-         SELECT id FROM content_items WHERE ${conditions.join(" AND ")}
-         ORDER BY search_title_length, id LIMIT ${values.add(query.limit + 1)}
-       ) found JOIN (${SUMMARY_TABLES}) USING (id)
-       ORDER BY search_title_length, id`,
+    const { expression, direction } = sortingOf(filter, values);
+    return this.database.oneRow(
+      `SELECT to_json(ARRAY(
+         SELECT id FROM content_items WHERE ${filterCondition(filter, values)}
+         ORDER BY ${expression} ${direction}, id ${direction}
+       )) AS ids`,
       values.list,
     );
   }
 
   item(id: string): Promise<ContentItem | undefined> {
-    return this.database.firstRow(PUBLISHED_ITEM, [id]);
-  }
-
-  /** The topics in use, most used first. */
-  topics(kind: ContentKind | undefined): Promise<Label[]> {
-    return this.database.rows(
-      `SELECT ${TOPIC_COLUMNS}
-       FROM (
-         SELECT topic, count(*) AS uses FROM content_items, unnest(topics) AS topic
-         WHERE status = 'published' AND kind = coalesce($1, kind) GROUP BY topic
-       ) used ${JOIN_TOPIC_LABEL}
-       ORDER BY uses DESC, topic`,
-      [kind],
+    return this.database.firstRow(
+      `SELECT ${DETAIL_COLUMNS}, status,
+         CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
+         CASE WHEN kind = 'article' THEN body_en END AS "bodyEn"
+       FROM ${SUMMARY_TABLES} WHERE id = $1 AND status = 'published'`,
+      [id],
     );
   }
 
   seriesHeading(id: string): Promise<Omit<Series, "items">> {
     return this.database.oneRow(
-      `SELECT id, title_si AS "titleSi", title_en AS "titleEn",
-         description_si AS "descriptionSi", description_en AS "descriptionEn", cover_key AS "coverKey"
+      `SELECT id, title_si AS "titleSi", title_en AS "titleEn", cover_key AS "coverKey",
+         description_si AS "descriptionSi", description_en AS "descriptionEn"
        FROM series WHERE id = $1`,
       [id],
     );

@@ -1,57 +1,33 @@
-import { Injectable } from "@nestjs/common";
-import {
-  type ContentItem,
-  type ContentKind,
-  type ContentQuery,
-  type ContentSummary,
-  idSchema,
-  instantSchema,
-  type Label,
-  type Page,
-  searchTerms,
-  type Series,
-} from "@savana/core";
-import { z } from "zod";
-import { readCursor, toPage } from "../http/paging";
+import { Injectable, type OnApplicationBootstrap } from "@nestjs/common";
+import type { ContentItem, SearchResults, Series } from "@savana/core";
+import { Database } from "../database/database";
 import { notFound } from "../http/refusal";
 import { ContentRepository } from "./content.repository";
+import { SearchRepository } from "./search.repository";
+import { refreshSearchKeys } from "./searchIndex";
+import { refreshStaleSearchKeys } from "./staleSearchKeys";
 
-const listCursorSchema = z.tuple([instantSchema, idSchema]);
-const searchCursorSchema = z.tuple([z.int32(), idSchema]);
-
-/** The same moment as the `listed_at` column. */
-function listedAt(item: ContentSummary): string {
-  return item.givenOn ? `${item.givenOn}T00:00:00Z` : item.publishedAt;
-}
-
-/** The published library. Drafts and unpublished items do not exist here. */
 @Injectable()
-export class ContentService {
-  constructor(private readonly repository: ContentRepository) {}
+export class ContentService implements OnApplicationBootstrap {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: ContentRepository,
+    private readonly searches: SearchRepository,
+  ) {}
 
-  async list(query: ContentQuery): Promise<Page<ContentSummary>> {
-    const rows = await this.repository.list(query, readCursor(query.cursor, listCursorSchema));
-    return toPage(rows, query.limit, (item) => [listedAt(item), item.id]);
+  onApplicationBootstrap(): Promise<void> {
+    return refreshStaleSearchKeys(this.database, "content_items", refreshSearchKeys);
   }
 
-  async search(text: string, query: ContentQuery): Promise<Page<ContentSummary>> {
-    const terms = searchTerms(text);
-    if (terms.length === 0) return { items: [], nextCursor: null };
-
-    const after = readCursor(query.cursor, searchCursorSchema);
-    const rows = await this.repository.search(terms, query, after);
-    const { items, nextCursor } = toPage(rows, query.limit, (row) => [row.rank, row.id]);
-    return { items: items.map(({ rank: _rank, ...item }) => item), nextCursor };
+  async search(query: string): Promise<SearchResults> {
+    const groups = await this.searches.groups(query);
+    return { groups, nearMatches: groups.length > 0 ? [] : await this.searches.nearMatches(query) };
   }
 
   async item(id: string): Promise<ContentItem> {
     const item = await this.repository.item(id);
     if (!item) throw notFound();
     return item;
-  }
-
-  async topics(kind: ContentKind | undefined): Promise<Page<Label>> {
-    return { items: await this.repository.topics(kind), nextCursor: null };
   }
 
   async series(id: string): Promise<Series> {

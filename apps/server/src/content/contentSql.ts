@@ -22,3 +22,17 @@ export const SUMMARY_TABLES = `
       cover_key AS series_cover_key
     FROM series
   ) item_series USING (series_id)`;
+
+/** The columns of a `Label` for the column `topic`, read with `JOIN_TOPIC_LABEL`. */
+export const TOPIC_COLUMNS = `
+  topic AS name, coalesce(label.name_si, topic) AS "nameSi", coalesce(label.name_en, topic) AS "nameEn"`;
+export const JOIN_TOPIC_LABEL = `LEFT JOIN labels label ON label.type = 'topic' AND label.name = topic`;
+
+/** A summary with its descriptions and its topics' labels. */
+export const DETAIL_COLUMNS = `
+  ${SUMMARY_COLUMNS}, item.description_si AS "descriptionSi", item.description_en AS "descriptionEn",
+  (SELECT coalesce(json_agg(labelled), '[]') FROM (
+     SELECT ${TOPIC_COLUMNS}
+     FROM unnest(item.topics) WITH ORDINALITY AS listed (topic, position) ${JOIN_TOPIC_LABEL}
+     ORDER BY position
+   ) labelled) AS "topicLabels"`;

@@ -11,6 +11,8 @@ const PICTURE = await sharp({ create: { width: 8, height: 8, channels: 3, backgr
   .png()
   .toBuffer();
 
+const CONTENT_FILTER = { kind: "talk", topic: "Virtue", year: 2020, length: "long" };
+
 function listenerExamples({ ids }: Scene): Examples {
   const email = `${randomUUID()}@example.org`;
   return {
@@ -23,7 +25,11 @@ function listenerExamples({ ids }: Scene): Examples {
     "PATCH /account": {
       body: { displayName: "A name", language: "en", reminderTime: "05:30", wifiOnly: true },
     },
-    "GET /content": { query: { kind: "talk", q: "talk", topic: "Virtue", limit: 5 } },
+    "GET /content": { query: { ...CONTENT_FILTER, q: "talk", ids: ids.talk, limit: 5 } },
+    "GET /content-count": { query: { seriesId: ids.series } },
+    "GET /content-ids": { query: { order: "longest" } },
+    "GET /content-facets": { query: { speaker: "The Abbot" } },
+    "GET /content-search": { query: { q: "talk" } },
     "GET /topics": { query: { kind: "talk" } },
     "GET /quotes/today": { query: { date: freeDay() } },
     "GET /quotes/upcoming": { query: { date: dayAt(0) } },

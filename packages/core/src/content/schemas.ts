@@ -1,7 +1,6 @@
 import { z } from "zod";
-import { pageOf, pageQuerySchema } from "../api/paging";
+import { pageOf } from "../api/paging";
 import { daySchema, idSchema, instantSchema } from "../api/values";
-import { textSchema } from "../text/text";
 
 export const CONTENT_KINDS = ["talk", "short_talk", "meditation", "book", "article"] as const;
 export const contentKindSchema = z.enum(CONTENT_KINDS);
@@ -85,15 +84,4 @@ export type Series = z.infer<typeof seriesSchema>;
 
 export const SEARCH_LIMITS = { min: 0, max: 200 };
 
-export const topicsQuerySchema = z.object({ kind: contentKindSchema.optional() });
-export type TopicsQuery = z.infer<typeof topicsQuerySchema>;
-
-export const contentQuerySchema = pageQuerySchema.extend({
-  kind: contentKindSchema.optional(),
-  q: textSchema(SEARCH_LIMITS).optional(),
-  topic: textSchema(SEARCH_LIMITS).optional(),
-});
-export type ContentQuery = z.infer<typeof contentQuerySchema>;
-
 export const contentPageSchema = pageOf(contentSummarySchema);
-export const topicPageSchema = pageOf(labelSchema);

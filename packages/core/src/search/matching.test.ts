@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { searchEntry, searchItems } from "./matching";
+import { nearestItems, searchEntry, searchItems } from "./matching";
 
 const find = (query, titles) => searchItems(titles, query, (title) => searchEntry([title]));
 
@@ -39,4 +39,52 @@ test("ranks prefix matches first, then shorter titles", () => {
     "Metta for hard days",
     "On metta",
   ]);
+});
+
+test.each([
+  ["MN 10", "Mindfulness (MN 10)"],
+  ["mn10", "Mindfulness (MN 10)"],
+  ["part 3", "The path, part 03"],
+])("%s matches only that number", (query, title) => {
+  expect(find(query, ["MN 100", "MN 110", "Part 13", "Part 30", title])).toEqual([title]);
+});
+
+test("numbers in the order typed come first", () => {
+  expect(find("SN 56.11", ["SN 11.56", "The wheel, SN 56.11"])[0]).toBe("The wheel, SN 56.11");
+});
+
+test.each([
+  ["mangala suthraya", "Maṅgala Sutta"],
+  ["feeling the moon", "Feeling the moon"],
+  ["samsara", "සංසාරය"],
+  ["pragnawa", "ප්\u200Dරඥාව"],
+  ["maithree bhawanawa", "මෛත්\u200Dරී භාවනා"],
+  ["සතිපට්ඨාන සූත්\u200Dරය", "Satipaṭṭhāna Sutta"],
+])("%s keeps its result at every letter typed", (query, title) => {
+  const typed = Array.from(query, (_letter, index) => query.slice(0, index + 1));
+  expect(typed.filter((start) => find(start, [title]).length === 0)).toEqual([]);
+});
+
+const findDescribed = (query, talks) =>
+  searchItems(talks, query, ([title, description]) => searchEntry([title], [], [description]));
+
+test("a match in a description ranks after a match in a title", () => {
+  const talks = [
+    ["Joy", "About metta"],
+    ["A very long talk on metta", null],
+  ];
+  expect(findDescribed("metta", talks)).toEqual(talks.toReversed());
+});
+
+test("a term does not match across two words of a description", () => {
+  expect(findDescribed("metta", [["Joy", "Some talks"]])).toEqual([]);
+});
+
+test.each([
+  ["medtation", ["Walking meditation"]],
+  ["patiense", ["The gift of patience"]],
+  ["zzz", []],
+])("the titles nearest to %s are %j", (query, nearest) => {
+  const titles = ["Walking meditation", "The gift of patience"];
+  expect(nearestItems(titles, query, (title) => searchEntry([title]))).toEqual(nearest);
 });
