@@ -4,7 +4,7 @@ import { DATABASE_URL } from "./dev/databaseUrl.ts";
 // Loading the server anew for each file would double the run, so files share their modules.
 // A file that calls `vi.mock` cannot, and is listed here.
 const ISOLATED = [
-  "apps/console/src/services/files/readDocument.test.ts",
+  "apps/console/src/services/files/word/readWord.test.ts",
   "apps/server/test/accounts/signIn.test.ts",
 ];
 

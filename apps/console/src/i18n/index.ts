@@ -8,6 +8,7 @@ import * as people from "./people";
 import * as problems from "./problems";
 import * as quotes from "./quotes";
 import * as recordings from "./recordings";
+import * as texts from "./texts";
 
 const STORAGE_KEY = "savana-console-language";
 
@@ -19,6 +20,7 @@ const en = {
   ...problems.en,
   ...quotes.en,
   ...recordings.en,
+  ...texts.en,
 };
 const si = {
   ...common.si,
@@ -28,6 +30,7 @@ const si = {
   ...problems.si,
   ...quotes.si,
   ...recordings.si,
+  ...texts.si,
 };
 
 export const TRANSLATIONS = { en, si };

@@ -1,5 +1,5 @@
 import { type ContentItem, isAudioKind } from "../content/schemas";
-import { hasSinhalaLetters } from "../text/text";
+import { isUnreadableSinhala } from "./oldFonts";
 
 export const PUBLISHING_GAPS = ["title", "speaker", "audio", "body", "sinhalaLetters"] as const;
 export type PublishingGap = (typeof PUBLISHING_GAPS)[number];
@@ -8,11 +8,6 @@ export type Publishable = Pick<
   ContentItem,
   "kind" | "titleSi" | "titleEn" | "speaker" | "bodySi" | "bodyEn" | "mediaKey"
 >;
-
-/** Old fonts such as FM Abhaya draw Sinhala over Latin letters, which a phone shows as nonsense. */
-export function lacksSinhalaLetters(bodySi: string | null): boolean {
-  return isFilled(bodySi) && !hasSinhalaLetters(bodySi);
-}
 
 function isFilled(text: string | null): text is string {
   return text !== null && /\S/.test(text);
@@ -26,7 +21,7 @@ export function publishingGaps(item: Publishable): PublishingGap[] {
     speaker: isAudio && !isFilled(item.speaker),
     audio: isAudio && item.mediaKey === null,
     body: !isAudio && !isFilled(item.bodySi) && !isFilled(item.bodyEn),
-    sinhalaLetters: !isAudio && lacksSinhalaLetters(item.bodySi),
+    sinhalaLetters: !isAudio && isUnreadableSinhala(item.bodySi),
   };
   return PUBLISHING_GAPS.filter((gap) => isOpen[gap]);
 }

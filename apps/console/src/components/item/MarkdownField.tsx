@@ -6,18 +6,19 @@ import {
   mdiFormatQuoteClose,
   mdiFormatTitle,
 } from "@mdi/js";
-import { BODY_MAX, type ItemFields, lacksSinhalaLetters, type Language } from "@savana/core";
+import { BODY_MAX, type ItemFields, type Language } from "@savana/core";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useImperativeHandle, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { readDocument } from "../../services/files/readDocument";
+import { OldFontProblem, readDocument } from "../../services/files/readDocument";
 import { applyMark, type Mark } from "../../services/items/markdown";
-import { Alert, ErrorAlert } from "../common/Alert";
+import { ErrorAlert } from "../common/Alert";
 import { IconButton } from "../common/Button";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 import { Field, FIELD_SUFFIXES } from "../common/Field";
 import { FileButton } from "../common/FileButton";
+import { OldFontAlert, OldFontParagraphs } from "./OldFontAlert";
 
 const TOOLS: [Mark, string][] = [
   ["heading", mdiFormatTitle],
@@ -86,8 +87,12 @@ export function MarkdownField({ language }: { language: Language }): ReactElemen
           </>
         )}
       </Field>
-      {language === "si" && lacksSinhalaLetters(body) && <Alert>{t("problems.old_font")}</Alert>}
-      <ErrorAlert error={importing.error} />
+      {language === "si" && <OldFontAlert text={body} />}
+      {importing.error instanceof OldFontProblem ? (
+        <OldFontParagraphs paragraphs={importing.error.paragraphs} />
+      ) : (
+        <ErrorAlert error={importing.error} />
+      )}
       <FileButton
         variant="soft"
         icon={mdiFileImport}

@@ -1,35 +1,7 @@
-import JSZip from "jszip";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { readDocument } from "./readDocument";
 
-// The build that the console ships. The library's Node build takes its input another way.
-vi.mock("mammoth", async () => (await import("mammoth/mammoth.browser.js")).default);
-
 const read = (name, content, language = "en") => readDocument(new File([content], name), language);
-
-function wordFile(paragraphs) {
-  const namespace = "http://schemas.openxmlformats.org/wordprocessingml/2006/main";
-  const document = `<w:document xmlns:w="${namespace}"><w:body>${paragraphs}</w:body></w:document>`;
-  const quoteStyle = `<w:style w:type="paragraph" w:styleId="Quote"><w:name w:val="Quote"/></w:style>`;
-  return new JSZip()
-    .file("word/document.xml", document)
-    .file("word/styles.xml", `<w:styles xmlns:w="${namespace}">${quoteStyle}</w:styles>`)
-    .generateAsync({ type: "uint8array" });
-}
-
-test("keeps a Word document's headings and emphasis", async () => {
-  const file = await wordFile(`
-    <w:p><w:pPr><w:pStyle w:val="Heading1"/></w:pPr><w:r><w:t>මෛත්‍රිය</w:t></w:r></w:p>
-    <w:p><w:r><w:rPr><w:i/></w:rPr><w:t>Mettā</w:t></w:r></w:p>`);
-  expect(await read("Book.DOCX", file, "si")).toBe("# මෛත්‍රිය\n\n*Mettā*");
-});
-
-test("sets off a verse that has Word's Quote style", async () => {
-  const file = await wordFile(
-    `<w:p><w:pPr><w:pStyle w:val="Quote"/></w:pPr><w:r><w:t>Do no evil.</w:t></w:r></w:p>`,
-  );
-  expect(await read("a.docx", file)).toBe("> Do no evil.");
-});
 
 test("reads Markdown as Windows saves it", async () => {
   expect(await read("a.md", "\uFEFF# Title\r\n\r\nText\r\n")).toBe("# Title\n\nText");
@@ -41,7 +13,7 @@ test("takes nothing in plain text as Markdown", async () => {
   );
 });
 
-test("parts the paragraphs that Word saves as single lines, and keeps a verse together", async () => {
+test("only a long line of plain text becomes a paragraph of its own", async () => {
   const paragraph = "Patience is the highest austerity. ".repeat(5).trim();
   const verse = "Do no evil,\ndo what is good.";
   const parts = [paragraph, paragraph, verse, paragraph];
@@ -59,6 +31,12 @@ test.each([
   await expect(read(name, content)).rejects.toMatchObject({ code });
 });
 
-test("refuses a Sinhala text typed in an old font", async () => {
-  await expect(read("a.txt", "nqÿka jykafia", "si")).rejects.toMatchObject({ code: "old_font" });
+test("refuses English in the Sinhala box", async () => {
+  await expect(read("a.txt", "Patience", "si")).rejects.toMatchObject({ code: "old_font" });
+});
+
+test("names the old-font paragraph under a Unicode heading", async () => {
+  await expect(read("a.md", "# මෛත්‍රිය\n\nnqÿka jykafia", "si")).rejects.toMatchObject({
+    paragraphs: [{ number: 2, start: "nqÿka jykafia" }],
+  });
 });

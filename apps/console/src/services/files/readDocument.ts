@@ -1,51 +1,55 @@
-import { itemFieldsSchema, lacksSinhalaLetters, type Language } from "@savana/core";
-import Turndown from "turndown";
+import {
+  itemFieldsSchema,
+  lacksSinhalaLetters,
+  type Language,
+  type OldFontParagraph,
+  oldFontParagraphs,
+} from "@savana/core";
+import type { Paragraph } from "mdast";
 import { Problem } from "../api/apiError";
 import { extensionOf, readBytes, readText } from "./readText";
+import { writeMarkdown } from "./writeMarkdown";
 
 // Word and Notepad save a whole paragraph as one long line, with no blank line after it.
-const LONGEST_WRAPPED_LINE = 120;
+const MAX_VERSE_LINE_LENGTH = 120;
 
-const turndown = new Turndown({ headingStyle: "atx", bulletListMarker: "-", emDelimiter: "*" })
-  .addRule("pictures", { filter: "img", replacement: () => "" })
-  // Footnote marks and a table of contents link inside the document, which a phone cannot follow.
-  .addRule("inner links", {
-    filter: (node) => node.getAttribute("href")?.startsWith("#") ?? false,
-    replacement: (text) => (text === "↑" ? "" : text),
-  });
-
-const WORD_STYLES = [
-  "p[style-name='Quote'] => blockquote > p:fresh",
-  "p[style-name='Intense Quote'] => blockquote > p:fresh",
-];
-
-async function readWord(file: File): Promise<string> {
-  const bytes = await readBytes(file);
-  const { convertToHtml } = await import("mammoth");
-  try {
-    const { value: html } = await convertToHtml({ arrayBuffer: bytes }, { styleMap: WORD_STYLES });
-    return turndown.turndown(html);
-  } catch {
-    throw new Problem("bad_docx");
+export class OldFontProblem extends Problem {
+  constructor(readonly paragraphs: OldFontParagraph[]) {
+    super("old_font");
   }
 }
 
-/** An indent, a star or a verse's number is not taken as Markdown. */
-function plainLineToMarkdown(line: string): string {
-  const text = turndown.escape(line.trim()).replace(/^(\d+)\) /, "$1\\) ");
-  return line.length > LONGEST_WRAPPED_LINE ? `\n${text}\n` : text;
+function refuseOldFont(paragraphs: OldFontParagraph[]): void {
+  if (paragraphs.length > 0) throw new OldFontProblem(paragraphs);
 }
 
+async function readWordFile(file: File): Promise<string> {
+  const bytes = await readBytes(file);
+  const { readWord } = await import("./word/readWord");
+  const text = await readWord(bytes).catch(() => {
+    throw new Problem("bad_docx");
+  });
+  refuseOldFont(text.oldFontParagraphs);
+  return text.markdown;
+}
+
+/** An indent, a star or a verse's number is not taken as Markdown. */
 async function readPlainText(file: File): Promise<string> {
-  const lines = (await readText(file)).split("\n").map(plainLineToMarkdown);
-  return lines.join("\n").replace(/\n{3,}/g, "\n\n");
+  const lines = (await readText(file)).split("\n").map((line) => line.trim());
+  const paragraphs = lines
+    .map((line) => (line.length > MAX_VERSE_LINE_LENGTH ? `\n${line}\n` : line))
+    .join("\n")
+    .trim()
+    .split(/\n{2,}/)
+    .map((value): Paragraph => ({ type: "paragraph", children: [{ type: "text", value }] }));
+  return writeMarkdown({ type: "root", children: paragraphs });
 }
 
 const READERS = new Map([
   [".md", readText],
   [".markdown", readText],
   [".txt", readPlainText],
-  [".docx", readWord],
+  [".docx", readWordFile],
 ]);
 
 /** A document as Markdown for the body in `language`. Throws a `Problem` that says what is wrong. */
@@ -57,6 +61,7 @@ export async function readDocument(file: File, language: Language): Promise<stri
   if (error?.issues[0]?.message === "too_long") throw new Problem("text_too_long");
   if (error) throw new Problem("not_utf8");
   if (body === null) throw new Problem("no_text");
+  refuseOldFont(oldFontParagraphs(body));
   if (language === "si" && lacksSinhalaLetters(body)) throw new Problem("old_font");
   return body;
 }

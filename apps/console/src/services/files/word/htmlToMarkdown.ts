@@ -1,0 +1,95 @@
+import type { Element, ElementContent, Root as HtmlRoot } from "hast";
+import { fromHtml } from "hast-util-from-html";
+import { defaultHandlers, type Handle, toMdast } from "hast-util-to-mdast";
+import type { PhrasingContent, Root } from "mdast";
+import { visit } from "unist-util-visit";
+import { writeMarkdown } from "../writeMarkdown";
+
+const BLOCK_TAGS = /^(p|h\d|blockquote|ul|ol|li|table|thead|tbody|tr|td|th)$/;
+// The arrow that mammoth puts after a note.
+const BACK_LINK = /^#(foot|end)note-ref-/;
+const LINE_BREAK: Element = { type: "element", tagName: "br", properties: {}, children: [] };
+
+const HANDLERS: Record<string, Handle> = {
+  img: () => undefined,
+  // Footnote marks and a table of contents link inside the document, which a phone cannot follow.
+  a: (state, link) => {
+    const address = String(link.properties.href ?? "#");
+    if (BACK_LINK.test(address)) return undefined;
+    return address.startsWith("#") ? state.all(link) : defaultHandlers.a(state, link);
+  },
+};
+
+/** A Markdown cell holds only one paragraph, so a cell's paragraphs become its lines. */
+function toLines(nodes: ElementContent[]): ElementContent[] {
+  return nodes.flatMap((node, index) => {
+    if (node.type !== "element" || !BLOCK_TAGS.test(node.tagName)) return node;
+    return [...(index > 0 ? [LINE_BREAK] : []), ...toLines(node.children)];
+  });
+}
+
+function flattenCells(html: HtmlRoot): void {
+  visit(html, "element", (element) => {
+    if (["td", "th"].includes(element.tagName)) element.children = toLines(element.children);
+  });
+}
+
+/** A Markdown table must have a header row, and few writers mark one in Word. */
+function makeFirstRowsHeaders(html: HtmlRoot): void {
+  visit(html, "element", (row, index) => {
+    if (row.tagName !== "tr" || index !== 0) return;
+    for (const cell of row.children) if (cell.type === "element") cell.tagName = "th";
+  });
+}
+
+/** mammoth lists the notes at the end. Like any numbered item, each needs its number as text. */
+function numberFootnotes(html: HtmlRoot): void {
+  visit(html, "element", ({ tagName, properties, children: [paragraph] }, index = 0) => {
+    if (tagName !== "li" || !properties.id || paragraph?.type !== "element") return;
+    paragraph.children.unshift({ type: "text", value: `${index + 1}. ` });
+  });
+}
+
+function isBlank(node: PhrasingContent): boolean {
+  return node.type === "break" || (node.type === "text" && node.value.trim() === "");
+}
+
+/** In Word, emphasis often takes in the space after a word. In Markdown it cannot. */
+function withSpacesOutside(node: PhrasingContent): PhrasingContent[] {
+  if (node.type === "text") {
+    const [start, end] = [node.value.search(/\S|$/), node.value.trimEnd().length];
+    const pieces = [
+      node.value.slice(0, start),
+      node.value.trim(),
+      node.value.slice(Math.max(start, end)),
+    ];
+    return pieces.filter(Boolean).map((value) => ({ type: "text", value }));
+  }
+  if (node.type !== "strong" && node.type !== "emphasis" && node.type !== "delete") return [node];
+
+  const children = node.children.flatMap(withSpacesOutside);
+  const start = children.findIndex((child) => !isBlank(child));
+  const end = children.findLastIndex((child) => !isBlank(child)) + 1;
+  if (start === -1) return children;
+  const trimmed = { ...node, children: children.slice(start, end) };
+  return [...children.slice(0, start), trimmed, ...children.slice(end)];
+}
+
+function trimEmphasis(markdown: Root): void {
+  visit(markdown, (node) => {
+    if (node.type === "paragraph" || node.type === "heading" || node.type === "tableCell") {
+      node.children = node.children.flatMap(withSpacesOutside);
+    }
+  });
+}
+
+/** Converts the HTML that mammoth makes of a Word file. */
+export function htmlToMarkdown(source: string): string {
+  const html = fromHtml(source, { fragment: true });
+  flattenCells(html);
+  makeFirstRowsHeaders(html);
+  numberFootnotes(html);
+  const markdown = toMdast(html, { handlers: HANDLERS }) as Root;
+  trimEmphasis(markdown);
+  return writeMarkdown(markdown);
+}

@@ -1,0 +1,61 @@
+import { childNamed, descendantsNamed, indexBy, valueOf } from "./xml";
+
+/** Finds a paragraph's or a run's properties, whether they are set on it or come from a style. */
+export class WordStyles {
+  private readonly byId: Map<unknown, Element>;
+  private readonly defaultParagraphStyleId?: string | null;
+  private readonly defaultRun?: Element;
+
+  constructor(stylesXml: Document) {
+    this.byId = indexBy(stylesXml, "w:style", "w:styleId");
+    this.defaultParagraphStyleId = [...this.byId.values()]
+      .find(
+        (style) => style.getAttribute("w:type") === "paragraph" && style.getAttribute("w:default"),
+      )
+      ?.getAttribute("w:styleId");
+    this.defaultRun = descendantsNamed(stylesXml, "w:rPrDefault")[0];
+  }
+
+  /** Such as "heading 1" or "Quote". */
+  nameOf(paragraph: Element): string {
+    const id = this.styleIdOf(paragraph);
+    return valueOf(childNamed(this.byId.get(id), "w:name")) ?? id ?? "";
+  }
+
+  /** Every setting of the property, starting with the one that wins. */
+  paragraphProperties(paragraph: Element, name: string): Element[] {
+    const sources = [paragraph, ...this.withAncestors(this.styleIdOf(paragraph))];
+    return sources.flatMap((source) => childNamed(childNamed(source, "w:pPr"), name) ?? []);
+  }
+
+  /** Every setting of the property, starting with the one that wins. */
+  runProperties(paragraph: Element, run: Element, name: string): Element[] {
+    const inherited = [...this.withAncestors(this.styleIdOf(paragraph)), this.defaultRun];
+    return [...this.ownRunProperties(run, name), ...runPropertiesIn(inherited, name)];
+  }
+
+  /** As `runProperties`, without what the run inherits from its paragraph. */
+  ownRunProperties(run: Element, name: string): Element[] {
+    const styleId = valueOf(childNamed(childNamed(run, "w:rPr"), "w:rStyle"));
+    return runPropertiesIn([run, ...this.withAncestors(styleId)], name);
+  }
+
+  private styleIdOf(paragraph: Element): string | null | undefined {
+    const style = childNamed(childNamed(paragraph, "w:pPr"), "w:pStyle");
+    return valueOf(style) ?? this.defaultParagraphStyleId;
+  }
+
+  private withAncestors(styleId: unknown): Element[] {
+    const styles: Element[] = [];
+    let style = this.byId.get(styleId);
+    while (style && !styles.includes(style)) {
+      styles.push(style);
+      style = this.byId.get(valueOf(childNamed(style, "w:basedOn")));
+    }
+    return styles;
+  }
+}
+
+function runPropertiesIn(sources: (Element | undefined)[], name: string): Element[] {
+  return sources.flatMap((source) => childNamed(childNamed(source, "w:rPr"), name) ?? []);
+}
