@@ -19,6 +19,7 @@ export type FakeApi = ReturnType<typeof aboutArea>["helpers"] &
   ReturnType<typeof accountsArea>["helpers"] &
   ReturnType<typeof communityArea>["helpers"] &
   ReturnType<typeof contentArea>["helpers"] &
+  ReturnType<typeof syncArea>["helpers"] &
   ReturnType<typeof quotesArea>["helpers"] & {
     handle(request: FakeRequest): Promise<FakeReply>;
     /** Answers a route, such as "GET /posts/:id", from now on. The reply given last is used. */
@@ -42,6 +43,7 @@ export function createFakeApi(clock = (): number => Date.now()): FakeApi {
     ...community.helpers,
     ...content.helpers,
     ...quotes.helpers,
+    ...sync.helpers,
     handle: async (request) => answer(request, routes, state),
     reply(address, given, status) {
       const handler = (call: Call): unknown => (typeof given === "function" ? given(call) : given);

@@ -1,12 +1,12 @@
 import {
-  cutFutureStamps,
   dailyTotals,
-  mergeRecords,
+  mergePushed,
   milestoneProgress,
   milestonesDue,
   type PullQuery,
   pullQuerySchema,
   type PullReply,
+  pullStart,
   type PushReply,
   type PushRequest,
   pushRequestSchema,
@@ -15,103 +15,112 @@ import {
   recordKey,
   type RecordKind,
   type SyncChange,
-  type SyncRecords,
+  type SyncRecord,
   toPullReply,
 } from "@savana/core";
-import { type FakeArea, parse, route } from "./routing";
+import { type FakeArea, parse, refuse, route } from "./routing";
 import type { FakeState } from "./state";
 
-/** One account's records and awards, each under the version of its last change. */
-class AccountRecords {
-  private readonly changes = new Map<string, SyncChange>();
-  private version = 0;
+interface SyncHelpers {
+  /** Returns a function that restores the accounts and their records to how they are now. */
+  backUp(): () => void;
+}
 
-  constructor(private readonly state: FakeState) {}
+interface Row extends SyncChange {
+  memberId: string;
+  key: string;
+}
 
-  find<Kind extends RecordKind>(kind: Kind, key: string): SyncRecords[Kind] | undefined {
-    return this.changes.get(`${kind} ${key}`)?.record as SyncRecords[Kind] | undefined;
+export function syncArea(state: FakeState): FakeArea<SyncHelpers> {
+  let rows: Row[] = [];
+  const latest = { version: 0, restoreId: 0 };
+  state.onAccountDeleted.push((id) => (rows = rows.filter((row) => row.memberId !== id)));
+
+  function find(memberId: string, list: Row["list"], key: string): Row | undefined {
+    return rows.find((row) => row.key === key && row.list === list && row.memberId === memberId);
   }
 
-  merge<Kind extends RecordKind>(kind: Kind, incoming: SyncRecords[Kind]): void {
-    const held = this.find(kind, recordKey(kind, incoming));
-    const sent = { ...held, ...incoming };
-    if (JSON.stringify(sent) === JSON.stringify(held)) return;
-    const merged = cutFutureStamps(mergeRecords(kind, held, incoming), this.state.now());
-    this.write(kind, recordKey(kind, merged), merged);
+  function write(memberId: string, list: Row["list"], key: string, record: Row["record"]): void {
+    const replaced = find(memberId, list, key);
+    latest.version += 1;
+    rows = rows.filter((row) => row !== replaced);
+    rows.push({ memberId, list, key, record, version: latest.version });
   }
 
-  awardMilestones(): void {
-    const all = this.pull({ since: 0, limit: Infinity });
+  function store(memberId: string, kind: RecordKind, record: SyncRecord): void {
+    const key = recordKey(kind, record);
+    const held = find(memberId, kind, key)?.record as SyncRecord | undefined;
+    const { toSave, copies } = mergePushed(kind, held ? [held] : [], [record], state.now());
+    for (const merged of toSave) write(memberId, kind, key, merged);
+    for (const copy of copies) store(memberId, kind, copy);
+  }
+
+  function awardMilestones(memberId: string): void {
+    const all = pull(memberId, { limit: Infinity });
     const totals = dailyTotals(all.listeningLogs, all.meditationSessions);
     const earned = all.milestones.map(({ code }) => code);
     for (const { code } of milestonesDue(milestoneProgress(totals, all.playbackStates), earned)) {
-      this.write("milestones", code, { code, earnedAt: this.state.now() });
+      write(memberId, "milestones", code, { code, earnedAt: state.now() });
     }
   }
 
-  pull({ since, limit }: PullQuery): PullReply {
-    const changes = [...this.changes.values()]
-      .filter(({ version }) => version > since || since > this.version)
-      .sort((first, second) => first.version - second.version)
-      .map((change) => this.withItemDetails(change));
-    return toPullReply(changes, limit, this.version);
-  }
-
-  private write(list: SyncChange["list"], key: string, record: SyncChange["record"]): void {
-    this.version += 1;
-    this.changes.set(`${list} ${key}`, { list, record, version: this.version });
-  }
-
-  private withItemDetails(change: SyncChange): SyncChange {
-    const { list, record } = change;
-    const item = "itemId" in record ? this.state.items.get(record.itemId ?? "") : undefined;
-    if (list === "playbackStates") return { ...change, record: { ...record, kind: item?.kind } };
-    if (list !== "notes") return change;
-
-    const shown = item?.status === "draft" ? undefined : item;
-    const titles = { itemTitleSi: shown?.titleSi ?? null, itemTitleEn: shown?.titleEn ?? null };
-    return { ...change, record: { ...record, ...titles } };
-  }
-}
-
-export function syncArea(state: FakeState): FakeArea {
-  const accounts = new Map<string, AccountRecords>();
-  state.onAccountDeleted.push((memberId) => accounts.delete(memberId));
-
-  function recordsOf(memberId: string): AccountRecords {
-    const account = accounts.get(memberId) ?? new AccountRecords(state);
-    accounts.set(memberId, account);
-    return account;
-  }
-
-  function push(account: AccountRecords, request: PushRequest): PushReply {
-    const { records, rejected } = readPush(request);
-    const others = [...accounts.values()].filter((other) => other !== account);
+  function push(memberId: string, request: PushRequest): PushReply {
+    const { records, rejected } = readPush(request) ?? refuse(422, "invalid_input");
     for (const kind of RECORD_KINDS) {
+      const ofOthers = rows.filter((row) => row.list === kind && row.memberId !== memberId);
       for (const record of records[kind]) {
         const id = recordKey(kind, record);
         if (record.itemId !== null && !state.items.has(record.itemId)) {
           rejected.push({ kind, id, code: "unknown_item" });
-        } else if ("id" in record && others.some((other) => other.find(kind, id))) {
+        } else if ("id" in record && ofOthers.some((row) => row.key === id)) {
           rejected.push({ kind, id, code: "id_taken" });
         } else {
-          account.merge(kind, record);
+          store(memberId, kind, record);
         }
       }
     }
-    account.awardMilestones();
+    awardMilestones(memberId);
     return { rejected };
+  }
+
+  function withItemDetails(row: Row): Row {
+    const { list, record } = row;
+    const item = "itemId" in record ? state.items.get(record.itemId ?? "") : undefined;
+    if (list === "playbackStates") return { ...row, record: { ...record, kind: item?.kind } };
+    if (list !== "notes" && list !== "sadhuMarks") return row;
+
+    const shown = item?.status === "draft" ? undefined : item;
+    const titles = { itemTitleSi: shown?.titleSi ?? null, itemTitleEn: shown?.titleEn ?? null };
+    return { ...row, record: { ...record, ...titles } };
+  }
+
+  function pull(memberId: string, query: PullQuery): PullReply {
+    const after = pullStart(query, latest);
+    const changes = rows.filter((row) => row.memberId === memberId && row.version > after);
+    return toPullReply(changes.map(withItemDetails), query, latest);
+  }
+
+  function backUp(): () => void {
+    const backup = { rows: [...rows], members: new Map(state.members) };
+    return () => {
+      rows = [...backup.rows];
+      state.members = new Map(backup.members);
+      latest.restoreId += 1;
+    };
   }
 
   return {
     routes: [
       route("POST /sync/push", "listener", ({ caller, body }) =>
-        push(recordsOf(caller.id), parse(pushRequestSchema, body)),
+        push(caller.id, parse(pushRequestSchema, body)),
       ),
       route("GET /sync/pull", "listener", ({ caller, query }) =>
-        recordsOf(caller.id).pull(parse(pullQuerySchema, query)),
+        pull(caller.id, parse(pullQuerySchema, query)),
       ),
+      route("GET /sync/positions/:id", "listener", ({ caller, id }) => ({
+        playbackState: find(caller.id, "playbackStates", id)?.record ?? null,
+      })),
     ],
-    helpers: {},
+    helpers: { backUp },
   };
 }

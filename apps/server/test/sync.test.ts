@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { recordRestore } from "../src/sync/restores";
 import { insertItem } from "./support/builders";
-import { countStatements } from "./support/countStatements";
 import { aLog, aNote, aPosition, at } from "./support/records";
 import { startTestServer } from "./support/testServer";
 
@@ -72,8 +72,35 @@ test("a deleted note keeps no text in the database", async () => {
   ]);
 });
 
-test("a position takes one statement after the access check", async () => {
+test("a talk's position can be asked for by itself", async () => {
   const account = await member();
-  const push = () => account.post("/sync/push", { playbackStates: [aPosition(talk.id)] });
-  expect(await countStatements(push)).toBe(2);
+  await account.post("/sync/push", { playbackStates: [aPosition(talk.id)] });
+  const { body } = await account.get(`/sync/positions/${talk.id}`);
+  expect(body.playbackState).toMatchObject(aPosition(talk.id));
+});
+
+test("a talk that the account never played has no position", async () => {
+  const { body } = await (await member()).get(`/sync/positions/${talk.id}`);
+  expect(body).toEqual({ playbackState: null });
+});
+
+test("a phone is told which of its accounts have been deleted", async () => {
+  const [deleted, kept] = [await member(), await member()];
+  await deleted.delete("/account");
+  const accountIds = [deleted.id, kept.id, talk.id];
+  const { body } = await deleted.post("/auth/deleted-accounts", { accountIds });
+  expect(body).toEqual({ accountIds: [deleted.id] });
+});
+
+test("the first pull after a restore says so and starts again, and the next does neither", async () => {
+  const account = await member();
+  const pullAfter = async ({ since }) => (await account.get(`/sync/pull?since=${since}`)).body;
+  await account.post("/sync/push", { notes: [aNote(talk.id)] });
+  const before = await pullAfter({ since: "" });
+
+  await recordRestore(database);
+
+  const first = await pullAfter(before);
+  expect(first).toMatchObject({ wasRestored: true, notes: before.notes });
+  expect(await pullAfter(first)).toMatchObject({ wasRestored: false, notes: [] });
 });

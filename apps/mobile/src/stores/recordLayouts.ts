@@ -38,4 +38,15 @@ export const LAYOUTS: { [Kind in RecordKind]: RecordLayout<SyncRecords[Kind]> } 
     optionalFields: ["kind"],
   },
   readingPositions: { name: "reading", keyField: "itemId", fields: ["locator", "updatedAt"] },
+  returnPoints: {
+    name: "points",
+    keyField: "id",
+    fields: ["itemId", "positionSec", "reason", "cleared", "updatedAt"],
+  },
+  favourites: { name: "favourites", keyField: "itemId", fields: ["isFavourite", "updatedAt"] },
+  sadhuMarks: {
+    name: "sadhu",
+    keyField: "itemId",
+    fields: ["positionSec", "isMarked", "updatedAt"],
+  },
 };

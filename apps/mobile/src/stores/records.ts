@@ -37,6 +37,9 @@ export function createRecords(storage: StorageArea): Records {
     meditationSessions: recordsOf("meditationSessions"),
     playbackStates: recordsOf("playbackStates"),
     readingPositions: recordsOf("readingPositions"),
+    returnPoints: recordsOf("returnPoints"),
+    favourites: recordsOf("favourites"),
+    sadhuMarks: recordsOf("sadhuMarks"),
     milestones: storage.collection("awards", earnedMilestoneSchema, { merge: earlierAward }),
   };
 }

@@ -1,7 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import { type DailyTotals, type PracticeTime, TALK_KINDS } from "@savana/core";
 import { Database } from "../database/database";
-import { TAKE_VERSIONS } from "./versionSql";
+import { SyncRepository } from "./sync.repository";
 
 const PRACTICE = `(
   SELECT day, seconds AS listening, 0 AS meditation FROM listening_logs WHERE user_id = $1
@@ -14,7 +14,10 @@ const PRACTICE_TIME = `
 
 @Injectable()
 export class MilestoneRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly sync: SyncRepository,
+  ) {}
 
   async earnedCodes(userId: string): Promise<string[]> {
     const earned = await this.database.rows<{ code: string }>(
@@ -49,13 +52,13 @@ export class MilestoneRepository {
   }
 
   async award(userId: string, codes: string[]): Promise<void> {
-    await this.database.run(
-      `WITH ${TAKE_VERSIONS}
-       INSERT INTO user_milestones (user_id, code, version)
-       SELECT $1, code, counter.base + place
-       FROM counter, unnest($3::text[]) WITH ORDINALITY AS due (code, place)
-       ON CONFLICT DO NOTHING`,
-      [userId, codes.length, codes],
-    );
+    await this.database.transaction(async (sql) => {
+      const firstVersion = await this.sync.takeVersions(sql, userId, codes.length);
+      await sql.run(
+        `INSERT INTO user_milestones (user_id, code, version)
+         SELECT $1, * FROM unnest($2::text[], $3::bigint[]) ON CONFLICT DO NOTHING`,
+        [userId, codes, codes.map((_, index) => firstVersion + index)],
+      );
+    });
   }
 }

@@ -1,5 +1,10 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
+import { Body, Controller, Get, HttpCode, Param, Post, Query } from "@nestjs/common";
 import {
+  type AccountIds,
+  accountIdsSchema,
+  idSchema,
+  type PositionReply,
+  positionReplySchema,
   type PullQuery,
   pullQuerySchema,
   type PullReply,
@@ -35,5 +40,28 @@ export class SyncController {
     @Query({ schema: pullQuerySchema }) query: PullQuery,
   ): Promise<PullReply> {
     return this.sync.pull(caller.id, query);
+  }
+
+  @Get("positions/:itemId")
+  @Replies(positionReplySchema)
+  position(
+    @CurrentCaller() caller: Caller,
+    @Param("itemId", { schema: idSchema }) itemId: string,
+  ): Promise<PositionReply> {
+    return this.sync.position(caller.id, itemId);
+  }
+}
+
+/** Open to anyone, because a deleted account's phones can no longer sign in. */
+@Controller("auth/deleted-accounts")
+@Access("anyone")
+export class DeletedAccountsController {
+  constructor(private readonly sync: SyncService) {}
+
+  @Post()
+  @HttpCode(200)
+  @Replies(accountIdsSchema)
+  deletedAccounts(@Body({ schema: accountIdsSchema }) request: AccountIds): Promise<AccountIds> {
+    return this.sync.deletedAccounts(request);
   }
 }

@@ -1,13 +1,12 @@
 import { Module } from "@nestjs/common";
 import { MilestoneRepository } from "./milestone.repository";
 import { MilestoneService } from "./milestone.service";
-import { PullRepository } from "./pull.repository";
-import { PushRepository } from "./push.repository";
-import { SyncController } from "./sync.controller";
+import { DeletedAccountsController, SyncController } from "./sync.controller";
+import { SyncRepository } from "./sync.repository";
 import { SyncService } from "./sync.service";
 
 @Module({
-  controllers: [SyncController],
-  providers: [MilestoneRepository, MilestoneService, PullRepository, PushRepository, SyncService],
+  controllers: [DeletedAccountsController, SyncController],
+  providers: [MilestoneRepository, MilestoneService, SyncRepository, SyncService],
 })
 export class SyncModule {}

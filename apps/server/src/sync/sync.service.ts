@@ -1,63 +1,93 @@
 import { Injectable } from "@nestjs/common";
 import {
-  cutFutureStamps,
-  mergeRecords,
+  type AccountIds,
+  mergePushed,
+  type PositionReply,
+  positionReplySchema,
   type PullQuery,
   type PullReply,
+  pullStart,
   type PushReply,
   type PushRequest,
   readPush,
   RECORD_KINDS,
   recordKey,
   type RecordKind,
+  type Rejection,
   type SyncRecord,
   toPullReply,
 } from "@savana/core";
+import { Database } from "../database/database";
+import type { Sql } from "../database/sql";
+import { invalidInput } from "../http/refusal";
 import { MilestoneService } from "./milestone.service";
-import { PullRepository } from "./pull.repository";
-import { PushRepository } from "./push.repository";
+import { SyncRepository } from "./sync.repository";
 
-/** A push may hold several versions of one record, and a statement can write a row only once. */
-function oneVersionEach(kind: RecordKind, records: SyncRecord[]): SyncRecord[] {
-  const merged = new Map<string, SyncRecord>();
-  for (const record of records) {
-    const key = recordKey(kind, record);
-    merged.set(key, mergeRecords(kind, merged.get(key), record));
-  }
-  return [...merged.values()];
+function reject(kind: RecordKind, records: SyncRecord[], code: Rejection["code"]): Rejection[] {
+  return records.map((record) => ({ kind, id: recordKey(kind, record), code }));
 }
 
 @Injectable()
 export class SyncService {
   constructor(
-    private readonly pushes: PushRepository,
-    private readonly pulls: PullRepository,
+    private readonly database: Database,
+    private readonly repository: SyncRepository,
     private readonly milestones: MilestoneService,
   ) {}
 
-  /**
-   * Each kind commits by itself. If a later step fails, the phone gets no valid reply and sends the
-   * whole push again, which repeats nothing and finishes the rest.
-   */
   async push(userId: string, request: PushRequest): Promise<PushReply> {
-    const { records, rejected } = readPush(request);
-    const now = new Date().toISOString();
-    for (const kind of RECORD_KINDS.filter((listed) => records[listed].length > 0)) {
-      const versions = oneVersionEach(kind, records[kind]).map((sent) =>
-        cutFutureStamps(sent, now),
-      );
-      rejected.push(...(await this.pushes.merge(userId, kind, versions)));
-    }
+    const push = readPush(request);
+    if (!push) throw invalidInput({ records: "invalid" });
+    const { records, rejected } = push;
+    const itemIds = Object.values(records)
+      .flat()
+      .flatMap(({ itemId }) => itemId ?? []);
+    const existing = await this.repository.existingItemIds(itemIds);
+    const isKnown = ({ itemId }: SyncRecord): boolean => itemId === null || existing.has(itemId);
+
+    await this.database.transaction(async (sql) => {
+      for (const kind of RECORD_KINDS) {
+        const unknown = records[kind].filter((record) => !isKnown(record));
+        const taken = await this.store(sql, userId, kind, records[kind].filter(isKnown));
+        rejected.push(...reject(kind, unknown, "unknown_item"), ...reject(kind, taken, "id_taken"));
+      }
+    });
     await this.milestones.awardAfter(userId, records);
     return { rejected };
   }
 
-  async pull(userId: string, { since, limit }: PullQuery): Promise<PullReply> {
-    const latest = await this.pulls.latestVersion(userId);
-    // A cursor beyond the counter was issued before the database was restored from a backup.
-    const after = since > latest ? 0 : since;
-    const changes =
-      after < latest ? await this.pulls.changes(userId, after, latest, limit + 1) : [];
-    return toPullReply(changes, limit, latest);
+  async pull(userId: string, query: PullQuery): Promise<PullReply> {
+    const latest = await this.repository.latestCursor(userId);
+    const after = pullStart(query, latest);
+    if (after === latest.version) return toPullReply([], query, latest);
+    const changes = await this.repository.changes(userId, after, latest.version, query.limit + 1);
+    return toPullReply(changes, query, latest);
+  }
+
+  async position(userId: string, itemId: string): Promise<PositionReply> {
+    const [state] = await this.repository.find(this.database, userId, "playbackStates", [itemId]);
+    return positionReplySchema.parse({ playbackState: state ?? null });
+  }
+
+  async deletedAccounts({ accountIds }: AccountIds): Promise<AccountIds> {
+    return { accountIds: await this.repository.deletedAmong(accountIds) };
+  }
+
+  /** Merges records into the account's, and returns those whose ids belong to another account. */
+  private async store(
+    sql: Sql,
+    userId: string,
+    kind: RecordKind,
+    pushed: SyncRecord[],
+  ): Promise<SyncRecord[]> {
+    if (pushed.length === 0) return [];
+    const firstVersion = await this.repository.takeVersions(sql, userId, pushed.length);
+    const ids = pushed.map((record) => ("id" in record ? record.id : record.itemId));
+    const stored = await this.repository.find(sql, userId, kind, ids);
+    const { toSave, copies } = mergePushed(kind, stored, pushed, new Date().toISOString());
+    const rows = toSave.map((record, index) => ({ ...record, version: firstVersion + index }));
+    const taken = await this.repository.save(sql, userId, kind, rows);
+    await this.store(sql, userId, kind, copies);
+    return taken;
   }
 }

@@ -1,6 +1,17 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
-import { aLog, aNote, aPosition, aReadingPlace, aSitting, at, dayAt } from "../support/records";
+import {
+  aFavourite,
+  aLog,
+  aNote,
+  aPosition,
+  aReadingPlace,
+  aReturnPoint,
+  aSadhuMark,
+  aSitting,
+  at,
+  dayAt,
+} from "../support/records";
 import type { Route } from "../support/servedRoutes";
 import type { RawRequest } from "./rawRequest";
 import { freeDay, type Scene } from "./scene";
@@ -44,6 +55,7 @@ function listenerExamples({ ids }: Scene): Examples {
         system: "android 34",
       },
     },
+    "POST /auth/deleted-accounts": { body: { accountIds: [ids.talk] } },
     "GET /sync/pull": { query: { since: 0, limit: 5 } },
     "POST /sync/push": {
       body: {
@@ -52,6 +64,9 @@ function listenerExamples({ ids }: Scene): Examples {
         meditationSessions: [aSitting({ itemId: ids.talk }), aSitting({ day: undefined })],
         playbackStates: [aPosition(ids.talk, { completed: true })],
         readingPositions: [aReadingPlace(ids.talk)],
+        returnPoints: [aReturnPoint(ids.talk)],
+        favourites: [aFavourite(ids.talk)],
+        sadhuMarks: [aSadhuMark(ids.talk)],
       },
     },
   };

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type {
+  Favourite,
   ListeningLog,
   MeditationSession,
   Note,
   PlaybackState,
   ReadingPosition,
+  ReturnPoint,
+  SadhuMark,
 } from "@savana/core";
 
 const DAY = "2025-03-03";
@@ -42,4 +45,17 @@ export function aReadingPlace(
   fields: Partial<ReadingPosition> = {},
 ): ReadingPosition {
   return { itemId, locator: "chapter 2", updatedAt: at(0), ...fields };
+}
+
+export function aReturnPoint(itemId: string, fields: Partial<ReturnPoint> = {}): ReturnPoint {
+  const state = { reason: "listening" as const, cleared: false, updatedAt: at(0) };
+  return { id: randomUUID(), itemId, positionSec: 600, ...state, ...fields };
+}
+
+export function aFavourite(itemId: string, fields: Partial<Favourite> = {}): Favourite {
+  return { itemId, isFavourite: true, updatedAt: at(0), ...fields };
+}
+
+export function aSadhuMark(itemId: string, fields: Partial<SadhuMark> = {}): SadhuMark {
+  return { itemId, positionSec: 95, isMarked: true, updatedAt: at(0), ...fields };
 }
