@@ -28,6 +28,10 @@ describe("search", () => {
     aNote({ text: sinhala }),
     aNote({ text: "Satipaṭṭhāna has four parts" }),
     aNote({ text: "Wait one breath", itemTitleEn: "On patience" }),
+    aNote({ text: "அன்பு is metta" }),
+    aNote({ text: "🙏🏽 ❤️" }),
+    aNote({ text: "Feel the feet, page 110" }),
+    aNote({ text: "A bitter pill" }),
   ];
 
   test.each([
@@ -37,6 +41,13 @@ describe("search", () => {
     ["BREATH patience", ["Wait one breath"]],
     ["breath four", []],
     ["%", []],
+    ["அன்பு", ["அன்பு is metta"]],
+    ["அன்பு meththa", ["அன்பு is metta"]],
+    ["அன்பு breath", []],
+    ["🙏", ["🙏🏽 ❤️"]],
+    ["❤", ["🙏🏽 ❤️"]],
+    ["feel", ["Feel the feet, page 110"]],
+    ["10", []],
   ])("%s finds %j", (query, expected) => {
     expect(texts(new NoteSearch().find(notes, query))).toEqual(expected);
   });
