@@ -32,7 +32,7 @@ export function RootStack(): ReactNode {
       <Stack.Navigator
         screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS[route.name] })}
       >
-        {stackScreens(hasOnboarded ? { Tabs } : { Onboarding: OnboardingScreen })}
+        {stackScreens(hasOnboarded ? { Tabs: () => Tabs } : { Onboarding: () => OnboardingScreen })}
         {stackScreens({ Player, Reader, Sitting })}
         {/* A new key closes the group's screens, which the end of onboarding needs too. */}
         <Stack.Group navigationKey={`${hasOnboarded} ${signOutCount}`}>

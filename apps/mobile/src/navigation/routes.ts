@@ -2,8 +2,10 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { COVERING_SCREENS, PAGE_SCREENS, TAB_SCREENS } from "./screens";
 
 /** A screen declares its own parameters, as `StaticScreenProps<…>`. One with no props has none. */
-type RoutesOf<Screens extends Record<string, (props: never) => unknown>> = {
-  [Name in keyof Screens]: Parameters<Screens[Name]> extends [{ route: { params: infer Params } }]
+type RoutesOf<Screens extends Record<string, () => (props: never) => unknown>> = {
+  [Name in keyof Screens]: Parameters<ReturnType<Screens[Name]>> extends [
+    { route: { params: infer Params } },
+  ]
     ? Params
     : undefined;
 };

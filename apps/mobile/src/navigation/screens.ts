@@ -1,72 +1,88 @@
-import { AboutScreen } from "../screens/about/AboutScreen";
-import { LicencesScreen } from "../screens/about/LicencesScreen";
-import { PrivacyScreen } from "../screens/about/PrivacyScreen";
-import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
-import { DisplayNameScreen } from "../screens/account/DisplayNameScreen";
-import { SignInScreen } from "../screens/account/SignInScreen";
-import { CommunityScreen } from "../screens/community/CommunityScreen";
-import { PostEditorScreen } from "../screens/community/PostEditorScreen";
-import { PostScreen } from "../screens/community/PostScreen";
-import { TalkPickerScreen } from "../screens/community/TalkPickerScreen";
-import { WidgetHelpScreen } from "../screens/daily/WidgetHelpScreen";
-import { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
-import { HomeScreen } from "../screens/home/HomeScreen";
-import { InboxScreen } from "../screens/inbox/InboxScreen";
-import { LibraryScreen } from "../screens/library/LibraryScreen";
-import { ContinueListeningScreen } from "../screens/listening/ContinueListeningScreen";
-import { SeriesScreen } from "../screens/listening/SeriesScreen";
-import { MeditateScreen } from "../screens/meditation/MeditateScreen";
-import { SittingScreen } from "../screens/meditation/SittingScreen";
-import { BlockedMembersScreen } from "../screens/moderation/BlockedMembersScreen";
-import { ModerationScreen } from "../screens/moderation/ModerationScreen";
-import { ReportScreen } from "../screens/moderation/ReportScreen";
-import { SuspendScreen } from "../screens/moderation/SuspendScreen";
-import { MyNotesScreen } from "../screens/notes/MyNotesScreen";
-import { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
-import { PlayerScreen } from "../screens/player/PlayerScreen";
-import { MeScreen } from "../screens/progress/MeScreen";
-import { MilestonesScreen } from "../screens/progress/MilestonesScreen";
-import { ReaderScreen } from "../screens/reader/ReaderScreen";
-import { SettingsScreen } from "../screens/settings/SettingsScreen";
+/* eslint-disable @typescript-eslint/no-require-imports --
+   These are React Navigation's `getComponent`: a screen's code runs when it is first opened. */
+import type { AboutScreen } from "../screens/about/AboutScreen";
+import type { LicencesScreen } from "../screens/about/LicencesScreen";
+import type { PrivacyScreen } from "../screens/about/PrivacyScreen";
+import type { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
+import type { DisplayNameScreen } from "../screens/account/DisplayNameScreen";
+import type { SignInScreen } from "../screens/account/SignInScreen";
+import type { CommunityScreen } from "../screens/community/CommunityScreen";
+import type { PostEditorScreen } from "../screens/community/PostEditorScreen";
+import type { PostScreen } from "../screens/community/PostScreen";
+import type { TalkPickerScreen } from "../screens/community/TalkPickerScreen";
+import type { WidgetHelpScreen } from "../screens/daily/WidgetHelpScreen";
+import type { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
+import type { HomeScreen } from "../screens/home/HomeScreen";
+import type { InboxScreen } from "../screens/inbox/InboxScreen";
+import type { LibraryScreen } from "../screens/library/LibraryScreen";
+import type { ContinueListeningScreen } from "../screens/listening/ContinueListeningScreen";
+import type { SeriesScreen } from "../screens/listening/SeriesScreen";
+import type { MeditateScreen } from "../screens/meditation/MeditateScreen";
+import type { SittingScreen } from "../screens/meditation/SittingScreen";
+import type { BlockedMembersScreen } from "../screens/moderation/BlockedMembersScreen";
+import type { ModerationScreen } from "../screens/moderation/ModerationScreen";
+import type { ReportScreen } from "../screens/moderation/ReportScreen";
+import type { SuspendScreen } from "../screens/moderation/SuspendScreen";
+import type { MyNotesScreen } from "../screens/notes/MyNotesScreen";
+import type { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
+import type { PlayerScreen } from "../screens/player/PlayerScreen";
+import type { MeScreen } from "../screens/progress/MeScreen";
+import type { MilestonesScreen } from "../screens/progress/MilestonesScreen";
+import type { ReaderScreen } from "../screens/reader/ReaderScreen";
+import type { SettingsScreen } from "../screens/settings/SettingsScreen";
 
 /** The first screen of each tab. */
 export const TAB_SCREENS = {
-  Home: HomeScreen,
-  Library: LibraryScreen,
-  Meditate: MeditateScreen,
-  Community: CommunityScreen,
-  Me: MeScreen,
+  Home: (): typeof HomeScreen => require("../screens/home/HomeScreen").HomeScreen,
+  Library: (): typeof LibraryScreen => require("../screens/library/LibraryScreen").LibraryScreen,
+  Meditate: (): typeof MeditateScreen =>
+    require("../screens/meditation/MeditateScreen").MeditateScreen,
+  Community: (): typeof CommunityScreen =>
+    require("../screens/community/CommunityScreen").CommunityScreen,
+  Me: (): typeof MeScreen => require("../screens/progress/MeScreen").MeScreen,
 };
 
 /** Pages that open in the stack they were asked from, so the tabs stay if they were showing. */
 export const PAGE_SCREENS = {
-  About: AboutScreen,
-  BlockedMembers: BlockedMembersScreen,
-  ContinueListening: ContinueListeningScreen,
-  Downloads: DownloadsScreen,
-  Inbox: InboxScreen,
-  Licences: LicencesScreen,
-  Milestones: MilestonesScreen,
-  Moderation: ModerationScreen,
-  MyNotes: MyNotesScreen,
-  Privacy: PrivacyScreen,
-  Series: SeriesScreen,
-  Settings: SettingsScreen,
-  WidgetHelp: WidgetHelpScreen,
+  About: (): typeof AboutScreen => require("../screens/about/AboutScreen").AboutScreen,
+  BlockedMembers: (): typeof BlockedMembersScreen =>
+    require("../screens/moderation/BlockedMembersScreen").BlockedMembersScreen,
+  ContinueListening: (): typeof ContinueListeningScreen =>
+    require("../screens/listening/ContinueListeningScreen").ContinueListeningScreen,
+  Downloads: (): typeof DownloadsScreen =>
+    require("../screens/downloads/DownloadsScreen").DownloadsScreen,
+  Inbox: (): typeof InboxScreen => require("../screens/inbox/InboxScreen").InboxScreen,
+  Licences: (): typeof LicencesScreen => require("../screens/about/LicencesScreen").LicencesScreen,
+  Milestones: (): typeof MilestonesScreen =>
+    require("../screens/progress/MilestonesScreen").MilestonesScreen,
+  Moderation: (): typeof ModerationScreen =>
+    require("../screens/moderation/ModerationScreen").ModerationScreen,
+  MyNotes: (): typeof MyNotesScreen => require("../screens/notes/MyNotesScreen").MyNotesScreen,
+  Privacy: (): typeof PrivacyScreen => require("../screens/about/PrivacyScreen").PrivacyScreen,
+  Series: (): typeof SeriesScreen => require("../screens/listening/SeriesScreen").SeriesScreen,
+  Settings: (): typeof SettingsScreen =>
+    require("../screens/settings/SettingsScreen").SettingsScreen,
+  WidgetHelp: (): typeof WidgetHelpScreen =>
+    require("../screens/daily/WidgetHelpScreen").WidgetHelpScreen,
 };
 
 /** Screens that cover the tabs. */
 export const COVERING_SCREENS = {
-  DeleteAccount: DeleteAccountScreen,
-  DisplayName: DisplayNameScreen,
-  NoteEditor: NoteEditorScreen,
-  Player: PlayerScreen,
-  Post: PostScreen,
-  PostEditor: PostEditorScreen,
-  Reader: ReaderScreen,
-  Report: ReportScreen,
-  SignIn: SignInScreen,
-  Sitting: SittingScreen,
-  Suspend: SuspendScreen,
-  TalkPicker: TalkPickerScreen,
+  DeleteAccount: (): typeof DeleteAccountScreen =>
+    require("../screens/account/DeleteAccountScreen").DeleteAccountScreen,
+  DisplayName: (): typeof DisplayNameScreen =>
+    require("../screens/account/DisplayNameScreen").DisplayNameScreen,
+  NoteEditor: (): typeof NoteEditorScreen =>
+    require("../screens/notes/NoteEditorScreen").NoteEditorScreen,
+  Player: (): typeof PlayerScreen => require("../screens/player/PlayerScreen").PlayerScreen,
+  Post: (): typeof PostScreen => require("../screens/community/PostScreen").PostScreen,
+  PostEditor: (): typeof PostEditorScreen =>
+    require("../screens/community/PostEditorScreen").PostEditorScreen,
+  Reader: (): typeof ReaderScreen => require("../screens/reader/ReaderScreen").ReaderScreen,
+  Report: (): typeof ReportScreen => require("../screens/moderation/ReportScreen").ReportScreen,
+  SignIn: (): typeof SignInScreen => require("../screens/account/SignInScreen").SignInScreen,
+  Sitting: (): typeof SittingScreen => require("../screens/meditation/SittingScreen").SittingScreen,
+  Suspend: (): typeof SuspendScreen => require("../screens/moderation/SuspendScreen").SuspendScreen,
+  TalkPicker: (): typeof TalkPickerScreen =>
+    require("../screens/community/TalkPickerScreen").TalkPickerScreen,
 };

@@ -3,8 +3,8 @@ import type { ComponentType, ReactNode } from "react";
 
 export const Stack = createNativeStackNavigator();
 
-export function stackScreens(screens: Record<string, ComponentType<never>>): ReactNode {
-  return Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component as ComponentType} />
+export function stackScreens(screens: Record<string, () => ComponentType<never>>): ReactNode {
+  return Object.entries(screens).map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
   ));
 }
