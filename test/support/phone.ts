@@ -14,7 +14,10 @@ export interface PhoneOptions {
   apiUrl: string;
   previewUrl: string;
   language?: Language;
-  width?: 390 | 320;
+  /** A phone that is 390 wide is 844 high, and the others are 640. */
+  width?: 390 | 360 | 320;
+  /** The system's theme. */
+  theme?: "light" | "dark";
   /** Starts at onboarding. Otherwise the app opens on Home, as a guest. */
   isFreshInstall?: boolean;
 }
@@ -30,7 +33,7 @@ export interface Sound {
 /** The phones that `npm run screens` photographs. */
 export const PHONES_PHOTOGRAPHED = [
   { language: "en", width: 390 },
-  { language: "si", width: 390 },
+  { language: "si", width: 360, theme: "dark" },
   { language: "si", width: 320 },
 ] as const;
 
@@ -46,12 +49,14 @@ export class Phone {
   private constructor(
     readonly page: Page,
     readonly language: Language,
+    private readonly theme: string,
   ) {
     this.t = createI18n(language).t;
   }
 
   static async install(page: Page, options: PhoneOptions): Promise<Phone> {
-    const { language = "en", width = 390 } = options;
+    const { language = "en", width = 390, theme = "light" } = options;
+    await page.emulateMedia({ colorScheme: theme });
     await page.setViewportSize({ width, height: width === 390 ? 844 : 640 });
     const devTools = await page.context().newCDPSession(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 32, bottom: 16 } });
@@ -65,7 +70,7 @@ export class Phone {
     }
     page.on("pageerror", (error) => console.error("The app threw:", error));
     await page.goto(options.previewUrl);
-    return new Phone(page, language);
+    return new Phone(page, language, theme);
   }
 
   /** A string must be the control's whole name. A pattern may match a part of it. */
@@ -116,7 +121,7 @@ export class Phone {
   /** Saves a picture under .local/screens, once sheets have slid in and pictures have loaded. */
   async photograph(name: string): Promise<void> {
     await this.page.waitForTimeout(700);
-    const file = `${name}.${this.language}-${this.page.viewportSize()?.width}.png`;
+    const file = `${name}.${this.language}-${this.page.viewportSize()?.width}-${this.theme}.png`;
     await this.page.screenshot({ path: path.join(LOCAL_DIRECTORY, "screens", file) });
   }
 }

@@ -1,7 +1,9 @@
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "./components/about/CrashBoundary";
+import { Theme } from "./components/common/Theme";
 import { FONT_FILES } from "./constants/fonts";
 import { RunningApp } from "./RunningApp";
 import { type Failure, RecoveryScreen } from "./screens/about/RecoveryScreen";
@@ -11,6 +13,7 @@ import type { Supervisor } from "./services/supervisor";
 /** The splash screen stays up until the fonts and the phone's stored data have been read. */
 export function App({ supervisor }: { supervisor: Supervisor }): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const theme = useColorScheme() === "dark" ? "dark" : "light";
   const [services, setServices] = useState<Services>();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [hasCrashed, setHasCrashed] = useState(false);
@@ -28,18 +31,21 @@ export function App({ supervisor }: { supervisor: Supervisor }): ReactNode {
   if (!fontsLoaded && !fontError) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {failure && (
-        <RecoveryScreen
-          failure={failure}
-          language={supervisor.language}
-          onContinue={() => setFailure(null)}
-        />
-      )}
-      {!failure && services && (
-        <CrashBoundary onCrash={onCrash}>
-          <RunningApp services={services} isAfterCrash={hasCrashed} />
-        </CrashBoundary>
-      )}
+      <Theme name={theme} className="flex-1 bg-surface">
+        {" "}
+        {failure && (
+          <RecoveryScreen
+            failure={failure}
+            language={supervisor.language}
+            onContinue={() => setFailure(null)}
+          />
+        )}
+        {!failure && services && (
+          <CrashBoundary onCrash={onCrash}>
+            <RunningApp services={services} isAfterCrash={hasCrashed} />
+          </CrashBoundary>
+        )}
+      </Theme>
     </SafeAreaProvider>
   );
 }

@@ -1,6 +1,15 @@
-import colors from "@savana/theme/colors.json";
+import lightColors from "@savana/theme/colors.json";
+import darkColors from "@savana/theme/darkColors.json";
 
-export { colors };
-export type ColorName = keyof typeof colors;
+export type ThemeName = "light" | "dark";
+export type ColorName = keyof typeof lightColors;
+export type Palette = Record<ColorName, string>;
 
-export const CARD_SHADOW = { boxShadow: `0 2px 10px ${colors.ink}14` };
+/** A component takes the palette in use from `useColors`. */
+export const PALETTES: Record<ThemeName, Palette> = {
+  light: lightColors,
+  dark: { ...lightColors, ...darkColors },
+};
+
+export const CARD_SHADOW = { boxShadow: `0 2px 10px ${lightColors.scrim}14` };
+export const SHEET_SHADOW = { boxShadow: `0 -4px 16px ${lightColors.scrim}24` };

@@ -20,7 +20,7 @@ export interface ReaderTheme {
 export const READER_THEMES: Record<ReaderThemeName, ReaderTheme> = {
   light: { page: "surface", ink: "ink", quiet: "muted", link: "accentText" },
   sepia: { page: "sepiaPage", ink: "sepiaInk", quiet: "accentText", link: "accentText" },
-  dark: { page: "darkPage", ink: "darkInk", quiet: "line", link: "emberText", isDark: true },
+  dark: { page: "darkPage", ink: "darkInk", quiet: "muted", link: "emberText", isDark: true },
 };
 
 export interface ReaderLook extends ReaderTheme {

@@ -1,17 +1,23 @@
 import {
+  DarkTheme,
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
-import { colors } from "../constants/colors";
+import { PALETTES } from "../constants/colors";
 import { useServices } from "../hooks/useServices";
 import { useStoredValue } from "../hooks/useStored";
+import { useIsDark } from "../hooks/useTheme";
 import { openLink } from "./links";
 import type { RootRoutes } from "./routes";
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+const LIGHT = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: PALETTES.light.surface },
+};
+const DARK = { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.surface } };
 
 interface NavigationRootProps {
   isAfterCrash: boolean;
@@ -20,6 +26,7 @@ interface NavigationRootProps {
 
 export function NavigationRoot({ isAfterCrash, children }: NavigationRootProps): ReactNode {
   const services = useServices();
+  const isDark = useIsDark();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
   const hasOnboarded = useStoredValue(services.settings.hasOnboarded);
@@ -36,7 +43,7 @@ export function NavigationRoot({ isAfterCrash, children }: NavigationRootProps):
   return (
     <NavigationContainer
       ref={navigation}
-      theme={THEME}
+      theme={isDark ? DARK : LIGHT}
       documentTitle={{ enabled: false }}
       onReady={() => {
         setIsReady(true);

@@ -3,7 +3,7 @@ import type { ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { typefaceFor } from "../../constants/typography";
 import { Text } from "../common/Text";
 
@@ -22,6 +22,7 @@ interface CodeBoxesProps {
 
 export function CodeBoxes({ ref, isWrong, onChange }: CodeBoxesProps): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   return (
     <View className="gap-1.5">
       <Text variant="secondary" strong>

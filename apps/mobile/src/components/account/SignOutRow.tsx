@@ -2,13 +2,14 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { useUnsynced } from "../../hooks/account/useUnsynced";
 import { useServices } from "../../hooks/useServices";
 import { errorMessage } from "../../i18n/errorMessage";
 import { ListRow } from "../common/ListRow";
 
 export function SignOutRow(): ReactNode {
+  const colors = useColors();
   const { t, i18n } = useTranslation();
   const { account, overlays } = useServices();
   const { waitingNotes, waitingOthers } = useUnsynced();

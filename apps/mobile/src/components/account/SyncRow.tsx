@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { useUnsynced } from "../../hooks/account/useUnsynced";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLanguage } from "../../hooks/useLanguage";
@@ -27,6 +27,7 @@ function useLastSynced(): string {
 /** When the account last synced and what is waiting. Pressing it syncs now. */
 export function SyncRow(): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const { account, connection, overlays } = useServices();
   const status = useStore(account.sync.status);
   const isOnline = useIsOnline();

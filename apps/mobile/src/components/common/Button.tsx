@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -39,6 +39,7 @@ export function Button({
   spokenLabel,
   className = "",
 }: ButtonProps): ReactNode {
+  const colors = useColors();
   const { fill, tone } = VARIANTS[variant];
   return (
     <Touchable

@@ -19,7 +19,7 @@ export function Choice({ label, detail, isSelected, onPress }: ChoiceProps): Rea
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`min-h-button flex-row items-center gap-3 rounded-control border-[1.5px] px-4 py-2 ${isSelected ? "border-progress bg-faint" : "border-line bg-surface"}`}
+      className={`min-h-button flex-row items-center gap-3 rounded-control border-[1.5px] px-4 py-2 ${isSelected ? "border-progress bg-faint" : "border-line bg-card"}`}
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text strong className="shrink">

@@ -12,11 +12,11 @@ export function Dialog({ onClose, children }: { onClose(): void; children: React
   return (
     <Animated.View role="dialog" aria-modal entering={FadeIn} style={StyleSheet.absoluteFill}>
       <ScrollView
-        className="bg-ink/50"
+        className="bg-scrim/50"
         contentContainerClassName="grow items-center justify-center px-gutter py-16"
         alwaysBounceVertical={false}
       >
-        <View className="w-full max-w-[360px] gap-3 rounded-sheet bg-surface p-6">{children}</View>
+        <View className="w-full max-w-[360px] gap-3 rounded-sheet bg-card p-6">{children}</View>
       </ScrollView>
     </Animated.View>
   );

@@ -3,7 +3,8 @@ import {
   type MaterialDesignIconsIconName,
 } from "@react-native-vector-icons/material-design-icons/static";
 import type { ReactNode } from "react";
-import { type ColorName, colors } from "../../constants/colors";
+import type { ColorName } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -16,6 +17,7 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 24, tone = "ink", label }: IconProps): ReactNode {
+  const colors = useColors();
   const meaning = label ? ({ role: "img", "aria-label": label } as const) : { "aria-hidden": true };
   return <MaterialDesignIcons name={name} size={size} color={colors[tone]} {...meaning} />;
 }

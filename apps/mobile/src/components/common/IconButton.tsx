@@ -9,7 +9,7 @@ const VARIANTS = {
   soft: { fill: "bg-soft", tone: "accentText" },
   neutral: { fill: "bg-control", tone: "ink" },
   surface: { fill: "bg-surface", tone: "ink" },
-  overScene: { fill: "bg-ink/50", tone: "surface" },
+  overScene: { fill: "bg-scrim/50", tone: "onScene" },
 } as const;
 
 export interface IconButtonProps {

@@ -1,12 +1,13 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { typefaceFor } from "../../constants/typography";
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A bare input in our type and colours. Whatever holds it draws the box. */
 export function Input({ style, ...props }: InputProps): ReactNode {
+  const colors = useColors();
   const { lineHeight, ...face } = typefaceFor(props.value || props.placeholder || "", "body");
   return (
     <TextInput

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, RefreshControl, View } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import type { PagedItems } from "../../hooks/usePagedQuery";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useServices } from "../../hooks/useServices";
@@ -20,6 +20,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
 
 function ListEnd({ list }: { list: PagedItems<unknown> }): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   if (!list.hasMore) return <View className="h-4" />;
   return (
     <View className="h-20 items-center justify-center">

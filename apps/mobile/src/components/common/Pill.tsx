@@ -11,7 +11,7 @@ interface PillProps {
   /** "radio" is one choice among several, and "checkbox" is on or off by itself. */
   role?: "radio" | "checkbox" | "button";
   icon?: IconName;
-  /** White in place of grey, for a pill on a tinted card. */
+  /** The page's colour in place of grey, for a pill on a tinted card. */
   isOnTint?: boolean;
   /** Less padding, where a row of pills must fit one line. */
   isTight?: boolean;

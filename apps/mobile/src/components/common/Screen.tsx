@@ -4,13 +4,14 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, use, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { type ColorName, colors } from "../../constants/colors";
+import type { ColorName } from "../../constants/colors";
+import { useColors, useIsDark } from "../../hooks/useTheme";
 import { useKeyboardTop } from "../../hooks/useKeyboardTop";
 
 interface ScreenProps {
   children: ReactNode;
   background?: ColorName;
-  /** Whether the top of the screen is dark, so that the status bar needs light icons. */
+  /** The top of the screen is dark in the light theme too, so the status bar needs light icons. */
   isDark?: boolean;
   /** Lets a scene run under the status bar. The screen then keeps its own controls clear of it. */
   isFullBleed?: boolean;
@@ -23,6 +24,8 @@ export function Screen({
   isDark,
   isFullBleed,
 }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const hasDarkTop = useIsDark() || isDark;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -41,7 +44,7 @@ export function Screen({
         paddingBottom: Math.max(underKeyboard, hasTabBar ? 0 : insets.bottom),
       }}
     >
-      {isFocused && <StatusBar style={isDark ? "light" : "dark"} />}
+      {isFocused && <StatusBar style={hasDarkTop ? "light" : "dark"} />}
       {children}
     </View>
   );

@@ -10,12 +10,11 @@ import { type ReactNode, use, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors } from "../../constants/colors";
+import { SHEET_SHADOW } from "../../constants/colors";
 import { useOverlay } from "../../hooks/useOverlay";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
-const SHEET_SHADOW = { boxShadow: `0 -4px 16px ${colors.ink}24` };
 const DRAG_SLACK: [number, number] = [-8, 8];
 
 // The library's own parts carry English labels for screen readers. Ours have the Close button.
@@ -36,7 +35,7 @@ function ClearBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, SHEET_SHADOW]} className="rounded-t-sheet bg-surface" />;
+  return <View style={[style, SHEET_SHADOW]} className="rounded-t-sheet bg-card" />;
 }
 
 function Handle(): ReactNode {

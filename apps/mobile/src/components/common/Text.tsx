@@ -4,7 +4,8 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
-import { type ColorName, colors } from "../../constants/colors";
+import type { ColorName } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { isDisplayVariant, type TextVariant, typefaceFor } from "../../constants/typography";
 
 // When the system's text size is raised, headings stop here: a little above doubled body text.
@@ -24,6 +25,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const colors = useColors();
   const text = Children.toArray(props.children)
     .filter((child) => typeof child === "string")
     .join("");

@@ -52,7 +52,7 @@ export function TextField<Values extends FieldValues, Output>({
           setIsFocused(false);
           onBlur();
         }}
-        className={`rounded-control border-[1.5px] bg-surface px-4 py-3.5 ${problem ? "border-danger" : restingBorder} ${className}`}
+        className={`rounded-control border-[1.5px] bg-card px-4 py-3.5 ${problem ? "border-danger" : restingBorder} ${className}`}
         {...props}
       />
       <View className="flex-row justify-end gap-3">

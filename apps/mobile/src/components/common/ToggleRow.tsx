@@ -13,7 +13,7 @@ export function ToggleRow({ isOn, onChange, ...props }: ToggleRowProps): ReactNo
     <View
       className={`h-[30px] w-[50px] rounded-full p-[3px] ${isOn ? "items-end bg-progress" : "items-start bg-idle"}`}
     >
-      <View className="h-6 w-6 rounded-full bg-surface" />
+      <View className="h-6 w-6 rounded-full bg-onScene" />
     </View>
   );
   return (

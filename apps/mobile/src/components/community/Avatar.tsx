@@ -5,7 +5,7 @@ import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 
 const SIZES = { regular: "h-10 w-10", small: "h-8 w-8" };
-const MEMBER_FILLS = ["bg-mint", "bg-blush", "bg-sepiaPage"];
+const MEMBER_FILLS = ["bg-mint", "bg-blush", "bg-soft"];
 
 function fillOf({ id, isMonastery }: Author): string | undefined {
   if (id === null) return "bg-control";

@@ -2,7 +2,7 @@ import { type Comment, COMMENT_LIMITS, countCharacters } from "@savana/core";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, type TextInput, useWindowDimensions, View } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { MOST_PROMPT_GROWTH } from "../../constants/typography";
 import { useComposer } from "../../hooks/community/useComposer";
 import { useSuspendedUntil } from "../../hooks/community/useSuspendedUntil";
@@ -24,6 +24,7 @@ interface ComposerProps {
 
 export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const { draft, problem, isSending, guidelines, ...composer } = useComposer(postId, onSent);
   const isSuspended = useSuspendedUntil() !== null;
   const body = draft?.body ?? "";

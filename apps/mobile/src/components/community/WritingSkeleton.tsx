@@ -8,7 +8,7 @@ export function WritingSkeleton({ count }: { count: number }): ReactNode {
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} className="gap-3">
       {Array.from({ length: count }, (_writing, index) => (
-        <View key={index} className="gap-3 rounded-card bg-surface p-gutter">
+        <View key={index} className="gap-3 rounded-card bg-card p-gutter">
           <View className="flex-row items-center gap-2.5">
             <View className="h-10 w-10 rounded-full bg-control" />
             <View className="h-3.5 w-2/5 rounded-full bg-control" />

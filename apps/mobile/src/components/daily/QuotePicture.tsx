@@ -6,6 +6,7 @@ import { quoteTypeface } from "../../constants/quoteTypeface";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Scene } from "../common/Scene";
 import { Text, type TextProps } from "../common/Text";
+import { Theme } from "../common/Theme";
 
 /** Every measure below is for a picture of this width, and is scaled to the real one. */
 const DRAWN_WIDTH = 360;
@@ -28,29 +29,31 @@ export function QuotePicture({ quote, width }: { quote: Quote; width: number }):
   const sized = (size: number): TextStyle => ({ fontSize: size * unit, lineHeight: 20 * unit });
 
   return (
-    <View className="bg-faint" style={{ width, minHeight: 450 * unit }}>
-      <View style={{ height: 260 * unit }}>
-        <Scene name={sceneFor(quote.id)} className="flex-1" />
-      </View>
-      <View
-        className="grow items-center bg-faint"
-        style={{ marginTop: -20 * unit, borderRadius: 20 * unit, padding: 22 * unit }}
-      >
-        <View className="grow justify-center self-stretch" style={{ gap: 8 * unit }}>
-          <Line style={quoteTypeface(text, textSizeFor(text) * unit)}>{text}</Line>
-          <Line strong tone="accentText" style={sized(13)}>
-            {quote.source}
-          </Line>
+    <Theme name="light">
+      <View className="bg-faint" style={{ width, minHeight: 450 * unit }}>
+        <View style={{ height: 260 * unit }}>
+          <Scene name={sceneFor(quote.id)} className="flex-1" />
         </View>
-        <View className="flex-row" style={{ marginTop: 18 * unit, gap: 7 * unit }}>
-          <View className="overflow-hidden" style={{ borderRadius: 5 * unit }}>
-            <AppIcon width={20 * unit} height={20 * unit} />
+        <View
+          className="grow items-center bg-faint"
+          style={{ marginTop: -20 * unit, borderRadius: 20 * unit, padding: 22 * unit }}
+        >
+          <View className="grow justify-center self-stretch" style={{ gap: 8 * unit }}>
+            <Line style={quoteTypeface(text, textSizeFor(text) * unit)}>{text}</Line>
+            <Line strong tone="accentText" style={sized(13)}>
+              {quote.source}
+            </Line>
           </View>
-          <Line variant="title" tone="muted" style={sized(15)}>
-            සවන · Savana
-          </Line>
+          <View className="flex-row" style={{ marginTop: 18 * unit, gap: 7 * unit }}>
+            <View className="overflow-hidden" style={{ borderRadius: 5 * unit }}>
+              <AppIcon width={20 * unit} height={20 * unit} />
+            </View>
+            <Line variant="title" tone="muted" style={sized(15)}>
+              සවන · Savana
+            </Line>
+          </View>
         </View>
       </View>
-    </View>
+    </Theme>
   );
 }

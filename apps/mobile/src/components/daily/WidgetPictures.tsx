@@ -26,8 +26,8 @@ function HomeScreenCorner({ children }: { children: ReactNode }): ReactNode {
       <View className="rounded-sheet bg-faint p-3.5">{children}</View>
       <View className="flex-row justify-around">
         {OTHER_APPS.map((icon) => (
-          <View key={icon} className="rounded-control bg-surface/15 p-2.5">
-            <Icon name={icon} size={20} tone="line" />
+          <View key={icon} className="rounded-control bg-onScene/15 p-2.5">
+            <Icon name={icon} size={20} tone="onScene" />
           </View>
         ))}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { useSitting } from "../../hooks/meditation/useSitting";
 import { Scene } from "../common/Scene";
 
@@ -9,6 +9,7 @@ const RING = { cx: 50, cy: 50, r: 49, fill: "none", strokeWidth: 1.7 };
 const RING_LENGTH = 2 * Math.PI * RING.r;
 
 function Ring(): ReactNode {
+  const colors = useColors();
   const fraction = useSitting(({ elapsedSec, plan }) => elapsedSec / (plan.minutes * 60));
   return (
     <Svg viewBox="0 0 100 100" width="100%" height="100%">

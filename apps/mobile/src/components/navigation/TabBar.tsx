@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {talk && <MiniPlayer item={talk} />}
       <View
         role="tablist"
-        className="flex-row rounded-t-card border border-b-0 border-control bg-surface px-1"
+        className="flex-row rounded-t-card border border-b-0 border-control bg-card px-1"
         style={{ paddingBottom: insets.bottom }}
       >
         {state.routes.map((route, index) => {

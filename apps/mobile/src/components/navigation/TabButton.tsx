@@ -35,7 +35,7 @@ export function TabButton({ tab, isSelected, hasNews, onPress }: TabButtonProps)
       <View>
         <Icon name={ICONS[tab]} size={28} tone={isSelected ? "accentIcon" : "idle"} />
         {hasNews && (
-          <View className="absolute -right-1.5 top-0 h-3 w-3 rounded-full border-2 border-surface bg-danger" />
+          <View className="absolute -right-1.5 top-0 h-3 w-3 rounded-full border-2 border-card bg-danger" />
         )}
       </View>
       {/* Five labels share one line, so they cannot grow as far as other text does. */}

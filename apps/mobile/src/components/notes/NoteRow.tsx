@@ -2,7 +2,7 @@ import { type ContentSummary, formatClock, type Note } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { useDeleteNote } from "../../hooks/notes/useDeleteNote";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Button } from "../common/Button";
@@ -26,6 +26,7 @@ interface NoteRowProps {
 
 export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const deleteNote = useDeleteNote();
   const isTextLarge = useIsTextLarge();
   // These two name their note, because a list may hand this row another one.

@@ -16,7 +16,7 @@ function OfferBar({ children }: { children: ReactNode }): ReactNode {
   return (
     <View
       aria-live="polite"
-      className="max-w-full flex-row items-center self-center rounded-3xl bg-surface"
+      className="max-w-full flex-row items-center self-center rounded-3xl bg-card"
       style={CARD_SHADOW}
     >
       {children}

@@ -2,7 +2,7 @@ import { type ContentSummary, formatClock, SKIP_SEC } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { usePosition, useTalkStatus } from "../../hooks/player/usePlayer";
 import { useServices } from "../../hooks/useServices";
 import { Text } from "../common/Text";
@@ -27,6 +27,7 @@ function TimeBubble({ positionSec, leftSec }: { positionSec: number; leftSec: nu
 
 function Buffering(): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <ActivityIndicator aria-hidden color={colors.accentIcon} />

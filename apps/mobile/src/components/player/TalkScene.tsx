@@ -25,7 +25,7 @@ export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
         <>
           <Cover item={item} className="absolute inset-0" />
           {/* A cover can be any colour, so the status bar gets a ground of its own. */}
-          <View className="absolute inset-x-0 top-0 bg-ink/60" style={{ height: insets.top }} />
+          <View className="absolute inset-x-0 top-0 bg-scrim/60" style={{ height: insets.top }} />
         </>
       ) : (
         <Scene name={sceneFor(item.id)} className="absolute inset-0" />

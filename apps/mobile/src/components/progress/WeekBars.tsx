@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { BarChart, type BarChartRenderBarProps } from "react-native-chart-kit/v2";
 import { Path } from "react-native-svg";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import type { Week } from "../../hooks/progress/useWeek";
 
 export const BARS_HEIGHT = 100;
@@ -31,6 +31,7 @@ function drawPart({ bar, fill, radius }: BarChartRenderBarProps<Column>): ReactN
 
 /** Seven columns of equal width, with no words: SVG text breaks Sinhala's joined letters. */
 export function WeekBars({ days }: Pick<Week, "days">): ReactNode {
+  const colors = useColors();
   const [width, setWidth] = useState(0);
   const fullBarSec = Math.max(LEAST_FULL_BAR_SEC, ...days.map(({ time }) => practiceSeconds(time)));
   return (
@@ -52,7 +53,7 @@ export function WeekBars({ days }: Pick<Week, "days">): ReactNode {
           yDomain={[0, fullBarSec]}
           width={width + AXIS_ROOM.left + AXIS_ROOM.right}
           height={BARS_HEIGHT + AXIS_ROOM.top + AXIS_ROOM.bottom}
-          theme={{ background: colors.surface, plotBackground: colors.surface }}
+          theme={{ background: colors.card, plotBackground: colors.card }}
           barRadius={6}
           barWidthRatio={0.6}
           renderBar={drawPart}

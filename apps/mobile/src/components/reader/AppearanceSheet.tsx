@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { colors } from "../../constants/colors";
+import { PALETTES } from "../../constants/colors";
 import {
   FONT_SIZES,
   READER_THEME_NAMES,
@@ -47,9 +47,9 @@ function ThemeChoice({ name }: { name: ReaderThemeName }): ReactNode {
     >
       <View
         className={`min-h-button items-center justify-center rounded-control ${isSelected ? "border-[3px] border-progress px-1.5" : "border border-line px-2"}`}
-        style={{ backgroundColor: colors[page] }}
+        style={{ backgroundColor: PALETTES.light[page] }}
       >
-        <Text strong tone={ink}>
+        <Text strong style={{ color: PALETTES.light[ink] }}>
           {t(`reader.themes.${name}`)}
         </Text>
       </View>

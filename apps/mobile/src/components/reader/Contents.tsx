@@ -2,7 +2,7 @@ import { type Heading, indexAtOffset, percentRead } from "@savana/core";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { colors } from "../../constants/colors";
+import { useColors } from "../../hooks/useTheme";
 import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import { useServices } from "../../hooks/useServices";
 import type { Bookmark } from "../../services/reading/bookmark";
@@ -24,6 +24,7 @@ export function Contents({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const { lifecycle } = useServices().device;
   const look = useReaderLook();
   useEffect(() => lifecycle.onBackPress(onClose), [lifecycle, onClose]);

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { colors } from "../../constants/colors";
+import { PALETTES } from "../../constants/colors";
 import { READER_THEMES, type ReaderLook } from "../../constants/readerLook";
 import { useServices } from "../useServices";
 import { useStoredValue } from "../useStored";
@@ -9,7 +9,7 @@ export function useReaderLook(): ReaderLook {
   const fontSize = useStoredValue(reading.fontSize);
   const theme = READER_THEMES[useStoredValue(reading.theme)];
   return useMemo(() => {
-    const ink = colors[theme.ink];
+    const ink = PALETTES.light[theme.ink];
     return { ...theme, fontSize, fillColor: `${ink}12`, ruleColor: `${ink}29` };
   }, [fontSize, theme]);
 }

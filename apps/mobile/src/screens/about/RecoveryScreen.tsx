@@ -28,7 +28,7 @@ export function RecoveryScreen({ failure, language, onContinue }: RecoveryScreen
 
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <StatusBar style="dark" />
+      <StatusBar style="auto" />
       <ScrollView contentContainerClassName="grow items-center justify-center gap-5 px-gutter py-4">
         <Scene name="lotus" className="h-36 w-36 rounded-full" />
         {wordings.map(({ title, message }) => (

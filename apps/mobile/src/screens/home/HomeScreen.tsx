@@ -14,6 +14,7 @@ import { useNow } from "../../hooks/useNow";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSceneScroll } from "../../hooks/useSceneScroll";
 import { useServices } from "../../hooks/useServices";
+import { useIsDark } from "../../hooks/useTheme";
 
 const FIRST_LIGHT_HOUR = 5;
 const NIGHTFALL_HOUR = 18;
@@ -32,7 +33,7 @@ export function HomeScreen(): ReactNode {
   );
   const { isScrolled, scrollProps } = useSceneScroll();
   const hour = useNow((nowMs) => new Date(nowMs).getHours());
-  const isNight = hour < FIRST_LIGHT_HOUR || hour >= NIGHTFALL_HOUR;
+  const isNight = useIsDark() || hour < FIRST_LIGHT_HOUR || hour >= NIGHTFALL_HOUR;
 
   return (
     <Screen isFullBleed isDark={isNight && !isScrolled}>
@@ -46,7 +47,7 @@ export function HomeScreen(): ReactNode {
           style={{ paddingTop: insets.top + 20 }}
         >
           <Scene name={isNight ? "moon" : "dawn"} className="absolute inset-0" />
-          <Text variant="display" role="heading" tone={isNight ? "surface" : "ink"}>
+          <Text variant="display" role="heading" tone={isNight ? "onScene" : "ink"}>
             {t(`home.${partOfDay(hour)}`)}
           </Text>
           <StreakPill />

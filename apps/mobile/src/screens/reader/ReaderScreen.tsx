@@ -3,6 +3,7 @@ import { inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
+import { Theme } from "../../components/common/Theme";
 import { DownloadIconButton } from "../../components/downloads/DownloadIconButton";
 import { OpenText } from "../../components/reader/OpenText";
 import { TextSkeleton } from "../../components/reader/TextSkeleton";
@@ -30,8 +31,10 @@ export function ReaderScreen({ route }: StaticScreenProps<{ itemId: string }>): 
   const { itemId } = route.params;
   const { page, isDark } = useReaderLook();
   return (
-    <Screen background={page} isDark={isDark}>
-      <Reader key={itemId} itemId={itemId} />
-    </Screen>
+    <Theme name={isDark ? "dark" : "light"} className="flex-1">
+      <Screen background={page}>
+        <Reader key={itemId} itemId={itemId} />
+      </Screen>
+    </Theme>
   );
 }

@@ -5,10 +5,10 @@ import {
   type HexColor,
   TextWidget,
 } from "react-native-android-widget";
-import { type ColorName, colors } from "../../constants/colors";
+import { type ColorName, PALETTES } from "../../constants/colors";
 import type { Typeface } from "../../constants/typography";
 
-export const palette = colors as Record<ColorName, HexColor>;
+export const palette = PALETTES.light as Record<ColorName, HexColor>;
 
 export const CARD: FlexWidgetStyle = {
   width: "match_parent",

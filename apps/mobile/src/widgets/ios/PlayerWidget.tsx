@@ -13,23 +13,30 @@ import {
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 import type { APP_LINKS } from "@savana/core";
+import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
-import type { ColorName } from "../../constants/colors";
+import type { PALETTES } from "../../constants/colors";
 import type { PlayerWidgetContent } from "../../device/widgets";
 
 export interface PlayerWidgetProps extends PlayerWidgetContent {
   pictureUrl: string;
   links: typeof APP_LINKS;
-  colors: Record<ColorName, string>;
+  palettes: typeof PALETTES;
 }
 
 /** iOS runs this function's text outside the app, where it sees only its props and @expo/ui. */
-export function PlayerWidget(props: PlayerWidgetProps): ReactElement {
+export function PlayerWidget(
+  props: PlayerWidgetProps,
+  environment: WidgetEnvironment,
+): ReactElement {
   "widget";
-  const colors = props.colors;
+  const isDark = environment.colorScheme === "dark";
   // While it loads, iOS draws the widget with no props.
-  if (!colors) return <Spacer modifiers={[containerBackground("white", "widget")]} />;
+  if (!props.palettes) {
+    return <Spacer modifiers={[containerBackground(isDark ? "black" : "white", "widget")]} />;
+  }
 
+  const colors = isDark ? props.palettes.dark : props.palettes.light;
   const isPlaying = props.status === "playing";
   const link = props.status === "empty" ? props.links.home : props.links.player;
   return (

@@ -11,21 +11,24 @@ import {
 } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
-import type { ColorName } from "../../constants/colors";
+import type { PALETTES } from "../../constants/colors";
 import type { WidgetQuote } from "../../services/daily/widgetContent";
 
 export interface QuoteWidgetProps extends WidgetQuote {
   link: string;
-  colors: Record<ColorName, string>;
+  palettes: typeof PALETTES;
 }
 
 /** iOS runs this function's text outside the app, where it sees only its props and @expo/ui. */
 export function QuoteWidget(props: QuoteWidgetProps, environment: WidgetEnvironment): ReactElement {
   "widget";
-  const colors = props.colors;
+  const isDark = environment.colorScheme === "dark";
   // While it loads, iOS draws the widget with no props.
-  if (!colors) return <Spacer modifiers={[containerBackground("white", "widget")]} />;
+  if (!props.palettes) {
+    return <Spacer modifiers={[containerBackground(isDark ? "black" : "white", "widget")]} />;
+  }
 
+  const colors = isDark ? props.palettes.dark : props.palettes.light;
   return (
     <VStack
       alignment="leading"

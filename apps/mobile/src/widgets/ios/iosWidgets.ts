@@ -1,7 +1,7 @@
 import { APP_LINKS, localDay, QUOTE_DAYS_AHEAD } from "@savana/core";
 import dayjs from "dayjs";
 import { createWidget, type WidgetTimelineEntry } from "expo-widgets";
-import { colors } from "../../constants/colors";
+import { PALETTES } from "../../constants/colors";
 import {
   PLAYING_BELIEVED_MS,
   type PlayerWidgetContent,
@@ -23,7 +23,7 @@ function quoteTimeline(content: QuoteWidgetContent): WidgetTimelineEntry<QuoteWi
   );
   return [now, ...midnights].map((moment) => {
     const quote = widgetQuoteOn(localDay(moment.valueOf()), content);
-    return { date: moment.toDate(), props: { ...quote, link: APP_LINKS.home, colors } };
+    return { date: moment.toDate(), props: { ...quote, link: APP_LINKS.home, palettes: PALETTES } };
   });
 }
 
@@ -33,7 +33,7 @@ function playerTimeline(content: PlayerWidgetContent): WidgetTimelineEntry<Playe
     ...content,
     pictureUrl: sharedScene(content.scene).uri,
     links: APP_LINKS,
-    colors,
+    palettes: PALETTES,
   };
   const now = { date: new Date(), props };
   if (content.status !== "playing") return [now];

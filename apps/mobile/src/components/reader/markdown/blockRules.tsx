@@ -1,6 +1,6 @@
 import { ScrollView, View, type ViewStyle } from "react-native";
 import type { ASTNode, RenderFunction, RenderRules } from "react-native-markdown-display";
-import { colors } from "../../../constants/colors";
+import { PALETTES } from "../../../constants/colors";
 import { type ReaderLook, readingTypeface } from "../../../constants/readerLook";
 import { Text } from "../../common/Text";
 import { textOf } from "./textRules";
@@ -34,13 +34,13 @@ export function createBlockRules({ fontSize, ink, fillColor, ruleColor }: Reader
       width: 72,
       height: 1,
       marginVertical: gap,
-      backgroundColor: colors.progress,
+      backgroundColor: PALETTES.light.progress,
     }),
     blockquote: box({
       gap: fontSize,
       paddingLeft: 16,
       borderLeftWidth: 3,
-      borderColor: colors.progress,
+      borderColor: PALETTES.light.progress,
     }),
     bullet_list: box({ gap }),
     ordered_list: box({ gap }),

@@ -2,7 +2,7 @@ import { hasSinhalaLetters, isOpenableLink } from "@savana/core";
 import type { ReactNode } from "react";
 import { Text as Span, type TextStyle } from "react-native";
 import { type ASTNode, hasParents, type RenderRules } from "react-native-markdown-display";
-import { colors } from "../../../constants/colors";
+import { PALETTES } from "../../../constants/colors";
 import { type Emphasis, type ReaderLook, readingTypeface } from "../../../constants/readerLook";
 import { Text } from "../../common/Text";
 
@@ -72,7 +72,7 @@ export function createTextRules(look: ReaderLook, openLink: (url: string) => voi
           key={node.key}
           role="link"
           onPress={() => openLink(url)}
-          style={{ color: colors[look.link], textDecorationLine: "underline" }}
+          style={{ color: PALETTES.light[look.link], textDecorationLine: "underline" }}
         >
           {children}
         </Span>
