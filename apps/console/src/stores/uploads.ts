@@ -1,6 +1,7 @@
-import { MOST_RECORDING_BYTES } from "@savana/core";
+import { type EditorItem, MOST_RECORDING_BYTES } from "@savana/core";
 import { create } from "zustand";
-import { sendRecording, type UploadTarget } from "../services/api/uploadApi";
+import { changeItem } from "../services/api/itemsApi";
+import { isDiskFull, sendRecording, type UploadTarget } from "../services/api/uploadApi";
 import { isRecording } from "../services/files/recordings";
 import { queryClient } from "../services/queryClient";
 
@@ -8,8 +9,19 @@ export interface QueuedUpload {
   id: number;
   file: File;
   target: UploadTarget;
-  state: "waiting" | "sending" | "interrupted" | "sent" | "stopped" | "tooLarge" | "notAudio";
+  state:
+    | "waiting"
+    | "sending"
+    | "interrupted"
+    | "sent"
+    | "known"
+    | "stopped"
+    | "diskFull"
+    | "tooLarge"
+    | "notAudio";
   sentBytes: number;
+  /** In the state "known": the item that this file became when it was added before. */
+  knownItem?: Pick<EditorItem, "id" | "kind">;
   cancellation: AbortController;
 }
 
@@ -17,12 +29,21 @@ export const useUploads = create<{ uploads: QueuedUpload[] }>(() => ({ uploads: 
 
 let lastId = 0;
 
-function hasItsTurn({ state }: QueuedUpload): boolean {
+function isSending({ state }: QueuedUpload): boolean {
   return state === "sending" || state === "interrupted";
 }
 
 export function isUnderWay(upload: QueuedUpload): boolean {
-  return upload.state === "waiting" || hasItsTurn(upload);
+  return upload.state === "waiting" || isSending(upload);
+}
+
+export function canRetry({ state }: QueuedUpload): boolean {
+  return state === "stopped" || state === "diskFull";
+}
+
+/** The file is in the library already, under another kind than it was dropped on this time. */
+export function isUnderOtherKind({ knownItem, target }: QueuedUpload): boolean {
+  return knownItem !== undefined && target.kind !== undefined && knownItem.kind !== target.kind;
 }
 
 export function useUploadsLeft(): number {
@@ -41,19 +62,19 @@ function update(id: number, fields: Partial<QueuedUpload>): void {
 async function sendNext(): Promise<void> {
   const { uploads } = useUploads.getState();
   const next = uploads.find(({ state }) => state === "waiting");
-  if (!next || uploads.some(hasItsTurn)) return;
+  if (!next || uploads.some(isSending)) return;
 
   update(next.id, { state: "sending" });
   try {
-    await sendRecording(next.file, next.target, {
+    const item = await sendRecording(next.file, next.target, {
       signal: next.cancellation.signal,
       onProgress: (sentBytes) => update(next.id, { state: "sending", sentBytes }),
       onInterrupted: () => update(next.id, { state: "interrupted" }),
     });
     await queryClient.invalidateQueries({ queryKey: ["items"] });
-    update(next.id, { state: "sent" });
-  } catch {
-    update(next.id, { state: "stopped" });
+    update(next.id, item.wasAddedBefore ? { state: "known", knownItem: item } : { state: "sent" });
+  } catch (error) {
+    update(next.id, { state: isDiskFull(error) ? "diskFull" : "stopped" });
   }
   await sendNext();
 }
@@ -77,10 +98,16 @@ export function addUploads(files: File[], target: UploadTarget): void {
 }
 
 export function resumeUploads(): void {
-  for (const { id, state } of useUploads.getState().uploads) {
-    if (state === "stopped") update(id, { state: "waiting" });
+  for (const { id } of useUploads.getState().uploads.filter(canRetry)) {
+    update(id, { state: "waiting" });
   }
   void sendNext();
+}
+
+export async function moveToDroppedKind(uploads: QueuedUpload[]): Promise<void> {
+  for (const { id, knownItem, target } of uploads) {
+    if (knownItem) update(id, { knownItem: await changeItem(knownItem.id, { kind: target.kind }) });
+  }
 }
 
 export function removeUploads(isRemoved: (upload: QueuedUpload) => boolean): void {

@@ -81,6 +81,8 @@ const editorSummarySchema = contentSummarySchema.extend({
   lacksTranslation: z.boolean(),
   minutesHeard: z.int(),
   recording: recordingSchema.nullable(),
+  /** The file that `mediaKey` names is not in the media folder. */
+  isFileMissing: z.boolean(),
   /** Links that work before the item is published, for a day at least. */
   audioUrl: z.string().nullable(),
   coverUrl: z.string().nullable(),
@@ -92,6 +94,10 @@ export const editorItemSchema = contentItemSchema
   .omit({ topicLabels: true })
   .extend(editorSummarySchema.shape);
 export type EditorItem = z.infer<typeof editorItemSchema>;
+
+/** The item that an upload belongs to. */
+export const addedRecordingSchema = editorItemSchema.extend({ wasAddedBefore: z.boolean() });
+export type AddedRecording = z.infer<typeof addedRecordingSchema>;
 
 export const editorQuerySchema = pageQuerySchema.extend({
   q: textSchema(SEARCH_LIMITS).optional(),

@@ -47,6 +47,10 @@ export function MarkdownField({ language }: { language: Language }): ReactElemen
     importing.reset();
   }
 
+  function importFile(file: File | undefined): void {
+    if (file) importing.mutate(file, { onSuccess: (text) => !getValues(name) && takeImport(text) });
+  }
+
   function mark(kind: Mark): void {
     const area = box.current;
     if (!area) return;
@@ -63,7 +67,7 @@ export function MarkdownField({ language }: { language: Language }): ReactElemen
   }
 
   return (
-    <div className="min-w-0 space-y-2">
+    <div className="min-w-0 space-y-2" onDrop={(event) => importFile(event.dataTransfer.files[0])}>
       <Field name={name} label={t("item.body")} language={language} max={BODY_MAX}>
         {(area) => (
           <>
@@ -99,9 +103,7 @@ export function MarkdownField({ language }: { language: Language }): ReactElemen
         className="w-full"
         accept={OFFERED_FILES}
         isBusy={importing.isPending}
-        onFiles={([file]) =>
-          importing.mutate(file, { onSuccess: (text) => !getValues(name) && takeImport(text) })
-        }
+        onFiles={([file]) => importFile(file)}
       >
         {t("common.inLanguage", { field: t("body.import"), language: t(`languages.${language}`) })}
       </FileButton>

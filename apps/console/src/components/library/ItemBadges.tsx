@@ -34,6 +34,11 @@ export function ItemBadges({ item }: { item: EditorSummary }): ReactElement {
           {t("recording.failed")}
         </Badge>
       )}
+      {item.isFileMissing && (
+        <Badge tone="danger" icon={mdiAlertCircle}>
+          {t("recording.missing")}
+        </Badge>
+      )}
       {item.lacksTranslation && <MissingTranslationBadge />}
     </>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useDroppedFiles } from "../../hooks/useDroppedFiles";
 import type { UploadTarget } from "../../services/api/uploadApi";
-import { AUDIO_EXTENSIONS } from "../../services/files/recordings";
+import { RECORDING_EXTENSIONS } from "../../services/files/recordings";
 import { addUploads } from "../../stores/uploads";
 import { FileButton } from "../common/FileButton";
 import { Scene } from "../common/Scene";
@@ -30,7 +30,7 @@ export function DropZone({ kind }: Required<Pick<UploadTarget, "kind">>): ReactE
       <FileButton
         variant="primary"
         icon={mdiUpload}
-        accept={AUDIO_EXTENSIONS}
+        accept={RECORDING_EXTENSIONS}
         multiple
         onFiles={upload}
         className="h-button max-sm:w-full"

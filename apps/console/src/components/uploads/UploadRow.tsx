@@ -1,9 +1,17 @@
-import { mdiAlertCircle, mdiCheckCircle, mdiClockOutline, mdiClose, mdiUpload } from "@mdi/js";
+import {
+  mdiAlertCircle,
+  mdiCheckCircle,
+  mdiClockOutline,
+  mdiClose,
+  mdiInformation,
+  mdiUpload,
+} from "@mdi/js";
 import { formatBytes } from "@savana/core";
 import clsx from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type QueuedUpload, removeUploads, resumeUploads } from "../../stores/uploads";
+import { Link } from "react-router";
+import { canRetry, type QueuedUpload, removeUploads, resumeUploads } from "../../stores/uploads";
 import { Button, IconButton } from "../common/Button";
 import { Icon } from "../common/Icon";
 
@@ -13,14 +21,16 @@ const LOOKS = {
   sending: { icon: mdiUpload, color: "text-accentText" },
   interrupted: { icon: mdiClockOutline, color: "text-accentText" },
   sent: { icon: mdiCheckCircle, color: "text-done" },
+  known: { icon: mdiInformation, color: "text-accentText" },
   stopped: FAILED,
+  diskFull: FAILED,
   tooLarge: FAILED,
   notAudio: FAILED,
 };
 
 export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
   const { t } = useTranslation();
-  const { file, state, sentBytes } = upload;
+  const { file, state, sentBytes, knownItem } = upload;
   const { icon, color } = LOOKS[state];
   const percent = Math.round((100 * sentBytes) / (file.size || 1));
 
@@ -32,7 +42,7 @@ export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
         <p className={clsx("text-secondary", color)}>
           {state === "sending"
             ? t("uploads.progress", { sent: formatBytes(sentBytes), total: formatBytes(file.size) })
-            : t(`uploads.${state}`)}
+            : t(`uploads.${state}`, { kind: knownItem && t(`kinds.${knownItem.kind}`) })}
         </p>
         {(state === "sending" || state === "interrupted") && (
           <div
@@ -45,7 +55,15 @@ export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
           </div>
         )}
       </div>
-      {state === "stopped" && (
+      {knownItem && (
+        <Link
+          to={`/items/${knownItem.id}`}
+          className="inline-flex min-h-target shrink-0 items-center rounded-control px-2 font-semibold text-accentText hover:underline"
+        >
+          {t("uploads.open")}
+        </Link>
+      )}
+      {canRetry(upload) && (
         <Button variant="soft" onClick={resumeUploads}>
           {t("common.retry")}
         </Button>

@@ -1,11 +1,12 @@
-import type { NewRecording } from "@savana/core";
-import { type HttpResponse, Upload } from "tus-js-client";
+import type { AddedRecording, NewRecording } from "@savana/core";
+import { DetailedError, type HttpResponse, Upload } from "tus-js-client";
 import { useSession } from "../../stores/session";
 import { api, authorization, renewTokens } from "./client";
 
 const CHUNK_BYTES = 8 * 1024 * 1024;
 // Half an hour without the link. The count starts again whenever some bytes get through.
 const RETRY_DELAYS_MS = [0, 1000, 3000, ...Array<number>(180).fill(10_000)];
+const DISK_FULL = 507;
 
 export type UploadTarget = Pick<NewRecording, "itemId" | "kind">;
 
@@ -16,13 +17,14 @@ interface Watcher {
 }
 
 /**
- * When its question "how much has arrived?" is refused, the library starts the file again from
- * nothing. An expired token or a restarting server is no reason to, so those are thrown as faults.
+ * If its HEAD request is refused, tus starts the file again from the first byte. An expired token or
+ * a restarting server should only cause a retry, which throwing here does.
  */
-async function throwIfPassing(reply: HttpResponse): Promise<void> {
+async function throwIfTemporary(reply: HttpResponse): Promise<void> {
   const status = reply.getStatus();
   if (status === 401) await renewTokens();
-  if (status === 401 || status >= 500) throw new Error(`The server answered ${status}`);
+  const isTemporary = status === 401 || (status >= 500 && status !== DISK_FULL);
+  if (isTemporary) throw new Error(`The server answered ${status}`);
 }
 
 function isWorthRetrying(reply: HttpResponse | null): boolean {
@@ -44,7 +46,7 @@ function upload(file: File, target: UploadTarget, watcher: Watcher): Promise<str
       fingerprint: () => Promise.resolve(fingerprint),
       removeFingerprintOnSuccess: target.itemId !== undefined,
       onBeforeRequest: (request) => request.setHeader("Authorization", authorization()),
-      onAfterResponse: (_request, reply) => throwIfPassing(reply),
+      onAfterResponse: (_request, reply) => throwIfTemporary(reply),
       onShouldRetry: (error) => {
         watcher.onInterrupted();
         return isWorthRetrying(error.originalResponse);
@@ -68,7 +70,15 @@ export async function sendRecording(
   file: File,
   target: UploadTarget,
   watcher: Watcher,
-): Promise<void> {
+): Promise<AddedRecording> {
   const uploadId = await upload(file, target, watcher);
-  await api.post("/recordings", { ...target, uploadId, fileName: file.name });
+  return (await api.post("/recordings", { ...target, uploadId, fileName: file.name })).data;
+}
+
+export function isDiskFull(error: unknown): boolean {
+  return error instanceof DetailedError && error.originalResponse?.getStatus() === DISK_FULL;
+}
+
+export async function dismissFailedRecording(itemId: string): Promise<void> {
+  await api.delete(`/content/${itemId}/failed-recording`);
 }

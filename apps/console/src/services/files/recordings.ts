@@ -1,10 +1,18 @@
 import { extensionOf } from "./readText";
 
-export const AUDIO_EXTENSIONS = ".mp3,.m4a,.wav,.flac,.ogg,.oga,.opus,.amr,.wma";
+const SOUND =
+  ".mp3,.mp2,.mpga,.m4a,.m4b,.aac,.wav,.w64,.flac,.ogg,.oga,.opus,.spx,.amr,.awb,.3ga,.wma,.aif,.aiff,.aifc,.caf,.ac3,.au,.ape,.wv,.mka,.weba,.ra,.dss";
+const VIDEO =
+  ".mp4,.m4v,.mov,.webm,.mkv,.3gp,.3gpp,.3g2,.avi,.wmv,.asf,.flv,.mpg,.mpeg,.vob,.ts,.mts,.m2ts,.ogv,.rm";
+export const RECORDING_EXTENSIONS = `${SOUND},${VIDEO}`;
 
-/** A Mac leaves a hidden "._talk.mp3", which holds no sound, beside each file on a memory stick. */
+// What Windows and macOS leave in folders, such as a hidden "._talk.mp3" beside each talk.
+const SYSTEM_FILE = /^(\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
+
 export function isRecording(file: File): boolean {
-  return AUDIO_EXTENSIONS.split(",").includes(extensionOf(file)) && !file.name.startsWith("._");
+  return (
+    RECORDING_EXTENSIONS.split(",").includes(extensionOf(file)) && !SYSTEM_FILE.test(file.name)
+  );
 }
 
 /** A reader gives a folder's entries in batches, and then an empty one. */
@@ -25,11 +33,12 @@ async function filesUnder(entry: FileSystemEntry): Promise<File[]> {
   return (await Promise.all(entries.map(filesUnder))).flat();
 }
 
-/** The files of a drop. A folder stands for the recordings in it, without its pictures and notes. */
+/** The files of a drop. Those that are not recordings are kept, so that the list can name them. */
 export async function droppedFiles({ items }: DataTransfer): Promise<File[]> {
   const groups = Array.from(items, async (item) => {
     const entry = item.webkitGetAsEntry();
-    if (entry?.isDirectory) return (await filesUnder(entry)).filter(isRecording);
+    if (entry?.isDirectory)
+      return (await filesUnder(entry)).filter(({ name }) => !SYSTEM_FILE.test(name));
     return item.getAsFile() ?? [];
   });
   return (await Promise.all(groups)).flat();

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { readdir, stat } from "node:fs/promises";
 import path from "node:path";
 import { Injectable } from "@nestjs/common";
@@ -18,6 +19,10 @@ export class ItemFiles {
 
   pathOf(key: string): string {
     return path.join(this.settings.mediaDirectory, key);
+  }
+
+  isMissing(key: string | null): boolean {
+    return key !== null && !existsSync(this.pathOf(key));
   }
 
   async storedKeys(): Promise<Set<string>> {
@@ -42,7 +47,8 @@ export class ItemFiles {
 
     const book: BookFile = { bodySi: item.bodySi, bodyEn: item.bodyEn };
     const isSameText = before.bodySi === book.bodySi && before.bodyEn === book.bodyEn;
-    if (item.kind !== "book" || (isSameText && item.mediaKey)) return item;
+    const hasFile = item.mediaKey !== null && !this.isMissing(item.mediaKey);
+    if (item.kind !== "book" || (isSameText && hasFile)) return item;
 
     const file = await storeMedia(this.settings.mediaDirectory, "json", JSON.stringify(book));
     return { ...item, mediaKey: file.key, mediaBytes: file.bytes };

@@ -6,7 +6,7 @@ import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
 import type { StoredItem } from "./storedItem";
 
-export type WithoutLinks<Item> = Omit<Item, "audioUrl" | "coverUrl">;
+export type WithoutLinks<Item> = Omit<Item, "audioUrl" | "coverUrl" | "isFileMissing">;
 
 const COLUMN_OF: Record<keyof StoredItem, string> = {
   id: "id",

@@ -114,11 +114,14 @@ export class ItemsService {
     return wanted ?? end;
   }
 
-  private linksOf(item: WithoutLinks<EditorSummary>): Pick<EditorSummary, "audioUrl" | "coverUrl"> {
+  private linksOf(
+    item: WithoutLinks<EditorSummary>,
+  ): Pick<EditorSummary, "audioUrl" | "coverUrl" | "isFileMissing"> {
     const audioKey = isAudioKind(item.kind) ? item.mediaKey : null;
     return {
       audioUrl: audioKey && this.previews.linkTo(audioKey),
       coverUrl: item.coverKey && this.previews.linkTo(item.coverKey),
+      isFileMissing: this.files.isMissing(item.mediaKey),
     };
   }
 }

@@ -1,5 +1,6 @@
 import { rename, rm } from "node:fs/promises";
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from "@nestjs/common";
+import type { ConversionFailure } from "@savana/core";
 import { Database } from "../../database/database";
 import { isOutage } from "../../database/outage";
 import type { Sql } from "../../database/sql";
@@ -20,6 +21,13 @@ const JOB_OPTIONS = {
   retryDelay: 5,
   retryBackoff: true,
 };
+const TAKEOVER_QUEUE = "take-over-conversions";
+const EVERY_MINUTE = "* * * * *";
+const HEARTBEAT_SEC = 20;
+const STALLED_AFTER_SEC = 3 * HEARTBEAT_SEC;
+
+// These are the file's fault, so they are shown to the editor and not logged.
+const BAD_FILE_FAILURES: ConversionFailure[] = ["not_audio", "empty", "silent", "too_long"];
 
 /**
  * Converts one recording at a time on each instance. A job may run twice, even at once: only the
@@ -43,13 +51,14 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
 
   async onApplicationBootstrap(): Promise<void> {
     await this.jobs.createQueue(QUEUE);
-    // The job that a crash cut short would come back only when it expires, hours from now.
+    // After a restart there is no need to wait for a heartbeat to stop.
     for (const recording of await this.repository.allConverting()) {
       await this.enqueue(this.database, recording);
     }
     this.workerId = await this.jobs.work<StoredRecording>(QUEUE, async (jobs) => {
       for (const job of jobs) await this.run(job.data);
     });
+    await this.jobs.repeat(TAKEOVER_QUEUE, EVERY_MINUTE, () => this.takeOverStalled());
   }
 
   onModuleDestroy(): void {
@@ -64,21 +73,39 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
     });
   }
 
-  /** Spares a committed job the wait for the next poll. */
+  /** Starts a committed job now, and not at the next poll. */
   wake(): void {
     this.jobs.notifyWorker(this.workerId);
   }
 
+  /** Queues a dead instance's conversion again. Its own job would expire only after hours. */
+  async takeOverStalled(): Promise<void> {
+    await this.database.transaction(async (sql) => {
+      for (const recording of await this.repository.releaseStalled(sql, STALLED_AFTER_SEC)) {
+        await this.enqueue(sql, recording);
+      }
+    });
+  }
+
   private async run(recording: StoredRecording): Promise<void> {
-    if (!(await this.repository.isConverting(recording.id))) return;
+    if (!(await this.repository.renewHeartbeat(recording.id))) return;
+    const heartbeat = setInterval(() => {
+      this.repository
+        .renewHeartbeat(recording.id)
+        .catch((error) => this.log.error("A conversion's heartbeat failed", error));
+    }, HEARTBEAT_SEC * 1000);
     try {
       await this.convert(recording);
     } catch (error) {
       // Neither is the recording's fault, so the queue tries again.
       if (this.shutdown.signal.aborted || isOutage(error)) throw error;
       const failure = error instanceof ConversionError ? error.failure : "unknown";
-      if (failure === "unknown") this.log.error("A conversion failed", error, { ...recording });
+      if (!BAD_FILE_FAILURES.includes(failure)) {
+        this.log.error("A conversion failed", error, { ...recording, failure });
+      }
       await this.repository.markFailed(recording.id, failure);
+    } finally {
+      clearInterval(heartbeat);
     }
   }
 
@@ -89,7 +116,7 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
     try {
       const audio = await convertToMp3(this.uploads.pathOf(id), unfinished, this.shutdown.signal);
       await this.items.rewrite(itemId, async (item, sql) => {
-        if (!(await this.repository.markReady(sql, id))) return item;
+        if (!(await this.repository.markReady(sql, id, mediaKey))) return item;
         await rename(unfinished, this.files.pathOf(mediaKey));
         return { ...item, ...audio, mediaKey };
       });

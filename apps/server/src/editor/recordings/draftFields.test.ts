@@ -1,26 +1,52 @@
 import { expect, test } from "vitest";
-import { draftFields } from "./draftFields";
+import { dayInName, draftTitle, readableTag } from "./draftFields";
 
-test("prefers the title tag to the file's name", () => {
-  expect(draftFields("REC001.wav", "Loving-kindness").titleEn).toBe("Loving-kindness");
-});
-
-test.each(["", "Track 01", "AudioTrack 3", "New Recording 12", "???? ??", "x".repeat(300)])(
-  "takes the file's name when the tag is %j",
-  (tag) => {
-    expect(draftFields("The_second_arrow.mp3", tag).titleEn).toBe("The second arrow");
-  },
+test.each(["Loving-kindness", "Satipaṭṭhāna", "මෛත්‍රී භාවනාව", "Who am I??", "Café talk"])(
+  "the tag %j is readable",
+  (tag) => expect(readableTag(tag)).toBe(tag),
 );
 
-test("puts a Sinhala name in the Sinhala title", () => {
-  expect(draftFields("මෙත්තා.m4a")).toMatchObject({ titleSi: "මෙත්තා", titleEn: null });
+test.each([
+  ["missing", undefined],
+  ["a ripper's", "Track 01"],
+  ["a recorder's", "New Recording 12"],
+  ["too long", "x".repeat(300)],
+  ["Sinhala turned to question marks", "???? ?? Part 2"],
+  ["Sinhala read as Latin-1", Buffer.from("මෛත්‍රිය").toString("latin1")],
+  ["Pali read as Latin-1", Buffer.from("Paññā").toString("latin1")],
+  ["in an old font", "ffu;%S Ndjkdj"],
+])("a tag that is %s is not readable", (_what, tag) => {
+  expect(readableTag(tag)).toBeNull();
+});
+
+test("the tag is preferred to the file's name", () => {
+  expect(draftTitle("metta.wav", "Loving-kindness").titleEn).toBe("Loving-kindness");
+});
+
+test("a file with no tag is titled by its name", () => {
+  expect(draftTitle("The_second_arrow.mp3", null).titleEn).toBe("The second arrow");
+});
+
+test("a shared tag is still preferred to a recorder's file name", () => {
+  expect(draftTitle("REC001.wav", "Dhamma talks", true).titleEn).toBe("Dhamma talks");
+});
+
+test("a Sinhala name goes in the Sinhala title", () => {
+  expect(draftTitle("මෙත්තා.m4a", null)).toEqual({ titleSi: "මෙත්තා", titleEn: null });
 });
 
 test.each([
   ["2019-03-21 Evening talk.mp3", "2019-03-21"],
   ["REC_20190321_1830.wav", "2019-03-21"],
+  ["Bana 14.02.2018.mp3", "2018-02-14"],
+  ["14.02.2018 0630.mp3", "2018-02-14"],
+  ["2-14-2018.mp3", "2018-02-14"],
+  ["5_5_2018.mp3", "2018-05-05"],
+  ["Part 2, 3rd Feb 2018.mp3", "2018-02-03"],
   ["03-04-2019.mp3", null],
+  ["31.02.2018.mp3", null],
   ["2019-13-40.mp3", null],
-])("reads the day taught from %s only where it is certain", (fileName, givenOn) => {
-  expect(draftFields(fileName).givenOn).toBe(givenOn);
+  ["10 talks 2019.mp3", null],
+])("the day in %s is %s", (fileName, day) => {
+  expect(dayInName(fileName)).toBe(day);
 });

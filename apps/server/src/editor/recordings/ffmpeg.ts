@@ -1,4 +1,5 @@
 import { execFile, type ExecFileException } from "node:child_process";
+import { existsSync } from "node:fs";
 import { stat } from "node:fs/promises";
 import { promisify } from "node:util";
 import type { ConversionFailure } from "@savana/core";
@@ -96,6 +97,7 @@ export async function readTitleTag(file: string): Promise<string | undefined> {
 }
 
 async function requireAudio(file: string): Promise<void> {
+  if (!existsSync(file)) throw new ConversionError("original_missing");
   if ((await stat(file)).size === 0) throw new ConversionError("empty");
   const { streams } = await probe(file);
   const hasSound = streams.some((stream) => stream.codec_type === "audio");

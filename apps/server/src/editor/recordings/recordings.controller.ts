@@ -1,5 +1,7 @@
 import { Body, Controller, Delete, Head, HttpCode, Patch, Post, Res } from "@nestjs/common";
 import {
+  type AddedRecording,
+  addedRecordingSchema,
   type EditorItem,
   editorItemSchema,
   type NewRecording,
@@ -42,8 +44,8 @@ export class RecordingsController {
   }
 
   @Post("recordings")
-  @Replies(editorItemSchema)
-  add(@Body({ schema: newRecordingSchema }) recording: NewRecording): Promise<EditorItem> {
+  @Replies(addedRecordingSchema)
+  add(@Body({ schema: newRecordingSchema }) recording: NewRecording): Promise<AddedRecording> {
     return this.recordings.add(recording);
   }
 
@@ -52,5 +54,12 @@ export class RecordingsController {
   @Replies(editorItemSchema)
   retry(@IdParam() itemId: string): Promise<EditorItem> {
     return this.recordings.retry(itemId);
+  }
+
+  /** After a failed replacement, goes back to the recording that the item still plays. */
+  @Delete("content/:id/failed-recording")
+  @Replies(editorItemSchema)
+  dismissFailure(@IdParam() itemId: string): Promise<EditorItem> {
+    return this.recordings.dismissFailure(itemId);
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import type { ConversionFailure } from "@savana/core";
+import type { ContentKind, ConversionFailure } from "@savana/core";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 
@@ -8,37 +8,75 @@ export interface StoredRecording {
   itemId: string;
 }
 
+interface UploadedRecording extends StoredRecording {
+  fileName: string;
+  titleTag: string | null;
+}
+
 const COLUMNS = `id, item_id AS "itemId"`;
 
 @Injectable()
 export class RecordingsRepository {
   constructor(private readonly database: Database) {}
 
-  /** Holds off a repeat of the same request, whether or not the recording exists yet. */
+  /** Makes a repeat of the same request wait, whether or not the recording exists yet. */
   async lock(sql: Sql, id: string): Promise<StoredRecording | undefined> {
     await sql.run("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [id]);
     return sql.firstRow(`SELECT ${COLUMNS} FROM recordings WHERE id = $1`, [id]);
   }
 
-  async addAsCurrent(sql: Sql, { id, itemId }: StoredRecording, fileName: string): Promise<void> {
+  async addAsCurrent(sql: Sql, recording: UploadedRecording): Promise<void> {
+    const { id, itemId, fileName, titleTag } = recording;
     await sql.run(
       `UPDATE recordings SET state = 'replaced', failure = NULL
        WHERE item_id = $1 AND state <> 'replaced'`,
       [itemId],
     );
-    await sql.run("INSERT INTO recordings (id, item_id, file_name) VALUES ($1, $2, $3)", [
-      id,
-      itemId,
-      fileName,
-    ]);
+    await sql.run(
+      "INSERT INTO recordings (id, item_id, file_name, title_tag) VALUES ($1, $2, $3, $4)",
+      [id, itemId, fileName, titleTag],
+    );
   }
 
-  async isConverting(id: string): Promise<boolean> {
-    const recording = await this.database.firstRow(
-      "SELECT 1 FROM recordings WHERE id = $1 AND state = 'converting'",
+  async isTagOnOtherFile(sql: Sql, titleTag: string | null, fileName: string): Promise<boolean> {
+    const other = await sql.firstRow(
+      "SELECT 1 FROM recordings WHERE title_tag = $1 AND file_name <> $2 LIMIT 1",
+      [titleTag, fileName],
+    );
+    return other !== undefined;
+  }
+
+  /** Leaves out a draft whose title an editor has changed or translated. */
+  otherDraftsTitledByTag(
+    titleTag: string | null,
+    fileName: string,
+  ): Promise<{ itemId: string; fileName: string }[]> {
+    return this.database.rows(
+      `SELECT item_id AS "itemId", file_name AS "fileName"
+       FROM recordings JOIN content_items item ON item.id = item_id
+       WHERE title_tag = $1 AND file_name <> $2 AND state <> 'replaced'
+         AND status = 'draft' AND concat(title_si, title_en) = title_tag`,
+      [titleTag, fileName],
+    );
+  }
+
+  /** False if the recording is no longer to be converted. */
+  async renewHeartbeat(id: string): Promise<boolean> {
+    const renewed = await this.database.run(
+      "UPDATE recordings SET heartbeat_at = now() WHERE id = $1 AND state = 'converting'",
       [id],
     );
-    return recording !== undefined;
+    return renewed > 0;
+  }
+
+  /** Marks the conversions whose heartbeat has stopped as waiting again, and returns them. */
+  releaseStalled(sql: Sql, stalledSec: number): Promise<StoredRecording[]> {
+    return sql.rows(
+      `UPDATE recordings SET heartbeat_at = NULL
+       WHERE state = 'converting' AND heartbeat_at < now() - make_interval(secs => $1)
+       RETURNING ${COLUMNS}`,
+      [stalledSec],
+    );
   }
 
   allConverting(): Promise<StoredRecording[]> {
@@ -51,10 +89,10 @@ export class RecordingsRepository {
   }
 
   /** False if a newer upload has replaced it, or another instance finished it first. */
-  async markReady(sql: Sql, id: string): Promise<boolean> {
+  async markReady(sql: Sql, id: string, mediaKey: string): Promise<boolean> {
     const marked = await sql.run(
-      "UPDATE recordings SET state = 'ready' WHERE id = $1 AND state = 'converting'",
-      [id],
+      "UPDATE recordings SET state = 'ready', media_key = $2 WHERE id = $1 AND state = 'converting'",
+      [id, mediaKey],
     );
     return marked > 0;
   }
@@ -66,12 +104,41 @@ export class RecordingsRepository {
     );
   }
 
-  /** A missing ffmpeg fails a whole batch of uploads, so one retry takes them all up. */
+  /** A missing ffmpeg or a full disk fails a whole batch, so one retry reopens all of those. */
   reopenFailed(sql: Sql, itemId: string): Promise<StoredRecording[]> {
     return sql.rows(
-      `UPDATE recordings SET state = 'converting', failure = NULL
-       WHERE state = 'failed' AND (item_id = $1 OR failure = 'ffmpeg_missing') RETURNING ${COLUMNS}`,
+      `UPDATE recordings SET state = 'converting', failure = NULL, heartbeat_at = NULL
+       WHERE state = 'failed' AND (item_id = $1 OR failure IN ('ffmpeg_missing', 'disk_full'))
+       RETURNING ${COLUMNS}`,
       [itemId],
+    );
+  }
+
+  reopenReady(sql: Sql, itemId: string): Promise<StoredRecording[]> {
+    return sql.rows(
+      `UPDATE recordings SET state = 'converting', heartbeat_at = NULL
+       WHERE state = 'ready' AND item_id = $1 RETURNING ${COLUMNS}`,
+      [itemId],
+    );
+  }
+
+  /** Sets a failed upload aside, and makes the one that gave `mediaKey` current again. */
+  async revertFailed(sql: Sql, itemId: string, mediaKey: string): Promise<void> {
+    const setAside = await sql.run(
+      "UPDATE recordings SET state = 'replaced', failure = NULL WHERE item_id = $1 AND state = 'failed'",
+      [itemId],
+    );
+    if (setAside === 0) return;
+    await sql.run("UPDATE recordings SET state = 'ready' WHERE item_id = $1 AND media_key = $2", [
+      itemId,
+      mediaKey,
+    ]);
+  }
+
+  allMediaFiles(): Promise<{ itemId: string; kind: ContentKind; mediaKey: string }[]> {
+    return this.database.rows(
+      `SELECT id AS "itemId", kind, media_key AS "mediaKey" FROM content_items
+       WHERE media_key IS NOT NULL`,
     );
   }
 

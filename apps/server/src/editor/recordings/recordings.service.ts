@@ -1,12 +1,12 @@
 import { Injectable } from "@nestjs/common";
-import { type EditorItem, isAudioKind, type NewRecording } from "@savana/core";
+import { type AddedRecording, type EditorItem, isAudioKind, type NewRecording } from "@savana/core";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { invalidInput } from "../../http/refusal";
 import { ItemsRepository } from "../items/items.repository";
 import { ItemsService } from "../items/items.service";
 import { Conversions } from "./conversions";
-import { draftFields } from "./draftFields";
+import { dayInName, draftTitle, readableTag } from "./draftFields";
 import { readTitleTag } from "./ffmpeg";
 import { RecordingsRepository } from "./recordings.repository";
 import { Uploads } from "./uploads";
@@ -23,34 +23,67 @@ export class RecordingsService {
   ) {}
 
   /** Sent twice for one upload, it gives the same item, so a lost reply makes no second draft. */
-  async add({ uploadId, fileName, itemId, kind = "talk" }: NewRecording): Promise<EditorItem> {
+  async add(request: NewRecording): Promise<AddedRecording> {
+    const { uploadId, fileName } = request;
     if (!(await this.uploads.isFinished(uploadId))) throw invalidInput({ uploadId: "invalid" });
     // A file that cannot be read still gets its draft, where the conversion says what is wrong.
-    const titleTag = await readTitleTag(this.uploads.pathOf(uploadId)).catch(() => undefined);
+    const titleTag = await readTitleTag(this.uploads.pathOf(uploadId)).then(
+      readableTag,
+      () => null,
+    );
 
-    const ownerId = await this.database.transaction(async (sql) => {
+    const added = await this.database.transaction(async (sql) => {
       const known = await this.repository.lock(sql, uploadId);
-      if (known) return known.itemId;
+      if (known) return { itemId: known.itemId, wasAddedBefore: true };
 
-      if (itemId) await this.lockAudioItem(sql, itemId);
-      const draft = { kind, ...draftFields(fileName, titleTag) };
-      const recording = { id: uploadId, itemId: itemId ?? (await this.items.insert(sql, draft)) };
-      await this.repository.addAsCurrent(sql, recording, fileName);
-      await this.conversions.enqueue(sql, recording);
-      return recording.itemId;
+      if (request.itemId) await this.lockAudioItem(sql, request.itemId);
+      const itemId = request.itemId ?? (await this.insertDraft(sql, request, titleTag));
+      await this.repository.addAsCurrent(sql, { id: uploadId, itemId, fileName, titleTag });
+      await this.conversions.enqueue(sql, { id: uploadId, itemId });
+      return { itemId, wasAddedBefore: false };
     });
     this.conversions.wake();
-    return this.items.item(ownerId);
+    await this.retitleDraftsSharing(titleTag, fileName);
+    return { ...(await this.items.item(added.itemId)), wasAddedBefore: added.wasAddedBefore };
   }
 
+  /** Converts the item's original again, if that failed or its result has been lost. */
   async retry(itemId: string): Promise<EditorItem> {
+    const { isFileMissing } = await this.items.item(itemId);
     await this.database.transaction(async (sql) => {
-      for (const recording of await this.repository.reopenFailed(sql, itemId)) {
-        await this.conversions.enqueue(sql, recording);
-      }
+      const failed = await this.repository.reopenFailed(sql, itemId);
+      const lost = isFileMissing ? await this.repository.reopenReady(sql, itemId) : [];
+      for (const recording of [...failed, ...lost]) await this.conversions.enqueue(sql, recording);
     });
     this.conversions.wake();
     return this.items.item(itemId);
+  }
+
+  async dismissFailure(itemId: string): Promise<EditorItem> {
+    await this.items.rewrite(itemId, async (item, sql) => {
+      if (item.mediaKey) await this.repository.revertFailed(sql, itemId, item.mediaKey);
+      return item;
+    });
+    return this.items.item(itemId);
+  }
+
+  private async insertDraft(
+    sql: Sql,
+    { fileName, kind = "talk" }: NewRecording,
+    titleTag: string | null,
+  ): Promise<string> {
+    const isTagShared = await this.repository.isTagOnOtherFile(sql, titleTag, fileName);
+    const title = draftTitle(fileName, titleTag, isTagShared);
+    return this.items.insert(sql, { kind, ...title, givenOn: dayInName(fileName) });
+  }
+
+  /** The first file of a batch took the tag as its title, before the tag was known to be shared. */
+  private async retitleDraftsSharing(titleTag: string | null, fileName: string): Promise<void> {
+    for (const draft of await this.repository.otherDraftsTitledByTag(titleTag, fileName)) {
+      const title = draftTitle(draft.fileName, titleTag, true);
+      if ((title.titleSi ?? title.titleEn) !== titleTag)
+        await this.items.update(draft.itemId, title);
+    }
   }
 
   private async lockAudioItem(sql: Sql, itemId: string): Promise<void> {
