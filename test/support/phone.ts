@@ -64,9 +64,8 @@ export class Phone {
     await page.addInitScript(`window.savanaApiUrl = "${options.apiUrl}"`);
     await page.addInitScript(NOTE_WHERE_AUDIO_STARTS);
     if (!options.isFreshInstall) {
-      await page.addInitScript(`
-        localStorage["phone/hasOnboarded/value"] ??= "true";
-        localStorage["phone/language/value"] ??= '"${language}"';`);
+      const settings = JSON.stringify({ state: { hasOnboarded: true, language } });
+      await page.addInitScript(`localStorage["phone/settings"] ??= '${settings}'`);
     }
     page.on("pageerror", (error) => console.error("The app threw:", error));
     await page.goto(options.previewUrl);

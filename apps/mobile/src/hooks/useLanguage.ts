@@ -1,7 +1,6 @@
 import type { Language } from "@savana/core";
-import { useServices } from "./useServices";
-import { useStoredValue } from "./useStored";
+import { useSettings } from "./useStored";
 
 export function useLanguage(): Language {
-  return useStoredValue(useServices().settings.language);
+  return useSettings((settings) => settings.language);
 }

@@ -8,7 +8,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { PALETTES } from "../constants/colors";
 import { useServices } from "../hooks/useServices";
-import { useStoredValue } from "../hooks/useStored";
+import { useSettings } from "../hooks/useStored";
 import { useIsDark } from "../hooks/useTheme";
 import { openLink } from "./links";
 import type { RootRoutes } from "./routes";
@@ -29,7 +29,7 @@ export function NavigationRoot({ isAfterCrash, children }: NavigationRootProps):
   const isDark = useIsDark();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
-  const hasOnboarded = useStoredValue(services.settings.hasOnboarded);
+  const hasOnboarded = useSettings((settings) => settings.hasOnboarded);
 
   useEffect(() => {
     if (!isReady || !hasOnboarded) return;

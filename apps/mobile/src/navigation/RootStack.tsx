@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useServices } from "../hooks/useServices";
-import { useStoredValue } from "../hooks/useStored";
+import { useSettings } from "../hooks/useStored";
 import { OnboardingScreen } from "../screens/account/OnboardingScreen";
 import { COVERING_SCREENS, PAGE_SCREENS } from "./screens";
 import { Stack, stackScreens } from "./stack";
@@ -22,8 +22,8 @@ const OPTIONS: Record<string, NativeStackNavigationOptions> = {
 const { Player, Reader, Sitting, ...OTHER_SCREENS } = { ...PAGE_SCREENS, ...COVERING_SCREENS };
 
 export function RootStack(): ReactNode {
-  const { overlays, owner, settings } = useServices();
-  const hasOnboarded = useStoredValue(settings.hasOnboarded);
+  const { overlays, owner } = useServices();
+  const hasOnboarded = useSettings((settings) => settings.hasOnboarded);
   const signOutCount = useStore(owner.signOutCount);
   const isCovered = useStore(overlays.store, ({ openCount }) => openCount > 0);
 

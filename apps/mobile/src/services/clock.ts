@@ -1,4 +1,4 @@
-import type { StoredValue } from "../stores/storage/storedValue";
+import type { StoredValue } from "../stores/storage/storedCollection";
 
 // The Date header has only whole seconds, so a small difference says nothing.
 const LEAST_ERROR_MS = 5000;

@@ -36,7 +36,7 @@ export class Connection {
   private probeDelayMs = FIRST_PROBE_MS;
 
   constructor(
-    device: Device,
+    device: Pick<Device, "lifecycle" | "network">,
     private readonly api: ApiClient,
   ) {
     api.reached.subscribe((wasReached) => (wasReached ? this.onAnswer() : this.onFailure()));

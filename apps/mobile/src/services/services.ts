@@ -1,50 +1,191 @@
+import type { QueryClient } from "@tanstack/react-query";
 import type { AxiosInstance } from "axios";
+import type { i18n as I18n } from "i18next";
+import { z } from "zod";
 import type { Device } from "../device/device";
+import { createI18n } from "../i18n/createI18n";
+import { Overlays } from "../stores/overlays";
+import { Owner } from "../stores/owner";
+import { createRecords, type Records } from "../stores/records";
+import { createSettings, type Settings } from "../stores/settings";
+import { sliceOf } from "../stores/slice";
+import type { CachedStorage } from "../stores/storage/cachedStorage";
+import { StorageArea } from "../stores/storage/storageArea";
 import { Monastery } from "./about/monastery";
-import { type Account, createAccount } from "./account/account";
+import { Account } from "./account/account";
+import { ApiClient } from "./api/apiClient";
+import { Clock } from "./clock";
 import { type Community, createCommunity } from "./community/community";
-import { createDaily, type Daily } from "./daily/daily";
-import { createDownloads, type Downloads } from "./downloads/downloads";
-import { createFoundation, type Foundation } from "./foundation";
-import { createNotes, type Notes } from "./notes/notes";
-import { createPlayback, type Playback } from "./playback/playback";
-import { createPractice, type Practice } from "./practice/practice";
-import { createReading, type Reading } from "./reading/reading";
+import { Connection } from "./connection";
+import { Quotes } from "./daily/quotes";
+import { Reminder } from "./daily/reminder";
+import { WidgetUpdates } from "./daily/widgetUpdates";
+import { Downloads } from "./downloads/downloads";
+import { Notes } from "./notes/notes";
+import { Playback } from "./playback/playback";
+import { Practice } from "./practice/practice";
+import { createQueryClient } from "./queries/queryClient";
+import { SavedQueries } from "./queries/savedQueries";
+import { Reading } from "./reading/reading";
+import { ProfileSync } from "./sync/profileSync";
+import { RecordSync } from "./sync/recordSync";
+import { Sync } from "./sync/sync";
 
 /** Everything that runs outside React, and so goes on with no screen mounted. */
-export interface Services extends Foundation {
+export interface Services {
   account: Account;
+  api: ApiClient;
+  clock: Clock;
   community: Community;
-  daily: Daily;
+  connection: Connection;
+  device: Device;
   downloads: Downloads;
+  i18n: I18n;
   monastery: Monastery;
   notes: Notes;
+  overlays: Overlays;
+  owner: Owner;
   playback: Playback;
   practice: Practice;
+  queryClient: QueryClient;
+  quotes: Quotes;
   reading: Reading;
+  records: Records;
+  reminder: Reminder;
+  savedQueries: SavedQueries;
+  settings: Settings;
+  sync: Sync;
 }
 
-/** Each service declares what it stores when it is created, and starts work on `owner.opened`. */
-export function createServices(device: Device, http: AxiosInstance): Services {
-  const foundation = createFoundation(device, http);
-  const downloads = createDownloads(foundation);
-  const playback = createPlayback(foundation, downloads);
-  return {
-    ...foundation,
+/** Creates each service with what it uses, and sets them to work. */
+export function startServices(
+  device: Device,
+  http: AxiosInstance,
+  storage: CachedStorage,
+): Services {
+  const { files, lifecycle, newId } = device;
+  const settings = createSettings(storage);
+  const i18n = createI18n(settings.getState().language);
+  const overlays = new Overlays();
+  sliceOf(settings, (state) => state.language).subscribe((language) => {
+    void i18n.changeLanguage(language);
+  });
+  storage.writeFailed.subscribe(() => overlays.toast(i18n.t("errors.couldNotSave")));
+
+  const phoneStorage = new StorageArea(storage, "phone");
+  const owner = new Owner(storage, phoneStorage, { beforeOwnerChange, afterOwnerChange });
+  const ownerStorage = owner.storage;
+  const records = createRecords(ownerStorage);
+
+  const clock = new Clock(phoneStorage.value("clockErrorMs", z.number(), 0));
+  const api = new ApiClient(http, clock, owner);
+  const connection = new Connection(device, api);
+  const queryClient = createQueryClient(connection, lifecycle);
+  const savedQueries = new SavedQueries(queryClient, ownerStorage);
+
+  const downloads = new Downloads({ api, connection, files, phoneStorage, settings });
+  const playback = new Playback(
+    {
+      api,
+      clock,
+      connection,
+      device,
+      i18n,
+      overlays,
+      owner,
+      ownerStorage,
+      phoneStorage,
+      records,
+      settings,
+    },
     downloads,
-    playback,
-    account: createAccount(foundation, playback),
-    community: createCommunity(foundation),
-    daily: createDaily(foundation, playback),
-    monastery: new Monastery(foundation),
-    notes: createNotes(foundation),
-    practice: createPractice(foundation, playback),
-    reading: createReading(foundation, downloads),
-  };
-}
+  );
+  const { player } = playback;
+  const practice = new Practice({
+    clock,
+    device,
+    i18n,
+    ownerStorage,
+    phoneStorage,
+    player,
+    records,
+  });
+  const reading = new Reading({ api, clock, downloads, lifecycle, phoneStorage, records });
+  const notes = new Notes(records.notes, ownerStorage, clock, newId);
+  const community = createCommunity({
+    api,
+    clock,
+    device,
+    i18n,
+    overlays,
+    owner,
+    queryClient,
+    savedQueries,
+  });
 
-/** Reads what the phone has stored, which sets the services to work. */
-export async function openServices({ phoneStorage, owner }: Services): Promise<void> {
-  await phoneStorage.open("phone");
-  await owner.open();
+  const quotes = new Quotes(api, phoneStorage);
+  const monastery = new Monastery(api, phoneStorage);
+  const reminder = new Reminder(device, settings, phoneStorage, i18n);
+  const widgetUpdates = new WidgetUpdates({ device, i18n, player, quotes, settings });
+
+  const profileSync = new ProfileSync(api, owner, settings);
+  const recordSync = new RecordSync(api, owner, records);
+  const sync = new Sync({ connection, lifecycle, owner, player, profileSync, records, recordSync });
+  const account = new Account({
+    api,
+    device,
+    i18n,
+    overlays,
+    owner,
+    phoneStorage,
+    player,
+    settings,
+    sync,
+  });
+
+  function beforeOwnerChange(): void {
+    sync.stop();
+    playback.beforeOwnerChange();
+    practice.beforeOwnerChange();
+    reading.beforeOwnerChange();
+  }
+
+  function afterOwnerChange(): void {
+    // First, so that the requests which follow carry the new owner's token.
+    account.afterOwnerChange();
+    savedQueries.afterOwnerChange();
+    community.reactions.afterOwnerChange();
+    playback.afterOwnerChange();
+    practice.afterOwnerChange();
+    widgetUpdates.sendAll();
+    sync.start();
+  }
+
+  owner.start();
+  void downloads.start();
+
+  return {
+    account,
+    api,
+    clock,
+    community,
+    connection,
+    device,
+    downloads,
+    i18n,
+    monastery,
+    notes,
+    overlays,
+    owner,
+    playback,
+    practice,
+    queryClient,
+    quotes,
+    reading,
+    records,
+    reminder,
+    savedQueries,
+    settings,
+    sync,
+  };
 }

@@ -1,9 +1,11 @@
 import type { CrashReport, Language } from "@savana/core";
 import type { AxiosInstance } from "axios";
 import type { Device } from "../device/device";
+import { CachedStorage } from "../stores/storage/cachedStorage";
+import { migrateStorage } from "../stores/storage/migrateStorage";
 import { CrashOutbox } from "./crashes/crashOutbox";
 import { traceOf } from "./crashes/traceOf";
-import { createServices, openServices, type Services } from "./services";
+import { type Services, startServices } from "./services";
 
 /** Starts the services, and stands outside them to deal with a crash. */
 export class Supervisor {
@@ -23,8 +25,8 @@ export class Supervisor {
 
   /** Null if the person has not chosen one, or if their choice could not be read. */
   get language(): Language | null {
-    const settings = this.services?.settings;
-    return settings?.hasOnboarded.get() ? settings.language.get() : null;
+    const settings = this.services?.settings.getState();
+    return settings?.hasOnboarded ? settings.language : null;
   }
 
   /** Starts them once. After a failure, the next call tries again. */
@@ -36,28 +38,26 @@ export class Supervisor {
     }));
   }
 
-  /** Resolves once the listener's place and the report are on the phone. It never fails. */
+  /** Resolves once the listener's position and the report are on the phone. It never fails. */
   async onCrash(kind: CrashReport["kind"], error: unknown, componentStack?: string): Promise<void> {
     const { appVersion, crashes } = this.device;
     const report = { kind, appVersion, system: crashes.system, ...traceOf(error, componentStack) };
-    await Promise.allSettled([this.savePlace(), this.outbox.add(report)]);
+    await Promise.allSettled([this.savePosition(), this.outbox.add(report)]);
     // An app that is closing would not hear the reply, and would send the report a second time.
     if (kind !== "fatal") void this.outbox.send();
   }
 
   private async open(): Promise<Services> {
-    // Services subscribe to the phone when they are created, so a second try reuses them.
-    if (!this.services) {
-      this.services = createServices(this.device, this.http);
-      this.services.connection.cameOnline.subscribe(() => void this.outbox.send());
-    }
-    await openServices(this.services);
+    const storage = await CachedStorage.load(this.device.storage);
+    await migrateStorage(storage);
+    this.services = startServices(this.device, this.http, storage);
+    this.services.connection.cameOnline.subscribe(() => void this.outbox.send());
     void this.outbox.send();
     return this.services;
   }
 
-  private async savePlace(): Promise<void> {
+  private async savePosition(): Promise<void> {
     this.services?.playback.player.save();
-    await this.services?.ownerStorage.whenSaved();
+    await this.services?.owner.storage.whenSaved();
   }
 }

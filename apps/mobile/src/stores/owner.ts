@@ -1,104 +1,111 @@
 import { type Profile, profileSchema } from "@savana/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { Signal } from "./signal";
-import type { StorageArea } from "./storage/storageArea";
-import type { StoredValue } from "./storage/storedValue";
-import { Turns } from "./turns";
+import type { CachedStorage } from "./storage/cachedStorage";
+import { StorageArea } from "./storage/storageArea";
+import type { StoredValue } from "./storage/storedCollection";
+import { TaskQueue } from "./taskQueue";
 
 const GUEST = "guest";
 
-/** A release that stores anything differently raises this, and converts older data in `open`. */
-const STORAGE_FORMAT = 1;
+interface OwnerChangeHooks {
+  /** The last moment to save for the owner who is leaving. */
+  beforeOwnerChange(): void;
+  /** Also called at start, for the first owner. */
+  afterOwnerChange(): void;
+}
 
 /** Whose data the app shows: the guest's, or one account's. Families share phones. */
 export class Owner {
-  /** Sent just before another owner's data is shown: the last moment to save for this one. */
-  readonly leaving = new Signal();
-  /** Sent once an owner's data is shown: at start, and after each change. */
-  readonly opened = new Signal();
-  /** How many times an account has left since the app started. */
-  readonly signOutCount = createStore<number>(() => 0);
+  readonly storage: StorageArea;
   /** `GUEST`, or an account's id. */
   readonly id: StoredValue<string>;
   /** Null for the guest. */
   readonly profile: StoredValue<Profile | null>;
-  /** The account that the guest's data is bound to, from before it moves until all of it has. */
-  private readonly heir: StoredValue<Profile | null>;
-  private readonly format: StoredValue<number | null>;
-  private readonly changes = new Turns();
+  /** How many times an account has left since the app started. */
+  readonly signOutCount = createStore<number>(() => 0);
+  /** The account that the guest's data is moving into, until all of it has. */
+  private readonly mergeTarget: StoredValue<Profile | null>;
+  private readonly changes = new TaskQueue();
+  private abortController = new AbortController();
 
   constructor(
-    private readonly phoneStorage: StorageArea,
-    private readonly ownerStorage: StorageArea,
+    storage: CachedStorage,
+    phoneStorage: StorageArea,
+    private readonly hooks: OwnerChangeHooks,
   ) {
     this.id = phoneStorage.value("owner", z.string(), GUEST);
-    this.heir = phoneStorage.value("heir", profileSchema.nullable(), null);
-    this.format = phoneStorage.value("format", z.int().nullable(), null);
-    this.profile = ownerStorage.value("profile", profileSchema.nullable(), null);
+    this.mergeTarget = phoneStorage.value("mergeTarget", profileSchema.nullable(), null);
+    this.storage = new StorageArea(storage, this.mergeTarget.get() ? GUEST : this.id.get());
+    this.profile = this.storage.value("profile", profileSchema.nullable(), null);
   }
 
   get isGuest(): boolean {
     return this.id.get() === GUEST;
   }
 
-  /** Opens the data of whoever used the app last, finishing a merge that a kill cut short. */
-  async open(): Promise<void> {
-    if (this.format.get() === null) this.format.set(STORAGE_FORMAT);
-    const heir = this.heir.get();
-    await this.ownerStorage.open(heir ? GUEST : this.id.get());
-    if (heir) await this.changes.take(() => this.moveGuestTo(heir));
-    else this.opened.send();
+  /** Aborted when the owner changes. Take it before awaiting, and drop the result if it was. */
+  get abortSignal(): AbortSignal {
+    return this.abortController.signal;
+  }
+
+  /** Starts work for whoever used the app last, first finishing a merge that a kill cut short. */
+  start(): void {
+    const mergeTarget = this.mergeTarget.get();
+    if (!mergeTarget) return this.hooks.afterOwnerChange();
+    this.mergeGuestInto(mergeTarget);
+    void this.changes.add(() => this.eraseMergedGuest());
   }
 
   /** Opens an account's data, with everything that the guest had merged into it. */
   changeToAccount(profile: Profile): Promise<void> {
-    return this.changes.take(async () => {
+    return this.changes.add(async () => {
       if (!this.isGuest) throw new Error("Only a guest can sign in.");
-      this.heir.set(profile);
-      await this.phoneStorage.whenSaved();
-      await this.moveGuestTo(profile);
+      this.mergeTarget.set(profile);
+      await this.storage.whenSaved();
+      this.mergeGuestInto(profile);
+      await this.eraseMergedGuest();
     });
   }
 
   /** The account's data stays on the phone, unseen, for when it returns. */
   changeToGuest(): Promise<void> {
-    return this.changes.take(async () => {
+    return this.changes.add(async () => {
       if (this.isGuest) return;
-      await this.ownerStorage.whenWhole();
-      const contents = await this.ownerStorage.read(GUEST);
-      this.leaving.send();
-      this.ownerStorage.show(contents);
-      this.heir.set(null);
-      this.id.set(GUEST);
-      this.signOutCount.setState((count) => count + 1);
-      this.announce();
+      this.change(() => {
+        this.mergeTarget.set(null);
+        this.id.set(GUEST);
+        this.storage.switchTo(GUEST);
+        this.signOutCount.setState((count) => count + 1);
+      });
     });
   }
 
-  /**
-   * Nothing is awaited from `leaving` to `opened`, so no write falls between two owners. The guest's
-   * copy goes only once the account's is saved, and merging it a second time changes nothing.
-   */
-  private async moveGuestTo(profile: Profile): Promise<void> {
-    await this.ownerStorage.whenWhole();
-    const contents = await this.ownerStorage.read(profile.id);
-    this.leaving.send();
-    this.ownerStorage.showMerged(contents);
-    this.id.set(profile.id);
-    this.profile.set(profile);
-    this.announce();
+  private mergeGuestInto(profile: Profile): void {
+    this.change(() => {
+      this.id.set(profile.id);
+      this.storage.mergeInto(profile.id);
+      this.profile.set(profile);
+    });
+  }
+
+  /** Nothing is awaited here, so no write can fall between two owners. */
+  private change(switchData: () => void): void {
+    this.hooks.beforeOwnerChange();
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    switchData();
+    this.hooks.afterOwnerChange();
+  }
+
+  /** The guest's copy goes only once the account's is saved. Merging it twice changes nothing. */
+  private async eraseMergedGuest(): Promise<void> {
     try {
-      await Promise.all([this.ownerStorage.whenSaved(), this.phoneStorage.whenSaved()]);
-      await this.ownerStorage.erase(GUEST);
-      this.heir.set(null);
+      await this.storage.whenSaved();
+      await this.storage.erase(GUEST);
+      this.mergeTarget.set(null);
     } catch {
       // The phone is full and has said so. The next start merges again.
     }
-  }
-
-  private announce(): void {
-    this.ownerStorage.announce();
-    this.opened.send();
   }
 }

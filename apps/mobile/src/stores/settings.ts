@@ -1,22 +1,34 @@
-import { type Language, languageSchema, reminderTimeSchema } from "@savana/core";
+import { languageSchema, reminderTimeSchema } from "@savana/core";
 import { z } from "zod";
-import type { StorageArea } from "./storage/storageArea";
-import type { StoredValue } from "./storage/storedValue";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { CachedStorage } from "./storage/cachedStorage";
+
+/** A setting that is missing or damaged takes its default, and costs none of the others. */
+const settingsSchema = z.object({
+  hasOnboarded: z.boolean().catch(false),
+  language: languageSchema.catch("si"),
+  wifiOnly: z.boolean().catch(true),
+  /** Null while the reminder is off. */
+  reminderTime: reminderTimeSchema.nullable().catch(null),
+});
+export type SettingsState = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: SettingsState = settingsSchema.parse({});
 
 /** The settings in force on this phone. */
-export interface Settings {
-  hasOnboarded: StoredValue<boolean>;
-  language: StoredValue<Language>;
-  wifiOnly: StoredValue<boolean>;
-  /** Null while the reminder is off. */
-  reminderTime: StoredValue<string | null>;
-}
+export type Settings = StoreApi<SettingsState>;
 
-export function createSettings(phoneStorage: StorageArea): Settings {
-  return {
-    hasOnboarded: phoneStorage.value("hasOnboarded", z.boolean(), false),
-    language: phoneStorage.value("language", languageSchema, "si"),
-    wifiOnly: phoneStorage.value("wifiOnly", z.boolean(), true),
-    reminderTime: phoneStorage.value("reminderTime", reminderTimeSchema.nullable(), null),
-  };
+export function createSettings(storage: CachedStorage): Settings {
+  return createStore<SettingsState>()(
+    persist(() => DEFAULT_SETTINGS, {
+      name: "phone/settings",
+      storage: createJSONStorage(() => ({
+        getItem: (key) => storage.get(key) ?? null,
+        setItem: (key, json) => storage.write([[key, json]]),
+        removeItem: (key) => storage.remove([key]),
+      })),
+      merge: (stored) => settingsSchema.parse(stored ?? {}),
+    }),
+  );
 }

@@ -1,118 +1,92 @@
-import type { StoreApi } from "zustand/vanilla";
-import type { RecordLayout } from "./recordLayouts";
+import { mergeRecords, recordKey, type RecordKind, type SyncRecords } from "@savana/core";
+import { z } from "zod";
 import { Signal } from "./signal";
+import type { ReadableStore } from "./slice";
 import type { StorageArea } from "./storage/storageArea";
-import type { Lookup, StoredCollection, StoredForm } from "./storage/storedCollection";
+import type { ByKey, StoredCollection } from "./storage/storedCollection";
 
-/** The queue is a mark on the record, so one write both saves a change and queues it. */
-export interface SyncEntry<Value> {
-  record: Value;
-  queued?: true;
-  /** The server would not take this version, so it is on this phone only. */
-  refused?: true;
-}
+/** "rejected": the server would not take this version, so it is on this phone only. */
+export type RecordStatus = "synced" | "queued" | "rejected";
 
-const MARKS = { synced: 0, queued: 1, refused: 2 };
-
-/**
- * A record is stored as a list of its mark and its values, because field names would nearly double
- * years of history. It is read back without its schema, which would take ten times as long.
- */
-function listForm<Value>(layout: RecordLayout<Value>): StoredForm<SyncEntry<Value>> {
-  const { keyField, fields, optionalFields = [] } = layout;
-  const allFields = [...fields, ...optionalFields];
-  return {
-    pack({ record, queued, refused }) {
-      const settledMark = refused ? MARKS.refused : MARKS.synced;
-      return [queued ? MARKS.queued : settledMark, ...allFields.map((field) => record[field])];
-    },
-    unpack(list, key) {
-      if (!Array.isArray(list) || list.length <= fields.length) throw new Error("Not a record.");
-      const record = { [keyField]: key } as Value;
-      allFields.forEach((field, place) => {
-        const value = list[place + 1];
-        record[field] = place < fields.length ? value : (value ?? undefined);
-      });
-      if (list[0] === MARKS.queued) return { record, queued: true };
-      return list[0] === MARKS.refused ? { record, refused: true } : { record };
-    },
-  };
+/** The queue is a status on each record, so one write both saves a change and queues it. */
+export interface SyncEntry<Kind extends RecordKind> {
+  record: SyncRecords[Kind];
+  sync: RecordStatus;
 }
 
 /** One kind of record that is written on the phone first and synced afterwards. */
-export class SyncedRecords<Value> {
-  readonly entries: StoredCollection<SyncEntry<Value>>;
-  readonly store: StoreApi<Lookup<SyncEntry<Value>>>;
+export class SyncedRecords<Kind extends RecordKind> {
+  readonly store: ReadableStore<ByKey<SyncEntry<Kind>>>;
   /** Sent for each change made on this phone, and never for one that a sync or a merge brings. */
-  readonly saved = new Signal<Value>();
+  readonly saved = new Signal<SyncRecords[Kind]>();
   /** Sent for each record that a pull brings, even if this phone's version won. */
-  readonly pulled = new Signal<Value>();
-  /** The few records that are queued or refused, so that a sync never looks through years of others. */
-  private readonly markedKeys = new Set<string>();
+  readonly pulled = new Signal<SyncRecords[Kind]>();
+  private readonly entries: StoredCollection<SyncEntry<Kind>>;
 
   constructor(
     ownerStorage: StorageArea,
-    private readonly layout: RecordLayout<Value>,
-    private readonly merge: (held: Value | undefined, incoming: Value) => Value,
+    readonly kind: Kind,
   ) {
-    this.entries = ownerStorage.packedCollection(layout.name, listForm(layout), {
-      isHistory: layout.isHistory,
-      merge: (held, { record }) => ({ record: merge(held?.record, record), queued: true }),
+    // Records were checked when they arrived. Checking years of them again would slow each start.
+    const entrySchema = z.custom<SyncEntry<Kind>>((entry) => Boolean(Object(entry).record));
+    this.entries = ownerStorage.collection(kind, entrySchema, {
+      merge: (accounts, guests) => ({
+        record: mergeRecords(kind, accounts?.record, guests.record),
+        sync: "queued",
+      }),
     });
     this.store = this.entries.store;
-    this.entries.changed.subscribe(({ before, after }) => {
-      for (const { record } of before) this.markedKeys.delete(this.keyOf(record));
-      for (const { record, queued, refused } of after) {
-        if (queued || refused) this.markedKeys.add(this.keyOf(record));
-      }
-    });
   }
 
-  keyOf(record: Value): string {
-    return String(record[this.layout.keyField]);
-  }
-
-  get(key: string): Value | undefined {
+  get(key: string): SyncRecords[Kind] | undefined {
     return this.entries.get(key)?.record;
   }
 
-  all(): Value[] {
-    return this.entries.all().map((entry) => entry.record);
+  all(): SyncRecords[Kind][] {
+    return this.entries.all().map(({ record }) => record);
   }
 
-  marked(mark: "queued" | "refused"): Value[] {
-    const entries = Array.from(this.markedKeys, (key) => this.entries.get(key));
-    return entries.flatMap((entry) => (entry?.[mark] ? [entry.record] : []));
+  withStatus(status: RecordStatus): SyncRecords[Kind][] {
+    return this.entries
+      .all()
+      .filter(({ sync }) => sync === status)
+      .map(({ record }) => record);
   }
 
   /** Saves a change made on this phone, and queues it. */
-  save(record: Value): void {
-    this.entries.put(this.keyOf(record), { record, queued: true });
+  save(record: SyncRecords[Kind]): void {
+    this.write([{ record, sync: "queued" }]);
     this.saved.send(record);
   }
 
   /** Takes pushed versions off the queue. A record that has changed again since stays on it. */
-  settle(pushed: Value[], refusedKeys: (string | null)[]): void {
+  markPushed(pushed: SyncRecords[Kind][], rejectedKeys: (string | null)[]): void {
     const unchanged = pushed.filter((record) => this.get(this.keyOf(record)) === record);
     this.write(
-      unchanged.map((record) =>
-        refusedKeys.includes(this.keyOf(record)) ? { record, refused: true } : { record },
-      ),
+      unchanged.map((record) => ({
+        record,
+        sync: rejectedKeys.includes(this.keyOf(record)) ? "rejected" : "synced",
+      })),
     );
   }
 
   /** A pulled record replaces this phone's, unless a write of it is queued: then the two merge. */
-  takeIn(pulled: Value[]): void {
+  applyPulled(pulled: SyncRecords[Kind][]): void {
     this.write(
       pulled.map((record) => {
-        const held = this.entries.get(this.keyOf(record));
-        return held?.queued ? { ...held, record: this.merge(record, held.record) } : { record };
+        const local = this.entries.get(this.keyOf(record));
+        if (local?.sync !== "queued") return { record, sync: "synced" };
+        return { record: mergeRecords(this.kind, record, local.record), sync: "queued" };
       }),
     );
     for (const record of pulled) this.pulled.send(record);
   }
 
-  private write(entries: SyncEntry<Value>[]): void {
+  private keyOf(record: SyncRecords[Kind]): string {
+    return recordKey(this.kind, record);
+  }
+
+  private write(entries: SyncEntry<Kind>[]): void {
     this.entries.putMany(entries.map((entry) => [this.keyOf(entry.record), entry]));
   }
 }

@@ -8,7 +8,7 @@ const lost = () => Promise.reject(new Error("Lost on the way"));
 async function memberWithHistory() {
   const { phone, member, talk } = await aMember();
   writeNote(phone, talk, "private");
-  phone.services.settings.reminderTime.set("04:45");
+  phone.services.settings.setState({ reminderTime: "04:45" });
   phone.services.playback.player.play(talk);
   await pass(25);
   return { phone, member };

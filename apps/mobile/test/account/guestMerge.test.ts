@@ -49,7 +49,7 @@ test("a guest's place and listening reach the account's other phones", async () 
 
 test("whatever else the guest stored moves to the account, and the next guest has none of it", async () => {
   const phone = await startPhone();
-  const anything = phone.services.ownerStorage.collection("anything", z.string());
+  const anything = phone.services.owner.storage.collection("anything", z.string());
   anything.put("a/key", "the guest's");
   await signIn(phone, FIRST);
   await phone.services.account.signOut();
@@ -123,7 +123,9 @@ test("a merge that a full phone could not save is made again at the next start",
   const { phone } = await guestWhoListened(30);
   const { multiSet } = phone.storage;
   phone.storage.multiSet = (entries) =>
-    entries[0][0].includes("/logs/") ? Promise.reject(new Error("Full")) : multiSet(entries);
+    entries[0][0].includes("/listeningLogs/")
+      ? Promise.reject(new Error("Full"))
+      : multiSet(entries);
   await signIn(phone);
   phone.storage.multiSet = multiSet;
   phone.setNetwork("none");

@@ -8,12 +8,12 @@ import { aMember, reopen, secondPhoneOf } from "./support";
 const CHOSEN = { language: "si", reminderTime: "05:30", wifiOnly: false };
 
 function choose(phone) {
-  for (const [name, value] of Object.entries(CHOSEN)) phone.services.settings[name].set(value);
+  phone.services.settings.setState(CHOSEN);
 }
 
 function settingsOn(phone) {
-  const names = Object.keys(CHOSEN);
-  return Object.fromEntries(names.map((name) => [name, phone.services.settings[name].get()]));
+  const { language, reminderTime, wifiOnly } = phone.services.settings.getState();
+  return { language, reminderTime, wifiOnly };
 }
 
 test("a new account starts with the settings that its guest chose", async () => {
@@ -50,9 +50,9 @@ test("a phone sends back none of the settings that it was given", async () => {
 test("a setting changed back while its first change is on the way stays changed back", async () => {
   const { phone, member } = await aMember();
   const release = holdReplies(phone, "/account");
-  phone.services.settings.wifiOnly.set(false);
+  phone.services.settings.setState({ wifiOnly: false });
   await pass(2);
-  phone.services.settings.wifiOnly.set(true);
+  phone.services.settings.setState({ wifiOnly: true });
   await release();
   expect(settingsOn(phone).wifiOnly).toBe(true);
   await pass(2);

@@ -69,11 +69,11 @@ test("an account that returns finds everything, and its unsent notes sync", asyn
 test("an account's reminder leaves with it, and comes back with it", async () => {
   const { phone, member } = await aMember();
   const { account, settings } = phone.services;
-  settings.reminderTime.set("04:45");
+  settings.setState({ reminderTime: "04:45" });
   await account.signOut();
-  expect(settings.reminderTime.get()).toBeNull();
+  expect(settings.getState().reminderTime).toBeNull();
   await signIn(phone, member);
-  expect(settings.reminderTime.get()).toBe("04:45");
+  expect(settings.getState().reminderTime).toBe("04:45");
 });
 
 test("a pull that arrives after the next person signed in gives them nothing", async () => {

@@ -44,7 +44,7 @@ test("a Wi-Fi login page that answers a push leaves the queue intact", async () 
   const mend = divert(phone, "/sync/push", async () => WIFI_LOGIN_PAGE);
   const note = writeNote(phone, talk, "kept");
   await pass(10);
-  expect(phone.services.records.notes.marked("queued")).toEqual([note]);
+  expect(phone.services.records.notes.withStatus("queued")).toEqual([note]);
 
   mend();
   await pass(60);
@@ -70,7 +70,9 @@ test("a refused record stays on the phone, is sent once and holds up no other", 
   await pass(60);
   await phone.restart();
 
-  expect(phone.services.records.notes.marked("refused")).toMatchObject([{ text: "on no talk" }]);
+  expect(phone.services.records.notes.withStatus("rejected")).toMatchObject([
+    { text: "on no talk" },
+  ]);
   expect(requestsTo(phone, "/sync/push")).toHaveLength(1);
   expect(noteTexts(await secondPhoneOf(phone))).toEqual(["good"]);
 });
@@ -176,7 +178,7 @@ test("a pull never moves audio that is playing", async () => {
   await pass(1);
   savePlace(await secondPhoneOf(phone), talk, 35 * 60);
   await pass(2);
-  await phone.services.account.sync.now();
+  await phone.services.sync.now();
   await pass(7);
   expect([player.positionOf(talk), savedSec(phone, talk)]).toEqual([610, 610]);
 });

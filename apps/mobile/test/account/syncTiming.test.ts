@@ -94,7 +94,7 @@ test("signing out first sends what is waiting", async () => {
   phone.services.playback.player.play(talk);
   await pass(25);
   await phone.services.account.signOut();
-  await other.services.account.sync.now();
+  await other.services.sync.now();
   expect(savedSec(other, talk)).toBe(25);
 });
 

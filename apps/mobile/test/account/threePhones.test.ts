@@ -71,9 +71,10 @@ const faultsArbitrary = fc.array(fc.constantFrom(...Object.keys(FAULTS)), { minL
 
 function recordsOn({ services }) {
   const entries = RECORD_KINDS.flatMap((kind) =>
-    services.records[kind].entries
-      .all()
-      .map((entry) => [kind + recordKey(kind, entry.record), entry]),
+    Object.values(services.records[kind].store.getState()).map((entry) => [
+      kind + recordKey(kind, entry.record),
+      entry,
+    ]),
   );
   // A title that is absent and one that is null are the same.
   const json = JSON.stringify(Object.fromEntries(entries), (_key, value) => value ?? undefined);

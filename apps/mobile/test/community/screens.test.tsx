@@ -138,6 +138,6 @@ test("a deleted account is a former member in the reader's language", async () =
   const { phone } = await openCommunity((arranged) =>
     actAs(arranged.phone, arranged.writer, { method: "DELETE", path: "/account" }),
   );
-  await settle(() => phone.services.settings.language.set("si"));
+  await settle(() => phone.services.settings.setState({ language: "si" }));
   expect(screen.getByText("හිටපු සාමාජිකයෙක්")).toBeOnTheScreen();
 });

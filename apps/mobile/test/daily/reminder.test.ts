@@ -4,7 +4,7 @@ import { pass } from "../support/time";
 async function switchedOn({ willAllow = true } = {}) {
   const phone = await startPhone();
   phone.reminders.willAllow = willAllow;
-  const { reminder } = phone.services.daily;
+  const { reminder } = phone.services;
   await reminder.switchOn();
   await pass();
   return { phone, reminder, settings: phone.services.settings };
@@ -33,24 +33,24 @@ test("the chosen time comes back when the reminder is switched on again", async 
   reminder.setTime(new Date(2027, 0, 7, 19, 5));
   reminder.switchOff();
   await phone.restart();
-  await phone.services.daily.reminder.switchOn();
+  await phone.services.reminder.switchOn();
   await pass();
   expect(phone.reminders.scheduled.time).toBe("19:05");
 });
 
 test("the reminder follows a change of language", async () => {
   const { phone, settings } = await switchedOn();
-  settings.language.set("si");
+  settings.setState({ language: "si" });
   await pass();
   expect(phone.reminders.scheduled.title).toBe("දහමට මොහොතක්");
 });
 
 test("a time from the account asks for no permission, and says that it is needed", async () => {
   const phone = await startPhone();
-  phone.services.settings.reminderTime.set("05:30");
+  phone.services.settings.setState({ reminderTime: "05:30" });
   await pass();
   expect(phone.reminders).toMatchObject({ timesAsked: 0, scheduled: null });
-  expect(phone.services.daily.reminder.problem.getState()).toBe("unasked");
+  expect(phone.services.reminder.problem.getState()).toBe("unasked");
 });
 
 test("permission given in the system's settings starts a refused reminder", async () => {
@@ -64,7 +64,7 @@ test("withdrawn permission is noticed, and leaves the setting for other phones",
   const { phone, reminder, settings } = await switchedOn();
   await comeBackWithPermission(phone, false);
   expect(reminder.problem.getState()).toBe("denied");
-  expect(settings.reminderTime.get()).toBe("06:00");
+  expect(settings.getState().reminderTime).toBe("06:00");
 });
 
 test("switching off while a slow phone is still setting the reminder leaves none", async () => {

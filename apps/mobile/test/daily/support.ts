@@ -10,7 +10,7 @@ export async function scheduledQuotes(): Promise<QuoteWidgetContent | undefined>
   phone.server.addQuote({ showOn: "2027-01-06", textEn: "For yesterday" });
   phone.server.addQuote({ showOn: "2027-01-07", textEn: "For today" });
   phone.server.addQuote({ showOn: "2027-01-08", textEn: "For tomorrow" });
-  await phone.services.daily.refreshQuotes("2027-01-07");
+  await phone.services.quotes.refresh("2027-01-07");
   return phone.widgets.quotes;
 }
 

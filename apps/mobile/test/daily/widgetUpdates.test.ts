@@ -9,13 +9,13 @@ const TODAY = "2027-01-07";
 async function withQuote(fields = {}) {
   const phone = await startPhone();
   phone.server.addQuote({ showOn: TODAY, textEn: "Be kind.", ...fields });
-  await phone.services.daily.refreshQuotes(TODAY);
+  await phone.services.quotes.refresh(TODAY);
   return phone;
 }
 
 test("the quote widget follows a change of language", async () => {
   const phone = await withQuote({ textSi: "මෙත් වඩන්න." });
-  phone.services.settings.language.set("si");
+  phone.services.settings.setState({ language: "si" });
   expect(phone.widgets.quotes).toMatchObject({
     heading: "දවසේ දහම් පදය",
     quotes: [{ text: "මෙත් වඩන්න." }],
@@ -32,7 +32,7 @@ test("a start with no network leaves the widget its quotes", async () => {
 test("a quote that an editor deleted leaves the widget", async () => {
   const phone = await withQuote();
   phone.server.deleteQuote(TODAY);
-  await phone.services.daily.refreshQuotes(TODAY);
+  await phone.services.quotes.refresh(TODAY);
   expect(phone.widgets.quotes.quotes).toEqual([]);
 });
 

@@ -176,7 +176,7 @@ describe("Wi-Fi only", () => {
     const { phone, link, talk } = await withTalk();
     phone.setNetwork("mobileData");
     await download(phone, talk);
-    phone.services.settings.wifiOnly.set(false);
+    phone.services.settings.setState({ wifiOnly: false });
     await pass();
     expect(link.hasArrivedWhole(talk)).toBe(true);
   });

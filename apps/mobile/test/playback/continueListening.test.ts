@@ -10,7 +10,7 @@ const detailRequests = (phone) => phone.requests.filter(({ path }) => path.start
 
 /** Places in these talks arrive by sync, the last being the newest. */
 async function pullPlaces(phone, talks) {
-  phone.services.records.playbackStates.takeIn(
+  phone.services.records.playbackStates.applyPulled(
     talks.map(({ id: itemId }, index) => ({
       itemId,
       positionSec: 600,

@@ -108,7 +108,7 @@ describe("40:00 from another phone", () => {
     afterPlay(playback.player);
     savePlace(await secondPhoneOf(phone), talk, 2400);
     await pass(3);
-    await account.sync.now();
+    await phone.services.sync.now();
     expect(offeredSecs(phone, talk)).toEqual(offered);
   });
 });

@@ -8,7 +8,7 @@ test("a guided meditation followed to its end is one record of meditation", asyn
   const { phone, talk } = await following();
   await pass(601);
   expect(sessions(phone)).toMatchObject([{ itemId: talk.id, plannedSec: 600, actualSec: 600 }]);
-  expect(phone.services.practice.progress.store.getState()).toMatchObject({
+  expect(phone.services.practice.progress.getState()).toMatchObject({
     total: { listeningSec: 0, meditationSec: 600 },
     talksCompleted: 0,
   });

@@ -6,7 +6,7 @@ import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 import { awards, beginSitting, logListening, sessions, streak } from "./support";
 
-const figures = (phone) => phone.services.practice.progress.store.getState();
+const figures = (phone) => phone.services.practice.progress.getState();
 
 test("150 s at 2× and 150 s at 0.75× make the day count", async () => {
   const { phone, player, talk } = await playingAt(0);

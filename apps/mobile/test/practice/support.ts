@@ -37,7 +37,7 @@ export function sessions(phone: TestPhone): MeditationSession[] {
 }
 
 export function streak(phone: TestPhone): Streak {
-  const { days, runs } = phone.services.practice.progress.store.getState();
+  const { days, runs } = phone.services.practice.progress.getState();
   return streakOn(days, localDay(Date.now()), runs);
 }
 

@@ -26,7 +26,7 @@ async function twoPhones() {
   async function readOnTheOther(offset) {
     openBook(other).readTo(offset);
     await pass(35);
-    phone.services.account.sync.now();
+    phone.services.sync.now();
     await pass();
   }
   return { phone, readOnTheOther };

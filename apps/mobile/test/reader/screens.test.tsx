@@ -26,7 +26,7 @@ async function openBook(phone) {
 function pullPlace(phone, item, spot) {
   const locator = toLocator(toReadingText({ ...ARTICLE, bodySi: null }, "en"), spot);
   const updatedAt = new Date().toISOString();
-  phone.services.records.readingPositions.takeIn([{ itemId: item.id, locator, updatedAt }]);
+  phone.services.records.readingPositions.applyPulled([{ itemId: item.id, locator, updatedAt }]);
 }
 
 test("acceptance check 10: in Sinhala, an English-only article shows its English body", async () => {

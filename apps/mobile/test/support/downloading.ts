@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import type { ContentItem } from "@savana/core";
 import type { FakeRequest } from "../../../../test/fakeApi";
+import { progressOf as selectProgress } from "../../src/services/downloads/downloadsState";
 import type { DownloadProgress } from "../../src/services/downloads/downloadStatus";
 import type { WireReply } from "./fakeHttp";
 import { startPhone, type TestPhone } from "./testPhone";
@@ -85,5 +86,5 @@ export async function download(phone: TestPhone, ...items: ContentItem[]): Promi
 }
 
 export function progressOf(phone: TestPhone, ...items: ContentItem[]): DownloadProgress {
-  return phone.services.downloads.progressOf(items);
+  return selectProgress(phone.services.downloads.state, items);
 }

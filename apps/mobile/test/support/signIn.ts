@@ -13,7 +13,7 @@ export async function signIn(phone: TestPhone, member: Member = {}): Promise<Pro
   const { account, owner, settings } = phone.services;
   const { email } =
     phone.server.findMember(member.email) ??
-    phone.server.addMember({ language: settings.language.get(), ...member });
+    phone.server.addMember({ language: settings.getState().language, ...member });
   await account.requestCode(email);
   await account.signIn({ email, code: phone.server.lastCodeFor(email) });
   await pass();

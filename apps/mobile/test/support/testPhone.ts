@@ -159,8 +159,8 @@ export async function startPhone(options: PhoneOptions = {}): Promise<TestPhone>
   const phone = new TestPhone(options.server ?? createFakeApi());
   await phone.restart();
   if (!options.isFreshInstall) {
-    phone.services.settings.language.set(options.language ?? "en");
-    phone.services.settings.hasOnboarded.set(true);
+    phone.services.settings.setState({ language: options.language ?? "en" });
+    phone.services.settings.setState({ hasOnboarded: true });
   }
   return phone;
 }

@@ -12,7 +12,7 @@ export function OnboardingAccountStep({ onBack }: { onBack(): void }): ReactNode
   const { t } = useTranslation();
   const { device, settings } = useServices();
   const requireAccount = useRequireAccount();
-  const finish = (): void => settings.hasOnboarded.set(true);
+  const finish = (): void => settings.setState({ hasOnboarded: true });
   useFocusEffect(useCallback(() => device.lifecycle.onBackPress(onBack), [device, onBack]));
 
   return (

@@ -3,20 +3,20 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
-import { useColors } from "../../hooks/useTheme";
 import { useUnsynced } from "../../hooks/account/useUnsynced";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useNow } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { useStoredValue } from "../../hooks/useStored";
+import { useColors } from "../../hooks/useTheme";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 
 function useLastSynced(): string {
   const { t } = useTranslation();
   const language = useLanguage();
-  const syncedAtMs = useStoredValue(useServices().account.sync.lastSyncedAtMs);
+  const syncedAtMs = useStoredValue(useServices().sync.lastSyncedAtMs);
   const today = useNow((nowMs) => formatDate(nowMs, language));
   if (syncedAtMs === null) return t("sync.never");
   const date = formatDate(syncedAtMs, language);
@@ -28,8 +28,8 @@ function useLastSynced(): string {
 export function SyncRow(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { account, connection, overlays } = useServices();
-  const status = useStore(account.sync.status);
+  const { connection, overlays, sync } = useServices();
+  const status = useStore(sync.status);
   const isOnline = useIsOnline();
   const lastSynced = useLastSynced();
   const { waitingNotes, waitingOthers, refused } = useUnsynced();
@@ -43,9 +43,9 @@ export function SyncRow(): ReactNode {
   ];
 
   async function syncNow(): Promise<void> {
-    await account.sync.now();
+    await sync.now();
     if (!connection.isOnline) overlays.toast(t("errors.unreachable"));
-    else if (account.sync.status.getState() === "failed") overlays.toast(t("errors.unavailable"));
+    else if (sync.status.getState() === "failed") overlays.toast(t("errors.unavailable"));
   }
 
   const waitingLabel = isOnline ? t("sync.waiting") : t("sync.waitingForConnection");

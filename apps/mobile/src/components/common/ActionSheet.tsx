@@ -3,14 +3,11 @@ import { View } from "react-native";
 import { ListRow, type ListRowProps } from "./ListRow";
 import { Sheet } from "./Sheet";
 
-export type SheetAction = Pick<
-  ListRowProps,
-  "label" | "hint" | "icon" | "isDestructive" | "onPress"
->;
+export type Action = Pick<ListRowProps, "label" | "hint" | "icon" | "isDestructive" | "onPress">;
 
 interface ActionSheetProps {
   title: string;
-  actions: SheetAction[];
+  actions: Action[];
   onClose(): void;
 }
 

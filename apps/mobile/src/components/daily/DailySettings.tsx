@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
-import { useStoredValue } from "../../hooks/useStored";
+import { useSettings } from "../../hooks/useStored";
 import { asDate } from "../../services/daily/reminder";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
@@ -13,8 +13,8 @@ import { ReminderTimeRow } from "./ReminderTimeRow";
 export function DailySettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { daily, settings } = useServices();
-  const time = useStoredValue(settings.reminderTime);
+  const { reminder } = useServices();
+  const time = useSettings((settings) => settings.reminderTime);
 
   return (
     <RowGroup title={t("daily.title")}>
@@ -23,7 +23,7 @@ export function DailySettings(): ReactNode {
         label={t("reminder.name")}
         hint={t("reminder.hint")}
         isOn={time !== null}
-        onChange={(isOn) => (isOn ? void daily.reminder.switchOn() : daily.reminder.switchOff())}
+        onChange={(isOn) => (isOn ? void reminder.switchOn() : reminder.switchOff())}
       />
       <ReminderHint />
       {time !== null && <ReminderTimeRow time={asDate(time)} />}

@@ -8,14 +8,14 @@ import { Notice } from "../common/Notice";
 /** Says why the reminder will not ring on this phone, and offers the way to mend it. */
 export function ReminderHint(): ReactNode {
   const { t } = useTranslation();
-  const { daily, device } = useServices();
-  const problem = useStore(daily.reminder.problem);
+  const { device, reminder } = useServices();
+  const problem = useStore(reminder.problem);
   if (!problem) return null;
 
   const remedies = {
-    unasked: () => void daily.reminder.askPermission(),
+    unasked: () => void reminder.askPermission(),
     denied: () => void device.reminders.openSystemSettings(),
-    failed: () => daily.reminder.update(),
+    failed: () => reminder.update(),
   };
   return (
     <Notice

@@ -10,7 +10,7 @@ import { Text } from "../common/Text";
 
 export function ReminderTimeRow({ time }: { time: Date }): ReactNode {
   const { t } = useTranslation();
-  const { daily, device } = useServices();
+  const { device, reminder } = useServices();
   const language = useLanguage();
   const picker = device.reminders.timePicker;
   /** Null while the wheel is not showing. */
@@ -24,7 +24,7 @@ export function ReminderTimeRow({ time }: { time: Date }): ReactNode {
 
   function closePicker(picked: Date | null): void {
     setWheelTime(null);
-    if (picked) daily.reminder.setTime(picked);
+    if (picked) reminder.setTime(picked);
   }
 
   return (

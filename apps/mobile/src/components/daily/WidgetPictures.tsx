@@ -38,7 +38,11 @@ function HomeScreenCorner({ children }: { children: ReactNode }): ReactNode {
 /** The quote widget as it would look on this phone today. */
 export function QuoteWidgetPicture(): ReactNode {
   const { t } = useTranslation();
-  const content = quoteWidgetContent(useStoredValue(useServices().daily.quotes), t, useLanguage());
+  const content = quoteWidgetContent(
+    useStoredValue(useServices().quotes.upcoming),
+    t,
+    useLanguage(),
+  );
   const { heading, text, source } = widgetQuoteOn(useNow(localDay), content);
   return (
     <HomeScreenCorner>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDownloadProgress } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
+import { progressOf } from "../../services/downloads/downloadsState";
 import { type DownloadStatus, percentOf } from "../../services/downloads/downloadStatus";
 import type { IconName } from "../common/Icon";
 import { DownloadSheet } from "./DownloadSheet";
@@ -39,7 +40,7 @@ export function DownloadControl({ items, title, children }: DownloadControlProps
   async function start(): Promise<void> {
     await downloads.add(items);
     // Many listeners never have Wi-Fi, so the way round is shown without another tap.
-    const outcome = downloads.progressOf(items).status;
+    const outcome = progressOf(downloads.state, items).status;
     setIsSheetOpen(outcome === "waitingForWifi" || outcome === "noSpace");
   }
 

@@ -4,7 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
-import { useStoredValue } from "../../hooks/useStored";
+import { useSettings } from "../../hooks/useStored";
+import { usedBytes } from "../../services/downloads/downloadsState";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
 import { ToggleRow } from "../common/ToggleRow";
@@ -12,16 +13,17 @@ import { ToggleRow } from "../common/ToggleRow";
 export function DownloadSettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { wifiOnly } = useServices().settings;
-  const size = useDownloads((downloads) => formatBytes(downloads.usedBytes()));
+  const { settings } = useServices();
+  const isWifiOnly = useSettings(({ wifiOnly }) => wifiOnly);
+  const size = useDownloads((state) => formatBytes(usedBytes(state)));
   return (
     <RowGroup title={t("downloads.title")}>
       <ToggleRow
         icon="wifi"
         label={t("downloads.wifiOnly")}
         hint={t("downloads.wifiOnlyHint")}
-        isOn={useStoredValue(wifiOnly)}
-        onChange={(isOn) => wifiOnly.set(isOn)}
+        isOn={isWifiOnly}
+        onChange={(wifiOnly) => settings.setState({ wifiOnly })}
       />
       <ListRow
         icon="tray-arrow-down"

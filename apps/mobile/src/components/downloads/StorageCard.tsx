@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useDeleteDownloads } from "../../hooks/downloads/useDownloadActions";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
+import { allDownloads, usedBytes } from "../../services/downloads/downloadsState";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 
@@ -14,7 +15,7 @@ export function StorageCard(): ReactNode {
   const { t } = useTranslation();
   const { device, downloads } = useServices();
   const deleteDownloads = useDeleteDownloads();
-  const used = useDownloads(() => formatBytes(downloads.usedBytes()));
+  const used = useDownloads((state) => formatBytes(usedBytes(state)));
   const { data: freeBytes } = useQuery({
     queryKey: ["downloads", "freeBytes", used],
     queryFn: () => device.files.freeBytes(),
@@ -38,7 +39,9 @@ export function StorageCard(): ReactNode {
         isOnTint
         icon="trash-can-outline"
         label={t("downloads.deleteAll")}
-        onPress={() => deleteDownloads(downloads.all(), t("downloads.deleteAllQuestion"))}
+        onPress={() =>
+          deleteDownloads(allDownloads(downloads.state), t("downloads.deleteAllQuestion"))
+        }
       />
     </View>
   );

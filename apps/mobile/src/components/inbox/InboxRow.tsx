@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { InboxEntry } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ACTION_ICONS } from "../../constants/moderationIcons";
 import { authorName } from "../../services/community/authorName";
 import { Badge } from "../common/Badge";
 import { RoundIcon } from "../common/RoundIcon";
 import { Text } from "../common/Text";
 import { Avatar } from "../community/Avatar";
-import { ACTION_ICONS } from "../moderation/actionIcons";
 import { EventRow } from "./EventRow";
 
 function EntryPicture({ entry: { kind, comment } }: { entry: InboxEntry }): ReactNode {

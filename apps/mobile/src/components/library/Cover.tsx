@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCENES } from "../../constants/scenes";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
+import { useServices } from "../../hooks/useServices";
 
 interface CoverProps {
   item: Pick<ContentSummary, "id" | "coverKey">;
@@ -13,7 +14,8 @@ interface CoverProps {
 
 /** An item's cover. Its scene stands in while that loads, and for good if it has none. */
 export function Cover({ item, className }: CoverProps): ReactNode {
-  const url = useDownloads((downloads) => downloads.coverUrl(item));
+  const { downloads } = useServices();
+  const url = useDownloads(() => downloads.coverUrl(item));
   const { picture } = SCENES[sceneFor(item.id)];
   return (
     <View aria-hidden className={`overflow-hidden bg-soft ${className}`}>

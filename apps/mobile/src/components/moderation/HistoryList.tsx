@@ -1,6 +1,7 @@
 import { type HistoryEntry, historyPageSchema } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ACTION_ICONS } from "../../constants/moderationIcons";
 import { useModerationList } from "../../hooks/moderation/useModerationList";
 import { useOpenTarget } from "../../hooks/moderation/useOpenTarget";
 import { useLanguage } from "../../hooks/useLanguage";
@@ -11,7 +12,6 @@ import { suspensionWording } from "../../services/moderation/suspensionWording";
 import { PagedList } from "../common/PagedList";
 import { RoundIcon } from "../common/RoundIcon";
 import { EventRow } from "../inbox/EventRow";
-import { ACTION_ICONS } from "./actionIcons";
 import { CardSkeleton } from "./CardSkeleton";
 import { EmptyList } from "./EmptyList";
 import { Quotation } from "./Quotation";

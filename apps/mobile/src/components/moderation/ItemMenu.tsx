@@ -1,15 +1,16 @@
 import type { ModerationItem } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { Action } from "../../hooks/action";
 import { useModeratorActions } from "../../hooks/moderation/useModeratorActions";
 import { useOpenTarget } from "../../hooks/moderation/useOpenTarget";
 import { authorName } from "../../services/community/authorName";
-import { ActionSheet, type SheetAction } from "../common/ActionSheet";
+import { ActionSheet } from "../common/ActionSheet";
 
 export function ItemMenu({ item, onClose }: { item: ModerationItem; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
-  const actions: SheetAction[] = [
+  const actions: Action[] = [
     { label: t("moderation.open"), icon: "forum-outline", onPress: () => openTarget(item) },
     ...useModeratorActions(item),
   ];

@@ -22,7 +22,7 @@ function isHeading(row: NoteGroup | Note): row is NoteGroup {
 /** Notes under their talks. They all come from the phone, and pulling down syncs it. */
 export function NoteList({ groups, empty }: NoteListProps): ReactNode {
   const { t } = useTranslation();
-  const { account } = useServices();
+  const { sync } = useServices();
   const { play, waitingNoteId } = usePlayNote();
   const rows = useMemo(() => groups?.flatMap((group) => [group, ...group.notes]), [groups]);
 
@@ -33,7 +33,7 @@ export function NoteList({ groups, empty }: NoteListProps): ReactNode {
         error: null,
         hasMore: false,
         loadMore: () => undefined,
-        refresh: () => account.sync.now(),
+        refresh: () => sync.now(),
       }}
       empty={empty}
       ListHeaderComponent={

@@ -2,12 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { type ContentSummary, formatClock, type Note } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { Action } from "../../hooks/action";
 import { useDeleteNote } from "../../hooks/notes/useDeleteNote";
 import { useNotedTalk } from "../../hooks/notes/useNotedTalk";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { notesAsText } from "../../services/notes/noteText";
-import { ActionSheet, type SheetAction } from "../common/ActionSheet";
+import { ActionSheet } from "../common/ActionSheet";
 
 interface NoteMenuProps {
   note: Note;
@@ -30,7 +31,7 @@ export function NoteMenu({ note, talk, onClose }: NoteMenuProps): ReactNode {
     navigation.navigate("PostEditor", item ? { item, positionSec, text } : { text });
   }
 
-  const actions: SheetAction[] = [
+  const actions: Action[] = [
     {
       icon: "pencil-outline",
       label: t("common.edit"),

@@ -2,13 +2,11 @@ import type { ContentSummary } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { useProfile } from "../../hooks/account/useProfile";
 import { useTalkNotes } from "../../hooks/notes/useNotes";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
-import { SkeletonRows } from "../common/SkeletonRows";
 import { NoteRow } from "./NoteRow";
 import { SignInForNotes } from "./SignInForNotes";
 import { UnfinishedNote } from "./UnfinishedNote";
@@ -18,13 +16,11 @@ const ROWS_AT_A_TIME = 25;
 
 export function TalkNotes({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
-  const { ownerStorage, playback } = useServices();
-  const isRead = useStore(ownerStorage.isWhole);
+  const { playback } = useServices();
   const notes = useTalkNotes(item.id);
   const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
 
   if (!useProfile()) return <SignInForNotes />;
-  if (!isRead) return <SkeletonRows count={2} />;
   return (
     <View className="pb-6 pt-1">
       <UnfinishedNote itemId={item.id} />

@@ -59,7 +59,7 @@ function OwnPlaceOffer({ item }: { item: ContentSummary }): ReactNode {
 export function ReturnOffer({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const { player, returnPoints } = useServices().playback;
-  const points = useStore(returnPoints.byItem.store, (offers) => offers.get(item.id)?.points);
+  const points = useStore(returnPoints.byItem.store, (offers) => offers[item.id]?.points);
   const isCued = useStore(player.cue, (cue) => cue?.itemId === item.id);
 
   if (isCued) return <OwnPlaceOffer item={item} />;

@@ -14,7 +14,7 @@ export function StreakCard(): ReactNode {
   const { t } = useTranslation();
   const streak = useStreak();
   const isTextLarge = useIsTextLarge();
-  const { total, talksCompleted } = useStore(useServices().practice.progress.store);
+  const { total, talksCompleted } = useStore(useServices().practice.progress);
   const figures = [
     { value: wholeMinutes(total.listeningSec), label: t("progress.minutesListened") },
     { value: wholeMinutes(total.meditationSec), label: t("progress.minutesMeditated") },

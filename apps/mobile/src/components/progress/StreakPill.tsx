@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { useStreak } from "../../hooks/progress/useStreak";
-import { useServices } from "../../hooks/useServices";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -11,8 +9,6 @@ import { Touchable } from "../common/Touchable";
 export function StreakPill(): ReactNode {
   const navigation = useNavigation();
   const { title } = useStreak();
-  const isCounted = useStore(useServices().ownerStorage.isWhole);
-  if (!isCounted) return <View className="h-target" />;
   return (
     <Touchable
       onPress={() =>

@@ -1,30 +1,23 @@
-import { RECORD_KINDS } from "@savana/core";
-import { useCallback, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { useServices } from "../useServices";
 
 interface Unsynced {
   waitingNotes: number;
-  /** Places, listening, sittings and settings. */
+  /** Every other kind of record, and settings. */
   waitingOthers: number;
   refused: number;
 }
 
 export function useUnsynced(): Unsynced {
-  const { account, records } = useServices();
-  const { profileSync } = account.sync;
-  const subscribe = useCallback(
-    (check: () => void) => {
-      const stores = [...RECORD_KINDS.map((kind) => records[kind].store), profileSync.unsent.store];
-      const subscriptions = stores.map((store) => store.subscribe(check));
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    [profileSync, records],
+  const { owner, records, sync } = useServices();
+  return useStore(
+    owner.storage.store,
+    useShallow(() => {
+      const waitingNotes = records.notes.withStatus("queued").length;
+      const waiting = sync.countRecords("queued") + sync.profile.unsentCount;
+      const refused = sync.countRecords("rejected");
+      return { waitingNotes, waitingOthers: waiting - waitingNotes, refused };
+    }),
   );
-  const count = (mark: "queued" | "refused"): number =>
-    RECORD_KINDS.reduce((sum, kind) => sum + records[kind].marked(mark).length, 0);
-
-  const waiting = useSyncExternalStore(subscribe, () => count("queued") + profileSync.unsentCount);
-  const waitingNotes = useSyncExternalStore(subscribe, () => records.notes.marked("queued").length);
-  const refused = useSyncExternalStore(subscribe, () => count("refused"));
-  return { waitingNotes, waitingOthers: waiting - waitingNotes, refused };
 }

@@ -13,7 +13,7 @@ export function useWaitingPostDrafts(): PostDraft[] {
 }
 
 export function useIsPostDraftKept(draftId: string): boolean {
-  return useStore(useServices().community.posts.drafts.kept.store, (kept) => kept.has(draftId));
+  return useStore(useServices().community.posts.drafts.kept.store, (kept) => draftId in kept);
 }
 
 export function useCommentDraft(postId: string): CommentDraft | undefined {

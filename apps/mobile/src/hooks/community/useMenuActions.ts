@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Comment, Post, Target } from "@savana/core";
 import { useTranslation } from "react-i18next";
-import type { SheetAction } from "../../components/common/ActionSheet";
 import { refusalMessage } from "../../services/community/refusalMessage";
 import { useProfile } from "../account/useProfile";
 import { useRequireAccount } from "../account/useRequireAccount";
+import type { Action } from "../action";
 import { useBlockMember } from "../moderation/useBlockMember";
 import { useModeratorActions } from "../moderation/useModeratorActions";
 import { useServices } from "../useServices";
@@ -21,7 +21,7 @@ export function useMenuActions(
   item: Post | Comment,
   own: OwnActions,
   onBlocked?: () => void,
-): SheetAction[] {
+): Action[] {
   const { id, author, status, editedAt } = item;
   const { t, i18n } = useTranslation();
   const { overlays } = useServices();
@@ -45,7 +45,7 @@ export function useMenuActions(
       await own.delete().catch((error) => overlays.toast(refusalMessage(error, i18n)));
   }
 
-  const actions: SheetAction[] = [];
+  const actions: Action[] = [];
   if (isOwn && own.edit && !isSuspended) {
     actions.push({ label: t("common.edit"), icon: "pencil-outline", onPress: own.edit });
   }

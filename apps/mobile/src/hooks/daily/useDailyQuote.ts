@@ -6,11 +6,11 @@ import { useStoredValue } from "../useStored";
 
 /** The quote always comes from the phone's own copy. The query only keeps that copy fresh. */
 export function useDailyQuote(): { quote: Quote | undefined; status: QueryStatus } {
-  const { daily } = useServices();
+  const { quotes } = useServices();
   const today = useNow(localDay);
   const { status } = useQuery({
     queryKey: ["content", "quotes", today],
-    queryFn: () => daily.refreshQuotes(today),
+    queryFn: () => quotes.refresh(today),
   });
-  return { quote: quoteFor(today, useStoredValue(daily.quotes)), status };
+  return { quote: quoteFor(today, useStoredValue(quotes.upcoming)), status };
 }

@@ -1,16 +1,17 @@
 import { type ContentSummary, formatBytes } from "@savana/core";
 import { useTranslation } from "react-i18next";
-import type { SheetAction } from "../../components/common/ActionSheet";
+import { progressOf } from "../../services/downloads/downloadsState";
+import type { Action } from "../action";
 import { useServices } from "../useServices";
 import { useDownloadProgress, useDownloads } from "./useDownloads";
 
 /** The one thing that would move these downloads on, if there is one. */
-export function useNextStep(items: ContentSummary[]): SheetAction | null {
+export function useNextStep(items: ContentSummary[]): Action | null {
   const { t } = useTranslation();
   const { downloads } = useServices();
   const { status, bytes, receivedBytes } = useDownloadProgress(items);
-  const outdated = useDownloads(() =>
-    items.map((item) => downloads.copyOf(item.id)).find((copy) => copy?.newerBytes),
+  const outdated = useDownloads(({ finished }) =>
+    items.map((item) => finished[item.id]).find((download) => download?.newerBytes),
   );
 
   if (status === "waitingForWifi") {
@@ -40,7 +41,7 @@ function useDeletion(carryOut: (items: ContentSummary[]) => Promise<void>): Dele
   const { t } = useTranslation();
   const { downloads, overlays } = useServices();
   return async (items, question) => {
-    const { receivedBytes } = downloads.progressOf(items);
+    const { receivedBytes } = progressOf(downloads.state, items);
     if (receivedBytes === 0) return carryOut(items);
     const isConfirmed = await overlays.confirm({
       title: question,

@@ -2,6 +2,7 @@ import { type ContentItem, contentItemSchema, type ContentSummary } from "@savan
 import { type QueryClient, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { ApiError, hasStatus } from "../../services/api/apiError";
 import { fetchContentItem } from "../../services/api/contentApi";
+import { withDownloadedMedia } from "../../services/downloads/downloadsState";
 import type { Services } from "../../services/services";
 import { useDownloads } from "../downloads/useDownloads";
 import type { Pages } from "../usePagedQuery";
@@ -38,7 +39,7 @@ export function contentItemQuery(
       try {
         const item = await fetchContentItem(api, itemId);
         downloads.refresh(item);
-        playback.refresh(downloads.asKept(item));
+        playback.refresh(withDownloadedMedia(downloads.state, item));
         return item;
       } catch (thrown) {
         if (!hasStatus(thrown, 404)) throw thrown;
@@ -53,7 +54,7 @@ export function contentItemQuery(
 
 /** A downloaded item is answered from its copy, whatever the server says. */
 export function useContentItem(itemId: string): ContentItemResult {
-  const downloaded = useDownloads((downloads) => downloads.keptItem(itemId));
+  const downloaded = useDownloads(({ finished }) => finished[itemId]?.item);
   const { data, error, refetch } = useQuery(contentItemQuery(useServices(), itemId));
 
   if (downloaded) return { data: downloaded, error: null, refetch };

@@ -1,6 +1,7 @@
 import { type Series, seriesSchema } from "@savana/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { fetchSeries } from "../../services/api/contentApi";
+import { withDownloadedMedia } from "../../services/downloads/downloadsState";
 import { useServices } from "../useServices";
 
 export function useSeries(seriesId: string): UseQueryResult<Series> {
@@ -8,6 +9,9 @@ export function useSeries(seriesId: string): UseQueryResult<Series> {
   return useQuery({
     ...savedQueries.options(["content", "series", seriesId], seriesSchema),
     queryFn: () => fetchSeries(api, seriesId),
-    select: (series) => ({ ...series, items: series.items.map((item) => downloads.asKept(item)) }),
+    select: (series) => ({
+      ...series,
+      items: series.items.map((item) => withDownloadedMedia(downloads.state, item)),
+    }),
   });
 }

@@ -2,8 +2,8 @@ import type { ContentSummary } from "@savana/core";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import type { SheetAction } from "../../components/common/ActionSheet";
 import type { QueueEnd } from "../../services/playback/upNext";
+import type { Action } from "../action";
 import { useCurrentTalk } from "../player/usePlayer";
 import { useServices } from "../useServices";
 
@@ -16,7 +16,7 @@ export function useUpNext(): ContentSummary[] {
 }
 
 /** The ways to queue an item. Only talks are queued, and never the one in the player. */
-export function useQueueActions(item: ContentSummary): SheetAction[] {
+export function useQueueActions(item: ContentSummary): Action[] {
   const { t } = useTranslation();
   const { overlays, playback } = useServices();
   const isCurrent = useCurrentTalk()?.id === item.id;

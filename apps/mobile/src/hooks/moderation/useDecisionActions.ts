@@ -1,14 +1,14 @@
 import type { ModerationAction } from "@savana/core";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
-import type { SheetAction } from "../../components/common/ActionSheet";
-import { ACTION_ICONS } from "../../components/moderation/actionIcons";
+import { ACTION_ICONS } from "../../constants/moderationIcons";
 import type { SeenItem } from "../../services/moderation/decisions";
 import { offeredActions } from "../../services/moderation/offeredActions";
+import type { Action } from "../action";
 import { useServices } from "../useServices";
 import { useAttempt } from "./useAttempt";
 
-export type DecisionAction = SheetAction & { action: ModerationAction };
+export type DecisionAction = Action & { action: ModerationAction };
 
 function labelOf(action: ModerationAction, { status, targetType }: SeenItem, t: TFunction): string {
   if (action === "hide" && status === "hidden") return t("moderation.keepHidden");

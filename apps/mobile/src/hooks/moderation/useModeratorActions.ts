@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { maySuspend, type Member, type Profile } from "@savana/core";
 import { useTranslation } from "react-i18next";
-import type { SheetAction } from "../../components/common/ActionSheet";
-import { ACTION_ICONS } from "../../components/moderation/actionIcons";
+import { ACTION_ICONS } from "../../constants/moderationIcons";
 import type { SeenItem } from "../../services/moderation/decisions";
 import { isModerator } from "../../services/moderation/moderation";
 import { useProfile } from "../account/useProfile";
+import type { Action } from "../action";
 import { useCanRespond } from "../community/useCanRespond";
 import { useDecisionActions } from "./useDecisionActions";
 import { useLiftSuspension } from "./useLiftSuspension";
@@ -18,7 +18,7 @@ function suspendableAuthor({ author, authorRecord }: SeenItem, moderator: Profil
 }
 
 /** What a moderator finds in the menu of a post or a comment. Anyone else finds nothing. */
-export function useModeratorActions(item: SeenItem): SheetAction[] {
+export function useModeratorActions(item: SeenItem): Action[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
@@ -27,7 +27,7 @@ export function useModeratorActions(item: SeenItem): SheetAction[] {
   const liftSuspension = useLiftSuspension();
   if (!profile || !isModerator(profile) || !canAct) return [];
 
-  const actions: SheetAction[] = decisions.map(({ action: _action, ...row }) => row);
+  const actions: Action[] = decisions.map(({ action: _action, ...row }) => row);
   const member = suspendableAuthor(item, profile);
   if (member) {
     actions.push({

@@ -18,7 +18,7 @@ export function useNoteForm(anchor: NoteAnchor): NoteWriting {
   const { t } = useTranslation();
   const { notes, overlays, records } = useServices();
   const navigation = useNavigation();
-  const hasChanges = useStore(notes.drafts.store, (drafts) => drafts.has(anchor.id));
+  const hasChanges = useStore(notes.drafts.store, (drafts) => anchor.id in drafts);
   const { control, formState, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: {

@@ -1,17 +1,15 @@
 import type { Note } from "@savana/core";
 import { useEffect, useMemo, useState } from "react";
-import { useStore } from "zustand";
 import { groupByTalk, type NoteGroup } from "../../services/notes/noteGroups";
 import { useServices } from "../useServices";
 
 /** The notes that match, or all of them for an empty query. Undefined until they are ready. */
 export function useNoteGroups(notes: Note[], query: string): NoteGroup[] | undefined {
   const { search } = useServices().notes;
-  const isRead = useStore(useServices().ownerStorage.isWhole);
   const [canSearch, setCanSearch] = useState(false);
-  useEffect(() => search.prepare(notes, () => setCanSearch(isRead)), [search, notes, isRead]);
+  useEffect(() => search.prepare(notes, () => setCanSearch(true)), [search, notes]);
 
-  const isWaiting = !isRead || (query !== "" && !canSearch);
+  const isWaiting = query !== "" && !canSearch;
   return useMemo(() => {
     if (isWaiting) return undefined;
     return groupByTalk(query === "" ? notes : search.find(notes, query));

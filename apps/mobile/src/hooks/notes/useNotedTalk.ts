@@ -22,7 +22,7 @@ export function useNotedTalk(itemId: string): NotedTalk {
     enabled: isOnline && isAtRest,
   });
   return {
-    talk: data ?? downloads.keptItem(itemId) ?? playback.recentTalks.get(itemId),
+    talk: data ?? downloads.downloadedItem(itemId) ?? playback.recentTalks.get(itemId),
     isUnpublished: hasStatus(error, 404),
   };
 }

@@ -23,13 +23,13 @@ export function useMilestones(): MilestoneStanding[] {
   const { practice, records } = useServices();
   const earned = useStore(records.milestones.store);
   const progress = {
-    ...useStore(practice.progress.store, useShallow(progressToMilestones)),
+    ...useStore(practice.progress, useShallow(progressToMilestones)),
     // Only the streak that is running can grow into the next one.
     streak: useStreak().current,
   };
 
   return MILESTONES.map((milestone) => {
-    const earnedAt = earned.get(milestone.code)?.earnedAt;
+    const earnedAt = earned[milestone.code]?.earnedAt;
     const done = progress[milestone.type];
     const target = formatCount(milestone.threshold);
     return {

@@ -16,7 +16,7 @@ export function useStreak(): WordedStreak {
   const { t } = useTranslation();
   const day = useNow(localDay);
   const { current, best, secondsNeededToday } = useStore(
-    useServices().practice.progress.store,
+    useServices().practice.progress,
     useShallow(({ days, runs }) => streakOn(days, day, runs)),
   );
   return {

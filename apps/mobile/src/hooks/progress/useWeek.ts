@@ -15,18 +15,19 @@ export interface Week {
 /** The seven days that end today, or that ended a number of weeks ago. */
 export function useWeek(weeksAgo: number): Week {
   const today = dayjs(useNow(localDay));
-  const figures = useStore(useServices().practice.progress.store);
+  const totals = useStore(useServices().practice.progress, (progress) => progress.days);
   const dayAt = (index: number): string =>
     localDay(today.subtract(weeksAgo * 7 + 6 - index, "day").valueOf());
   const days = Array.from({ length: 7 }, (_day, index) => ({
     day: dayAt(index),
-    time: practiceOn(figures.days, dayAt(index)),
+    time: practiceOn(totals, dayAt(index)),
   }));
+  const firstDay = dayAt(0);
   return {
     days,
-    firstDay: dayAt(0),
+    firstDay,
     lastDay: dayAt(6),
     total: totalPractice(new Map(days.map(({ day, time }) => [day, time]))),
-    hasEarlier: figures.firstDay !== undefined && figures.firstDay < dayAt(0),
+    hasEarlier: Array.from(totals.keys()).some((day) => day < firstDay),
   };
 }

@@ -28,7 +28,7 @@ export function useReadingText(itemId: string): ReadingTextResult {
   const { isError: hasBookFailed, refetch: refetchBook } = book;
   useEffect(() => {
     if (!hasBookFailed) return undefined;
-    return downloads.finished.subscribe(({ id }) => id === itemId && void refetchBook());
+    return downloads.itemFinished.subscribe(({ id }) => id === itemId && void refetchBook());
   }, [downloads, hasBookFailed, itemId, refetchBook]);
 
   // When an editor replaces an open book, the old text stays until the new one has arrived.

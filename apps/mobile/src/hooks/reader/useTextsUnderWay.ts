@@ -29,7 +29,7 @@ export function useTextsUnderWay(): ContentSummary[] {
     })),
   });
   const items = itemIds.flatMap(
-    (itemId, index) => services.downloads.keptItem(itemId) ?? lookUps[index]?.data ?? [],
+    (itemId, index) => services.downloads.downloadedItem(itemId) ?? lookUps[index]?.data ?? [],
   );
   return useAvailableItems(items).slice(0, MOST_SHOWN);
 }

@@ -13,7 +13,7 @@ export function OnboardingScreen(): ReactNode {
   // Someone who closed the app while it asked their name has signed in already.
   function leaveLanguageStep(): void {
     if (owner.isGuest) setHasLanguage(true);
-    else settings.hasOnboarded.set(true);
+    else settings.setState({ hasOnboarded: true });
   }
 
   return (

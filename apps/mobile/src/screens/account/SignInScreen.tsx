@@ -23,8 +23,8 @@ export function SignInScreen(): ReactNode {
   );
 
   function close(): void {
-    if (settings.hasOnboarded.get()) navigation.goBack();
-    else settings.hasOnboarded.set(true);
+    if (settings.getState().hasOnboarded) navigation.goBack();
+    else settings.setState({ hasOnboarded: true });
   }
 
   function askForCode(sentTo: string): void {

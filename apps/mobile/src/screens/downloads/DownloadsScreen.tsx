@@ -9,11 +9,12 @@ import { DownloadRow } from "../../components/downloads/DownloadRow";
 import { StorageCard } from "../../components/downloads/StorageCard";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useOpenLibrary } from "../../hooks/library/useOpenLibrary";
+import { allDownloads } from "../../services/downloads/downloadsState";
 
 export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
   const openLibrary = useOpenLibrary();
-  const items = useDownloads((downloads) => downloads.all());
+  const items = useDownloads(allDownloads);
   return (
     <Screen>
       <PageHeader title={t("downloads.title")} />

@@ -26,10 +26,10 @@ function partOfDay(hour: number): "morning" | "afternoon" | "evening" {
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { account, queryClient } = useServices();
+  const { queryClient, sync } = useServices();
   const insets = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh(() =>
-    Promise.all([queryClient.invalidateQueries({ queryKey: ["content"] }), account.sync.now()]),
+    Promise.all([queryClient.invalidateQueries({ queryKey: ["content"] }), sync.now()]),
   );
   const { isScrolled, scrollProps } = useSceneScroll();
   const hour = useNow((nowMs) => new Date(nowMs).getHours());

@@ -17,7 +17,7 @@ import { useSettledValue } from "../../hooks/useSettledValue";
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { account } = useServices();
+  const { sync } = useServices();
   const profile = useProfile();
   const notes = useNotes();
   const [search, setSearch] = useState("");
@@ -25,7 +25,7 @@ export function MyNotesScreen(): ReactNode {
   const groups = useNoteGroups(notes, query);
 
   // Another phone may have added notes while this one stayed open.
-  useFocusEffect(useCallback(() => void account.sync.now(), [account]));
+  useFocusEffect(useCallback(() => void sync.now(), [sync]));
 
   function openLibrary(): void {
     navigation.navigate("Tabs", { screen: "LibraryTab" }, { pop: true });

@@ -2,23 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useStore } from "zustand";
 import { AccountCard } from "../../components/account/AccountCard";
 import { IconButton } from "../../components/common/IconButton";
 import { Screen } from "../../components/common/Screen";
-import { SkeletonRows } from "../../components/common/SkeletonRows";
 import { TabHeader } from "../../components/common/TabHeader";
 import { ModerationEntry } from "../../components/moderation/ModerationEntry";
 import { LinkTile } from "../../components/progress/LinkTile";
 import { MilestonesCard } from "../../components/progress/MilestonesCard";
 import { StreakCard } from "../../components/progress/StreakCard";
 import { WeekCard } from "../../components/progress/WeekCard";
-import { useServices } from "../../hooks/useServices";
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCounted = useStore(useServices().ownerStorage.isWhole);
   return (
     <Screen background="grouped">
       <TabHeader title={t("progress.title")}>
@@ -30,15 +26,9 @@ export function MeScreen(): ReactNode {
       </TabHeader>
       <ScrollView contentContainerClassName="gap-3 px-gutter pb-5 pt-1">
         <ModerationEntry />
-        {isCounted ? (
-          <>
-            <StreakCard />
-            <WeekCard />
-            <MilestonesCard />
-          </>
-        ) : (
-          <SkeletonRows />
-        )}
+        <StreakCard />
+        <WeekCard />
+        <MilestonesCard />
         <View className="flex-row flex-wrap gap-3">
           <LinkTile
             icon="note-text-outline"

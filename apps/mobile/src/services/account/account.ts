@@ -1,50 +1,71 @@
 import type { CodeVerify } from "@savana/core";
+import type { i18n as I18n } from "i18next";
 import { z } from "zod";
-import type { StoredValue } from "../../stores/storage/storedValue";
+import type { Device } from "../../device/device";
+import type { Overlays } from "../../stores/overlays";
+import type { Owner } from "../../stores/owner";
+import type { Settings } from "../../stores/settings";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
 import { requestCode, verifyCode } from "../api/accountApi";
-import type { Foundation } from "../foundation";
-import type { Playback } from "../playback/playback";
-import { resetPersonalQueries } from "../queries/personalQueries";
-import { ProfileSync } from "../sync/profileSync";
-import { Sync } from "../sync/sync";
+import type { ApiClient } from "../api/apiClient";
+import type { Player } from "../playback/player";
+import type { Sync } from "../sync/sync";
 import { Deletion } from "./deletion";
 import { forgetTokens, Session, storeTokens } from "./session";
 
+interface Dependencies {
+  api: ApiClient;
+  device: Pick<Device, "lifecycle" | "secrets">;
+  i18n: I18n;
+  overlays: Overlays;
+  owner: Owner;
+  phoneStorage: StorageArea;
+  player: Player;
+  settings: Settings;
+  sync: Sync;
+}
+
 /** Signing in and out, and what follows from it. */
 export class Account {
-  readonly sync: Sync;
   /** True from when the server ends a sign-in until someone signs in again. */
   readonly wasSignedOut: StoredValue<boolean>;
-  private readonly profileSync: ProfileSync;
   private readonly deletion: Deletion;
   private session: Session | null = null;
   private waitingAction: (() => void) | null = null;
 
-  constructor(
-    private readonly foundation: Foundation,
-    private readonly playback: Playback,
-  ) {
-    const { api, owner, phoneStorage } = foundation;
-    // First, so that whatever starts on `opened` after this is sent as the new owner.
-    owner.opened.subscribe(() => this.onOwnerOpened());
-    this.profileSync = new ProfileSync(foundation);
-    this.sync = new Sync(foundation, playback.player, this.profileSync);
-    this.deletion = new Deletion(foundation, this.profileSync);
-    this.wasSignedOut = phoneStorage.value("wasSignedOut", z.boolean(), false);
-    api.forbidden.subscribe(() => void this.refreshProfile());
+  constructor(private readonly deps: Dependencies) {
+    this.deletion = new Deletion(deps, deps.sync.profile);
+    this.wasSignedOut = deps.phoneStorage.value("wasSignedOut", z.boolean(), false);
+    deps.api.forbidden.subscribe(() => void this.refreshProfile());
+  }
+
+  afterOwnerChange(): void {
+    const { api, device, owner } = this.deps;
+    const { secrets } = device;
+    const { abortSignal } = owner;
+    const onLost = (): void => void this.onSessionLost();
+    this.session = owner.isGuest
+      ? null
+      : new Session({ accountId: owner.id.get(), abortSignal, api, secrets, onLost });
+    api.credentials = this.session;
+    // Also at a first start: an iPhone's keychain outlives the app.
+    if (owner.isGuest) void forgetTokens(secrets);
+    // If the erasing fails, the next start tries again.
+    this.deletion.eraseIfLeft().catch(() => undefined);
   }
 
   requestCode(email: string): Promise<void> {
-    const { api, settings } = this.foundation;
-    return requestCode(api, { email, language: settings.language.get() });
+    const { api, settings } = this.deps;
+    return requestCode(api, { email, language: settings.getState().language });
   }
 
   async signIn(attempt: CodeVerify): Promise<{ isNewAccount: boolean }> {
-    const { api, device, owner } = this.foundation;
+    const { api, device, owner } = this.deps;
     const { profile, isNewAccount, ...tokens } = await verifyCode(api, attempt);
     if (!owner.isGuest) throw new Error("Someone else signed in meanwhile.");
     await storeTokens(device.secrets, profile.id, tokens);
-    if (isNewAccount) this.profileSync.queueAllSettings();
+    if (isNewAccount) this.deps.sync.profile.queueAllSettings();
     await owner.changeToAccount(profile);
     this.wasSignedOut.set(false);
     return { isNewAccount };
@@ -59,26 +80,26 @@ export class Account {
   releaseHeldAction(): void {
     const action = this.waitingAction;
     this.waitingAction = null;
-    if (!this.foundation.owner.isGuest) action?.();
+    if (!this.deps.owner.isGuest) action?.();
   }
 
   /** Brings `owner.profile` up to date. It never fails: offline, the last one known stays. */
   async refreshProfile(): Promise<void> {
-    await this.profileSync.exchange().catch(() => undefined);
+    await this.deps.sync.profile.exchange().catch(() => undefined);
   }
 
   rename(displayName: string): Promise<void> {
-    return this.profileSync.exchange({ displayName });
+    return this.deps.sync.profile.exchange({ displayName });
   }
 
   /** Works offline too. What could not be sent stays queued until the account returns. */
   async signOut(): Promise<void> {
-    this.deletion.callOff();
-    this.playback.player.offer(null);
-    await this.sync.sendBeforeLeaving();
+    this.deletion.cancel();
+    this.deps.player.offer(null);
+    await this.deps.sync.sendBeforeLeaving();
     await this.leave();
     // The reminder is the account's, and comes back with it.
-    this.foundation.settings.reminderTime.set(null);
+    this.deps.settings.setState({ reminderTime: null });
   }
 
   async delete(): Promise<void> {
@@ -87,27 +108,14 @@ export class Account {
   }
 
   private async leave(): Promise<void> {
-    const { overlays, owner } = this.foundation;
+    const { overlays, owner } = this.deps;
     this.session?.end();
     await owner.changeToGuest();
     overlays.withdrawQuestion();
   }
 
-  private onOwnerOpened(): void {
-    const { api, device, owner, queryClient } = this.foundation;
-    const { secrets } = device;
-    const onLost = (): void => void this.onSessionLost();
-    this.session = owner.isGuest
-      ? null
-      : new Session({ accountId: owner.id.get(), api, secrets, onLost });
-    api.callAs(this.session);
-    // Also at a first start: an iPhone's keychain outlives the app.
-    if (owner.isGuest) void forgetTokens(secrets);
-    resetPersonalQueries(queryClient);
-  }
-
   private async onSessionLost(): Promise<void> {
-    const { device, i18n, overlays } = this.foundation;
+    const { device, i18n, overlays } = this.deps;
     const wasDeleted = this.deletion.isUnderWay;
     this.wasSignedOut.set(!wasDeleted);
     await this.leave();
@@ -121,8 +129,4 @@ export class Account {
       tell();
     });
   }
-}
-
-export function createAccount(foundation: Foundation, playback: Playback): Account {
-  return new Account(foundation, playback);
 }

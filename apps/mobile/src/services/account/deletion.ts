@@ -1,8 +1,18 @@
 import { z } from "zod";
-import type { StoredValue } from "../../stores/storage/storedValue";
+import type { Owner } from "../../stores/owner";
+import type { Settings } from "../../stores/settings";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
 import { deleteAccount } from "../api/accountApi";
-import type { Foundation } from "../foundation";
+import type { ApiClient } from "../api/apiClient";
 import type { ProfileSync } from "../sync/profileSync";
+
+interface Dependencies {
+  api: ApiClient;
+  owner: Owner;
+  phoneStorage: StorageArea;
+  settings: Settings;
+}
 
 /**
  * Deletes an account, and erases it from this phone once it has left. The request is written down
@@ -12,15 +22,12 @@ export class Deletion {
   private readonly accountId: StoredValue<string | null>;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly profileSync: ProfileSync,
   ) {
-    const { owner, phoneStorage } = foundation;
-    this.accountId = phoneStorage.value("deleting", z.string().nullable(), null);
+    this.accountId = deps.phoneStorage.value("deleting", z.string().nullable(), null);
     // An account that still has a profile was not deleted after all.
-    profileSync.received.subscribe(() => this.callOff());
-    // If the erasing fails, the next start tries again.
-    owner.opened.subscribe(() => void this.eraseIfLeft().catch(() => undefined));
+    profileSync.received.subscribe(() => this.cancel());
   }
 
   get isUnderWay(): boolean {
@@ -28,7 +35,7 @@ export class Deletion {
   }
 
   async request(): Promise<void> {
-    const { api, owner } = this.foundation;
+    const { api, owner } = this.deps;
     // This shows that the sign-in works, so a later refusal means that the account was deleted.
     await this.profileSync.exchange();
     const accountId = owner.id.get();
@@ -38,16 +45,16 @@ export class Deletion {
     this.accountId.set(accountId);
   }
 
-  callOff(): void {
+  cancel(): void {
     if (this.isUnderWay) this.accountId.set(null);
   }
 
-  private async eraseIfLeft(): Promise<void> {
-    const { owner, ownerStorage, settings } = this.foundation;
+  async eraseIfLeft(): Promise<void> {
+    const { owner, settings } = this.deps;
     const accountId = this.accountId.get();
     if (accountId === null || !owner.isGuest) return;
-    settings.reminderTime.set(null);
-    await ownerStorage.erase(accountId);
+    settings.setState({ reminderTime: null });
+    await owner.storage.erase(accountId);
     this.accountId.set(null);
   }
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Secrets } from "../../device/device";
 import { refreshTokens, revokeTokens } from "../api/accountApi";
 import type { ApiClient, Credentials } from "../api/apiClient";
-import { hasStatus, signInEnded } from "../api/apiError";
+import { hasStatus, requireSameOwner, signInEnded } from "../api/apiError";
 
 const KEY = "tokens";
 const storedSchema = tokensSchema.extend({ accountId: z.string() });
@@ -26,8 +26,9 @@ export async function forgetTokens(secrets: Secrets): Promise<void> {
   await secrets.remove(KEY).catch(() => undefined);
 }
 
-interface SessionParts {
+interface Dependencies {
   accountId: string;
+  abortSignal: AbortSignal;
   api: ApiClient;
   secrets: Secrets;
   /** The server refused the refresh token, or the phone no longer has one. */
@@ -38,17 +39,16 @@ interface SessionParts {
 export class Session implements Credentials {
   private tokens: Tokens | null = null;
   private refreshing: Promise<Tokens> | null = null;
-  private hasEnded = false;
 
-  constructor(private readonly parts: SessionParts) {}
+  constructor(private readonly deps: Dependencies) {}
 
   async accessToken(): Promise<string> {
-    return (await this.heldTokens()).accessToken;
+    return (await this.currentTokens()).accessToken;
   }
 
   /** Requests refused together share one refresh, and one refused late takes its result. */
   async renew(refused: string): Promise<string> {
-    const { accessToken, refreshToken } = await this.heldTokens();
+    const { accessToken, refreshToken } = await this.currentTokens();
     if (accessToken !== refused) return accessToken;
     this.refreshing ??= this.refresh(refreshToken).finally(() => (this.refreshing = null));
     return (await this.refreshing).accessToken;
@@ -56,43 +56,37 @@ export class Session implements Credentials {
 
   /** The server is told if it can be reached. If not, it holds a token that nobody has any more. */
   end(): void {
-    this.hasEnded = true;
-    if (this.tokens) revokeTokens(this.parts.api, this.tokens.refreshToken).catch(() => undefined);
+    if (this.tokens) revokeTokens(this.deps.api, this.tokens.refreshToken).catch(() => undefined);
     this.tokens = null;
   }
 
   /** A keychain that fails to answer signs nobody out. The next request asks it again. */
-  private async heldTokens(): Promise<Tokens> {
+  private async currentTokens(): Promise<Tokens> {
     if (this.tokens) return this.tokens;
-    const json = await this.parts.secrets.get(KEY);
-    this.requireOpen();
+    const json = await this.deps.secrets.get(KEY);
+    requireSameOwner(this.deps.abortSignal);
     const stored = readTokens(json);
-    if (stored?.accountId !== this.parts.accountId) return this.lose();
+    if (stored?.accountId !== this.deps.accountId) return this.lose();
     return (this.tokens ??= stored);
   }
 
   /** The new token is stored before it is used, since using it ends the old one. */
   private async refresh(refreshToken: string): Promise<Tokens> {
-    const { accountId, api, secrets } = this.parts;
+    const { accountId, api, secrets } = this.deps;
     const tokens = await refreshTokens(api, refreshToken).catch((error: unknown) => {
-      this.requireOpen();
+      requireSameOwner(this.deps.abortSignal);
       if (hasStatus(error, 401)) return this.lose();
       throw error;
     });
-    this.requireOpen();
+    requireSameOwner(this.deps.abortSignal);
     await storeTokens(secrets, accountId, tokens);
-    this.requireOpen();
+    requireSameOwner(this.deps.abortSignal);
     return (this.tokens = tokens);
   }
 
-  private requireOpen(): void {
-    if (this.hasEnded) throw signInEnded();
-  }
-
   private lose(): never {
-    this.hasEnded = true;
     this.tokens = null;
-    this.parts.onLost();
+    this.deps.onLost();
     throw signInEnded();
   }
 }

@@ -1,8 +1,9 @@
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError, isCancel } from "axios";
 import { z } from "zod";
+import type { Owner } from "../../stores/owner";
 import { Signal } from "../../stores/signal";
 import type { Clock } from "../clock";
-import { ApiError, hasStatus, signInEnded, toApiError, unreachable } from "./apiError";
+import { ApiError, hasStatus, requireSameOwner, toApiError, unreachable } from "./apiError";
 
 const DEFAULTS = { timeout: 15_000, transitional: { clarifyTimeoutError: true } };
 
@@ -18,28 +19,20 @@ export interface Credentials {
   renew(refused: string): Promise<string>;
 }
 
-/** Lasts from one change of owner to the next. The guest has no credentials. */
-interface Caller {
-  credentials: Credentials | null;
-}
-
 /** The one way to our server. It checks every reply against its schema, and fails with `ApiError`. */
 export class ApiClient {
   /** After each request: whether our server answered and was able to serve. */
   readonly reached = new Signal<boolean>();
   /** Sent for a 403, which means that the account's role or suspension has changed. */
   readonly forbidden = new Signal();
-  private caller: Caller = { credentials: null };
+  /** Null for the guest. */
+  credentials: Credentials | null = null;
 
   constructor(
     readonly http: AxiosInstance,
     private readonly clock: Clock,
+    private readonly owner: Owner,
   ) {}
-
-  /** Requests still under way for the last owner then fail, so no reply of theirs reaches the next. */
-  callAs(credentials: Credentials | null): void {
-    this.caller = { credentials };
-  }
 
   urlOf(path: string): string {
     return this.http.getUri({ url: path });
@@ -49,35 +42,34 @@ export class ApiClient {
     return this.request({ url: path, params }, schema);
   }
 
-  request<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
+  /** A request fails if the owner changes meanwhile, so that no reply reaches the next owner. */
+  async request<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
     if (PUBLIC_ROUTES.test(request.url ?? "")) return this.send(request, schema);
-    const { caller } = this;
-    return this.sendAs(caller, request, schema).finally(() => this.requirePresent(caller));
+    const { credentials } = this;
+    const { abortSignal } = this.owner;
+    const reply = credentials
+      ? this.sendAs(credentials, request, schema)
+      : this.send(request, schema);
+    return reply.finally(() => requireSameOwner(abortSignal));
   }
 
   private async sendAs<Reply>(
-    caller: Caller,
+    credentials: Credentials,
     request: AxiosRequestConfig,
     schema: z.ZodType<Reply>,
   ): Promise<Reply> {
-    if (!caller.credentials) return this.send(request, schema);
     const sendWith = (token: string): Promise<Reply> => {
-      this.requirePresent(caller);
       const headers = { ...request.headers, authorization: `Bearer ${token}` };
       return this.send({ ...request, headers }, schema);
     };
 
-    const token = await caller.credentials.accessToken();
+    const token = await credentials.accessToken();
     try {
       return await sendWith(token);
     } catch (error) {
       if (!hasStatus(error, 401)) throw error;
-      return sendWith(await caller.credentials.renew(token));
+      return sendWith(await credentials.renew(token));
     }
-  }
-
-  private requirePresent(caller: Caller): void {
-    if (caller !== this.caller) throw signInEnded();
   }
 
   private async send<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {

@@ -29,6 +29,11 @@ export function signInEnded(): ApiError {
   });
 }
 
+/** Throws if the owner has changed since `abortSignal` was taken from `Owner`. */
+export function requireSameOwner(abortSignal: AbortSignal): void {
+  if (abortSignal.aborted) throw signInEnded();
+}
+
 /** A reply that is not in our error shape came from a proxy or a Wi-Fi login page, not from us. */
 export function toApiError(error: AxiosError): ApiError {
   const { data: body } = errorBodySchema.safeParse(error.response?.data);

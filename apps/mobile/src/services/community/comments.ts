@@ -1,9 +1,9 @@
 import { authorSchema, type Comment, COMMENT_PLACEHOLDER, normaliseText } from "@savana/core";
 import { z } from "zod";
+import type { ApiClient } from "../api/apiClient";
 import { createComment, deleteComment, editComment } from "../api/communityApi";
-import type { Foundation } from "../foundation";
 import type { CommunityCache } from "./communityCache";
-import { Drafts, draftSchema } from "./drafts";
+import { type DraftDependencies, Drafts, draftSchema } from "./drafts";
 import { communityKeys } from "./queryKeys";
 import { unlessGone } from "./unlessGone";
 
@@ -13,14 +13,18 @@ const commentDraftSchema = draftSchema.extend({
 });
 export type CommentDraft = z.infer<typeof commentDraftSchema>;
 
+interface Dependencies extends DraftDependencies {
+  api: ApiClient;
+}
+
 export class Comments {
   readonly drafts: Drafts<CommentDraft>;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly cache: CommunityCache,
   ) {
-    this.drafts = new Drafts("commentDrafts", commentDraftSchema, foundation);
+    this.drafts = new Drafts("commentDrafts", commentDraftSchema, deps);
   }
 
   /** What a post's composer holds. A draft that an edit put aside comes back after the edit. */
@@ -51,7 +55,7 @@ export class Comments {
   }
 
   async delete(comment: Comment): Promise<void> {
-    await deleteComment(this.foundation.api, comment.id).catch(unlessGone);
+    await deleteComment(this.deps.api, comment.id).catch(unlessGone);
     this.settle(comment, COMMENT_PLACEHOLDER);
   }
 
@@ -79,7 +83,7 @@ export class Comments {
   }
 
   private async deliver({ id, postId, answering, ...draft }: CommentDraft): Promise<Comment> {
-    const { api } = this.foundation;
+    const { api } = this.deps;
     const body = normaliseText(draft.body);
     if (draft.isEdit) return editComment(api, id, { body });
 

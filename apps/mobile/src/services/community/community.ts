@@ -1,12 +1,30 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { i18n as I18n } from "i18next";
 import { z } from "zod";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
+import type { Device } from "../../device/device";
+import type { Overlays } from "../../stores/overlays";
+import type { Owner } from "../../stores/owner";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { ApiClient } from "../api/apiClient";
+import type { Clock } from "../clock";
 import { Inbox } from "../inbox/inbox";
 import { createModeration, type Moderation } from "../moderation/moderation";
+import type { SavedQueries } from "../queries/savedQueries";
 import { Comments } from "./comments";
 import { CommunityCache } from "./communityCache";
 import { Posts } from "./posts";
 import { Reactions } from "./reactions";
+
+interface Dependencies {
+  api: ApiClient;
+  clock: Clock;
+  device: Pick<Device, "newId" | "tapLightly">;
+  i18n: I18n;
+  overlays: Overlays;
+  owner: Owner;
+  queryClient: QueryClient;
+  savedQueries: SavedQueries;
+}
 
 export interface Community {
   posts: Posts;
@@ -18,16 +36,16 @@ export interface Community {
   hasAcceptedGuidelines: StoredValue<boolean>;
 }
 
-export function createCommunity(foundation: Foundation): Community {
-  const { ownerStorage, queryClient } = foundation;
+export function createCommunity(deps: Dependencies): Community {
+  const { owner, queryClient } = deps;
   const cache = new CommunityCache(queryClient);
   return {
-    posts: new Posts(foundation, cache),
-    comments: new Comments(foundation, cache),
-    reactions: new Reactions(foundation, cache),
-    inbox: new Inbox(foundation, cache),
-    moderation: createModeration(foundation, cache),
+    posts: new Posts(deps, cache),
+    comments: new Comments(deps, cache),
+    reactions: new Reactions(deps, cache),
+    inbox: new Inbox(deps, cache),
+    moderation: createModeration(deps, cache),
     cache,
-    hasAcceptedGuidelines: ownerStorage.value("hasAcceptedGuidelines", z.boolean(), false),
+    hasAcceptedGuidelines: owner.storage.value("hasAcceptedGuidelines", z.boolean(), false),
   };
 }

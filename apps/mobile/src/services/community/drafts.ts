@@ -1,6 +1,8 @@
 import { z } from "zod";
+import type { Device } from "../../device/device";
+import type { Owner } from "../../stores/owner";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { Foundation } from "../foundation";
+import type { Clock } from "../clock";
 
 export const draftSchema = z.object({
   /** The id that the post or comment will have, so that sending it again never makes a second. */
@@ -12,6 +14,12 @@ export const draftSchema = z.object({
 });
 type BareDraft = z.infer<typeof draftSchema>;
 
+export interface DraftDependencies {
+  clock: Clock;
+  device: Pick<Device, "newId">;
+  owner: Owner;
+}
+
 /** Unsent words. Each draft is kept under its own id, so beginning one never overwrites another. */
 export class Drafts<Draft extends BareDraft> {
   readonly kept: StoredCollection<Draft>;
@@ -19,14 +27,14 @@ export class Drafts<Draft extends BareDraft> {
   constructor(
     name: string,
     schema: z.ZodType<Draft>,
-    private readonly foundation: Foundation,
+    private readonly deps: DraftDependencies,
   ) {
-    this.kept = foundation.ownerStorage.collection(name, schema);
+    this.kept = deps.owner.storage.collection(name, schema);
   }
 
   /** Nothing is kept until it is saved. */
   blank(): BareDraft {
-    const { clock, device } = this.foundation;
+    const { clock, device } = this.deps;
     return { id: device.newId(), isEdit: false, body: "", savedAt: clock.stamp() };
   }
 
@@ -35,7 +43,7 @@ export class Drafts<Draft extends BareDraft> {
   }
 
   save(draft: Draft): void {
-    const savedAt = this.foundation.clock.stamp(this.newestFirst()[0]?.savedAt);
+    const savedAt = this.deps.clock.stamp(this.newestFirst()[0]?.savedAt);
     this.kept.put(draft.id, { ...draft, savedAt });
   }
 

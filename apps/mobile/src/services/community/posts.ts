@@ -1,9 +1,10 @@
 import type { Page, Post, PostsQuery } from "@savana/core";
+import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
 import { createPost, deletePost, editPost, fetchPost, fetchPosts } from "../api/communityApi";
-import type { Foundation } from "../foundation";
+import type { SavedQueries } from "../queries/savedQueries";
 import type { CommunityCache } from "./communityCache";
-import { Drafts } from "./drafts";
+import { type DraftDependencies, Drafts } from "./drafts";
 import {
   changesOf,
   contentOf,
@@ -19,14 +20,19 @@ import {
 import { communityKeys } from "./queryKeys";
 import { unlessGone } from "./unlessGone";
 
+interface Dependencies extends DraftDependencies {
+  api: ApiClient;
+  savedQueries: SavedQueries;
+}
+
 export class Posts {
   readonly drafts: Drafts<PostDraft>;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly cache: CommunityCache,
   ) {
-    this.drafts = new Drafts("postDrafts", postDraftSchema, foundation);
+    this.drafts = new Drafts("postDrafts", postDraftSchema, deps);
   }
 
   /** New posts that were begun and not sent, newest first. */
@@ -67,7 +73,7 @@ export class Posts {
 
   /** Also lets go of a draft that turns out to have arrived, although its reply never did. */
   async fetchPage(query: Partial<PostsQuery>): Promise<Page<Post>> {
-    const page = await fetchPosts(this.foundation.api, query);
+    const page = await fetchPosts(this.deps.api, query);
     for (const post of page.items) {
       const draft = this.drafts.kept.get(post.id);
       if (draft && matchesPost(draft, post)) this.drafts.discard(post.id);
@@ -77,7 +83,7 @@ export class Posts {
 
   async fetch(postId: string): Promise<Post> {
     try {
-      return await fetchPost(this.foundation.api, postId);
+      return await fetchPost(this.deps.api, postId);
     } catch (error) {
       if (hasStatus(error, 404)) this.forget(postId);
       throw error;
@@ -85,7 +91,7 @@ export class Posts {
   }
 
   async delete(postId: string): Promise<void> {
-    await deletePost(this.foundation.api, postId).catch(unlessGone);
+    await deletePost(this.deps.api, postId).catch(unlessGone);
     this.drafts.discard(postId);
     this.forget(postId);
     this.cache.refresh(communityKeys.post(postId), communityKeys.reflectionCounts);
@@ -93,12 +99,12 @@ export class Posts {
 
   private forget(postId: string): void {
     this.cache.removeFromFeeds(postId);
-    this.foundation.savedQueries.forget(communityKeys.post(postId));
-    this.foundation.savedQueries.forget(communityKeys.threads(postId));
+    this.deps.savedQueries.forget(communityKeys.post(postId));
+    this.deps.savedQueries.forget(communityKeys.threads(postId));
   }
 
   private async deliver(draft: PostDraft): Promise<Post> {
-    const { api } = this.foundation;
+    const { api } = this.deps;
     if (draft.isEdit) return editPost(api, draft.id, changesOf(draft));
 
     const content = contentOf(draft);

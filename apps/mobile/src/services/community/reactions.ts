@@ -1,8 +1,12 @@
 import type { ReactionType } from "@savana/core";
 import { notifyManager } from "@tanstack/react-query";
+import type { i18n as I18n } from "i18next";
 import { createStore } from "zustand/vanilla";
+import type { Device } from "../../device/device";
+import type { Overlays } from "../../stores/overlays";
+import type { Owner } from "../../stores/owner";
+import type { ApiClient } from "../api/apiClient";
 import { setReaction } from "../api/communityApi";
-import type { Foundation } from "../foundation";
 import type { CommunityCache } from "./communityCache";
 import { communityKeys } from "./queryKeys";
 import { refusalMessage } from "./refusalMessage";
@@ -10,36 +14,43 @@ import { refusalMessage } from "./refusalMessage";
 /** The reaction that the reader last asked for. Null asks for none. */
 type Wish = ReactionType | null;
 
+interface Dependencies {
+  api: ApiClient;
+  device: Pick<Device, "tapLightly">;
+  i18n: I18n;
+  overlays: Overlays;
+  owner: Owner;
+}
+
 /**
  * Screens draw a wish over whatever the server last said, so a refetch cannot undo a tap. Each post
  * has one request in flight, and taps made meanwhile only replace the wish that is sent next.
  */
 export class Reactions {
   readonly wishes = createStore<Record<string, Wish | undefined>>(() => ({}));
-  private sending = new Set<string>();
+  private readonly sending = new Set<string>();
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly cache: CommunityCache,
-  ) {
-    foundation.owner.leaving.subscribe(() => {
-      this.sending = new Set();
-      this.wishes.setState({}, true);
-    });
+  ) {}
+
+  afterOwnerChange(): void {
+    this.sending.clear();
+    this.wishes.setState({}, true);
   }
 
   set(postId: string, wish: Wish): void {
-    this.foundation.device.tapLightly();
+    this.deps.device.tapLightly();
     this.wishes.setState({ [postId]: wish });
     if (!this.sending.has(postId)) void this.send(postId, wish);
   }
 
   private async send(postId: string, wish: Wish): Promise<void> {
-    const { sending } = this;
-    sending.add(postId);
-    const [outcome] = await Promise.allSettled([setReaction(this.foundation.api, postId, wish)]);
-    const hasOwnerLeft = sending !== this.sending;
-    if (hasOwnerLeft) return;
+    const { abortSignal } = this.deps.owner;
+    this.sending.add(postId);
+    const [outcome] = await Promise.allSettled([setReaction(this.deps.api, postId, wish)]);
+    if (abortSignal.aborted) return;
 
     if (outcome.status === "fulfilled") this.cache.changePost(postId, outcome.value);
     const latest = this.wishes.getState()[postId] ?? null;
@@ -49,7 +60,7 @@ export class Reactions {
   }
 
   private explain(postId: string, error: unknown): void {
-    const { i18n, overlays } = this.foundation;
+    const { i18n, overlays } = this.deps;
     overlays.toast(i18n.t("reactions.notSaved", { reason: refusalMessage(error, i18n) }));
     // The post may be gone, or the request may have arrived and only its reply been lost.
     this.cache.refresh(communityKeys.feeds, communityKeys.post(postId));

@@ -1,7 +1,7 @@
 import { type CrashReport, crashReportSchema } from "@savana/core";
 import type { AxiosInstance } from "axios";
 import type { KeyValueStorage } from "../../device/device";
-import { Turns } from "../../stores/turns";
+import { TaskQueue } from "../../stores/taskQueue";
 import { deliverCrashReport } from "../api/aboutApi";
 
 const KEY = "crashReports";
@@ -15,7 +15,7 @@ export class CrashOutbox {
   private waiting: CrashReport[] = [];
   private restored?: Promise<void>;
   private readonly addedInThisRun = new Set<string>();
-  private readonly sendings = new Turns();
+  private readonly sendings = new TaskQueue();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -32,7 +32,7 @@ export class CrashOutbox {
   }
 
   send(): Promise<void> {
-    return this.sendings.take(async () => {
+    return this.sendings.add(async () => {
       await this.restore();
       for (const report of this.waiting) {
         if (!(await deliverCrashReport(this.http, report))) return;

@@ -1,10 +1,13 @@
 import { reminderTimeSchema } from "@savana/core";
 import dayjs from "dayjs";
+import type { i18n as I18n } from "i18next";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
+import type { Device } from "../../device/device";
 import type { Reminders, ReminderWords } from "../../device/reminders";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
+import type { Settings } from "../../stores/settings";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
 
 /** Why a reminder that is switched on will not ring on this phone. */
 export type ReminderProblem = "unasked" | "denied" | "failed";
@@ -16,41 +19,40 @@ export type ReminderProblem = "unasked" | "denied" | "failed";
 export class Reminder {
   readonly problem = createStore<ReminderProblem | null>(() => null);
   private readonly phone: Reminders;
-  private readonly setting: StoredValue<string | null>;
   private readonly lastTime: StoredValue<string>;
   private readonly hasAsked: StoredValue<boolean>;
   private updates = Promise.resolve();
-  private hasStarted = false;
 
-  constructor(private readonly foundation: Foundation) {
-    const { device, owner, phoneStorage, settings } = foundation;
+  constructor(
+    device: Pick<Device, "lifecycle" | "reminders">,
+    private readonly settings: Settings,
+    phoneStorage: StorageArea,
+    private readonly i18n: I18n,
+  ) {
     this.phone = device.reminders;
-    this.setting = settings.reminderTime;
     this.lastTime = phoneStorage.value("lastReminderTime", reminderTimeSchema, "06:00");
     this.hasAsked = phoneStorage.value("hasAskedToRemind", z.boolean(), false);
 
-    owner.opened.subscribe(() => {
-      this.hasStarted = true;
-      this.update();
+    this.update();
+    settings.subscribe(({ reminderTime, language }, before) => {
+      if (reminderTime !== before.reminderTime || language !== before.language) this.update();
     });
-    this.setting.store.subscribe(() => this.update());
-    settings.language.store.subscribe(() => this.update());
     // The permission or the time zone may have changed while the app was away.
     device.lifecycle.onForegroundChange((isForeground) => isForeground && this.update());
   }
 
   async switchOn(): Promise<void> {
     await this.askPermission();
-    this.setting.set(this.lastTime.get());
+    this.settings.setState({ reminderTime: this.lastTime.get() });
   }
 
   switchOff(): void {
-    this.lastTime.set(this.setting.get() ?? this.lastTime.get());
-    this.setting.set(null);
+    this.lastTime.set(this.settings.getState().reminderTime ?? this.lastTime.get());
+    this.settings.setState({ reminderTime: null });
   }
 
   setTime(time: Date): void {
-    this.setting.set(dayjs(time).format("HH:mm"));
+    this.settings.setState({ reminderTime: dayjs(time).format("HH:mm") });
   }
 
   /** Only ever after a tap. A setting that arrives from the account asks nothing by itself. */
@@ -63,7 +65,6 @@ export class Reminder {
 
   /** Updates run one after another, and each reads the settings afresh, so the last change wins. */
   update(): void {
-    if (!this.hasStarted) return;
     this.updates = this.updates
       .then(() => this.apply())
       .catch((): ReminderProblem => "failed")
@@ -71,7 +72,7 @@ export class Reminder {
   }
 
   private async apply(): Promise<ReminderProblem | null> {
-    const time = this.setting.get();
+    const time = this.settings.getState().reminderTime;
     if (time && (await this.phone.isAllowed())) {
       await this.phone.schedule(asDate(time), this.words());
       return null;
@@ -82,7 +83,7 @@ export class Reminder {
   }
 
   private words(): ReminderWords {
-    const { t } = this.foundation.i18n;
+    const t = this.i18n.getFixedT(this.settings.getState().language);
     return {
       channelName: t("reminder.name"),
       title: t("reminder.title"),

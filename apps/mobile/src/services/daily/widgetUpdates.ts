@@ -1,8 +1,13 @@
-import type { Quote } from "@savana/core";
-import { PLAYING_BELIEVED_MS } from "../../device/widgets";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
+import type { i18n as I18n } from "i18next";
+import type { Device } from "../../device/device";
+import {
+  PLAYING_BELIEVED_MS,
+  type PlayerWidgetContent,
+  type QuoteWidgetContent,
+} from "../../device/widgets";
+import type { Settings } from "../../stores/settings";
 import type { Player } from "../playback/player";
+import type { Quotes } from "./quotes";
 import { playerWidgetContent, quoteWidgetContent } from "./widgetContent";
 
 const REPEAT_PLAYING_MS = PLAYING_BELIEVED_MS - 60_000;
@@ -10,7 +15,7 @@ const REPEAT_PLAYING_MS = PLAYING_BELIEVED_MS - 60_000;
 /** Feeds one widget. Drawing costs battery, so unchanged content is not sent unless asked for. */
 class WidgetFeed<Content> {
   sentAtMs = 0;
-  private sentJson?: string;
+  private sentJson = "";
 
   constructor(
     private readonly read: () => Content,
@@ -25,38 +30,56 @@ class WidgetFeed<Content> {
     this.show(content).catch(() => (this.sentJson = ""));
   }
 
-  /** Waits for the first `send`, because until then the stored data is only half read. */
   sendIfChanged(): void {
-    if (this.sentJson !== undefined && this.sentJson !== JSON.stringify(this.read())) this.send();
+    if (this.sentJson !== JSON.stringify(this.read())) this.send();
   }
 }
 
-export function keepWidgetsCurrent(
-  { device, i18n, owner, settings: { language } }: Foundation,
-  quotes: StoredValue<Quote[]>,
-  player: Player,
-): void {
-  const quoteFeed = new WidgetFeed(
-    () => quoteWidgetContent(quotes.get(), i18n.t, language.get()),
-    (content) => device.widgets.showQuotes(content),
-  );
-  const playerFeed = new WidgetFeed(
-    () => playerWidgetContent(player.store.getState(), i18n.t, language.get()),
-    (content) => device.widgets.showPlayer(content),
-  );
+interface Dependencies {
+  device: Pick<Device, "lifecycle" | "widgets">;
+  i18n: I18n;
+  player: Player;
+  quotes: Quotes;
+  settings: Settings;
+}
 
-  for (const feed of [quoteFeed, playerFeed]) {
-    owner.opened.subscribe(() => feed.send());
-    language.store.subscribe(() => feed.sendIfChanged());
+/** Keeps the home screen's widgets current. */
+export class WidgetUpdates {
+  private readonly quoteFeed: WidgetFeed<QuoteWidgetContent>;
+  private readonly playerFeed: WidgetFeed<PlayerWidgetContent>;
+
+  constructor({ device, i18n, player, quotes, settings }: Dependencies) {
+    this.quoteFeed = new WidgetFeed(
+      () => {
+        const { language } = settings.getState();
+        return quoteWidgetContent(quotes.upcoming.get(), i18n.getFixedT(language), language);
+      },
+      (content) => device.widgets.showQuotes(content),
+    );
+    this.playerFeed = new WidgetFeed(
+      () => {
+        const { language } = settings.getState();
+        return playerWidgetContent(player.store.getState(), i18n.getFixedT(language), language);
+      },
+      (content) => device.widgets.showPlayer(content),
+    );
+    const { quoteFeed, playerFeed } = this;
+
+    settings.subscribe(() => quoteFeed.sendIfChanged());
+    quotes.upcoming.store.subscribe(() => quoteFeed.sendIfChanged());
+    // The day or the time zone may have changed while the app was away.
+    device.lifecycle.onForegroundChange((isForeground) => isForeground && quoteFeed.send());
+
+    settings.subscribe(() => playerFeed.sendIfChanged());
+    player.store.subscribe(() => playerFeed.sendIfChanged());
+    player.ticks.subscribe(() => {
+      if (Date.now() - playerFeed.sentAtMs >= REPEAT_PLAYING_MS) playerFeed.send();
+    });
+    device.widgets.onPausePressed(() => player.pause());
   }
 
-  quotes.store.subscribe(() => quoteFeed.sendIfChanged());
-  // The day or the time zone may have changed while the app was away.
-  device.lifecycle.onForegroundChange((isForeground) => isForeground && quoteFeed.send());
-
-  player.store.subscribe(() => playerFeed.sendIfChanged());
-  player.ticks.subscribe(() => {
-    if (Date.now() - playerFeed.sentAtMs >= REPEAT_PLAYING_MS) playerFeed.send();
-  });
-  device.widgets.onPausePressed(() => player.pause());
+  sendAll(): void {
+    this.quoteFeed.send();
+    this.playerFeed.send();
+  }
 }

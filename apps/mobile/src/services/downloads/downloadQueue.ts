@@ -1,63 +1,73 @@
 import { type ContentItem, type ContentSummary, contentSummarySchema } from "@savana/core";
 import { z } from "zod";
-import { Signal } from "../../stores/signal";
+import type { Settings } from "../../stores/settings";
+import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { Foundation } from "../foundation";
 import { hasRoomFor, pathsOf, sizeOf } from "./downloadFiles";
-import { type DownloadProgress, type DownloadStatus, FAILURES } from "./downloadStatus";
-import { Transfer } from "./transfer";
+import type { QueuedDownload } from "./downloadsState";
+import { type DownloadStatus, FAILURES } from "./downloadStatus";
+import { Transfer, type TransferDependencies } from "./transfer";
 
 // Neither "downloading" nor the progress is stored, so a kill leaves nothing stale behind.
-const wantedSchema = z.object({
+const rowSchema = z.object({
   item: contentSummarySchema,
   turn: z.int(),
   mayUseMobileData: z.boolean(),
   failure: z.enum(FAILURES).nullable(),
 });
-type Wanted = z.infer<typeof wantedSchema>;
+type Row = z.infer<typeof rowSchema>;
+
+export interface DownloadDependencies extends TransferDependencies {
+  phoneStorage: StorageArea;
+  settings: Settings;
+}
+
+interface QueueListener {
+  onChange(queued: QueuedDownload[]): void;
+  onDone(item: ContentItem, hasCover: boolean): void;
+}
 
 /** The unfinished downloads. They run one at a time, in the order they were asked for. */
 export class DownloadQueue {
-  readonly changed = new Signal();
-  readonly arrived = new Signal<{ item: ContentItem; hasCover: boolean }>();
-  private readonly rows: StoredCollection<Wanted>;
+  private readonly rows: StoredCollection<Row>;
   private readonly receivedBytes = new Map<string, number>();
   private transfer: Transfer | null = null;
   private hasStarted = false;
 
-  constructor(private readonly foundation: Foundation) {
-    const { connection, phoneStorage, settings } = foundation;
-    this.rows = phoneStorage.collection("downloadQueue", wantedSchema);
-    for (const store of [this.rows.store, connection.store, settings.wifiOnly.store]) {
-      store.subscribe(() => this.review());
+  constructor(
+    private readonly deps: DownloadDependencies,
+    private readonly listener: QueueListener,
+  ) {
+    this.rows = deps.phoneStorage.collection("downloadQueue", rowSchema);
+    for (const store of [this.rows.store, deps.connection.store, deps.settings]) {
+      store.subscribe(() => this.advance());
     }
   }
 
   async start(): Promise<void> {
-    for (const item of this.items()) {
-      this.receivedBytes.set(item.id, await this.foundation.device.files.size(pathsOf(item).part));
+    for (const { item } of this.rows.all()) {
+      this.receivedBytes.set(item.id, await this.deps.files.size(pathsOf(item).part));
     }
     this.hasStarted = true;
-    this.review();
+    this.advance();
   }
 
-  items(): ContentSummary[] {
-    return this.inTurn().map((row) => row.item);
-  }
-
-  progressOf(itemId: string): DownloadProgress | undefined {
-    const row = this.rows.get(itemId);
-    const receivedBytes = this.receivedBytes.get(itemId) ?? 0;
-    return row && { status: this.statusOf(row), bytes: sizeOf(row.item), receivedBytes };
+  list(): QueuedDownload[] {
+    return this.rowsInOrder().map((row) => ({
+      item: row.item,
+      status: this.statusOf(row),
+      bytes: sizeOf(row.item),
+      receivedBytes: this.receivedBytes.get(row.item.id) ?? 0,
+    }));
   }
 
   async add(items: ContentSummary[]): Promise<void> {
     // Space is checked now as well, so that nobody waits for Wi-Fi only to find the phone full.
-    const freeBytes = await this.foundation.device.files.freeBytes();
-    const nextTurn = (this.inTurn().at(-1)?.turn ?? 0) + 1;
+    const freeBytes = await this.deps.files.freeBytes();
+    const nextTurn = (this.rowsInOrder().at(-1)?.turn ?? 0) + 1;
     const rows = items
       .filter((item) => !this.rows.get(item.id))
-      .map<Wanted>((item, index) => ({
+      .map<Row>((item, index) => ({
         item: contentSummarySchema.parse(item),
         turn: nextTurn + index,
         mayUseMobileData: false,
@@ -67,7 +77,7 @@ export class DownloadQueue {
     this.rows.putMany(rows.map((row) => [row.item.id, row]));
   }
 
-  update(itemIds: string[], change: Partial<Wanted>): void {
+  update(itemIds: string[], change: Partial<Row>): void {
     const rows = itemIds.flatMap((itemId) => this.rows.get(itemId) ?? []);
     this.rows.putMany(rows.map((row) => [row.item.id, { ...row, ...change }]));
   }
@@ -76,49 +86,56 @@ export class DownloadQueue {
     this.rows.remove(itemIds);
   }
 
-  private inTurn(): Wanted[] {
+  private rowsInOrder(): Row[] {
     return this.rows.all().sort((first, second) => first.turn - second.turn);
   }
 
-  private statusOf(row: Wanted): DownloadStatus {
-    const { connection, settings } = this.foundation;
-    const { isConnected, isMetered, isOnline } = connection.store.getState();
+  private statusOf(row: Row): DownloadStatus {
+    const { isConnected, isMetered, isOnline } = this.deps.connection.store.getState();
+    const { wifiOnly } = this.deps.settings.getState();
     if (row.failure) return row.failure;
     if (!isConnected) return "waitingForConnection";
-    if (isMetered && settings.wifiOnly.get() && !row.mayUseMobileData) return "waitingForWifi";
+    if (isMetered && wifiOnly && !row.mayUseMobileData) return "waitingForWifi";
     // A running transfer finds out for itself whether the server has gone.
     if (this.transfer?.itemId !== row.item.id) return isOnline ? "queued" : "waitingForConnection";
     return this.transfer.isRetrying ? "retrying" : "downloading";
   }
 
   /** Runs after every change: stops a transfer that may not go on, or starts the next. */
-  private review(): void {
+  private advance(): void {
+    const queued = this.list();
     if (this.transfer) {
-      const status = this.progressOf(this.transfer.itemId)?.status;
-      if (status !== "downloading" && status !== "retrying") this.transfer.stop();
+      const mayGoOn = queued.some(
+        ({ status }) => status === "downloading" || status === "retrying",
+      );
+      if (!mayGoOn) this.transfer.stop();
     } else if (this.hasStarted) {
-      const next = this.inTurn().find((row) => this.statusOf(row) === "queued");
+      const next = queued.find(({ status }) => status === "queued");
       if (next) void this.run(next.item.id);
     }
-    this.changed.send();
+    this.report();
+  }
+
+  private report(): void {
+    this.listener.onChange(this.list());
   }
 
   private async run(itemId: string): Promise<void> {
-    this.transfer = new Transfer(itemId, this.foundation, {
+    this.transfer = new Transfer(itemId, this.deps, {
       onDetails: (item) => this.update([itemId], { item: contentSummarySchema.parse(item) }),
-      onRetrying: () => this.changed.send(),
+      onRetrying: () => this.report(),
       onProgress: (bytes) => {
         this.receivedBytes.set(itemId, bytes);
-        this.changed.send();
+        this.report();
       },
     });
     const outcome = await this.transfer.run();
     if (outcome.type === "failed") this.update([itemId], { failure: outcome.failure });
     if (outcome.type === "done" && this.rows.get(itemId)) {
-      this.arrived.send(outcome);
+      this.listener.onDone(outcome.item, outcome.hasCover);
       this.remove([itemId]);
     }
     this.transfer = null;
-    this.review();
+    this.advance();
   }
 }

@@ -1,125 +1,106 @@
 import { type BookFile, bookFileSchema, type ContentItem, type ContentSummary } from "@savana/core";
-import { createStore } from "zustand/vanilla";
-import type { Files } from "../../device/files";
+import { createStore, type StoreApi } from "zustand/vanilla";
 import { Signal } from "../../stores/signal";
-import type { ApiClient } from "../api/apiClient";
+import type { StoredCollection } from "../../stores/storage/storedCollection";
 import { mediaUrl } from "../api/contentApi";
-import type { Foundation } from "../foundation";
-import { Copies, type Copy } from "./copies";
-import { DOWNLOADS_FOLDER, pathsOf, sizeOf } from "./downloadFiles";
-import { DownloadQueue } from "./downloadQueue";
-import { combineProgress, type DownloadProgress } from "./downloadStatus";
+import { DOWNLOADS_FOLDER, pathsOf } from "./downloadFiles";
+import { type DownloadDependencies, DownloadQueue } from "./downloadQueue";
+import {
+  downloadedItems,
+  type DownloadsState,
+  type FinishedDownload,
+  finishedDownloadSchema,
+  withDownloadedMedia,
+} from "./downloadsState";
 
 function idsOf(items: ContentSummary[]): string[] {
   return items.map((item) => item.id);
 }
 
-/** Recordings and books kept on the phone. Its commands take a list: one item, or a series. */
+/**
+ * Recordings and books kept on the phone. They are the phone's, so they outlast a sign-out. Each
+ * command takes a list: one item, or a series.
+ */
 export class Downloads {
-  /** Counts up whenever anything that this service reports may have changed. */
-  readonly changes = createStore<number>(() => 0);
-  readonly finished = new Signal<ContentItem>();
-  private readonly api: ApiClient;
-  private readonly files: Files;
-  private readonly copies: Copies;
+  readonly store: StoreApi<DownloadsState>;
+  readonly itemFinished = new Signal<ContentItem>();
+  private readonly finished: StoredCollection<FinishedDownload>;
   private readonly queue: DownloadQueue;
 
-  constructor(foundation: Foundation) {
-    this.api = foundation.api;
-    this.files = foundation.device.files;
-    this.copies = new Copies(foundation.phoneStorage);
-    this.queue = new DownloadQueue(foundation);
-
-    const countChange = (): void => this.changes.setState((count) => count + 1);
-    this.copies.rows.store.subscribe(countChange);
-    this.queue.changed.subscribe(countChange);
-    this.queue.arrived.subscribe(({ item, hasCover }) => {
-      this.copies.keep(item, hasCover);
-      this.finished.send(item);
-      void this.sweep();
+  constructor(private readonly deps: DownloadDependencies) {
+    this.finished = deps.phoneStorage.collection("downloads", finishedDownloadSchema);
+    this.queue = new DownloadQueue(deps, {
+      onChange: (queued) => this.store.setState({ queued }),
+      onDone: (item, hasCover) => this.onDone(item, hasCover),
     });
-    const stopWaiting = foundation.owner.opened.subscribe(() => {
-      stopWaiting();
-      void this.start();
-    });
+    this.store = createStore<DownloadsState>(() => ({
+      finished: this.finished.store.getState(),
+      queued: this.queue.list(),
+    }));
+    this.finished.store.subscribe((finished) => this.store.setState({ finished }));
   }
 
-  copyOf(itemId: string): Copy | undefined {
-    return this.copies.rows.get(itemId);
+  get state(): DownloadsState {
+    return this.store.getState();
   }
 
-  keptItem(itemId: string): ContentItem | undefined {
-    return this.copyOf(itemId)?.item;
+  /** A kill, or a restore from a backup, can leave a row with no file or a file with no row. */
+  async start(): Promise<void> {
+    const paths = new Set(await this.deps.files.list(DOWNLOADS_FOLDER));
+    await this.remove(
+      downloadedItems(this.state).filter((item) => !paths.has(pathsOf(item).media)),
+    );
+    await this.queue.start();
+  }
+
+  downloadedItem(itemId: string): ContentItem | undefined {
+    return this.finished.get(itemId)?.item;
   }
 
   isDownloaded(itemId: string): boolean {
-    return this.copyOf(itemId) !== undefined;
+    return this.finished.get(itemId) !== undefined;
   }
 
-  /** The latest download first. */
-  downloaded(): ContentItem[] {
-    const copies = this.copies.rows.all();
-    return copies
-      .sort((first, second) => second.savedAtMs - first.savedAtMs)
-      .map(({ item }) => item);
-  }
-
-  /** The unfinished in their turn, then the finished. */
-  all(): ContentSummary[] {
-    const finished = this.downloaded().filter((item) => !this.queue.progressOf(item.id));
-    return [...this.queue.items(), ...finished];
-  }
-
-  usedBytes(): number {
-    const partBytes = this.progressOf(this.queue.items()).receivedBytes;
-    return this.downloaded().reduce((sum, item) => sum + sizeOf(item), partBytes);
-  }
-
-  progressOf(items: ContentSummary[]): DownloadProgress {
-    return combineProgress(
-      items.map((item) => this.queue.progressOf(item.id) ?? this.atRest(item)),
-    );
-  }
-
-  /** The item with the media key, size and length of its copy on the phone, if it has one. */
-  asKept<Item extends ContentSummary>(item: Item): Item {
-    return this.copies.asKept(item);
-  }
-
-  /** Takes in an editor's changes to a downloaded item. Its media stays as it was downloaded. */
+  /** Stores an editor's changes to a downloaded item. Its media stays as it was downloaded. */
   refresh(latest: ContentItem): void {
-    this.copies.refresh(latest);
+    const download = this.finished.get(latest.id);
+    if (!download) return;
+    const newerBytes = latest.mediaKey === download.item.mediaKey ? null : latest.mediaBytes;
+    const item = withDownloadedMedia(this.state, latest);
+    this.finished.put(latest.id, { ...download, item, newerBytes });
   }
 
   /** Where to play an item from: its file on the phone if there is one, or else the server. */
   audioUrl(item: ContentSummary): string {
-    const copy = this.copyOf(item.id);
-    if (copy) return this.files.urlOf(pathsOf(copy.item).media);
-    return mediaUrl(this.api, item.mediaKey ?? "");
+    const downloaded = this.downloadedItem(item.id);
+    if (downloaded) return this.deps.files.urlOf(pathsOf(downloaded).media);
+    return mediaUrl(this.deps.api, item.mediaKey ?? "");
   }
 
   /** The same for its cover. Null when it has none. */
   coverUrl(item: Pick<ContentSummary, "id" | "coverKey">): string | null {
-    const copy = this.copyOf(item.id);
-    if (copy?.hasCover) return this.files.urlOf(pathsOf(copy.item).cover);
-    return item.coverKey && mediaUrl(this.api, item.coverKey);
+    const download = this.finished.get(item.id);
+    if (download?.hasCover) return this.deps.files.urlOf(pathsOf(download.item).cover);
+    return item.coverKey && mediaUrl(this.deps.api, item.coverKey);
   }
 
   /** Null when the book is not downloaded. */
   async readBook(item: Pick<ContentSummary, "id">): Promise<BookFile | null> {
-    const copy = this.copyOf(item.id);
-    if (!copy) return null;
-    return bookFileSchema.parse(JSON.parse(await this.files.readText(pathsOf(copy.item).media)));
+    const downloaded = this.downloadedItem(item.id);
+    if (!downloaded) return null;
+    const json = await this.deps.files.readText(pathsOf(downloaded).media);
+    return bookFileSchema.parse(JSON.parse(json));
   }
 
   add(items: ContentSummary[]): Promise<void> {
     return this.queue.add(items.filter((item) => item.mediaKey && !this.isDownloaded(item.id)));
   }
 
-  /** Fetches the media that replaced a copy's. The copy stays usable until that has arrived. */
+  /** Fetches the media that replaced a download's. The old stays usable until the new has arrived. */
   async addNewVersion(itemId: string): Promise<void> {
-    const copy = this.copyOf(itemId);
-    if (copy?.newerBytes) await this.queue.add([{ ...copy.item, mediaBytes: copy.newerBytes }]);
+    const download = this.finished.get(itemId);
+    if (!download?.newerBytes) return;
+    await this.queue.add([{ ...download.item, mediaBytes: download.newerBytes }]);
   }
 
   allowMobileData(items: ContentSummary[]): void {
@@ -133,39 +114,27 @@ export class Downloads {
   /** Gives up what is unfinished, and keeps what has arrived whole. */
   cancel(items: ContentSummary[]): Promise<void> {
     this.queue.remove(idsOf(items));
-    return this.sweep();
+    return this.deleteStrayFiles();
   }
 
   remove(items: ContentSummary[]): Promise<void> {
-    this.copies.rows.remove(idsOf(items));
+    this.finished.remove(idsOf(items));
     return this.cancel(items);
   }
 
-  private atRest(item: ContentSummary): DownloadProgress {
-    const bytes = sizeOf(this.asKept(item));
-    if (this.isDownloaded(item.id)) return { status: "done", bytes, receivedBytes: bytes };
-    return { status: "none", bytes, receivedBytes: 0 };
+  private onDone(item: ContentItem, hasCover: boolean): void {
+    this.finished.put(item.id, { item, hasCover, savedAtMs: Date.now(), newerBytes: null });
+    this.itemFinished.send(item);
+    void this.deleteStrayFiles();
   }
 
-  /** A kill, or a restore from a backup, can leave a row with no file or a file with no row. */
-  private async start(): Promise<void> {
-    const paths = new Set(await this.files.list(DOWNLOADS_FOLDER));
-    const lost = this.downloaded().filter((item) => !paths.has(pathsOf(item).media));
-    await this.remove(lost);
-    await this.queue.start();
-  }
-
-  /** Deletes every file that belongs to no download. */
-  private async sweep(): Promise<void> {
-    const paths = await this.files.list(DOWNLOADS_FOLDER);
-    const items = [...this.downloaded(), ...this.queue.items()];
-    const wanted = new Set(items.flatMap((item) => Object.values(pathsOf(item))));
+  private async deleteStrayFiles(): Promise<void> {
+    const { files } = this.deps;
+    const paths = await files.list(DOWNLOADS_FOLDER);
+    const downloads = [...this.finished.all(), ...this.state.queued];
+    const wanted = new Set(downloads.flatMap(({ item }) => Object.values(pathsOf(item))));
     const strays = paths.filter((path) => !wanted.has(path));
-    // One that cannot be deleted now is met again by the next sweep.
-    await Promise.allSettled(strays.map((path) => this.files.remove(path)));
+    // One that cannot be deleted now is found again the next time.
+    await Promise.allSettled(strays.map((path) => files.remove(path)));
   }
-}
-
-export function createDownloads(foundation: Foundation): Downloads {
-  return new Downloads(foundation);
 }

@@ -1,8 +1,10 @@
 import type { ContentItem } from "@savana/core";
+import type { Files } from "../../device/files";
+import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
 import { fetchContentItem } from "../api/contentApi";
 import { fetchCover, fetchMediaRange } from "../api/downloadsApi";
-import type { Foundation } from "../foundation";
+import type { Connection } from "../connection";
 import { hasRoomFor, pathsOf, sizeOf } from "./downloadFiles";
 import type { Failure } from "./downloadStatus";
 
@@ -25,6 +27,12 @@ export type Outcome =
   /** It was stopped, or the server cannot be reached. Neither spends a retry. */
   | { type: "interrupted" };
 
+export interface TransferDependencies {
+  api: ApiClient;
+  connection: Connection;
+  files: Files;
+}
+
 interface TransferListener {
   onDetails(item: ContentItem): void;
   onProgress(receivedBytes: number): void;
@@ -33,13 +41,13 @@ interface TransferListener {
 
 /** Brings one item onto the phone, going on from whatever part of it is there. */
 export class Transfer {
-  private readonly stopper = new AbortController();
+  private readonly abortController = new AbortController();
   /** Since the last bytes arrived: a long download on a poor link may be cut many times. */
   private retries = 0;
 
   constructor(
     readonly itemId: string,
-    private readonly foundation: Foundation,
+    private readonly deps: TransferDependencies,
     private readonly listener: TransferListener,
   ) {}
 
@@ -48,12 +56,12 @@ export class Transfer {
   }
 
   stop(): void {
-    this.stopper.abort();
+    this.abortController.abort();
   }
 
   async run(): Promise<Outcome> {
-    const { connection } = this.foundation;
-    const { signal } = this.stopper;
+    const { connection } = this.deps;
+    const { signal } = this.abortController;
     while (!signal.aborted) {
       try {
         return await this.attempt();
@@ -73,9 +81,9 @@ export class Transfer {
   }
 
   private async attempt(): Promise<Outcome> {
-    const { files } = this.foundation.device;
+    const { files } = this.deps;
     // Asked each time, because an editor may have replaced the media while the download waited.
-    const item = await fetchContentItem(this.foundation.api, this.itemId);
+    const item = await fetchContentItem(this.deps.api, this.itemId);
     if (!item.mediaKey) return { type: "failed", failure: "withdrawn" };
     this.listener.onDetails(item);
 
@@ -94,38 +102,43 @@ export class Transfer {
   }
 
   private async fetchRest(item: ContentItem, mediaKey: string, fromByte: number): Promise<void> {
-    const { api, device } = this.foundation;
+    const { api, files } = this.deps;
     const { part } = pathsOf(item);
     let chunkBytes = SMALLEST_CHUNK_BYTES;
     let start = fromByte;
     while (start < sizeOf(item)) {
       const length = Math.min(chunkBytes, sizeOf(item) - start);
       const askedAtMs = Date.now();
-      const bytes = await fetchMediaRange(api, mediaKey, { start, length }, this.stopper.signal);
+      const bytes = await fetchMediaRange(
+        api,
+        mediaKey,
+        { start, length },
+        this.abortController.signal,
+      );
       chunkBytes = nextChunkBytes(chunkBytes, Date.now() - askedAtMs);
-      await device.files.append(part, bytes);
+      await files.append(part, bytes);
       start += length;
       this.retries = 0;
       this.listener.onProgress(start);
     }
-    if ((await device.files.size(part)) === sizeOf(item)) return;
-    await device.files.remove(part);
+    if ((await files.size(part)) === sizeOf(item)) return;
+    await files.remove(part);
     throw new Error("The file is not the size that the server gave.");
   }
 
   private async saveCover(item: ContentItem): Promise<boolean> {
-    const { api, device } = this.foundation;
+    const { api, files } = this.deps;
     if (!item.coverKey) return false;
-    const picture = await fetchCover(api, item.coverKey, this.stopper.signal);
-    await device.files.remove(pathsOf(item).cover);
-    await device.files.append(pathsOf(item).cover, picture);
+    const picture = await fetchCover(api, item.coverKey, this.abortController.signal);
+    await files.remove(pathsOf(item).cover);
+    await files.append(pathsOf(item).cover, picture);
     return true;
   }
 
   private wait(delayMs: number): Promise<void> {
     return new Promise((resolve) => {
       setTimeout(resolve, delayMs);
-      this.stopper.signal.onabort = () => resolve();
+      this.abortController.signal.onabort = () => resolve();
     });
   }
 }

@@ -1,17 +1,25 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { Owner } from "../../stores/owner";
+import type { ApiClient } from "../api/apiClient";
 import { fetchUnreadCount, markInboxRead } from "../api/inboxApi";
 import type { CommunityCache } from "../community/communityCache";
-import type { Foundation } from "../foundation";
 import { inboxKeys } from "./queryKeys";
+
+interface Dependencies {
+  api: ApiClient;
+  owner: Owner;
+  queryClient: QueryClient;
+}
 
 export class Inbox {
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly cache: CommunityCache,
   ) {}
 
   /** News also reaches an inbox that was left open. A closed one fetches nothing. */
   async countUnread(): Promise<number> {
-    const { api, owner } = this.foundation;
+    const { api, owner } = this.deps;
     const count = owner.isGuest ? 0 : await fetchUnreadCount(api);
     if (count > 0) this.cache.refresh(inboxKeys.entries);
     return count;
@@ -23,7 +31,7 @@ export class Inbox {
 
   async markRead(upToId: number): Promise<void> {
     try {
-      await markInboxRead(this.foundation.api, upToId);
+      await markInboxRead(this.deps.api, upToId);
       this.checkForNews();
     } catch {
       // The dot stays, and the next visit tries again.
@@ -32,6 +40,6 @@ export class Inbox {
 
   /** No entry outlives a visit, since its text may be hidden before the next. */
   endVisit(): void {
-    this.foundation.queryClient.removeQueries({ queryKey: inboxKeys.entries });
+    this.deps.queryClient.removeQueries({ queryKey: inboxKeys.entries });
   }
 }

@@ -1,12 +1,20 @@
 import { type NewReport, type Profile, roleIncludes } from "@savana/core";
+import type { QueryClient } from "@tanstack/react-query";
+import type { Owner } from "../../stores/owner";
+import type { ApiClient } from "../api/apiClient";
 import { fetchWaitingCount, sendReport } from "../api/moderationApi";
 import type { CommunityCache } from "../community/communityCache";
 import { communityKeys } from "../community/queryKeys";
-import type { Foundation } from "../foundation";
 import { Blocks } from "./blocks";
 import { Decisions } from "./decisions";
 import { moderationKeys } from "./queryKeys";
 import { Suspensions } from "./suspensions";
+
+interface Dependencies {
+  api: ApiClient;
+  owner: Owner;
+  queryClient: QueryClient;
+}
 
 export interface Moderation {
   blocks: Blocks;
@@ -20,8 +28,8 @@ export function isModerator(profile: Profile | null): boolean {
   return profile !== null && roleIncludes(profile.role, "moderator");
 }
 
-export function createModeration(foundation: Foundation, cache: CommunityCache): Moderation {
-  const { api, owner, queryClient } = foundation;
+export function createModeration(deps: Dependencies, cache: CommunityCache): Moderation {
+  const { api, owner, queryClient } = deps;
   return {
     blocks: new Blocks(api, cache),
     decisions: new Decisions(api, cache),

@@ -25,7 +25,7 @@ export async function findPlayableTalk(
   const { item, status } = playback.player.store.getState();
   if (item?.id === itemId && isSounding(status)) return item;
 
-  const downloaded = downloads.keptItem(itemId);
+  const downloaded = downloads.downloadedItem(itemId);
   if (downloaded) return downloaded;
 
   if (!connection.isOnline) throw unreachable();

@@ -1,7 +1,9 @@
 import { type ContentSummary, normaliseText, NOTE_LIMITS, textSchema } from "@savana/core";
 import { z } from "zod";
+import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { Foundation } from "../foundation";
+import type { SyncedRecords } from "../../stores/syncedRecords";
+import type { Clock } from "../clock";
 import { NoteSearch } from "./noteSearch";
 
 export const noteFormSchema = z.object({ text: textSchema(NOTE_LIMITS) });
@@ -21,58 +23,56 @@ type NoteDraft = z.infer<typeof draftSchema>;
 /** Which note is being written, and for which moment of which talk. */
 export type NoteAnchor = Omit<NoteDraft, "text">;
 
-export interface Notes {
+export class Notes {
   /** What was typed but not saved, by the note's id. It stays on this phone. */
-  drafts: StoredCollection<NoteDraft>;
-  search: NoteSearch;
+  readonly drafts: StoredCollection<NoteDraft>;
+  readonly search = new NoteSearch();
+
+  constructor(
+    private readonly notes: SyncedRecords<"notes">,
+    ownerStorage: StorageArea,
+    private readonly clock: Clock,
+    private readonly newId: () => string,
+  ) {
+    this.drafts = ownerStorage.collection("noteDrafts", draftSchema);
+  }
+
   /** Stores nothing until there is some text. */
-  begin(talk: ContentSummary, positionSec: number): NoteAnchor;
-  keepDraft(draft: NoteDraft): void;
-  save(draft: NoteDraft): void;
-  remove(noteId: string): void;
-}
-
-export function createNotes({ clock, device, ownerStorage, records }: Foundation): Notes {
-  const drafts = ownerStorage.collection("noteDrafts", draftSchema);
-
-  return {
-    drafts,
-    search: new NoteSearch(),
-
-    begin: (talk, positionSec) => ({
-      id: device.newId(),
+  begin(talk: ContentSummary, positionSec: number): NoteAnchor {
+    return {
+      id: this.newId(),
       itemId: talk.id,
       itemTitleSi: talk.titleSi,
       itemTitleEn: talk.titleEn,
       positionSec: Math.floor(positionSec),
-    }),
+    };
+  }
 
-    keepDraft(draft) {
-      const savedText = records.notes.get(draft.id)?.text ?? "";
-      if (normaliseText(draft.text) === savedText) drafts.remove([draft.id]);
-      else drafts.put(draft.id, draft);
-    },
+  keepDraft(draft: NoteDraft): void {
+    const savedText = this.notes.get(draft.id)?.text ?? "";
+    if (normaliseText(draft.text) === savedText) this.drafts.remove([draft.id]);
+    else this.drafts.put(draft.id, draft);
+  }
 
-    // This also brings back a note that another phone deleted while it was being edited here.
-    save(draft) {
-      const previous = records.notes.get(draft.id);
-      const now = clock.stamp(previous?.updatedAt);
-      records.notes.save({
-        ...draft,
-        text: normaliseText(draft.text),
-        createdAt: previous?.createdAt ?? now,
-        updatedAt: now,
-        deletedAt: null,
-      });
-      drafts.remove([draft.id]);
-    },
+  /** This also brings back a note that another phone deleted while it was being edited here. */
+  save(draft: NoteDraft): void {
+    const previous = this.notes.get(draft.id);
+    const now = this.clock.stamp(previous?.updatedAt);
+    this.notes.save({
+      ...draft,
+      text: normaliseText(draft.text),
+      createdAt: previous?.createdAt ?? now,
+      updatedAt: now,
+      deletedAt: null,
+    });
+    this.drafts.remove([draft.id]);
+  }
 
-    remove(noteId) {
-      const note = records.notes.get(noteId);
-      if (!note) return;
-      const now = clock.stamp(note.updatedAt);
-      records.notes.save({ ...note, text: "", updatedAt: now, deletedAt: now });
-      drafts.remove([noteId]);
-    },
-  };
+  remove(noteId: string): void {
+    const note = this.notes.get(noteId);
+    if (!note) return;
+    const now = this.clock.stamp(note.updatedAt);
+    this.notes.save({ ...note, text: "", updatedAt: now, deletedAt: now });
+    this.drafts.remove([noteId]);
+  }
 }

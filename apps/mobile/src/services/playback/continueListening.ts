@@ -1,8 +1,9 @@
 import { type ContentSummary, isUnderWay, type PlaybackState } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
+import type { Records } from "../../stores/records";
+import type { Connection } from "../connection";
 import type { Downloads } from "../downloads/downloads";
-import type { Foundation } from "../foundation";
 import type { RecentTalks } from "./recentTalks";
 import type { TalkChecks } from "./talkChecks";
 
@@ -14,6 +15,11 @@ function newestFirst(first: PlaybackState, second: PlaybackState): number {
   return first.updatedAt < second.updatedAt ? 1 : -1;
 }
 
+interface Dependencies {
+  connection: Connection;
+  records: Records;
+}
+
 /** The talks begun and not finished, on this phone or another. */
 export class ContinueListening {
   /** The one heard last comes first. Saving the place of that one changes nothing here. */
@@ -22,34 +28,34 @@ export class ContinueListening {
   private isFetching = false;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly recentTalks: RecentTalks,
     private readonly checks: TalkChecks,
     private readonly downloads: Downloads,
   ) {
-    const { connection, owner, records } = foundation;
-    owner.opened.subscribe(() => this.findMissingDetails());
+    const { connection, records } = deps;
+    this.relist();
     connection.cameOnline.subscribe(() => void this.fetchMissingDetails());
     recentTalks.talks.store.subscribe(() => this.relist());
     checks.missedAtMs.store.subscribe(() => this.relist());
-    downloads.changes.subscribe(() => this.relist());
-    records.playbackStates.entries.changed.subscribe(({ after }) => {
+    downloads.store.subscribe(() => this.relist());
+    records.playbackStates.store.subscribe((entries, before) => {
       this.relist();
       // This phone's own saves come every ten seconds, and need no look through all the places.
       const firstId = this.store.getState()[0]?.id ?? "";
-      const isOwnSave = after.some(({ record, queued }) => queued && record.itemId === firstId);
+      const isOwnSave = entries[firstId] !== before[firstId] && entries[firstId]?.sync === "queued";
       if (!isOwnSave) this.findMissingDetails();
     });
   }
 
   /** Goes through the kept details, which are few however many places there are. */
   private relist(): void {
-    const { checks, downloads, foundation, recentTalks } = this;
+    const { checks, downloads, deps, recentTalks } = this;
     const talks = recentTalks.talks
       .all()
       .filter(({ item }) => !checks.isUnpublished(item.id) || downloads.isDownloaded(item.id))
       .flatMap(({ item }) => {
-        const state = foundation.records.playbackStates.get(item.id);
+        const state = deps.records.playbackStates.get(item.id);
         return state && isUnderWay(state.positionSec, item.durationSec ?? 0) ? { item, state } : [];
       })
       .sort((first, second) => newestFirst(first.state, second.state))
@@ -57,9 +63,9 @@ export class ContinueListening {
     if (!shallow(talks, this.store.getState())) this.store.setState(talks, true);
   }
 
-  private findMissingDetails(): void {
+  findMissingDetails(): void {
     const { checks, recentTalks } = this;
-    const begun = this.foundation.records.playbackStates
+    const begun = this.deps.records.playbackStates
       .all()
       .filter((state) => state.positionSec > 0)
       .sort(newestFirst);

@@ -1,4 +1,4 @@
-import { type ContentSummary, isNearEnd, type PlaybackState, startPosition } from "@savana/core";
+import { type ContentSummary, isNearEnd, startPosition } from "@savana/core";
 import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { Clock } from "../clock";
 
@@ -18,7 +18,7 @@ export class Places {
   private picked: Moment | null = null;
 
   constructor(
-    private readonly states: SyncedRecords<PlaybackState>,
+    private readonly states: SyncedRecords<"playbackStates">,
     private readonly clock: Clock,
   ) {}
 

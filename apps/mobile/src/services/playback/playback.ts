@@ -1,8 +1,19 @@
 import { type ContentSummary, inLanguage, type PlaybackState, sceneFor } from "@savana/core";
+import type { i18n as I18n } from "i18next";
 import { SCENES } from "../../constants/scenes";
 import type { Track } from "../../device/audio";
+import type { Device } from "../../device/device";
+import type { Overlays } from "../../stores/overlays";
+import type { Owner } from "../../stores/owner";
+import type { Records } from "../../stores/records";
+import type { Settings } from "../../stores/settings";
+import { sliceOf } from "../../stores/slice";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { ApiClient } from "../api/apiClient";
+import type { Clock } from "../clock";
+import type { Connection } from "../connection";
 import type { Downloads } from "../downloads/downloads";
-import type { Foundation } from "../foundation";
+import { withDownloadedMedia } from "../downloads/downloadsState";
 import { ContinueListening } from "./continueListening";
 import { ListeningLogbook } from "./listeningLogbook";
 import { Places } from "./places";
@@ -13,6 +24,20 @@ import { SleepTimer } from "./sleepTimer";
 import { Speeds } from "./speeds";
 import { TalkChecks } from "./talkChecks";
 import { UpNext } from "./upNext";
+
+interface Dependencies {
+  api: ApiClient;
+  clock: Clock;
+  connection: Connection;
+  device: Device;
+  i18n: I18n;
+  overlays: Overlays;
+  owner: Owner;
+  ownerStorage: StorageArea;
+  phoneStorage: StorageArea;
+  records: Records;
+  settings: Settings;
+}
 
 /** The player, and everything that goes with listening. */
 export class Playback {
@@ -27,35 +52,30 @@ export class Playback {
   private readonly places: Places;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: Dependencies,
     private readonly downloads: Downloads,
   ) {
-    const { clock, device, ownerStorage, records } = foundation;
+    const { clock, device, ownerStorage, records } = deps;
     this.places = new Places(records.playbackStates, clock);
     this.speeds = new Speeds(ownerStorage);
     this.recentTalks = new RecentTalks(ownerStorage);
     this.returnPoints = new ReturnPoints(ownerStorage);
     this.upNext = new UpNext(ownerStorage);
-    this.checks = new TalkChecks(foundation);
-    this.continueListening = new ContinueListening(
-      foundation,
-      this.recentTalks,
-      this.checks,
-      downloads,
-    );
+    this.checks = new TalkChecks(deps);
+    this.continueListening = new ContinueListening(deps, this.recentTalks, this.checks, downloads);
     this.player = new Player({
       audio: device.audio,
       places: this.places,
       speeds: this.speeds,
       trackOf: (item, startSec) => this.trackOf(item, startSec),
-      asKept: (item) => downloads.asKept(item),
+      asKept: (item) => withDownloadedMedia(downloads.state, item),
       afterEnd: (item) => this.playWhatFollows(item),
     });
     this.sleepTimer = new SleepTimer(this.player, this.returnPoints);
 
     this.watchPlayer();
     this.watchPhone();
-    downloads.finished.subscribe((item) => this.player.onDownloaded(item));
+    downloads.itemFinished.subscribe((item) => this.player.onDownloaded(item));
     this.recentTalks.forgotten.subscribe((itemIds) => {
       this.speeds.byItem.remove(itemIds);
       this.returnPoints.byItem.remove(itemIds);
@@ -88,7 +108,7 @@ export class Playback {
 
   private watchPlayer(): void {
     const { player } = this;
-    const logbook = new ListeningLogbook(this.foundation);
+    const logbook = new ListeningLogbook(this.deps);
     player.started.subscribe((item) => {
       this.recentTalks.notePlayed(item);
       this.upNext.remove(item.id);
@@ -108,30 +128,37 @@ export class Playback {
   }
 
   private watchPhone(): void {
-    const { player, recentTalks } = this;
-    const { connection, device, owner, settings } = this.foundation;
+    const { player } = this;
+    const { connection, device, settings } = this.deps;
     device.lifecycle.onForegroundChange(() => player.save());
     connection.cameOnline.subscribe(() => player.onNetworkBack());
-    settings.language.store.subscribe(() => {
+    sliceOf(settings, (state) => state.language).subscribe(() => {
       const { item } = player.store.getState();
       if (item) player.redescribe(item);
     });
-    // A guest who signs in goes on listening. An account's talk leaves with the account.
-    owner.leaving.subscribe(() => (owner.isGuest ? player.save() : player.offer(null)));
-    owner.opened.subscribe(() => {
-      const { item } = player.store.getState();
-      if (item) recentTalks.notePlayed(item);
-      else if (!recentTalks.isPutAway.get()) player.offer(recentTalks.last() ?? null);
-    });
+  }
+
+  /** A guest who signs in goes on listening. An account's talk leaves with the account. */
+  beforeOwnerChange(): void {
+    if (this.deps.owner.isGuest) this.player.save();
+    else this.player.offer(null);
+  }
+
+  afterOwnerChange(): void {
+    const { player, recentTalks } = this;
+    this.continueListening.findMissingDetails();
+    const { item } = player.store.getState();
+    if (item) recentTalks.notePlayed(item);
+    else if (!recentTalks.isPutAway.get()) player.offer(recentTalks.last() ?? null);
   }
 
   private playWhatFollows(ended: ContentSummary): void {
-    const { downloads, foundation, returnPoints, sleepTimer, upNext } = this;
+    const { downloads, deps, returnPoints, sleepTimer, upNext } = this;
     const endsInSilence =
       ended.kind === "meditation" ||
       sleepTimer.stopsAtEndOfTalk ||
       returnPoints.hasSlippedToEnd(ended);
-    const canStream = foundation.connection.isOnline;
+    const canStream = deps.connection.isOnline;
     const next = upNext.items().find((item) => canStream || downloads.isDownloaded(item.id));
     if (endsInSilence || !next) return sleepTimer.finish();
 
@@ -150,13 +177,13 @@ export class Playback {
     this.upNext.remove(itemId);
     const { item, status } = this.player.store.getState();
     if (item?.id !== itemId || isSounding(status)) return;
-    const { i18n, overlays } = this.foundation;
+    const { i18n, overlays } = this.deps;
     if (status === "failed") overlays.toast(i18n.t("errors.not_found"));
     this.putAway();
   }
 
   private trackOf(item: ContentSummary, startSec: number): Track {
-    const language = this.foundation.settings.language.get();
+    const language = this.deps.settings.getState().language;
     return {
       url: this.downloads.audioUrl(item),
       title: inLanguage(item, "title", language),
@@ -168,8 +195,4 @@ export class Playback {
       startSec,
     };
   }
-}
-
-export function createPlayback(foundation: Foundation, downloads: Downloads): Playback {
-  return new Playback(foundation, downloads);
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { Signal } from "../../stores/signal";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { StoredValue } from "../../stores/storage/storedValue";
+import type { StoredValue } from "../../stores/storage/storedCollection";
 
 const LATEST_ALWAYS_KEPT = 100;
 

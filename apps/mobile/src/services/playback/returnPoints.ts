@@ -34,7 +34,7 @@ export class ReturnPoints {
   private jumpedAtMs = 0;
 
   constructor(ownerStorage: StorageArea) {
-    this.byItem = ownerStorage.collection("returnPoints", offerSchema);
+    this.byItem = ownerStorage.collection("jumpOffers", offerSchema);
   }
 
   of(itemId: string): ReturnPoint[] {

@@ -1,7 +1,7 @@
 import { type ContentSummary, type Speed, speedSchema } from "@savana/core";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { StoredValue } from "../../stores/storage/storedValue";
+import type { StoredValue } from "../../stores/storage/storedCollection";
 
 /** Each talk keeps its speed. A new talk starts at the last one chosen, a meditation at 1×. */
 export class Speeds {

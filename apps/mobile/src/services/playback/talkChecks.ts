@@ -1,15 +1,21 @@
 import type { ContentSummary } from "@savana/core";
 import { z } from "zod";
 import { Signal } from "../../stores/signal";
+import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
+import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
 import { fetchContentItem } from "../api/contentApi";
-import type { Foundation } from "../foundation";
 
 // An editor may take a talk down only to mend it.
 const ASK_AGAIN_AFTER_MS = 24 * 60 * 60_000;
 
 export type CheckResult = ContentSummary | "unpublished" | "noAnswer";
+
+interface Dependencies {
+  api: ApiClient;
+  phoneStorage: StorageArea;
+}
 
 /** Asks the server how a talk that the phone remembers stands now. */
 export class TalkChecks {
@@ -18,13 +24,13 @@ export class TalkChecks {
   /** When the server last said that it does not have each talk. */
   readonly missedAtMs: StoredCollection<number>;
 
-  constructor(private readonly foundation: Foundation) {
-    this.missedAtMs = foundation.phoneStorage.collection("unpublishedTalks", z.number());
+  constructor(private readonly deps: Dependencies) {
+    this.missedAtMs = deps.phoneStorage.collection("unpublishedTalks", z.number());
   }
 
   async check(itemId: string): Promise<CheckResult> {
     try {
-      const item = await fetchContentItem(this.foundation.api, itemId);
+      const item = await fetchContentItem(this.deps.api, itemId);
       this.found.send(item);
       return item;
     } catch (error) {

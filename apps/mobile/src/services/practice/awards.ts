@@ -8,11 +8,14 @@ import {
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Unsubscribe } from "../../device/device";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
-import type { Figures, Progress } from "./progress";
+import type { Records } from "../../stores/records";
+import type { ReadableStore } from "../../stores/slice";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { Clock } from "../clock";
+import type { Progress } from "./progress";
 
-export function progressToMilestones({ runs, total, talksCompleted }: Figures): MilestoneProgress {
+export function progressToMilestones({ runs, total, talksCompleted }: Progress): MilestoneProgress {
   return {
     streak: longestRun(runs),
     minutes: wholeMinutes(practiceSeconds(total)),
@@ -27,20 +30,21 @@ export class Awards {
   readonly isHeldBack = createStore<boolean>(() => false);
 
   constructor(
-    private readonly foundation: Foundation,
-    private readonly progress: Progress,
+    private readonly records: Records,
+    private readonly progress: ReadableStore<Progress>,
+    ownerStorage: StorageArea,
+    private readonly clock: Clock,
   ) {
-    this.unseen = foundation.ownerStorage.value("unseenMilestones", z.array(z.string()), []);
-    const { listeningLogs, meditationSessions, playbackStates } = foundation.records;
-    for (const { saved } of [listeningLogs, meditationSessions, playbackStates]) {
+    this.unseen = ownerStorage.value("unseenMilestones", z.array(z.string()), []);
+    const { listeningLogs, meditationSessions, playbackStates } = records;
+    for (const { saved, pulled } of [listeningLogs, meditationSessions, playbackStates]) {
       saved.subscribe(() => {
         const codes = this.awardDue();
         if (codes.length > 0) this.unseen.set([...this.unseen.get(), ...codes]);
       });
+      // Practice on another phone is awarded with no popup.
+      pulled.subscribe(() => this.awardDue());
     }
-    // What a sync or a sign-in brings is awarded with no popup. It waits a moment, so that a save
-    // on this phone has its turn first, and a change of owner is complete.
-    progress.store.subscribe(() => queueMicrotask(() => this.awardDue()));
   }
 
   markSeen(code: string): void {
@@ -53,9 +57,9 @@ export class Awards {
     return () => this.isHeldBack.setState(false);
   }
 
-  private awardDue(): string[] {
-    const { clock, records } = this.foundation;
-    const progress = progressToMilestones(this.progress.store.getState());
+  awardDue(): string[] {
+    const { clock, records } = this;
+    const progress = progressToMilestones(this.progress.getState());
     const earnedCodes = records.milestones.all().map(({ code }) => code);
     const codes = milestonesDue(progress, earnedCodes).map(({ code }) => code);
     records.milestones.putMany(codes.map((code) => [code, { code, earnedAt: clock.stamp() }]));

@@ -1,16 +1,17 @@
 import { localDay } from "@savana/core";
-import type { Foundation } from "../foundation";
 import type { Listening } from "../playback/bookkeeper";
 import { isSounding, type Player } from "../playback/player";
-import { MeditationDraft } from "./meditationDraft";
+import type { DraftDependencies, MeditationDraft } from "./meditationDraft";
 
 /** Going on after a longer break is a new session. */
 const LONGEST_BREAK_MS = 30 * 60_000;
 
 /** Turns the time spent in a guided meditation into one growing record a session. */
-export function recordGuidedSessions(foundation: Foundation, player: Player): void {
-  const { clock, records } = foundation;
-  const draft = new MeditationDraft(foundation, "guidedSession", 1);
+export function recordGuidedSessions(
+  { clock, records }: DraftDependencies,
+  draft: MeditationDraft,
+  player: Player,
+): void {
   let spareSec = 0;
 
   function continuesDraft({ item, seconds, endedAtMs }: Listening): boolean {

@@ -1,6 +1,16 @@
 import { localDay, type MeditationSession, meditationSessionSchema } from "@savana/core";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
+import type { Device } from "../../device/device";
+import type { Records } from "../../stores/records";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { Clock } from "../clock";
+
+export interface DraftDependencies {
+  clock: Clock;
+  device: Pick<Device, "newId">;
+  ownerStorage: StorageArea;
+  records: Records;
+}
 
 /**
  * The meditation that is under way. It is kept apart from the synced records because a record's
@@ -11,14 +21,11 @@ export class MeditationDraft {
   private readonly stored: StoredValue<MeditationSession | null>;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: DraftDependencies,
     name: string,
     private readonly shortestSec: number,
   ) {
-    const { owner, ownerStorage } = foundation;
-    this.stored = ownerStorage.value(name, meditationSessionSchema.nullable(), null);
-    owner.opened.subscribe(() => void ownerStorage.whenWhole().then(() => this.save()));
-    owner.leaving.subscribe(() => this.close());
+    this.stored = deps.ownerStorage.value(name, meditationSessionSchema.nullable(), null);
   }
 
   get session(): MeditationSession | null {
@@ -27,7 +34,7 @@ export class MeditationDraft {
 
   begin(itemId: string | null, plannedSec: number): void {
     this.save();
-    const id = this.foundation.device.newId();
+    const id = this.deps.device.newId();
     this.stored.set({ id, itemId, plannedSec, actualSec: 0, ...this.endingAt(Date.now()) });
   }
 
@@ -38,7 +45,7 @@ export class MeditationDraft {
   /** Writes the record, unless it is too short or has not grown. */
   save(): void {
     const { session } = this;
-    const records = this.foundation.records.meditationSessions;
+    const records = this.deps.records.meditationSessions;
     if (!session || session.actualSec < this.shortestSec) return;
     if (session.actualSec > (records.get(session.id)?.actualSec ?? 0)) records.save(session);
   }
@@ -49,7 +56,7 @@ export class MeditationDraft {
   }
 
   private endingAt(atMs: number): Pick<MeditationSession, "endedAt" | "day"> {
-    const correctedMs = this.foundation.clock.nowMs() - (Date.now() - atMs);
+    const correctedMs = this.deps.clock.nowMs() - (Date.now() - atMs);
     return { endedAt: new Date(correctedMs).toISOString(), day: localDay(atMs) };
   }
 }

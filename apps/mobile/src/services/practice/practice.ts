@@ -1,27 +1,47 @@
 import { type SittingPlan, sittingPlanSchema } from "@savana/core";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
-import type { Playback } from "../playback/playback";
+import type { ReadableStore } from "../../stores/slice";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { Player } from "../playback/player";
 import { Awards } from "./awards";
 import { recordGuidedSessions } from "./guidedSessions";
-import { Progress } from "./progress";
-import { FIRST_PLAN, Sitting } from "./sitting";
+import { MeditationDraft } from "./meditationDraft";
+import { createProgressStore, type Progress } from "./progress";
+import { FIRST_PLAN, Sitting, type SittingDependencies } from "./sitting";
 import { clearLeftovers } from "./sittingTrack";
 
-export interface Practice {
-  /** The timer as it was last set. */
-  plan: StoredValue<SittingPlan>;
-  sitting: Sitting;
-  progress: Progress;
-  awards: Awards;
+interface Dependencies extends SittingDependencies {
+  phoneStorage: StorageArea;
+  player: Player;
 }
 
-export function createPractice(foundation: Foundation, { player }: Playback): Practice {
-  const plan = foundation.phoneStorage.value("sittingPlan", sittingPlanSchema, FIRST_PLAN);
-  const progress = new Progress(foundation.records);
-  const awards = new Awards(foundation, progress);
-  const sitting = new Sitting(foundation, player);
-  recordGuidedSessions(foundation, player);
-  clearLeftovers(foundation.device);
-  return { plan, sitting, progress, awards };
+export class Practice {
+  /** The timer as it was last set. */
+  readonly plan: StoredValue<SittingPlan>;
+  readonly sitting: Sitting;
+  readonly progress: ReadableStore<Progress>;
+  readonly awards: Awards;
+  private readonly guidedDraft: MeditationDraft;
+
+  constructor(deps: Dependencies) {
+    const { clock, device, ownerStorage, phoneStorage, player, records } = deps;
+    this.plan = phoneStorage.value("sittingPlan", sittingPlanSchema, FIRST_PLAN);
+    this.progress = createProgressStore(records);
+    this.awards = new Awards(records, this.progress, ownerStorage, clock);
+    this.sitting = new Sitting(deps, player);
+    this.guidedDraft = new MeditationDraft(deps, "guidedSession", 1);
+    recordGuidedSessions(deps, this.guidedDraft, player);
+    clearLeftovers(device);
+  }
+
+  beforeOwnerChange(): void {
+    this.sitting.draft.close();
+    this.guidedDraft.close();
+  }
+
+  afterOwnerChange(): void {
+    this.awards.awardDue();
+    this.sitting.draft.save();
+    this.guidedDraft.save();
+  }
 }

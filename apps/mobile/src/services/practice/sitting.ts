@@ -5,12 +5,13 @@ import {
   SHORTEST_SITTING_SEC,
   type SittingPlan,
 } from "@savana/core";
+import type { i18n as I18n } from "i18next";
 import { createStore } from "zustand/vanilla";
 import { SCENES } from "../../constants/scenes";
 import type { AudioEvent } from "../../device/audio";
-import type { Foundation } from "../foundation";
+import type { Device } from "../../device/device";
 import type { Player } from "../playback/player";
-import { MeditationDraft } from "./meditationDraft";
+import { type DraftDependencies, MeditationDraft } from "./meditationDraft";
 import { SittingTrack } from "./sittingTrack";
 
 export const FIRST_PLAN: SittingPlan = { minutes: 10, intervalMinutes: 0, hasStartBell: true };
@@ -25,6 +26,11 @@ export interface SittingState {
   elapsedSec: number;
 }
 
+export interface SittingDependencies extends DraftDependencies {
+  device: Device;
+  i18n: I18n;
+}
+
 /** The meditation timer. Its only clock is the position of its track. */
 export class Sitting {
   readonly store = createStore<SittingState>(() => ({
@@ -32,15 +38,15 @@ export class Sitting {
     status: "over",
     elapsedSec: 0,
   }));
-  private readonly draft: MeditationDraft;
+  readonly draft: MeditationDraft;
   private track?: SittingTrack;
   private playingFrom: PlaybackSample = { positionSec: 0, atMs: 0 };
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: SittingDependencies,
     private readonly talkPlayer: Player,
   ) {
-    this.draft = new MeditationDraft(foundation, "timedSitting", SHORTEST_SITTING_SEC);
+    this.draft = new MeditationDraft(deps, "timedSitting", SHORTEST_SITTING_SEC);
   }
 
   get isUnderWay(): boolean {
@@ -58,7 +64,7 @@ export class Sitting {
   pause(): void {
     if (this.state.status !== "running") return;
     this.track?.pause();
-    this.foundation.device.sittingAids.cancelEndNotice();
+    this.deps.device.sittingAids.cancelEndNotice();
     this.rest("paused");
   }
 
@@ -75,7 +81,7 @@ export class Sitting {
     if (status === "starting" || elapsedSec < SHORTEST_SITTING_SEC) return track?.release();
     // Releasing gives up iOS's audio session, which would cut the bell short.
     track?.pause();
-    void this.foundation.device.sittingAids.ringBell().then(() => track?.release());
+    void this.deps.device.sittingAids.ringBell().then(() => track?.release());
   }
 
   private get state(): SittingState {
@@ -87,7 +93,7 @@ export class Sitting {
   }
 
   private load(): void {
-    const { device, i18n } = this.foundation;
+    const { device, i18n } = this.deps;
     const { plan, elapsedSec } = this.state;
     const details = {
       title: i18n.t("sitting.title"),
@@ -128,7 +134,7 @@ export class Sitting {
   }
 
   private onPlaying(): void {
-    const { device, i18n } = this.foundation;
+    const { device, i18n } = this.deps;
     const { elapsedSec } = this.state;
     this.playingFrom = { positionSec: elapsedSec, atMs: Date.now() };
     this.store.setState({ status: "running" });
@@ -170,6 +176,6 @@ export class Sitting {
   private finish(): void {
     this.rest("over");
     this.draft.close();
-    this.foundation.device.sittingAids.cancelEndNotice();
+    this.deps.device.sittingAids.cancelEndNotice();
   }
 }

@@ -1,8 +1,8 @@
 import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
+import { parseJson } from "../../stores/storage/cachedStorage";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
-import { isPersonal } from "./personalQueries";
 
 // In bytes, because a Sinhala letter takes three.
 const MOST_BYTES = 350_000;
@@ -26,16 +26,23 @@ function withFirstPageOnly(data: unknown): unknown {
 
 /** Nothing for what is damaged, or was saved in another shape by an earlier release. */
 function readBack<Data>(json: string, schema: z.ZodType<Data>): Data | undefined {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
+  return schema.safeParse(parseJson(json)).data;
+}
+
+/** Only the library is the same for everyone. */
+function isPersonal(queryKey: QueryKey): boolean {
+  return queryKey[0] !== "content";
 }
 
 function isSameForEveryone({ hash }: SavedQuery): boolean {
   const queryKey = readBack(hash, z.array(z.unknown()));
   return queryKey !== undefined && !isPersonal(queryKey);
+}
+
+/** `reset` would go back to the query's initial data, which is the last owner's saved reply. */
+function clear(query: Query): void {
+  void query.cancel({ silent: true });
+  query.setState({ ...query.resetState, data: undefined, dataUpdatedAt: 0, status: "pending" });
 }
 
 interface SavedQueryOptions<Data> {
@@ -45,13 +52,19 @@ interface SavedQueryOptions<Data> {
   initialDataUpdatedAt: number;
 }
 
-/** Keeps the latest replies on the phone, so that screens draw without waiting for the network. */
+/**
+ * Keeps the latest replies on the phone, so that screens draw without waiting for the network.
+ * TanStack's persister has no limit of size, and rewrites the whole cache as one value each time.
+ */
 export class SavedQueries {
   private readonly saved: StoredCollection<SavedQuery>;
 
-  constructor(queryClient: QueryClient, ownerStorage: StorageArea) {
+  constructor(
+    private readonly queryClient: QueryClient,
+    ownerStorage: StorageArea,
+  ) {
     this.saved = ownerStorage.collection("queries", savedQuerySchema, {
-      merge: (held, guests) => (isSameForEveryone(guests) ? guests : held),
+      merge: (accounts, guests) => (isSameForEveryone(guests) ? guests : accounts),
     });
     queryClient.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === "updated" && event.action.type === "success";
@@ -74,6 +87,17 @@ export class SavedQueries {
 
   forget(queryKey: QueryKey): void {
     this.saved.remove([hashKey(queryKey)]);
+  }
+
+  /** Drops the last owner's replies from memory, and fetches again those that are on screen. */
+  afterOwnerChange(): void {
+    const predicate = (query: Query): boolean => isPersonal(query.queryKey);
+    const cache = this.queryClient.getQueryCache();
+    for (const query of cache.findAll({ predicate })) {
+      if (query.getObserversCount() === 0) cache.remove(query);
+      else clear(query);
+    }
+    void this.queryClient.refetchQueries({ predicate, type: "active" });
   }
 
   private save({ queryHash: hash, state }: Query): void {

@@ -1,7 +1,9 @@
 import { findSpot, type ReadingSpot, type ReadingText, toLocator } from "@savana/core";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Unsubscribe } from "../../device/device";
-import type { Foundation } from "../foundation";
+import type { Lifecycle } from "../../device/device";
+import type { Records } from "../../stores/records";
+import type { Clock } from "../clock";
 
 const SAVE_WITHIN_MS = 1000;
 // Whoever stays longer than this after a jump is reading there, and no longer looking around.
@@ -20,6 +22,12 @@ interface BookmarkState {
   offer: SpotOffer | null;
 }
 
+export interface BookmarkDependencies {
+  clock: Clock;
+  lifecycle: Lifecycle;
+  records: Records;
+}
+
 /** Keeps the place in one open text. Only moving in it saves anything. */
 export class Bookmark {
   readonly store: StoreApi<BookmarkState>;
@@ -31,27 +39,26 @@ export class Bookmark {
   private saveTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly deps: BookmarkDependencies,
     private readonly itemId: string,
     readonly text: ReadingText,
   ) {
-    this.knownLocator = foundation.records.readingPositions.get(itemId)?.locator;
+    this.knownLocator = deps.records.readingPositions.get(itemId)?.locator;
     const spot = findSpot(text, this.knownLocator);
     this.store = createStore<BookmarkState>(() => ({ spot, jumps: 0, offer: null }));
   }
 
   /** For as long as the text is on screen. */
   open(): Unsubscribe {
-    const { device, owner, records } = this.foundation;
+    const { lifecycle, records } = this.deps;
     const subscriptions = [
-      records.readingPositions.store.subscribe(() => this.takeInStoredPlace()),
-      owner.leaving.subscribe(() => this.putDown()),
-      device.lifecycle.onForegroundChange(() => this.putDown()),
+      records.readingPositions.store.subscribe(() => this.applyStoredPosition()),
+      lifecycle.onForegroundChange(() => this.flush()),
     ];
-    this.takeInStoredPlace();
+    this.applyStoredPosition();
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      this.putDown();
+      this.flush();
     };
   }
 
@@ -85,8 +92,8 @@ export class Bookmark {
   }
 
   /** A sync turns the page only for someone who is not in the middle of reading it. */
-  private takeInStoredPlace(): void {
-    const locator = this.foundation.records.readingPositions.get(this.itemId)?.locator;
+  private applyStoredPosition(): void {
+    const locator = this.deps.records.readingPositions.get(this.itemId)?.locator;
     if (locator === undefined || locator === this.knownLocator) return;
     this.knownLocator = locator;
     const spot = findSpot(this.text, locator);
@@ -94,7 +101,8 @@ export class Bookmark {
     else this.store.setState(({ jumps }) => ({ spot, jumps: jumps + 1 }));
   }
 
-  private putDown(): void {
+  /** Saves a pending move now, as the reader is leaving. */
+  flush(): void {
     if (this.saveTimer !== undefined) this.save();
     this.hasMoved = false;
   }
@@ -102,7 +110,7 @@ export class Bookmark {
   private save(): void {
     clearTimeout(this.saveTimer);
     this.saveTimer = undefined;
-    const { clock, records } = this.foundation;
+    const { clock, records } = this.deps;
     const { itemId } = this;
     const held = records.readingPositions.get(itemId);
     const locator = toLocator(this.text, this.store.getState().spot);

@@ -5,28 +5,43 @@ import {
   READER_THEME_NAMES,
   type ReaderThemeName,
 } from "../../constants/readerLook";
-import type { StoredValue } from "../../stores/storage/storedValue";
+import type { StorageArea } from "../../stores/storage/storageArea";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { ApiClient } from "../api/apiClient";
 import { fetchBook } from "../api/readerApi";
 import type { Downloads } from "../downloads/downloads";
-import type { Foundation } from "../foundation";
-import { Bookmark } from "./bookmark";
+import { Bookmark, type BookmarkDependencies } from "./bookmark";
 
-export interface Reading {
-  /** These two belong to the phone, since they suit its screen. */
-  fontSize: StoredValue<number>;
-  theme: StoredValue<ReaderThemeName>;
-  /** From the download if there is one. */
-  loadBook(item: ContentSummary, signal: AbortSignal): Promise<BookFile>;
-  bookmarkIn(itemId: string, text: ReadingText): Bookmark;
+interface Dependencies extends BookmarkDependencies {
+  api: ApiClient;
+  downloads: Downloads;
+  phoneStorage: StorageArea;
 }
 
-export function createReading(foundation: Foundation, downloads: Downloads): Reading {
-  const { api, phoneStorage } = foundation;
-  return {
-    fontSize: phoneStorage.value("readerFontSize", z.number().positive(), DEFAULT_FONT_SIZE),
-    theme: phoneStorage.value("readerTheme", z.enum(READER_THEME_NAMES), "sepia"),
-    loadBook: async (item, signal) =>
-      (await downloads.readBook(item)) ?? fetchBook(api, item, signal),
-    bookmarkIn: (itemId, text) => new Bookmark(foundation, itemId, text),
-  };
+export class Reading {
+  /** These two belong to the phone, since they suit its screen. */
+  readonly fontSize: StoredValue<number>;
+  readonly theme: StoredValue<ReaderThemeName>;
+  /** Of the text that was opened last. */
+  private bookmark?: Bookmark;
+
+  constructor(private readonly deps: Dependencies) {
+    const { phoneStorage } = deps;
+    this.fontSize = phoneStorage.value("readerFontSize", z.number().positive(), DEFAULT_FONT_SIZE);
+    this.theme = phoneStorage.value("readerTheme", z.enum(READER_THEME_NAMES), "sepia");
+  }
+
+  /** From the download if there is one. */
+  async loadBook(item: ContentSummary, signal: AbortSignal): Promise<BookFile> {
+    return (await this.deps.downloads.readBook(item)) ?? fetchBook(this.deps.api, item, signal);
+  }
+
+  bookmarkIn(itemId: string, text: ReadingText): Bookmark {
+    this.bookmark = new Bookmark(this.deps, itemId, text);
+    return this.bookmark;
+  }
+
+  beforeOwnerChange(): void {
+    this.bookmark?.flush();
+  }
 }

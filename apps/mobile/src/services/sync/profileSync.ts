@@ -1,12 +1,20 @@
 import { type ProfileChanges, profileChangesSchema } from "@savana/core";
+import { shallow } from "zustand/vanilla/shallow";
+import type { Owner } from "../../stores/owner";
+import type { Settings, SettingsState } from "../../stores/settings";
 import { Signal } from "../../stores/signal";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import { Turns } from "../../stores/turns";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import { TaskQueue } from "../../stores/taskQueue";
 import { changeProfile, fetchProfile } from "../api/accountApi";
-import { signInEnded } from "../api/apiError";
-import type { Foundation } from "../foundation";
+import type { ApiClient } from "../api/apiClient";
+import { requireSameOwner, signInEnded } from "../api/apiError";
 
-const FOLLOWING_SETTINGS = ["language", "reminderTime", "wifiOnly"] as const;
+const ACCOUNT_SETTINGS = ["language", "reminderTime", "wifiOnly"] as const;
+type AccountSettings = Pick<SettingsState, (typeof ACCOUNT_SETTINGS)[number]>;
+
+function accountSettingsIn({ language, reminderTime, wifiOnly }: AccountSettings): AccountSettings {
+  return { language, reminderTime, wifiOnly };
+}
 
 /** Keeps `owner.profile` fresh, and the settings that follow an account in step with it. */
 export class ProfileSync {
@@ -15,50 +23,45 @@ export class ProfileSync {
   /** Sent each time the server answers with the profile. */
   readonly received = new Signal();
   // One request at a time, or a slow old profile could undo a newer one.
-  private requests = new Turns();
+  private requests = new TaskQueue();
 
-  constructor(private readonly foundation: Foundation) {
-    const { owner, ownerStorage, settings } = foundation;
-    this.unsent = ownerStorage.value("unsentSettings", profileChangesSchema, {});
-    owner.opened.subscribe(() => {
-      this.requests = new Turns();
-      this.applySettings();
-    });
-    for (const name of FOLLOWING_SETTINGS) {
-      settings[name].store.subscribe(() => this.onSettingChanged(name));
-    }
+  constructor(
+    private readonly api: ApiClient,
+    private readonly owner: Owner,
+    private readonly settings: Settings,
+  ) {
+    this.unsent = owner.storage.value("unsentSettings", profileChangesSchema, {});
+    settings.subscribe((chosen) => this.queueChangedSettings(chosen));
   }
 
   get unsentCount(): number {
     return Object.keys(this.unsent.get()).length;
   }
 
-  /** A new account starts with the settings that its guest chose. */
-  queueAllSettings(): void {
-    const { settings } = this.foundation;
-    this.unsent.set(
-      Object.fromEntries(FOLLOWING_SETTINGS.map((name) => [name, settings[name].get()])),
-    );
+  afterOwnerChange(): void {
+    this.requests = new TaskQueue();
+    this.applySettings();
   }
 
-  /** Sends `changes` and the unsent settings, if there are any, and takes in the latest profile. */
-  exchange(changes: ProfileChanges = {}): Promise<void> {
-    const { api, owner } = this.foundation;
-    const accountId = owner.id.get();
-    const requireSameAccount = (): void => {
-      if (owner.isGuest || owner.id.get() !== accountId) throw signInEnded();
-    };
+  /** A new account starts with the settings that its guest chose. */
+  queueAllSettings(): void {
+    this.unsent.set(accountSettingsIn(this.settings.getState()));
+  }
 
-    return this.requests.take(async () => {
-      requireSameAccount();
+  /** Sends `changes` and the unsent settings, if there are any, and stores the latest profile. */
+  exchange(changes: ProfileChanges = {}): Promise<void> {
+    const { api, owner } = this;
+    const { abortSignal } = owner;
+    if (owner.isGuest) return Promise.reject(signInEnded());
+
+    return this.requests.add(async () => {
+      requireSameOwner(abortSignal);
       const sent: Record<string, unknown> = { ...this.unsent.get(), ...changes };
       const hasChanges = Object.keys(sent).length > 0;
       const profile = await (hasChanges ? changeProfile(api, sent) : fetchProfile(api));
-      requireSameAccount();
+      requireSameOwner(abortSignal);
 
-      if (JSON.stringify(profile) !== JSON.stringify(owner.profile.get())) {
-        owner.profile.set(profile);
-      }
+      if (!shallow(profile, owner.profile.get())) owner.profile.set(profile);
       const newer = Object.entries(this.unsent.get()).filter(([name, now]) => now !== sent[name]);
       if (hasChanges) this.unsent.set(Object.fromEntries(newer));
       this.applySettings();
@@ -66,23 +69,21 @@ export class ProfileSync {
     });
   }
 
-  private accountSettings(): Required<ProfileChanges> | null {
-    const profile = this.foundation.owner.profile.get();
-    return profile && { ...profile, ...this.unsent.get() };
+  private accountSettings(): AccountSettings | null {
+    const profile = this.owner.profile.get();
+    return profile && accountSettingsIn({ ...profile, ...this.unsent.get() });
   }
 
   private applySettings(): void {
-    const { settings } = this.foundation;
     const wanted = this.accountSettings();
-    if (!wanted) return;
-    settings.language.set(wanted.language);
-    settings.reminderTime.set(wanted.reminderTime);
-    settings.wifiOnly.set(wanted.wifiOnly);
+    if (wanted) this.settings.setState(wanted);
   }
 
-  private onSettingChanged(name: (typeof FOLLOWING_SETTINGS)[number]): void {
-    const chosen = this.foundation.settings[name].get();
+  private queueChangedSettings(chosen: SettingsState): void {
     const known = this.accountSettings();
-    if (known && known[name] !== chosen) this.unsent.set({ ...this.unsent.get(), [name]: chosen });
+    for (const name of ACCOUNT_SETTINGS) {
+      if (!known || known[name] === chosen[name]) continue;
+      this.unsent.set({ ...this.unsent.get(), [name]: chosen[name] });
+    }
   }
 }

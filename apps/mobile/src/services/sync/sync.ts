@@ -1,11 +1,15 @@
 import { RECORD_KINDS, type RecordKind } from "@savana/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { StoredValue } from "../../stores/storage/storedValue";
-import type { Foundation } from "../foundation";
+import type { Lifecycle } from "../../device/device";
+import type { Owner } from "../../stores/owner";
+import type { Records } from "../../stores/records";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { RecordStatus } from "../../stores/syncedRecords";
+import type { Connection } from "../connection";
 import { isSounding, type Player } from "../playback/player";
 import type { ProfileSync } from "./profileSync";
-import { RecordSync } from "./recordSync";
+import type { RecordSync } from "./recordSync";
 import { type Round, SyncSchedule } from "./syncSchedule";
 
 const AFTER_A_WRITE_MS = 2000;
@@ -18,24 +22,28 @@ const EVERYTHING: Round = { records: true, profile: true };
 
 export type SyncStatus = "idle" | "syncing" | "failed";
 
+interface Dependencies {
+  connection: Connection;
+  lifecycle: Lifecycle;
+  owner: Owner;
+  player: Player;
+  profileSync: ProfileSync;
+  records: Records;
+  recordSync: RecordSync;
+}
+
 /** Decides when the signed-in account syncs. A guest's records wait, queued, for a sign-in. */
 export class Sync {
   readonly status = createStore<SyncStatus>(() => "idle");
   readonly lastSyncedAtMs: StoredValue<number | null>;
-  private readonly recordSync: RecordSync;
+  readonly profile: ProfileSync;
   private schedule: SyncSchedule | null = null;
 
-  constructor(
-    private readonly foundation: Foundation,
-    private readonly player: Player,
-    readonly profileSync: ProfileSync,
-  ) {
-    const { connection, device, owner, ownerStorage, records } = foundation;
-    this.lastSyncedAtMs = ownerStorage.value("syncedAtMs", z.number().nullable(), null);
-    this.recordSync = new RecordSync(foundation);
+  constructor(private readonly deps: Dependencies) {
+    const { connection, lifecycle, owner, player, profileSync, records } = deps;
+    this.lastSyncedAtMs = owner.storage.value("syncedAtMs", z.number().nullable(), null);
+    this.profile = profileSync;
 
-    owner.leaving.subscribe(() => this.schedule?.stop());
-    owner.opened.subscribe(() => this.onOwnerOpened());
     for (const kind of RECORD_KINDS) records[kind].saved.subscribe(() => this.onSaved(kind));
     profileSync.unsent.store.subscribe(() => {
       if (profileSync.unsentCount > 0) this.schedule?.within(AFTER_A_WRITE_MS, SEND_ONLY);
@@ -43,7 +51,7 @@ export class Sync {
     player.store.subscribe(({ status }, before) => {
       if (isSounding(before.status) && !isSounding(status)) this.schedule?.now(SEND_ONLY);
     });
-    device.lifecycle.onForegroundChange((isForeground) =>
+    lifecycle.onForegroundChange((isForeground) =>
       this.schedule?.now(isForeground ? EVERYTHING : SEND_ONLY),
     );
     connection.store.subscribe((now, before) => {
@@ -51,6 +59,25 @@ export class Sync {
       if (now.isConnected && !before.isConnected) this.schedule?.now(EVERYTHING);
       else if (now.isOnline && !before.isOnline) this.schedule?.within(0, EVERYTHING);
     });
+  }
+
+  /** Starts syncing for the present owner, unless that is the guest. */
+  start(): void {
+    const { connection, owner } = this.deps;
+    this.status.setState("idle");
+    this.profile.afterOwnerChange();
+    if (owner.isGuest) return;
+    this.schedule = new SyncSchedule({
+      run: (round) => this.run(round),
+      hasNetwork: () => connection.store.getState().isConnected,
+      isServerUp: () => connection.isOnline,
+    });
+    this.schedule.now(EVERYTHING);
+  }
+
+  stop(): void {
+    this.schedule?.stop();
+    this.schedule = null;
   }
 
   /** Resolves when the round is over, however it went. `status` then tells. */
@@ -68,55 +95,42 @@ export class Sync {
     });
   }
 
-  private onOwnerOpened(): void {
-    const { connection, owner } = this.foundation;
-    const accountId = owner.id.get();
-    this.status.setState("idle");
-    this.schedule = owner.isGuest
-      ? null
-      : new SyncSchedule({
-          run: (round) => this.run(accountId, round),
-          hasNetwork: () => connection.store.getState().isConnected,
-          isServerUp: () => connection.isOnline,
-        });
-    this.schedule?.now(EVERYTHING);
+  countRecords(status: RecordStatus): number {
+    const { records } = this.deps;
+    return RECORD_KINDS.reduce((sum, kind) => sum + records[kind].withStatus(status).length, 0);
   }
 
   /** A talk saves every ten seconds, so its pushes come a minute apart with no timer needed. */
   private onSaved(kind: RecordKind): void {
-    const isFromPlayer = kind !== "notes" && isSounding(this.player.store.getState().status);
+    const { lifecycle, player } = this.deps;
+    const isFromPlayer = kind !== "notes" && isSounding(player.store.getState().status);
     if (isFromPlayer) return this.schedule?.within(WHILE_PLAYING_MS, SEND_ONLY);
-    if (!this.foundation.device.lifecycle.isForeground()) {
-      return this.schedule?.within(0, SEND_ONLY);
-    }
+    if (!lifecycle.isForeground()) return this.schedule?.within(0, SEND_ONLY);
     if (kind === "readingPositions") return this.schedule?.within(WHILE_READING_MS, SEND_ONLY);
     this.schedule?.within(AFTER_A_WRITE_MS, { records: true });
   }
 
-  private async run(accountId: string, round: Round): Promise<void> {
-    const { owner, ownerStorage } = this.foundation;
-    const isOwner = (): boolean => owner.id.get() === accountId;
-    await ownerStorage.whenWhole();
-    if (!isOwner() || !(round.records || this.hasWaiting())) return;
+  private async run(round: Round): Promise<void> {
+    const { owner, records, recordSync } = this.deps;
+    const { abortSignal } = owner;
+    const hasWaiting = this.countRecords("queued") + this.profile.unsentCount > 0;
+    if (!round.records && !hasWaiting) return;
 
     this.status.setState("syncing");
     try {
-      if (round.profile) await this.recordSync.lookBeforePushing(accountId);
-      await this.recordSync.push(accountId);
-      if (round.records) await this.recordSync.pull(accountId);
-      if (round.profile || this.profileSync.unsentCount > 0) await this.profileSync.exchange();
+      // A queued position may replace another phone's. Pulling first lets the player offer that one.
+      if (round.profile && records.playbackStates.withStatus("queued").length > 0) {
+        await recordSync.pull(abortSignal).catch(() => undefined);
+      }
+      await recordSync.push(abortSignal);
+      if (round.records) await recordSync.pull(abortSignal);
+      if (round.profile || this.profile.unsentCount > 0) await this.profile.exchange();
     } catch (error) {
-      if (isOwner()) this.status.setState("failed");
+      if (!abortSignal.aborted) this.status.setState("failed");
       throw error;
     }
-    if (!isOwner()) return;
+    if (abortSignal.aborted) return;
     this.lastSyncedAtMs.set(Date.now());
     this.status.setState("idle");
-  }
-
-  private hasWaiting(): boolean {
-    const { records } = this.foundation;
-    const hasQueued = RECORD_KINDS.some((kind) => records[kind].marked("queued").length > 0);
-    return hasQueued || this.profileSync.unsentCount > 0;
   }
 }

@@ -1,5 +1,6 @@
+import { aMember, noteTexts, rewriteNote, toastOn, writeNote } from "../account/support";
+import { playingAt } from "../support/listening";
 import { pass } from "../support/time";
-import { aMember, noteTexts, rewriteNote, toastOn, writeNote } from "./support";
 
 /** A note is written offline on a full phone, and then some room is made. */
 async function refusedNote() {
@@ -15,6 +16,13 @@ async function refusedNote() {
 test("a phone that is too full for a note says so", async () => {
   const { phone } = await refusedNote();
   expect(toastOn(phone)).toBe(phone.services.i18n.t("errors.couldNotSave"));
+});
+
+test("a phone that is too full for a position says so", async () => {
+  const { phone } = await playingAt(100);
+  phone.storage.multiSet = () => Promise.reject(new Error("The disk is full"));
+  await pass(10);
+  expect(toastOn(phone)).toMatch("could not save");
 });
 
 test("a refused note is saved once the phone takes anything else", async () => {

@@ -1,5 +1,5 @@
+import type { MaterialDesignIconsIconName as IconName } from "@react-native-vector-icons/material-design-icons/static";
 import type { HistoryEntry } from "@savana/core";
-import type { IconName } from "../common/Icon";
 
 export const ACTION_ICONS: Record<HistoryEntry["action"], IconName> = {
   approve: "check-circle-outline",

@@ -1,4 +1,5 @@
 import { download, MB, progressOf, withDownload, withTalk } from "../support/downloading";
+import { signIn } from "../support/signIn";
 import { pass } from "../support/time";
 
 async function withReplacedAudio() {
@@ -24,7 +25,7 @@ test("a download keeps its details and cover for a start with no network", async
   const { phone, talk } = await withDownload({ descriptionEn: "On giving", coverKey: "cover.jpg" });
   phone.setNetwork("none");
   await phone.restart();
-  expect(phone.services.downloads.keptItem(talk.id)).toEqual(talk);
+  expect(phone.services.downloads.downloadedItem(talk.id)).toEqual(talk);
   expect(phone.services.downloads.coverUrl(talk)).toMatch(/^file:.*\.jpg$/);
 });
 
@@ -46,7 +47,7 @@ test("a talk is kept when the signal goes just as its cover is asked for", async
 
 test("downloads stay when the phone changes owner", async () => {
   const { phone, link, talk } = await withDownload();
-  await phone.services.owner.open(talk.id);
+  await signIn(phone);
   await pass();
   expect(link.hasArrivedWhole(talk)).toBe(true);
 });
@@ -111,7 +112,10 @@ describe("when an editor replaces the audio", () => {
     const { phone, link, replaced, downloads } = await withReplacedAudio();
     await downloads.addNewVersion(replaced.id);
     await pass();
-    expect(downloads.copyOf(replaced.id)).toMatchObject({ item: replaced, newerBytes: null });
+    expect(downloads.state.finished[replaced.id]).toMatchObject({
+      item: replaced,
+      newerBytes: null,
+    });
     expect(link.hasArrivedWhole(replaced)).toBe(true);
     expect(phone.files.stored.size).toBe(1);
   });

@@ -26,11 +26,21 @@ async function withSavedReply(changes) {
   return phone;
 }
 
+test("one unreadable record costs none of the others", async () => {
+  const { phone, talk: damaged } = await stoppedAt(100);
+  const whole = phone.server.addItem();
+  savePlace(phone, whole, 750);
+  phone.stored.set(keyWith(phone, `playbackStates/${damaged.id}`), '{"rec');
+
+  await phone.restart();
+  expect([savedSec(phone, damaged), savedSec(phone, whole)]).toEqual([undefined, 750]);
+});
+
 test("a row that fails every read it is in costs none of the others", async () => {
   const phone = await startPhone();
   const talks = Array.from({ length: 9 }, () => phone.server.addItem());
   for (const talk of talks) savePlace(phone, talk, 750);
-  failReadsOf(phone, keyWith(phone, talks[4].id));
+  failReadsOf(phone, keyWith(phone, `playbackStates/${talks[4].id}`));
 
   await phone.restart();
   expect(talks.filter((talk) => savedSec(phone, talk) !== 750)).toEqual([talks[4]]);
