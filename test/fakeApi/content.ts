@@ -120,7 +120,10 @@ export function contentArea(state: FakeState): FakeArea<ContentHelpers> {
         return item?.status === "published" ? item : refuse(404, "not_found");
       }),
       route("GET /topics", "anyone", ({ query }) => ({
-        items: topicsByUse(published(parse(contentQuerySchema, query).kind)),
+        items: topicsByUse(published(parse(contentQuerySchema, query).kind)).map((label) => ({
+          ...label,
+          count: 1,
+        })),
         nextCursor: null,
       })),
       route("GET /series/:id", "anyone", ({ id }) => series(parse(idSchema, id))),

@@ -30,7 +30,7 @@ test("a long book keeps its passage through a font change and a restart on a sma
   await expect.poll(() => paragraphAtTop(phone)).toBeCloseTo(passage, 1);
 
   await phone.press("Back");
-  await phone.text(/% read/).waitFor();
+  await phone.text(/^About .+ left$/).waitFor();
   await phone.page.setViewportSize({ width: 320, height: 640 });
   await phone.page.reload();
   await phone.text("Continue reading").waitFor();

@@ -8,7 +8,7 @@ async function openLibrary(phone) {
 }
 
 async function search(text) {
-  await type("Search by title or speaker", text);
+  await type("Talks, teachers, series", text);
   await settle(undefined, 1);
 }
 

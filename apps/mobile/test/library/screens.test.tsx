@@ -37,7 +37,7 @@ test("each tab lists its own kind", async () => {
 
 test("search narrows the list to Sinhala typed in Latin letters", async () => {
   await openLibrary({ titleEn: "Foundations", titleSi: "සතිපට්ඨානය" }, { titleEn: "Giving" });
-  await type("Search by title or speaker", "sathipattana");
+  await type("Talks, teachers, series", "sathipattana");
   await waitForElementToBeRemoved(() => screen.queryByText("Giving"));
   expect(screen.getByText("Foundations")).toBeOnTheScreen();
 });

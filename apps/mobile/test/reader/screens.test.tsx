@@ -116,11 +116,13 @@ test("Continue reading shows synced places, but not finished or withdrawn books"
   const addBook = (titleEn, fields) => phone.server.addItem({ kind: "book", titleEn, ...fields });
   await showApp(phone);
   await settle(() => {
-    pullPlace(phone, addBook("Half read"), { offset: 5 });
+    pullPlace(phone, addBook("Half read", { readingMinutes: 80 }), { offset: 5 });
     pullPlace(phone, addBook("All read"), { offset: 5, isFinished: true });
     pullPlace(phone, addBook("Withdrawn", { status: "unpublished" }), { offset: 5 });
   });
-  expect(await screen.findByRole("button", { name: /Half read/ })).toHaveTextContent(/50% read/);
+  expect(await screen.findByRole("button", { name: /Half read/ })).toHaveTextContent(
+    /About 40 min left/,
+  );
   expect(screen.queryByText(/All read|Withdrawn/)).toBeNull();
 });
 

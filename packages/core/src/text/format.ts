@@ -7,6 +7,7 @@ const MONTHS = "ජනවාරි පෙබරවාරි මාර්තු �
 const SINHALA_LOCALE = {
   name: "si",
   months: MONTHS.split(" "),
+  monthsShort: "ජන පෙබ මාර්තු අප්‍රේල් මැයි ජූනි ජූලි අගෝ සැප් ඔක් නොවැ දෙසැ".split(" "),
   weekdays: "ඉරිදා සඳුදා අඟහරුවාදා බදාදා බ්‍රහස්පතින්දා සිකුරාදා සෙනසුරාදා".split(" "),
   weekdaysShort: "ඉරි සඳු අඟ බදා බ්‍රහ සිකු සෙන".split(" "),
   meridiem: (hour: number) => (hour < 12 ? "පෙ.ව." : "ප.ව."),
@@ -17,6 +18,10 @@ dayjs.locale(SINHALA_LOCALE, undefined, true);
 
 const PATTERNS = {
   date: { en: "D MMMM YYYY", si: "YYYY MMMM D" },
+  shortDate: { en: "D MMM YYYY", si: "YYYY MMM D" },
+  day: { en: "D", si: "D" },
+  shortMonth: { en: "MMM", si: "MMM" },
+  year: { en: "YYYY", si: "YYYY" },
   dayAndMonth: { en: "D MMMM", si: "MMMM D" },
   month: { en: "MMMM", si: "MMMM" },
   monthAndYear: { en: "MMMM YYYY", si: "YYYY MMMM" },

@@ -1,12 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, RefreshControl, View } from "react-native";
-import { useColors } from "../../hooks/useTheme";
 import type { PagedItems } from "../../hooks/usePagedQuery";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useServices } from "../../hooks/useServices";
 import { useStoredValue } from "../../hooks/useStored";
+import { useColors } from "../../hooks/useTheme";
 import { Button } from "./Button";
 import { ErrorState } from "./ErrorState";
 import { SkeletonRows } from "./SkeletonRows";
@@ -47,6 +48,7 @@ export function PagedList<Item>({
   ...props
 }: PagedListProps<Item>): ReactNode {
   const ownerId = useStoredValue(useServices().owner.id);
+  const isFocused = useIsFocused();
   const pullToRefresh = usePullToRefresh(list.refresh);
   const notLoaded = list.error ? (
     <ErrorState error={list.error} onRetry={list.refresh} />
@@ -60,7 +62,8 @@ export function PagedList<Item>({
       data={list.items ?? []}
       ListEmptyComponent={list.items ? empty : notLoaded}
       ListFooterComponent={<ListEnd list={list} />}
-      onEndReached={list.loadMore}
+      // A covered list can measure as empty, and would then fetch every page.
+      onEndReached={isFocused ? list.loadMore : undefined}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...pullToRefresh} />}
       // Otherwise rows that a refresh adds at the top would stay hidden above the screen.

@@ -9,7 +9,7 @@ export function SkeletonRows({ count = 5 }: { count?: number }): ReactNode {
     <View accessible role="progressbar" aria-label={t("common.loading")}>
       {Array.from({ length: count }, (_row, index) => (
         <View key={index} className="flex-row items-center gap-3.5 px-gutter py-2">
-          <View className="h-20 w-20 rounded-thumbnail bg-control" />
+          <View className="h-14 w-14 rounded-thumbnail bg-control" />
           <View className="flex-1 gap-2.5">
             <View className="h-4 w-4/5 rounded-full bg-control" />
             <View className="h-3 w-1/2 rounded-full bg-control" />

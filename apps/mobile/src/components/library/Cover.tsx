@@ -1,4 +1,4 @@
-import { type ContentSummary, sceneFor } from "@savana/core";
+import { type Pictured, pictureOf, smallCopyKey } from "@savana/core";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,16 +7,20 @@ import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
 
 interface CoverProps {
-  item: Pick<ContentSummary, "id" | "coverKey">;
+  item: Pictured;
+  /** Fetches the full picture, which costs many times the data of the one that suits a row. */
+  isLarge?: boolean;
   /** Gives the size and the corners. */
   className: string;
 }
 
-/** An item's cover. Its scene stands in while that loads, and for good if it has none. */
-export function Cover({ item, className }: CoverProps): ReactNode {
+/** An item's or a series' cover. Its scene shows while that loads, and stays if it has none. */
+export function Cover({ item, isLarge, className }: CoverProps): ReactNode {
   const { downloads } = useServices();
-  const url = useDownloads(() => downloads.coverUrl(item));
-  const { picture } = SCENES[sceneFor(item.id)];
+  const { coverKey, scene } = pictureOf(item);
+  const sizedKey = coverKey && !isLarge ? smallCopyKey(coverKey) : coverKey;
+  const url = useDownloads(() => downloads.coverUrl({ id: item.id, coverKey: sizedKey }));
+  const { picture } = SCENES[scene];
   return (
     <View aria-hidden className={`overflow-hidden bg-soft ${className}`}>
       <Image

@@ -1,5 +1,6 @@
-import { type ContentSummary, inLanguage, isAudioKind } from "@savana/core";
+import { type ContentSummary, formatDate, inLanguage, isAudioKind, listedAt } from "@savana/core";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
@@ -7,59 +8,87 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { DownloadBadge } from "../downloads/DownloadBadge";
-import { ReadingFacts } from "../reader/ReadingFacts";
-import { Cover } from "./Cover";
+import { ItemFacts } from "./ItemFacts";
+import { ItemMenuButton } from "./ItemMenu";
 import { PlayItemButton } from "./PlayItemButton";
-import { TalkFacts } from "./TalkFacts";
+import { hasDateTile, RowPicture } from "./RowPicture";
 
-interface ItemRowProps {
+export interface ItemRowProps {
   item: ContentSummary;
   /** In place of opening the item's page. */
   onPress?(): void;
+  /** Before the picture, such as a handle to drag. */
+  leading?: ReactNode;
+  /** Its number on its series' page, in place of the picture and the byline. */
+  number?: number;
+  /** Which name stands before the part number. */
+  byline?: "speaker" | "seriesTitle";
   /** In place of all that is under the title. */
   details?: ReactNode;
   /** In place of the downloaded mark. */
   badge?: ReactNode;
-  /** In place of the play button. */
+  /** In place of the menu and the play button. */
   trailing?: ReactNode;
 }
 
-function ItemDetails({ item, badge }: Pick<ItemRowProps, "item" | "badge">): ReactNode {
+function Details({ item, number, byline = "speaker", badge }: ItemRowProps): ReactNode {
+  const { t } = useTranslation();
   const language = useLanguage();
+  const isTileShown = !useIsTextLarge() && hasDateTile(item);
+  const part = item.seriesPosition && t("library.part", { number: item.seriesPosition });
+  const names = [inLanguage(item, byline, language), part].filter(Boolean);
   return (
     <>
-      {item.speaker !== "" && (
+      {number === undefined && names.length > 0 && (
         <Text variant="secondary" tone="muted" numberOfLines={2}>
-          {inLanguage(item, "speaker", language)}
+          {names.join(" · ")}
         </Text>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-1.5">
-        {isAudioKind(item.kind) ? <TalkFacts item={item} /> : <ReadingFacts item={item} />}
+      <View className="flex-row items-center gap-x-1.5">
+        <ItemFacts
+          item={item}
+          date={formatDate(listedAt(item), language, isTileShown ? "year" : "shortDate")}
+        />
         {badge ?? <DownloadBadge item={item} />}
       </View>
     </>
   );
 }
 
-export function ItemRow({ item, onPress, details, badge, trailing }: ItemRowProps): ReactNode {
+/** The row of every list of talks and texts. */
+export function ItemRow(props: ItemRowProps): ReactNode {
+  const { item, onPress, leading, number, details, trailing } = props;
   const language = useLanguage();
   const openItem = useOpenItem();
   const isTextLarge = useIsTextLarge();
+  const buttons = (
+    <>
+      <ItemMenuButton item={item} />
+      {isAudioKind(item.kind) && <PlayItemButton item={item} />}
+    </>
+  );
   return (
-    <View className="flex-row items-center gap-2 px-gutter py-2">
+    <View className="flex-row items-center pl-gutter pr-3">
+      {leading}
       <Touchable
         onPress={onPress ?? (() => openItem(item))}
-        className="flex-1 flex-row items-center gap-3.5"
+        className="flex-1 flex-row items-center gap-3 py-1.5"
       >
-        {!isTextLarge && <Cover item={item} className="h-20 w-20 rounded-thumbnail" />}
-        <View className="flex-1 gap-0.5">
+        {number === undefined ? (
+          !isTextLarge && <RowPicture item={item} />
+        ) : (
+          <Text strong tone="accentText" className="min-w-5 text-center">
+            {String(number)}
+          </Text>
+        )}
+        <View className="flex-1">
           <Text strong numberOfLines={3}>
             {inLanguage(item, "title", language)}
           </Text>
-          {details ?? <ItemDetails item={item} badge={badge} />}
+          {details ?? <Details {...props} />}
         </View>
       </Touchable>
-      {trailing === undefined ? isAudioKind(item.kind) && <PlayItemButton item={item} /> : trailing}
+      {trailing === undefined ? buttons : trailing}
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function LibraryResults({ filter, onClearFilters }: LibraryResultsProps):
       scene="lotus"
       title={t("library.noMatches")}
       message={t("library.noMatchesHint")}
-      action={{ label: t("library.showAll"), onPress: onClearFilters }}
+      action={{ label: t("filter.clear"), onPress: onClearFilters }}
     />
   );
   const nothing = isOnline ? (

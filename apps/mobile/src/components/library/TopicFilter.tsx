@@ -19,7 +19,7 @@ export function TopicFilter({ topics, selected, onSelect }: TopicFilterProps): R
   if (topics.length === 0) return null;
 
   const choices = [
-    { name: undefined, label: t("library.allTopics") },
+    { name: undefined, label: t("library.all") },
     ...topics.map((topic) => ({ name: topic.name, label: inLanguage(topic, "name", language) })),
   ];
   return (

@@ -24,7 +24,7 @@ export function ContinueCard({ item }: { item: ContentSummary }): ReactNode {
   return (
     <View className={isTextLarge ? "w-[250px]" : "w-[152px]"}>
       <Touchable onPress={() => openItem(item)}>
-        <Cover item={item} className="h-28 rounded-control" />
+        <Cover item={item} isLarge className="h-28 rounded-control" />
         <ProgressBar fraction={fraction} className="my-1.5" />
         <Text variant="secondary" strong numberOfLines={2}>
           {inLanguage(item, "title", language)}

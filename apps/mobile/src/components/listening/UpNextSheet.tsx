@@ -13,7 +13,7 @@ import { Notice } from "../common/Notice";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
-import { TalkRow } from "./TalkRow";
+import { ItemRow } from "../library/ItemRow";
 
 interface UpNextSheetProps {
   item: ContentSummary;
@@ -65,31 +65,34 @@ export function UpNextSheet({ item, onClose }: UpNextSheetProps): ReactNode {
         <FindTalksButton item={item} onClose={onClose} />
       )}
       {queue.map((talk, index) => (
-        <TalkRow
+        <ItemRow
           key={talk.id}
           item={talk}
           onPress={() => {
             onClose();
             openItem(talk);
           }}
-        >
-          {index > 0 && (
-            <IconButton
-              icon="arrow-collapse-up"
-              iconSize={22}
-              tone="muted"
-              label={t("upNext.moveFirst", { title: titleOf(talk) })}
-              onPress={() => upNext.add(talk, "first")}
-            />
-          )}
-          <IconButton
-            icon="minus-circle-outline"
-            iconSize={22}
-            tone="muted"
-            label={t("upNext.remove", { title: titleOf(talk) })}
-            onPress={() => upNext.remove(talk.id)}
-          />
-        </TalkRow>
+          trailing={
+            <>
+              {index > 0 && (
+                <IconButton
+                  icon="arrow-collapse-up"
+                  iconSize={22}
+                  tone="muted"
+                  label={t("upNext.moveFirst", { title: titleOf(talk) })}
+                  onPress={() => upNext.add(talk, "first")}
+                />
+              )}
+              <IconButton
+                icon="minus-circle-outline"
+                iconSize={22}
+                tone="muted"
+                label={t("upNext.remove", { title: titleOf(talk) })}
+                onPress={() => upNext.remove(talk.id)}
+              />
+            </>
+          }
+        />
       ))}
     </Sheet>
   );

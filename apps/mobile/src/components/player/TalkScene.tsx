@@ -23,7 +23,7 @@ export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
     <View className="grow gap-2 px-3 pb-7" style={{ paddingTop: insets.top + 8 }}>
       {item.coverKey ? (
         <>
-          <Cover item={item} className="absolute inset-0" />
+          <Cover item={item} isLarge className="absolute inset-0" />
           {/* A cover can be any colour, so the status bar gets a ground of its own. */}
           <View className="absolute inset-x-0 top-0 bg-scrim/60" style={{ height: insets.top }} />
         </>

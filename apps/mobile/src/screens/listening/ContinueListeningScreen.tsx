@@ -1,22 +1,21 @@
 import type { ContentSummary } from "@savana/core";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/common/EmptyState";
 import { OfflineBanner } from "../../components/common/OfflineBanner";
 import { PagedList } from "../../components/common/PagedList";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
-import { PlayableRow, type PlayableRowProps } from "../../components/listening/PlayableRow";
-import { TalkMenu } from "../../components/listening/TalkMenu";
+import { ItemRow } from "../../components/library/ItemRow";
 import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
 import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useTalksUnderWay } from "../../hooks/player/useTalksUnderWay";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useServices } from "../../hooks/useServices";
 
-function CheckedRow(props: PlayableRowProps): ReactNode {
-  useTalkCheck(props.item.id);
-  return <PlayableRow {...props} />;
+function CheckedRow({ item }: { item: ContentSummary }): ReactNode {
+  useTalkCheck(item.id);
+  return <ItemRow item={item} />;
 }
 
 export function ContinueListeningScreen(): ReactNode {
@@ -25,7 +24,6 @@ export function ContinueListeningScreen(): ReactNode {
   const items = useTalksUnderWay();
   const isOnline = useIsOnline();
   const openLibrary = useLibraryAction();
-  const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
   const refresh = (): Promise<void> =>
     queryClient.invalidateQueries({ queryKey: ["content", "check"] });
 
@@ -44,9 +42,8 @@ export function ContinueListeningScreen(): ReactNode {
           />
         }
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <CheckedRow item={item} onMenu={setMenuItem} />}
+        renderItem={({ item }) => <CheckedRow item={item} />}
       />
-      {menuItem && <TalkMenu item={menuItem} onClose={() => setMenuItem(null)} />}
     </Screen>
   );
 }

@@ -1,15 +1,14 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { type ContentSummary, numberInSeries } from "@savana/core";
-import { type ReactNode, useState } from "react";
+import { numberInSeries } from "@savana/core";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OfflineBanner } from "../../components/common/OfflineBanner";
 import { PagedList } from "../../components/common/PagedList";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
+import { ItemRow } from "../../components/library/ItemRow";
 import { NoLongerHere } from "../../components/listening/NoLongerHere";
-import { PlayableRow } from "../../components/listening/PlayableRow";
 import { SeriesHeader } from "../../components/listening/SeriesHeader";
-import { TalkMenu } from "../../components/listening/TalkMenu";
 import { useAvailableItems } from "../../hooks/downloads/useDownloads";
 import { useSeries } from "../../hooks/listening/useSeries";
 import { hasStatus } from "../../services/api/apiError";
@@ -17,7 +16,6 @@ import { hasStatus } from "../../services/api/apiError";
 export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>): ReactNode {
   const { t } = useTranslation();
   const { data: series, error, refetch } = useSeries(route.params.seriesId);
-  const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
   const isGone = hasStatus(error, 404);
   const available = useAvailableItems(series?.items);
   const items = isGone ? [] : series && available;
@@ -31,11 +29,8 @@ export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>)
         ListHeaderComponent={series && !isGone ? <SeriesHeader series={series} /> : null}
         empty={<NoLongerHere />}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => (
-          <PlayableRow item={item} number={numberInSeries(series, item.id)} onMenu={setMenuItem} />
-        )}
+        renderItem={({ item }) => <ItemRow item={item} number={numberInSeries(series, item.id)} />}
       />
-      {menuItem && <TalkMenu item={menuItem} onClose={() => setMenuItem(null)} />}
     </Screen>
   );
 }

@@ -25,6 +25,8 @@ export type PostDraft = z.infer<typeof postDraftSchema>;
 export const finishedPostSchema = postDraftSchema.extend({
   title: postFormSchema.shape.title.unwrap().unwrap(),
   body: postFormSchema.shape.body,
+  // A link is picked and not typed, so the form has nothing to check.
+  link: z.custom<TalkLink>().nullish(),
 });
 
 /** What another screen hands the editor to begin with. */
