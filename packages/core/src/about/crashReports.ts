@@ -1,12 +1,14 @@
 import { z } from "zod";
+import { listSchema } from "../api/values";
 
 export const CRASH_REPORT_DAYS_KEPT = 90;
 export const MOST_CRASH_FRAMES = 20;
 
 /** A place in our code, as `function@line:column`: the form that metro-symbolicate reads. */
-const framesSchema = z
-  .array(z.string().regex(/^[\w$.]{1,80}@\d{1,9}:\d{1,9}$/))
-  .max(MOST_CRASH_FRAMES);
+const framesSchema = listSchema(
+  z.string().regex(/^[\w$.]{1,80}@\d{1,9}:\d{1,9}$/),
+  MOST_CRASH_FRAMES,
+);
 
 export const errorNameSchema = z.string().regex(/^\w{1,40}$/);
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { idSchema, instantSchema } from "../api/values";
 import { type Language, languageSchema } from "../text/language";
-import { textSchema } from "../text/text";
+import { lineSchema } from "../text/text";
 
 /** In rising order: each role may do all that the ones before it may. */
 export const ROLES = ["listener", "moderator", "editor"] as const;
@@ -29,7 +29,7 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 export const DISPLAY_NAME_LIMITS = { min: 2, max: 40 };
-export const displayNameSchema = textSchema(DISPLAY_NAME_LIMITS);
+export const displayNameSchema = lineSchema(DISPLAY_NAME_LIMITS);
 
 /** A new account's name. Others can see it, so it is never made from the address. */
 export const NEUTRAL_NAMES: Record<Language, string> = { si: "දහම් මිතුරෙක්", en: "Dhamma friend" };

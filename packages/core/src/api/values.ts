@@ -18,3 +18,11 @@ const SECONDS_IN_TWO_DAYS = 2 * 24 * 60 * 60;
 
 /** A position in a recording, or a length of practice. */
 export const secondsSchema = z.int().min(0).max(SECONDS_IN_TWO_DAYS);
+
+/** Checks the length first: zod's own `max` checks every item of an oversize list before it. */
+export function listSchema<Item extends z.ZodType>(
+  item: Item,
+  max: number,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.array(z.any()).max(max, "too_long").pipe(z.array(item));
+}

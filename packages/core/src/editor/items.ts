@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { pageOf, pageQuerySchema } from "../api/paging";
-import { daySchema, idSchema, instantSchema, secondsSchema } from "../api/values";
+import { daySchema, idSchema, instantSchema, listSchema, secondsSchema } from "../api/values";
 import {
   contentItemSchema,
   contentKindSchema,
@@ -30,10 +30,9 @@ export const itemFieldsSchema = z.object({
   bodySi: translationSchema(BODY_MAX),
   bodyEn: translationSchema(BODY_MAX),
   speaker: textSchema({ min: 0, max: NAME_MAX }),
-  topics: z
-    .array(textSchema({ min: 1, max: NAME_MAX }))
-    .max(MOST_TOPICS, "too_long")
-    .overwrite((topics) => [...new Set(topics)]),
+  topics: listSchema(textSchema({ min: 1, max: NAME_MAX }), MOST_TOPICS).overwrite((topics) => [
+    ...new Set(topics),
+  ]),
   givenOn: daySchema.nullable(),
   seriesId: idSchema.nullable(),
   /** Null puts the item at the end of its series. */
@@ -109,9 +108,10 @@ export type EditorQuery = z.infer<typeof editorQuerySchema>;
 
 /** One change for many items. They join a series in the order that they are listed. */
 export const bulkChangeSchema = z.object({
-  items: z
-    .array(z.object({ id: idSchema, version: versionSchema.optional() }))
-    .max(MOST_ITEMS_AT_ONCE, "too_long"),
+  items: listSchema(
+    z.object({ id: idSchema, version: versionSchema.optional() }),
+    MOST_ITEMS_AT_ONCE,
+  ),
   speaker: textSchema({ min: 1, max: NAME_MAX }).optional(),
   addTopic: textSchema({ min: 1, max: NAME_MAX }).optional(),
   seriesId: idSchema.optional(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { pageOf } from "../api/paging";
-import { daySchema } from "../api/values";
+import { daySchema, listSchema } from "../api/values";
 import { quoteSchema } from "../quotes/schemas";
 import { textSchema } from "../text/text";
 import { translationSchema, versionSchema } from "./fields";
@@ -35,11 +35,11 @@ export const quoteMonthSchema = z.object({
 export type QuoteMonth = z.infer<typeof quoteMonthSchema>;
 
 export const quoteDaysSchema = z.object({
-  days: z.array(daySchema).max(MOST_QUOTES_AT_ONCE, "too_long"),
+  days: listSchema(daySchema, MOST_QUOTES_AT_ONCE),
 });
 export type QuoteDays = z.infer<typeof quoteDaysSchema>;
 
 export const quoteImportSchema = z.object({
-  quotes: z.array(quoteFieldsSchema).max(MOST_QUOTES_AT_ONCE, "too_long"),
+  quotes: listSchema(quoteFieldsSchema, MOST_QUOTES_AT_ONCE),
 });
 export type QuoteImport = z.infer<typeof quoteImportSchema>;

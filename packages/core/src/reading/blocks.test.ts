@@ -37,6 +37,12 @@ test.each([
   expect(withoutSpaces(blocks.join(""))).toBe(withoutSpaces(book));
 });
 
+test.each(["`", "~", " "])("a run of 300,000 of %j is split within a second", (character) => {
+  const startedAt = performance.now();
+  splitIntoBlocks(`${character.repeat(300_000)}x\`\nNext line`);
+  expect(performance.now() - startedAt).toBeLessThan(1000);
+});
+
 test("a long paragraph is cut after a sentence, and never inside emphasis or a link", () => {
   const blocks = markdownOf("*One. Two.* and [Three. Four](https://example.org) end. ".repeat(500));
   expect(blocks.filter((block) => !block.endsWith(" end. "))).toEqual([]);

@@ -13,7 +13,8 @@ export interface TextBlock {
   isCutShort?: boolean;
 }
 
-const FENCE = /^ {0,3}(`{3,}(?!.*`)|~{3,})/;
+const FENCE = /^ {0,3}(`{3,}(?=[^`]*$)|~{3,})/;
+const CLOSING_FENCE = /^ {0,3}(`{3,}|~{3,})\s*$/;
 const OPENINGS: [BlockKind, RegExp][] = [
   ["heading", /^ {0,3}#{1,6}(\s|$)/],
   ["code", FENCE],
@@ -42,9 +43,9 @@ function goesOn(kind: BlockKind, line: string, isAfterBlank: boolean): boolean {
 }
 
 function closingFence(lines: string[], first: number): number {
-  const closing = new RegExp(`^ {0,3}${FENCE.exec(lines[first] ?? "")?.[1]}+\\s*$`);
+  const opening = FENCE.exec(lines[first] ?? "")?.[1] ?? "";
   for (let index = first + 1; index < lines.length; index += 1) {
-    if (closing.test(lines[index] ?? "")) return index;
+    if (CLOSING_FENCE.exec(lines[index] ?? "")?.[1]?.startsWith(opening)) return index;
   }
   return lines.length - 1;
 }

@@ -95,6 +95,7 @@ test.each([
   ["badDate", "2027-02-30,,Be kind.,Sn"],
   ["badDate", "February 2027,,Be kind.,Sn"],
   ["badDate", "27.02.03,,Be kind.,Sn"],
+  ["badDate", `2027${" ".repeat(200_000)}02 04,,Be kind.,Sn`],
   ["noDate", ",,Be kind.,Sn"],
   ["noText", "2027-02-04,,,Sn"],
   ["noSource", "2027-02-04,,Be kind.,"],

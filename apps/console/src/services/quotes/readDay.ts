@@ -6,6 +6,8 @@ export type DayOrder = "dayFirst" | "monthFirst";
 /** The day that a cell names in each order. Where the order does not matter, both are the same. */
 export type DayReadings = Partial<Record<DayOrder, string>>;
 
+// Longer cells are no date, and the patterns below would be slow on them.
+const MAX_CELL_LENGTH = 100;
 const TIME_OF_DAY = /[T ]+\d{1,2}:\d\d.*$/;
 // A cell that has lost its date format holds the days since this one.
 const SPREADSHEET_DAY_ZERO = "1899-12-30";
@@ -52,6 +54,7 @@ function readCertainDay(text: string): string | undefined {
 }
 
 export function readDay(cell: string): DayReadings {
+  if (cell.length > MAX_CELL_LENGTH) return {};
   const text = cell.replace(TIME_OF_DAY, "");
   const [first, second, year] = numbersIn(text, YEAR_LAST) ?? [];
   if (year) return { dayFirst: toDay(year, second, first), monthFirst: toDay(year, first, second) };
