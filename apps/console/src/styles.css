@@ -73,7 +73,7 @@
     @apply text-[1.05em];
   }
 
-  .reader :is(p, li:not(:has(p, ul, ol))) {
+  .reader :is(p, th, td, li:not(:has(p, ul, ol))) {
     @apply whitespace-pre-line;
   }
 
@@ -90,8 +90,12 @@
     @apply list-disc pl-6;
   }
 
-  .reader ol {
-    @apply list-decimal pl-8;
+  .reader li[data-marker] {
+    @apply relative pl-11 before:absolute before:left-0 before:content-[attr(data-marker)];
+  }
+
+  .reader li + li {
+    @apply mt-2;
   }
 
   .reader pre {

@@ -57,6 +57,13 @@ test("a long numbered list goes on counting across its cuts", () => {
   expect(parseInt(second)).toBe(first.match(/verse/g).length + 1);
 });
 
+test("a long list of verses keeps their own numbers across its cuts", () => {
+  const verses = Array.from({ length: 500 }, (_, index) => `${2 * index + 1}. A verse`).join(
+    "\n\n",
+  );
+  expect(markdownOf(verses).join("")).toBe(verses);
+});
+
 test.each([
   ["table", "| a | b |\n|---|---|\n", "| 1 | 2 |\n"],
   ["piece of code", "```\n", "a line\n"],

@@ -1,14 +1,15 @@
 import type { TextBlock } from "./blocks";
+import { shownListNumbers } from "./listNumbers";
 
 export const LONGEST_PARAGRAPH = 2000;
 const LONGEST_STRUCTURE = 4000;
 const LONGEST_SPAN = 3000;
 
-// An escaped sign, emphasis or a link. A cut inside one would leave its signs showing.
+// An escape, emphasis or a link. A cut inside one would leave its Markdown showing.
 const SPANS = /\\.|\*{1,3}(?=\S)[^*]+\*{1,3}|_{1,3}(?=\S)[^_]+_{1,3}|\[[^[\]]*\]\([^()]*\)/g;
-const NUMBERED_ITEMS = /^\d+[.)] /gm;
+const ITEM_NUMBERS = /^\d{1,9}(?=[.)] )/gm;
 
-/** The best first. What follows a cut inside a line must not look like a list or a heading. */
+/** Where to cut, best first. What follows a cut inside a line must not look like a list or a heading. */
 const BREAKS = [
   /\n(?=([-*+]|\d+[.)]) )/,
   /\n(?=\S)/,
@@ -17,7 +18,7 @@ const BREAKS = [
 ];
 const BETWEEN_LETTERS = /[^\u0DCA\u200D](?![\u0300-\u036F\u0D81-\u0D83\u0DCA-\u0DF3\u200D])/u;
 
-function withSpansCovered(markdown: string): string {
+function maskSpans(markdown: string): string {
   return markdown.replace(SPANS, (span) =>
     span.length > LONGEST_SPAN ? span : "x".repeat(span.length),
   );
@@ -32,14 +33,14 @@ function firstBreak(text: string, breaks: RegExp[]): number | undefined {
 }
 
 function cutIntoPieces(markdown: string, longest: number): string[] {
-  const covered = withSpansCovered(markdown);
+  const masked = maskSpans(markdown);
   const pieces: string[] = [];
   let start = 0;
-  while (covered.length - start > longest) {
+  while (masked.length - start > longest) {
     const earliest = start + longest / 2;
     const further =
-      firstBreak(covered.slice(earliest, start + longest), BREAKS) ??
-      firstBreak(covered.slice(earliest, start + longest + LONGEST_SPAN), [
+      firstBreak(masked.slice(earliest, start + longest), BREAKS) ??
+      firstBreak(masked.slice(earliest, start + longest + LONGEST_SPAN), [
         /\s(?=\S)/,
         BETWEEN_LETTERS,
       ]);
@@ -50,21 +51,22 @@ function cutIntoPieces(markdown: string, longest: number): string[] {
   return [...pieces, markdown.slice(start)];
 }
 
-/** Each later piece gets back what it needs to be read as a part of the same structure. */
-function reopened({ kind, markdown }: TextBlock, pieces: string[]): string[] {
+/** A piece cannot count on from the one before it, so each item's number is written out. */
+function withShownNumbers(pieces: string[]): string[] {
+  const written = pieces.flatMap((piece) => piece.match(ITEM_NUMBERS) ?? []).map(Number);
+  const shown = shownListNumbers(written).values();
+  return pieces.map((piece) => piece.replace(ITEM_NUMBERS, () => String(shown.next().value)));
+}
+
+/** Gives each piece what it needs to be parsed alone, such as its table's header. */
+function standalonePieces({ kind, markdown }: TextBlock, pieces: string[]): string[] {
   if (kind === "quote") return pieces.map((piece) => piece.replace(/^(?! *>)/, "> "));
   if (kind === "code" || kind === "table") {
     const opening = markdown.split("\n", kind === "code" ? 1 : 2).join("\n");
     if (opening.length > LONGEST_PARAGRAPH) return pieces;
     return pieces.map((piece, index) => (index === 0 ? piece : `${opening}\n${piece}`));
   }
-  let number = parseInt(markdown, 10);
-  if (kind !== "list" || Number.isNaN(number)) return pieces;
-  return pieces.map((piece) => {
-    const renumbered = piece.replace(/^\d+(?=[.)] )/, String(number));
-    number += piece.match(NUMBERED_ITEMS)?.length ?? 0;
-    return renumbered;
-  });
+  return kind === "list" ? withShownNumbers(pieces) : pieces;
 }
 
 /** A row of a list is laid out all at once, so none may be more than a few screens long. */
@@ -75,7 +77,7 @@ export function cutLongBlock(block: TextBlock): TextBlock[] {
     kind === "paragraph" ? LONGEST_PARAGRAPH : LONGEST_STRUCTURE,
   );
   let end = block.start;
-  return reopened(block, pieces).map((markdown, index) => {
+  return standalonePieces(block, pieces).map((markdown, index) => {
     const start = end;
     end += pieces[index]?.length ?? 0;
     return { kind, start, end, markdown, isCutShort: end < block.end };

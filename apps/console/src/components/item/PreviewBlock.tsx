@@ -1,7 +1,9 @@
-import { hasSinhalaLetters, isOpenableLink } from "@savana/core";
+import { hasSinhalaLetters, isOpenableLink, shownListNumbers } from "@savana/core";
+import type { Root } from "mdast";
 import { memo, type ReactElement } from "react";
 import Markdown, { type Components, type Options } from "react-markdown";
 import remarkGfm from "remark-gfm";
+import { visit } from "unist-util-visit";
 
 // What the app's Reader shows as plain text.
 const NOT_IN_THE_APP = [
@@ -13,8 +15,22 @@ const NOT_IN_THE_APP = [
   "tasklistCheck",
 ];
 
+/** The parser keeps only a list's first number, so each item's marker is read from the source. */
+function keepItemNumbers(tree: Root, source: { toString(): string }): void {
+  visit(tree, "list", ({ ordered, children: items }) => {
+    if (!ordered) return;
+    const texts = items.map(({ position }) => source.toString().slice(position?.start.offset));
+    const numbers = shownListNumbers(texts.map((text) => parseInt(text, 10)));
+    items.forEach((item, index) => {
+      const delimiter = texts[index]?.match(/[.)]/)?.[0];
+      item.data = { hProperties: { dataMarker: `${numbers[index]}${delimiter}` } };
+    });
+  });
+}
+
 const PLUGINS: Options["remarkPlugins"] = [
   [remarkGfm, { singleTilde: false }],
+  () => keepItemNumbers,
   function keepToTheAppsMarkdown() {
     const { micromarkExtensions } = this.data() as { micromarkExtensions: object[] };
     micromarkExtensions.push({ disable: { null: NOT_IN_THE_APP } });

@@ -1,3 +1,4 @@
+import { shownListNumbers } from "@savana/core";
 import { ScrollView, View, type ViewStyle } from "react-native";
 import type { ASTNode, RenderFunction, RenderRules } from "react-native-markdown-display";
 import { PALETTES } from "../../../constants/colors";
@@ -20,7 +21,8 @@ function box(style: ViewStyle): RenderFunction {
 
 function markerOf(item: ASTNode, [list]: ASTNode[]): string {
   if (list?.type !== "ordered_list") return "•";
-  return `${Number(list.attributes.start ?? 1) + item.index}.`;
+  const written = list.children.map(({ attributes }) => Number(attributes.number));
+  return `${shownListNumbers(written)[item.index]}${item.markup}`;
 }
 
 /** The rules for lists, quotes, code and tables. Their spacing grows with the font. */

@@ -1,0 +1,33 @@
+import { screen } from "@testing-library/react-native";
+import { press, showApp } from "../support/screens";
+import { startPhone } from "../support/testPhone";
+
+const AS_WRITTEN = { normalizer: (text) => text };
+
+async function read(bodyEn) {
+  const phone = await startPhone();
+  phone.server.addItem({ kind: "article", titleEn: "On patience", bodyEn });
+  await showApp(phone);
+  await press(/On patience/);
+  return phone;
+}
+
+test.each([
+  ["153. A\n\n154. B\n\n183. C", ["153.", "154.", "183."]],
+  ["1. A\n1. B\n1. C", ["1.", "2.", "3."]],
+  ["> 7) A\n> 9) B", ["7)", "9)"]],
+])("the list %j shows the markers %j", async (markdown, markers) => {
+  await read(markdown);
+  const shown = await screen.findAllByText(/^\d+[.)]$/);
+  expect(shown.map((marker) => marker.props.children)).toEqual(markers);
+});
+
+test("a table's cell keeps its lines", async () => {
+  await read("| Pali |\n| - |\n| Sabbe sattā&#10;bhavantu |");
+  expect(await screen.findByText("Sabbe sattā\nbhavantu", AS_WRITTEN)).toBeOnTheScreen();
+});
+
+test("imported emphasis that touches the next word shows no asterisks", async () => {
+  await read("**Question:**&#x57;hy?");
+  expect(await screen.findByText("Question:Why?")).toBeOnTheScreen();
+});
