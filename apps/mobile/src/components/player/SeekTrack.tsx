@@ -1,14 +1,11 @@
 import Slider from "@react-native-community/slider";
 import { type ReactNode, useRef } from "react";
-import { View } from "react-native";
-import { ProgressBar } from "../common/ProgressBar";
+import { Platform, View, type ViewStyle } from "react-native";
+import { useColors } from "../../hooks/useTheme";
 
-// Android keeps the thumb's centre this far from the slider's ends, and iOS half a thumb.
-const SLIDER_INSET = 16;
-
-// On Android the slider is about 20 high whatever its style says, too little for a thumb. So it is
-// stretched and only takes the touches. iOS sends none to a view that is wholly transparent.
-const UNSEEN_AND_TALL = { height: 48, opacity: 0.02, transform: [{ scaleY: 2.5 }] };
+// The library puts this style on a view around the native slider, which on Android is about 20
+// high. In a row it stretches to the full height. On iOS it is always 40 high.
+const TALL: ViewStyle = { height: 48, flexDirection: Platform.OS === "ios" ? "column" : "row" };
 
 // The slider lists all its steps each time it draws. This many is still finer than a finger.
 const MOST_STEPS = 600;
@@ -21,10 +18,10 @@ interface SeekTrackProps {
   onSeek(positionSec: number): void;
 }
 
-/** The track spans its parent exactly, so marks laid over that parent line up with it. */
+/** The thumb's centre travels the parent's width, so marks laid over the parent line up with it. */
 export function SeekTrack({ positionSec, durationSec, onDrag, onSeek }: SeekTrackProps): ReactNode {
+  const colors = useColors();
   const grabbedAtSec = useRef<number | null>(null);
-  const fraction = positionSec / (durationSec || 1);
 
   function grab(value: number): void {
     grabbedAtSec.current = value;
@@ -39,31 +36,21 @@ export function SeekTrack({ positionSec, durationSec, onDrag, onSeek }: SeekTrac
   }
 
   return (
-    <View aria-hidden className="h-target select-none justify-center">
-      <ProgressBar fraction={fraction} />
-      <View
-        className="absolute top-3.5 -ml-2.5 h-5 w-5 rounded-full bg-progress"
-        style={{ left: `${fraction * 100}%` }}
+    <View aria-hidden className="-mx-2.5 select-none">
+      <Slider
+        value={positionSec}
+        maximumValue={durationSec}
+        step={Math.ceil(durationSec / MOST_STEPS)}
+        tapToSeek
+        thumbSize={24}
+        thumbTintColor={colors.progress}
+        minimumTrackTintColor={colors.progress}
+        maximumTrackTintColor={colors.line}
+        style={TALL}
+        onSlidingStart={grab}
+        onValueChange={(value) => grabbedAtSec.current !== null && onDrag(value)}
+        onSlidingComplete={release}
       />
-      <View
-        className="absolute inset-y-0 overflow-hidden"
-        style={{ left: -SLIDER_INSET, right: -SLIDER_INSET }}
-      >
-        <Slider
-          value={positionSec}
-          maximumValue={durationSec}
-          step={Math.ceil(durationSec / MOST_STEPS)}
-          tapToSeek
-          thumbSize={SLIDER_INSET * 2}
-          thumbTintColor="transparent"
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          style={UNSEEN_AND_TALL}
-          onSlidingStart={grab}
-          onValueChange={(value) => grabbedAtSec.current !== null && onDrag(value)}
-          onSlidingComplete={release}
-        />
-      </View>
     </View>
   );
 }
