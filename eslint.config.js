@@ -85,6 +85,10 @@ export default defineConfig(
   ),
   forbidImports(
     [`${MOBILE}/device/**`],
+    above("navigation", "screens", "components", "hooks", "stores", "services", "widgets"),
+  ),
+  forbidImports(
+    [`${MOBILE}/{widgets,constants}/**`],
     above("navigation", "screens", "components", "hooks", "stores", "services"),
   ),
 

@@ -1,8 +1,11 @@
 import { registerRootComponent } from "expo";
 import { createApp } from "./src/createApp";
 import { createPhoneDevice } from "./src/device/phone/phoneDevice";
-import { checkApiUrl } from "./src/services/api/apiUrl";
+import { createPhoneWidgets } from "./src/widgets/phoneWidgets";
 
-const apiUrl = checkApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ });
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address.");
 
-registerRootComponent(createApp(createPhoneDevice(), apiUrl));
+const device = createPhoneDevice(createPhoneWidgets());
+
+registerRootComponent(createApp(device, apiUrl.replace(/\/+$/, "")));

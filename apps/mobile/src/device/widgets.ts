@@ -1,4 +1,5 @@
-import type { SceneName } from "@savana/core";
+import { quoteFor, type SceneName } from "@savana/core";
+import type { TFunction } from "i18next";
 
 /** A killed app cannot say that it stopped playing, so a widget believes it for this long only. */
 export const PLAYING_BELIEVED_MS = 6 * 60 * 1000;
@@ -30,4 +31,31 @@ export interface Widgets {
   onPausePressed(listener: () => void): void;
   /** Android only. Resolves with false where the launcher cannot make the offer. */
   offerToAdd?(name: WidgetName): Promise<boolean>;
+}
+
+export interface WidgetQuote {
+  heading: string;
+  text: string;
+  source: string;
+}
+
+/** What the quote widget says on one day. */
+export function widgetQuoteOn(day: string, content: QuoteWidgetContent): WidgetQuote {
+  const { text = content.emptyMessage, source = "" } = quoteFor(day, content.quotes) ?? {};
+  return { heading: content.heading, text, source };
+}
+
+export function emptyQuoteWidget(t: TFunction): QuoteWidgetContent {
+  return { heading: t("quote.heading"), emptyMessage: t("widgets.noQuote"), quotes: [] };
+}
+
+export function emptyPlayerWidget(t: TFunction): PlayerWidgetContent {
+  return {
+    status: "empty",
+    title: t("widgets.noTalk"),
+    subtitle: t("widgets.openApp"),
+    scene: "lotus",
+    playLabel: t("player.play"),
+    pauseLabel: t("player.pause"),
+  };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { APP_LINKS } from "@savana/core";
 import { AppRegistry, NativeModules, PixelRatio, Platform } from "react-native";
+import { PALETTES } from "../../src/constants/colors";
 import { pass } from "../support/time";
 import { MIDNIGHT, playingTalk, scheduledQuotes } from "./support";
 
@@ -10,10 +11,14 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 // The library's own JavaScript runs. Only its native side, the launcher, is pretended.
 const drawn = {};
+const drawnDark = {};
 const infoOf = (widgetName) => ({ widgetName, widgetId: 1, width: 320, height: 170 });
 NativeModules.AndroidWidget = {
   getWidgetInfo: async (name) => [infoOf(name)],
-  drawWidgetById: ({ light }, name) => (drawn[name] = light),
+  drawWidgetById: ({ light, dark }, name) => {
+    drawn[name] = light;
+    drawnDark[name] = dark;
+  },
 };
 const system = jest.replaceProperty(Platform, "OS", "android");
 const { createAndroidWidgets } = jest.requireActual("../../src/widgets/android/androidWidgets");
@@ -113,4 +118,9 @@ test("a widget whose snapshot is damaged is still drawn", async () => {
   await AsyncStorage.setItem("widgets/quotes", '{"quo');
   await wakeWithoutApp("QuoteWidget");
   expect(wordsOf(drawn.QuoteWidget)).toContain("දවසේ දහම් පදය බැලීමට සවන විවෘත කරන්න.");
+});
+
+test("the launcher is also given the widget in the dark theme", async () => {
+  await createAndroidWidgets().showQuotes(await scheduledQuotes());
+  expect(drawnDark.QuoteWidget.props.backgroundColor).toBe(PALETTES.dark.faint);
 });

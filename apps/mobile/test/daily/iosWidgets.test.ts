@@ -2,6 +2,7 @@ import { runInNewContext } from "node:vm";
 import * as views from "@expo/ui/swift-ui";
 import * as modifiers from "@expo/ui/swift-ui/modifiers";
 import { APP_LINKS } from "@savana/core";
+import { PALETTES } from "../../src/constants/colors";
 import { PLAYING_BELIEVED_MS } from "../../src/device/widgets";
 import { createIosWidgets } from "../../src/widgets/ios/iosWidgets";
 import { startPhone } from "../support/testPhone";
@@ -16,8 +17,10 @@ jest.mock("expo-widgets", () => ({
   },
 }));
 
+let lastDrawn;
+
 /** Runs the stored text as the widget extension does, with nothing of the app in reach. */
-function drawAt(name, moment = new Date()) {
+function drawAt(name, moment = new Date(), environment = {}) {
   const { layout, timeline } = mockStored[name];
   const parts = [];
   const jsx = (view, props) => parts.push({ view, ...props });
@@ -28,7 +31,8 @@ function drawAt(name, moment = new Date()) {
     _jsx: jsx,
     _jsxs: jsx,
   });
-  draw(timeline.findLast(({ date }) => date <= moment)?.props ?? {}, {});
+  draw(timeline.findLast(({ date }) => date <= moment)?.props ?? {}, environment);
+  lastDrawn = parts;
   return {
     words: parts.filter(({ view }) => view === "Text").map(({ children }) => children),
     link: parts.at(-1).modifiers.find(({ $type }) => $type === "widgetURL")?.url,
@@ -76,4 +80,12 @@ test("empty widgets lead to Home, and store no null", async () => {
 test.each(["QuoteWidget", "PlayerWidget"])("%s draws blank when iOS gives no props", (name) => {
   createIosWidgets();
   expect(drawAt(name)).toEqual({ words: [] });
+});
+
+test("a widget takes the dark theme's colours when iOS is dark", async () => {
+  await createIosWidgets().showPlayer(await playingTalk());
+  drawAt("PlayerWidget", new Date(), { colorScheme: "dark" });
+  expect(lastDrawn.at(-1).modifiers).toContainEqual(
+    modifiers.containerBackground(PALETTES.dark.faint, "widget"),
+  );
 });

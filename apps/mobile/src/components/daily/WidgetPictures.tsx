@@ -4,15 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { quoteTypeface } from "../../constants/quoteTypeface";
+import { widgetQuoteOn } from "../../device/widgets";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useNow } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { useStoredValue } from "../../hooks/useStored";
-import {
-  playerWidgetContent,
-  quoteWidgetContent,
-  widgetQuoteOn,
-} from "../../services/daily/widgetContent";
+import { playerWidgetContent, quoteWidgetContent } from "../../services/daily/widgetContent";
 import { Icon, type IconName } from "../common/Icon";
 import { Scene } from "../common/Scene";
 import { Text } from "../common/Text";

@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { Linking, Share } from "react-native";
 import type { Device } from "../device";
+import type { Widgets } from "../widgets";
 import { createPhoneAudio } from "./audio/phoneAudio";
 import { phoneCrashes } from "./phoneCrashes";
 import { createPhoneFiles } from "./phoneFiles";
@@ -13,9 +14,8 @@ import { createPhonePictures } from "./phonePictures";
 import { createPhoneReminders } from "./phoneReminders";
 import { phoneSecrets } from "./phoneSecrets";
 import { createPhoneSittingAids } from "./phoneSittingAids";
-import { createPhoneWidgets } from "./phoneWidgets";
 
-export function createPhoneDevice(): Device {
+export function createPhoneDevice(widgets: Widgets): Device {
   return {
     audio: createPhoneAudio(phoneLifecycle),
     storage: AsyncStorage,
@@ -25,7 +25,7 @@ export function createPhoneDevice(): Device {
     lifecycle: phoneLifecycle,
     sittingAids: createPhoneSittingAids(),
     reminders: createPhoneReminders(),
-    widgets: createPhoneWidgets(),
+    widgets,
     pictures: createPhonePictures(),
     crashes: phoneCrashes,
     appVersion: Constants.expoConfig?.version ?? "0",

@@ -5,7 +5,7 @@ import { FlexWidget, ImageWidget, SvgWidget } from "react-native-android-widget"
 import { SCENES } from "../../constants/scenes";
 import { typefaceFor } from "../../constants/typography";
 import type { PlayerWidgetContent } from "../../device/widgets";
-import { CARD, opens, palette, Words } from "./parts";
+import { card, opens, type WidgetColors, Words } from "./parts";
 
 export const PAUSE_ACTION = "PAUSE";
 
@@ -14,7 +14,7 @@ const PAUSE_SHAPE = "M17 16h5v16h-5zM26 16h5v16h-5z";
 const PADDING = 12;
 const HEIGHT_FOR_TWO_LINES = 84;
 
-function PlayButton({ content }: { content: PlayerWidgetContent }): ReactElement {
+function PlayButton({ content, colors }: Omit<PlayerWidgetProps, "height">): ReactElement {
   const isPlaying = content.status === "playing";
   const shape = isPlaying ? PAUSE_SHAPE : PLAY_SHAPE;
   return (
@@ -22,8 +22,8 @@ function PlayButton({ content }: { content: PlayerWidgetContent }): ReactElement
       // Android lets no app start audio from the background, so Play opens the app.
       {...(isPlaying ? { clickAction: PAUSE_ACTION } : opens(APP_LINKS.play))}
       accessibilityLabel={isPlaying ? content.pauseLabel : content.playLabel}
-      svg={`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48"><path d="${shape}" fill="${palette.onAccent}"/></svg>`}
-      style={{ width: 48, height: 48, borderRadius: 24, backgroundColor: palette.accent }}
+      svg={`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48"><path d="${shape}" fill="${colors.onAccent}"/></svg>`}
+      style={{ width: 48, height: 48, borderRadius: 24, backgroundColor: colors.accent }}
     />
   );
 }
@@ -31,9 +31,10 @@ function PlayButton({ content }: { content: PlayerWidgetContent }): ReactElement
 interface PlayerWidgetProps {
   content: PlayerWidgetContent;
   height: number;
+  colors: WidgetColors;
 }
 
-export function PlayerWidget({ content, height }: PlayerWidgetProps): ReactElement {
+export function PlayerWidget({ content, height, colors }: PlayerWidgetProps): ReactElement {
   const { title, subtitle } = content;
   const pictureSize = Math.min(Math.max(height - 2 * PADDING, 40), 64);
   const titleLines = height / PixelRatio.getFontScale() >= HEIGHT_FOR_TWO_LINES ? 2 : 1;
@@ -41,7 +42,12 @@ export function PlayerWidget({ content, height }: PlayerWidgetProps): ReactEleme
     <FlexWidget
       {...opens(content.status === "empty" ? APP_LINKS.home : APP_LINKS.player)}
       accessibilityLabel={`${title}. ${subtitle}`}
-      style={{ ...CARD, flexDirection: "row", alignItems: "center", paddingHorizontal: PADDING }}
+      style={{
+        ...card(colors),
+        flexDirection: "row",
+        alignItems: "center",
+        paddingHorizontal: PADDING,
+      }}
     >
       <ImageWidget
         image={SCENES[content.scene].picture}
@@ -53,12 +59,12 @@ export function PlayerWidget({ content, height }: PlayerWidgetProps): ReactEleme
         <Words
           text={title}
           typeface={typefaceFor(title, "secondary", true)}
-          tone="ink"
+          color={colors.ink}
           lines={titleLines}
         />
-        <Words text={subtitle} typeface={typefaceFor(subtitle, "caption")} tone="muted" />
+        <Words text={subtitle} typeface={typefaceFor(subtitle, "caption")} color={colors.muted} />
       </FlexWidget>
-      {content.status !== "empty" && <PlayButton content={content} />}
+      {content.status !== "empty" && <PlayButton content={content} colors={colors} />}
     </FlexWidget>
   );
 }

@@ -4,8 +4,8 @@ import { PixelRatio } from "react-native";
 import { FlexWidget } from "react-native-android-widget";
 import { quoteTypeface } from "../../constants/quoteTypeface";
 import { type Typeface, typefaceFor } from "../../constants/typography";
-import type { WidgetQuote } from "../../services/daily/widgetContent";
-import { CARD, opens, Words } from "./parts";
+import type { WidgetQuote } from "../../device/widgets";
+import { card, opens, type WidgetColors, Words } from "./parts";
 
 const PADDING = 14;
 const HEADING_AND_SOURCE_HEIGHT = 44;
@@ -18,6 +18,7 @@ interface QuoteWidgetProps {
   quote: WidgetQuote;
   width: number;
   height: number;
+  colors: WidgetColors;
 }
 
 /** A widget cannot measure text, and the library's own fitting shrinks it past reading. */
@@ -34,19 +35,23 @@ function fit(text: string, width: number, height: number): { typeface: Typeface;
   return { typeface: quoteTypeface(text, size), lines: linesAt(size) };
 }
 
-export function QuoteWidget({ quote, width, height }: QuoteWidgetProps): ReactElement {
+export function QuoteWidget({ quote, width, height, colors }: QuoteWidgetProps): ReactElement {
   const { heading, text, source } = quote;
   return (
     <FlexWidget
       {...opens(APP_LINKS.home)}
       accessibilityLabel={`${heading}. ${text} ${source}`}
-      style={{ ...CARD, padding: PADDING }}
+      style={{ ...card(colors), padding: PADDING }}
     >
-      <Words text={heading} typeface={typefaceFor(heading, "secondary", true)} tone="accentText" />
+      <Words
+        text={heading}
+        typeface={typefaceFor(heading, "secondary", true)}
+        color={colors.accentText}
+      />
       <FlexWidget style={{ flex: 1, height: 0, width: "match_parent", justifyContent: "center" }}>
-        <Words text={text} tone="ink" {...fit(text, width, height)} />
+        <Words text={text} color={colors.ink} {...fit(text, width, height)} />
       </FlexWidget>
-      <Words text={source} typeface={typefaceFor(source, "caption")} tone="muted" />
+      <Words text={source} typeface={typefaceFor(source, "caption")} color={colors.muted} />
     </FlexWidget>
   );
 }

@@ -1,13 +1,13 @@
 import { localDay } from "@savana/core";
-import type { ReactElement } from "react";
 import {
   registerWidgetTaskHandler,
   requestPinWidget,
   requestWidgetUpdate,
   type WidgetInfo,
+  type WidgetRepresentation,
 } from "react-native-android-widget";
-import type { WidgetName, Widgets } from "../../device/widgets";
-import { widgetQuoteOn } from "../../services/daily/widgetContent";
+import { type WidgetName, widgetQuoteOn, type Widgets } from "../../device/widgets";
+import { inBothThemes } from "./parts";
 import { PAUSE_ACTION, PlayerWidget } from "./PlayerWidget";
 import { QuoteWidget } from "./QuoteWidget";
 import { createSnapshots } from "./snapshots";
@@ -17,12 +17,17 @@ export function createAndroidWidgets(): Widgets {
   const { quotes, player } = createSnapshots();
   let onPausePressed: (() => void) | undefined;
 
-  async function draw({ widgetName, width, height }: WidgetInfo): Promise<ReactElement> {
+  async function draw({ widgetName, width, height }: WidgetInfo): Promise<WidgetRepresentation> {
     if (widgetName === "PlayerWidget") {
-      return <PlayerWidget content={await player.read()} height={height} />;
+      const content = await player.read();
+      return inBothThemes((colors) => (
+        <PlayerWidget content={content} height={height} colors={colors} />
+      ));
     }
     const quote = widgetQuoteOn(localDay(Date.now()), await quotes.read());
-    return <QuoteWidget quote={quote} width={width} height={height} />;
+    return inBothThemes((colors) => (
+      <QuoteWidget quote={quote} width={width} height={height} colors={colors} />
+    ));
   }
 
   function redraw(widgetName: WidgetName): Promise<void> {

@@ -4,18 +4,26 @@ import {
   type FlexWidgetStyle,
   type HexColor,
   TextWidget,
+  type WidgetRepresentation,
 } from "react-native-android-widget";
 import { type ColorName, PALETTES } from "../../constants/colors";
 import type { Typeface } from "../../constants/typography";
 
-export const palette = PALETTES.light as Record<ColorName, HexColor>;
+export type WidgetColors = Record<ColorName, HexColor>;
 
-export const CARD: FlexWidgetStyle = {
-  width: "match_parent",
-  height: "match_parent",
-  borderRadius: 20,
-  backgroundColor: palette.faint,
-};
+/** The launcher shows the one that matches the system's theme. */
+export function inBothThemes(draw: (colors: WidgetColors) => ReactElement): WidgetRepresentation {
+  return { light: draw(PALETTES.light as WidgetColors), dark: draw(PALETTES.dark as WidgetColors) };
+}
+
+export function card(colors: WidgetColors): FlexWidgetStyle {
+  return {
+    width: "match_parent",
+    height: "match_parent",
+    borderRadius: 20,
+    backgroundColor: colors.faint,
+  };
+}
 
 export function opens(uri: string): ClickActionProps {
   return { clickAction: "OPEN_URI", clickActionData: { uri } };
@@ -24,11 +32,11 @@ export function opens(uri: string): ClickActionProps {
 interface WordsProps {
   text: string;
   typeface: Typeface;
-  tone: ColorName;
+  color: HexColor;
   lines?: number;
 }
 
-export function Words({ text, typeface, tone, lines = 1 }: WordsProps): ReactElement {
+export function Words({ text, typeface, color, lines = 1 }: WordsProps): ReactElement {
   // A face that plugins/withWidgets.js does not list is drawn in the phone's own, at this weight.
   const fontWeight = typeface.fontFamily.endsWith("SemiBold") ? "600" : "normal";
   return (
@@ -36,7 +44,7 @@ export function Words({ text, typeface, tone, lines = 1 }: WordsProps): ReactEle
       text={text}
       maxLines={lines}
       truncate="END"
-      style={{ ...typeface, fontWeight, color: palette[tone] }}
+      style={{ ...typeface, fontWeight, color }}
     />
   );
 }

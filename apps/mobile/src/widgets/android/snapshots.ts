@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { PlayerWidgetContent, QuoteWidgetContent } from "../../device/widgets";
+import {
+  emptyPlayerWidget,
+  emptyQuoteWidget,
+  type PlayerWidgetContent,
+  type QuoteWidgetContent,
+} from "../../device/widgets";
 import { createI18n } from "../../i18n/createI18n";
-import { playerWidgetContent, quoteWidgetContent } from "../../services/daily/widgetContent";
 
 /** What a widget last showed, kept for when Android wakes the widget without the app. */
 class Snapshot<Content> {
@@ -35,9 +39,7 @@ interface Snapshots {
 /** A widget added before the app was ever opened is in Sinhala, as onboarding is. */
 export function createSnapshots(): Snapshots {
   return {
-    quotes: new Snapshot("widgets/quotes", () => quoteWidgetContent([], createI18n("si").t, "si")),
-    player: new Snapshot("widgets/player", () =>
-      playerWidgetContent({ item: null, status: "paused" }, createI18n("si").t, "si"),
-    ),
+    quotes: new Snapshot("widgets/quotes", () => emptyQuoteWidget(createI18n("si").t)),
+    player: new Snapshot("widgets/player", () => emptyPlayerWidget(createI18n("si").t)),
   };
 }

@@ -12,7 +12,7 @@ import {
 import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
 import type { PALETTES } from "../../constants/colors";
-import type { WidgetQuote } from "../../services/daily/widgetContent";
+import type { WidgetQuote } from "../../device/widgets";
 
 export interface QuoteWidgetProps extends WidgetQuote {
   link: string;

@@ -6,9 +6,9 @@ import {
   PLAYING_BELIEVED_MS,
   type PlayerWidgetContent,
   type QuoteWidgetContent,
+  widgetQuoteOn,
   type Widgets,
 } from "../../device/widgets";
-import { widgetQuoteOn } from "../../services/daily/widgetContent";
 import { PlayerWidget, type PlayerWidgetProps } from "./PlayerWidget";
 import { QuoteWidget, type QuoteWidgetProps } from "./QuoteWidget";
 import { sharedScene, shareScenes } from "./sharedScenes";

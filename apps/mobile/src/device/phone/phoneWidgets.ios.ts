@@ -1,1 +1,0 @@
-export { createIosWidgets as createPhoneWidgets } from "../../widgets/ios/iosWidgets";

@@ -1,0 +1,1 @@
+export { createIosWidgets as createPhoneWidgets } from "./ios/iosWidgets";
