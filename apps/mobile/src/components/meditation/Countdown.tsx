@@ -22,7 +22,7 @@ export function Countdown(): ReactNode {
       <Text
         role="timer"
         aria-label={t("sitting.timeLeft", { time })}
-        tone="soft"
+        tone="onScene"
         maxFontSizeMultiplier={1.1}
         style={{ fontSize: 60, lineHeight: 76, fontVariant: ["tabular-nums"] }}
       >

@@ -20,7 +20,7 @@ export function SittingClosing(): ReactNode {
 
   return (
     <View className="gap-5 self-stretch">
-      <Text variant="display" role="heading" tone="soft" className="text-center">
+      <Text variant="display" role="heading" tone="onScene" className="text-center">
         {t("sitting.closing")}
       </Text>
       <View className="gap-3 rounded-card bg-emberRaised/50 p-4">
@@ -29,7 +29,7 @@ export function SittingClosing(): ReactNode {
             <Text variant="secondary" tone="emberText" className="text-center">
               {label}
             </Text>
-            <Text variant="figure" strong tone="soft" className="text-center">
+            <Text variant="figure" strong tone="onScene" className="text-center">
               {value}
             </Text>
           </View>

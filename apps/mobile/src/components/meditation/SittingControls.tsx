@@ -35,7 +35,7 @@ export function SittingControls(): ReactNode {
         onPress={() => (isResting ? sitting.resume() : sitting.pause())}
         className="h-[76px] w-[76px] items-center justify-center rounded-full bg-emberRaised"
       >
-        <Icon name={isResting ? "play" : "pause"} size={40} tone="soft" />
+        <Icon name={isResting ? "play" : "pause"} size={40} tone="onScene" />
       </Touchable>
       <Touchable onPress={() => sitting.endEarly()} className="min-h-target justify-center px-4">
         <Text strong tone="emberText" className="text-center">
