@@ -15,6 +15,7 @@ import { LOGINS } from "./logins";
 import { LOCAL_DIRECTORY, ROOT } from "./paths";
 import { seedOnce } from "./sample/seed";
 import { serverEnvironment } from "./serverEnvironment";
+import { warmPreview } from "./warmPreview";
 
 /** Where a phone on the same Wi-Fi finds this computer. */
 function lanAddress(): string {
@@ -109,6 +110,11 @@ Savana is starting.
     .join(", ")}
   Sign-in codes appear here and in the inbox.
 `);
+
+warmPreview(previewUrl).then(
+  () => console.log(`The app is ready at ${previewUrl}`),
+  (error: unknown) => console.error("The preview will be built when it is opened.", error),
+);
 
 try {
   await result;

@@ -9,4 +9,5 @@ export async function setAirplaneMode({ page }: Phone, isOn: boolean): Promise<v
   // Chromium takes a page served that way for a public one, which must ask to call a local server.
   await page.context().grantPermissions(["local-network-access"], { origin });
   await page.context().setOffline(isOn);
+  await page.evaluate(`setAirplaneMode(${isOn})`);
 }

@@ -22,9 +22,29 @@
         overflow: hidden;
         background: #ffffff;
       }
+      #building {
+        margin: auto;
+        padding: 32px;
+        font: 16px/1.5 sans-serif;
+        text-align: center;
+      }
+      @media (prefers-color-scheme: dark) {
+        html,
+        body {
+          background: #0b0c0e;
+          color: #e8e6e1;
+        }
+        #root {
+          background: #17191c;
+        }
+      }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p id="building">
+        Savana is being built. The first time takes a minute or two, and then it opens here.
+      </p>
+    </div>
   </body>
 </html>

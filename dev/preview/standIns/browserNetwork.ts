@@ -1,24 +1,26 @@
 import type { Network } from "@savana/mobile/src/device/device";
 import { listen } from "./browserLifecycle";
 
-/** A browser has no mobile data, so `setMobileData(true)` in its console pretends that it has. */
-function setMobileData(isOn: boolean): void {
-  sessionStorage.setItem("mobileData", String(isOn));
-  window.dispatchEvent(new Event("mobiledatachange"));
+function setSwitch(name: string, isOn: boolean): void {
+  sessionStorage.setItem(name, String(isOn));
+  window.dispatchEvent(new Event("networkswitch"));
 }
-Object.assign(window, { setMobileData });
+
+// For the browser's console. `navigator.onLine` is no guide: it is false on a computer with no
+// network, where the local server still answers.
+Object.assign(window, {
+  setMobileData: (isOn: boolean) => setSwitch("mobileData", isOn),
+  setAirplaneMode: (isOn: boolean) => setSwitch("airplaneMode", isOn),
+});
 
 export const browserNetwork: Network = {
   watch(listener) {
     const report = (): void =>
       listener({
-        isConnected: navigator.onLine,
+        isConnected: sessionStorage.getItem("airplaneMode") !== "true",
         isMetered: sessionStorage.getItem("mobileData") === "true",
       });
-    const subscriptions = ["online", "offline", "mobiledatachange"].map((type) =>
-      listen(type, report),
-    );
     report();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return listen("networkswitch", report);
   },
 };
