@@ -1,4 +1,5 @@
 import { LOGINS } from "../../dev/logins";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/signIn";
 
@@ -11,7 +12,7 @@ test("acceptance check 11: a note made offline on one phone is in My Notes on an
   await signIn(second, stack, LOGINS.listener.email);
 
   await first.text("Mindfulness of Breathing").click();
-  await first.page.context().setOffline(true);
+  await setAirplaneMode(first, true);
   await first.press("Add note");
   await first.control("textbox", "Your note").fill("impermanence");
   await first.press("Save");
@@ -19,7 +20,7 @@ test("acceptance check 11: a note made offline on one phone is in My Notes on an
   const notesOnServer = () => stack.sql.rows("SELECT 1 FROM notes WHERE text = 'impermanence'");
   expect(await notesOnServer()).toHaveLength(0);
 
-  await first.page.context().setOffline(false);
+  await setAirplaneMode(first, false);
   await expect.poll(notesOnServer).toHaveLength(1);
   await second.openTab("Me");
   await second.press("My notes");

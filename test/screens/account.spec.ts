@@ -1,3 +1,4 @@
+import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
 import { askForCode } from "../support/signIn";
@@ -46,7 +47,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await lastRow.scrollIntoViewIfNeeded();
     await phone.photograph("account-08-settings");
 
-    await page.context().setOffline(true);
+    await setAirplaneMode(phone, true);
     await page.getByRole("switch").first().click();
     await lastRow.scrollIntoViewIfNeeded();
     await phone.photograph("account-09-waiting");
@@ -63,7 +64,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(t("deleteAccount.keep"));
 
     await stack.sql.run("DELETE FROM users WHERE email = $1", [EMAIL]);
-    await page.context().setOffline(false);
+    await setAirplaneMode(phone, false);
     await phone.text(t("account.signedOutHeading")).scrollIntoViewIfNeeded();
     await phone.photograph("account-14-signed-out");
   });

@@ -1,4 +1,5 @@
 import { LOGINS } from "../../dev/logins";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
 import { completeSignIn, signIn } from "../support/signIn";
@@ -36,9 +37,9 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(t("player.close"));
     await phone.press(t("common.back"));
 
-    await phone.page.context().setOffline(true);
+    await setAirplaneMode(phone, true);
     await phone.photograph("community-offline");
-    await phone.page.context().setOffline(false);
+    await setAirplaneMode(phone, false);
     await stack.sql.rows("UPDATE users SET suspended_until = now() + interval '7 days'");
     await phone.page.reload();
     await phone.openTab("Community");

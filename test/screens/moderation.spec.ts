@@ -1,5 +1,6 @@
 import { report } from "../../apps/server/test/support/community";
 import { LOGINS } from "../../dev/logins";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
 import { clientOf } from "../support/member";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
@@ -94,7 +95,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
       await showList(name);
       await phone.photograph(`moderation-list-${name}`);
     }
-    await page.context().setOffline(true);
+    await setAirplaneMode(phone, true);
     await showList("suspended");
     await phone.photograph("moderation-offline");
   });

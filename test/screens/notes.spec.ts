@@ -2,6 +2,7 @@ import { createClient } from "../../apps/server/test/support/client";
 import { aNote } from "../../apps/server/test/support/records";
 import { LOGINS } from "../../dev/logins";
 import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
 import { completeSignIn } from "../support/signIn";
@@ -80,7 +81,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.openTab("Me");
     await phone.press(t("notes.title"));
     await phone.photograph("notes-unfinished");
-    await page.context().setOffline(true);
+    await setAirplaneMode(phone, true);
     await phone.text(t("notes.offline")).waitFor();
     await phone.press(firstNote);
     await phone.text(t("notes.talkNotDownloaded")).waitFor();

@@ -1,5 +1,6 @@
 import { talkLink, talkPagePath } from "@savana/core";
 import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
 import { dragSeekBar } from "../support/seekBar";
@@ -109,7 +110,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(t("common.seeAll", { title: t("home.continueListening") }));
     await phone.press(t("player.pause"));
     await phone.photograph("listening-continue");
-    await page.context().setOffline(true);
+    await setAirplaneMode(phone, true);
     await phone.photograph("listening-continue-offline");
   });
 }

@@ -1,6 +1,7 @@
 import { aLog, aSitting } from "../../apps/server/test/support/records";
 import { LOGINS } from "../../dev/logins";
 import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
 import { signIn } from "../support/signIn";
@@ -84,7 +85,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("sitting-failed");
     await phone.press(t("sitting.end"));
 
-    await phone.page.context().setOffline(true);
+    await setAirplaneMode(phone, true);
     await phone.text(t("practice.noneDownloadedHint")).scrollIntoViewIfNeeded();
     await phone.photograph("meditate-offline");
   });
