@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ListRow, type ListRowProps } from "./ListRow";
+import type { Action } from "../../hooks/action";
+import { ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
-
-export type Action = Pick<ListRowProps, "label" | "hint" | "icon" | "isDestructive" | "onPress">;
 
 interface ActionSheetProps {
   title: string;
