@@ -84,15 +84,23 @@ describe.each(backends)("$name", ({ guest, withToken, member, addItem, requestCo
 
     test("a new code does not reset the wrong tries, and the refusal says how long to wait", async () => {
       const email = anAddress();
-      await times(5, () => verify(email, "000000"));
+      const wrongCode = otherThan(await requestCode(email));
+      await times(5, () => verify(email, wrongCode));
       const { status, body } = await verify(email, await requestCode(email));
       expect(status).toBe(429);
       expect(body.retryAfterSec).toSatisfy((seconds) => seconds > 0 && seconds <= 600);
     });
 
+    test("wrong tries while no code is outstanding do not lock the address", async () => {
+      const email = anAddress();
+      await times(6, () => verify(email, "000000"));
+      expect(await signIn(email)).toHaveProperty("accessToken");
+    });
+
     test("a right code is not counted as a wrong try", async () => {
       const email = anAddress();
-      await times(4, () => verify(email, "000000"));
+      const wrongCode = otherThan(await requestCode(email));
+      await times(4, () => verify(email, wrongCode));
       await signIn(email);
       expect(await signIn(email)).toHaveProperty("accessToken");
     });
@@ -104,7 +112,8 @@ describe.each(backends)("$name", ({ guest, withToken, member, addItem, requestCo
 
     test("a locked address keeps its signed-in phones", async () => {
       const { profile, refreshToken } = await signIn();
-      await times(6, () => verify(profile.email, "000000"));
+      const wrongCode = otherThan(await requestCode(profile.email));
+      await times(6, () => verify(profile.email, wrongCode));
       expect((await refresh(refreshToken)).status).toBe(200);
     });
   });

@@ -53,11 +53,13 @@ export function createSignInCodes(state: FakeState): SignInCodes {
       sent.push({ email, code, language, atMs: nowMs(), isEnded: false });
     },
     redeem({ email, code }) {
-      for (const limit of WRONG_CODE_LIMITS) enforce(limit, wrongTries, email);
-      const match = sentTo(email)
+      const outstanding = sentTo(email)
         .slice(-CODES_VALID_AT_ONCE)
-        .find((mail) => mail.code === code);
-      if (!match || match.isEnded || ageSec(match) >= CODE_LIFETIME_MINUTES * 60) {
+        .filter((mail) => !mail.isEnded && ageSec(mail) < CODE_LIFETIME_MINUTES * 60);
+      if (outstanding.length === 0) refuse(401, "wrong_code");
+      for (const limit of WRONG_CODE_LIMITS) enforce(limit, wrongTries, email);
+      const match = outstanding.find((mail) => mail.code === code);
+      if (!match) {
         wrongTries.push({ email, atMs: nowMs() });
         refuse(401, "wrong_code");
       }

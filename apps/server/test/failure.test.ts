@@ -1,5 +1,4 @@
 import { readdir } from "node:fs/promises";
-import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { Database } from "../src/database/database";
 import { isOutage } from "../src/database/outage";
@@ -8,25 +7,12 @@ import { MIGRATIONS_DIRECTORY } from "../src/paths";
 import { Jobs } from "../src/platform/jobs";
 import { createClient } from "./support/client";
 import { newComment, newPost, react, report, writePost } from "./support/community";
+import { holdOpen } from "./support/holdOpen";
 import { startRelay } from "./support/relay";
 import { startInstance, startTestServer } from "./support/testServer";
 import { createThrowawayDatabase } from "./support/throwawayDatabase";
 
 const { app, settings, database, guest, member } = await startTestServer();
-
-/** Runs a statement in a transaction that stays open, so that a request can be caught halfway. */
-async function holdOpen(statement, values = []) {
-  const client = new pg.Client(settings.databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query("BEGIN");
-  await client.query(statement, values);
-  const blocked = "SELECT FROM pg_locks WHERE NOT granted AND $1 = ANY (pg_blocking_pids(pid))";
-  return {
-    untilItBlocks: () => vi.waitUntil(() => database.run(blocked, [client.processID]), 10_000),
-    commit: () => client.query("COMMIT"),
-  };
-}
 
 test("instances that start together migrate and install the job queue once", async () => {
   const empty = await createThrowawayDatabase(settings.databaseUrl);
@@ -45,7 +31,7 @@ test("instances that start together migrate and install the job queue once", asy
 test("a shutdown lets a request in flight finish", async () => {
   const instance = await startInstance(settings);
   const author = createClient(await instance.getUrl(), (await member()).accessToken);
-  const lock = await holdOpen("LOCK posts");
+  const lock = await holdOpen(settings, "LOCK posts");
   const reply = author.post("/posts", newPost());
   await lock.untilItBlocks();
 
@@ -66,7 +52,7 @@ test.each([
 ])("a %s that races the deletion of its account gets 401", async (_kind, write) => {
   const post = await writePost(await member("moderator"));
   const leaver = await member();
-  const deletion = await holdOpen("DELETE FROM users WHERE id = $1", [leaver.id]);
+  const deletion = await holdOpen(settings, "DELETE FROM users WHERE id = $1", [leaver.id]);
 
   const reply = write(leaver, post);
   await deletion.untilItBlocks();

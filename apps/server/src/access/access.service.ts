@@ -23,12 +23,12 @@ export class AccessService {
   }
 
   private async identify(authorization: string): Promise<Caller | undefined> {
-    const userId = this.tokens.read(authorization.replace(/^Bearer /i, ""));
-    if (!userId) return undefined;
+    const signIn = this.tokens.read(authorization.replace(/^Bearer /i, ""));
+    if (!signIn) return undefined;
     return this.database.firstRow(
       `SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
-       FROM users WHERE id = $1`,
-      [userId],
+       FROM users WHERE id = $1 AND EXISTS (SELECT FROM refresh_tokens WHERE id = $2 AND user_id = $1)`,
+      [signIn.userId, signIn.id],
     );
   }
 }

@@ -4,9 +4,15 @@ import { Settings } from "../platform/settings";
 
 const LIFETIME_MS = 60 * 60 * 1000;
 
-type Claims = { sub: string };
+/** One signed-in phone or browser: a row of `refresh_tokens`. */
+export interface SignIn {
+  id: number;
+  userId: string;
+}
 
-/** An access token names an account and nothing else: what it may do is read at each request. */
+type Claims = { sub: string; sid: number };
+
+/** An access token names a sign-in and nothing else: what it may do is read at each request. */
 @Injectable()
 export class AccessTokens {
   private readonly sign: (claims: Claims) => string;
@@ -19,17 +25,22 @@ export class AccessTokens {
       expiresIn: LIFETIME_MS,
       noTimestamp: true,
     });
-    this.verify = createVerifier({ key, algorithms: ["HS256"], requiredClaims: ["sub", "exp"] });
+    this.verify = createVerifier({
+      key,
+      algorithms: ["HS256"],
+      requiredClaims: ["sub", "sid", "exp"],
+    });
   }
 
-  issue(userId: string): string {
-    return this.sign({ sub: userId });
+  issue({ id, userId }: SignIn): string {
+    return this.sign({ sub: userId, sid: id });
   }
 
-  /** The account's id, or undefined for a token that is forged or has expired. */
-  read(token: string): string | undefined {
+  /** Undefined for a token that is forged or has expired. */
+  read(token: string): SignIn | undefined {
     try {
-      return this.verify(token).sub;
+      const { sid, sub } = this.verify(token);
+      return { id: sid, userId: sub };
     } catch {
       return undefined;
     }

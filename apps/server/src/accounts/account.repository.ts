@@ -8,6 +8,8 @@ const PROFILE_COLUMNS = `
   to_char(reminder_time, 'HH24:MI') AS "reminderTime", wifi_only AS "wifiOnly",
   created_at AS "createdAt"`;
 
+const REACTIONS_PER_BATCH = 500;
+
 @Injectable()
 export class AccountRepository {
   constructor(private readonly database: Database) {}
@@ -44,11 +46,38 @@ export class AccountRepository {
 
   /** Foreign keys remove or anonymise everything else. Returns whether there was an account. */
   async delete(email: string): Promise<boolean> {
+    await this.deleteReactions(email);
     const deleted = await this.database.run(
       `WITH codes AS (DELETE FROM sign_in_codes WHERE email = $1)
        DELETE FROM users WHERE email = $1`,
       [email],
     );
     return deleted > 0;
+  }
+
+  /**
+   * Each reaction updates its post's count, and deleting a user blocks all writes to posts. So the
+   * reactions go first, in short transactions that lock their posts in a fixed order.
+   */
+  private async deleteReactions(email: string): Promise<void> {
+    const account = await this.findByEmail(email);
+    if (!account) return;
+    const reactions = await this.database.rows<{ postId: string }>(
+      `SELECT post_id AS "postId" FROM reactions WHERE user_id = $1`,
+      [account.id],
+    );
+    const postIds = reactions.map(({ postId }) => postId);
+    for (let start = 0; start < postIds.length; start += REACTIONS_PER_BATCH) {
+      const batch = postIds.slice(start, start + REACTIONS_PER_BATCH);
+      await this.database.transaction(async (sql) => {
+        await sql.run("SELECT FROM posts WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE", [
+          batch,
+        ]);
+        await sql.run("DELETE FROM reactions WHERE user_id = $1 AND post_id = ANY ($2)", [
+          account.id,
+          batch,
+        ]);
+      });
+    }
   }
 }

@@ -6,7 +6,7 @@ import { CodeService } from "./code.service";
 import { TokenService } from "./token.service";
 
 /** Another phone may delete the account between the access check and the work. */
-function stillThere(profile: Profile | undefined): Profile {
+function requireProfile(profile: Profile | undefined): Profile {
   if (!profile) throw unauthorized();
   return profile;
 }
@@ -22,16 +22,16 @@ export class AccountService {
   async signIn(attempt: CodeVerify, ipAddress: string): Promise<SignInReply> {
     const language = await this.codes.redeem(attempt, ipAddress);
     const created = await this.repository.createIfMissing(attempt.email, language);
-    const profile = created ?? stillThere(await this.repository.findByEmail(attempt.email));
+    const profile = created ?? requireProfile(await this.repository.findByEmail(attempt.email));
     return { ...(await this.tokens.issue(profile.id)), profile, isNewAccount: Boolean(created) };
   }
 
   async profile(id: string): Promise<Profile> {
-    return stillThere(await this.repository.findById(id));
+    return requireProfile(await this.repository.findById(id));
   }
 
   async change(id: string, changes: ProfileChanges): Promise<Profile> {
-    return stillThere(await this.repository.update(id, changes));
+    return requireProfile(await this.repository.update(id, changes));
   }
 
   async delete(id: string): Promise<void> {

@@ -8,10 +8,11 @@ import {
   type Language,
   WRONG_CODE_LIMITS,
 } from "@savana/core";
-import { Refusal, unauthorized, unavailable } from "../http/refusal";
+import pTimeout from "p-timeout";
+import { invalidInput, unauthorized, unavailable } from "../http/refusal";
 import { Log } from "../platform/log";
-import { Mailer } from "../platform/mailer";
-import { type RateLimit, RateLimits } from "../platform/rateLimits";
+import { isRejectedAddress, type Mail, Mailer } from "../platform/mailer";
+import { type RateLimit, RateLimits, type RateLimitUse } from "../platform/rateLimits";
 import { Settings } from "../platform/settings";
 import { AccountRepository } from "./account.repository";
 import { CodeRepository } from "./code.repository";
@@ -21,7 +22,12 @@ import { codeMail, type CodePurpose } from "./codeMail";
 const MAILS_PER_IP_ADDRESS: RateLimit = { name: "code-mails-ip", uses: 600, perSec: 3600 };
 const WRONG_CODES_PER_IP_ADDRESS: RateLimit = { name: "wrong-codes-ip", uses: 600, perSec: 3600 };
 
-type Use = [limit: RateLimit, subject: string];
+// Under the app's 15 s, so that it can say why no mail came.
+const MAIL_DEADLINE_MS = 12_000;
+
+function mailUnavailable(): Error {
+  return unavailable("mail_unavailable", "The mail could not be sent. Try again in a moment.");
+}
 
 /** One-time codes, which prove that a person can read an address's mail. */
 @Injectable()
@@ -37,56 +43,52 @@ export class CodeService {
 
   async send(request: CodeRequest, purpose: CodePurpose, ipAddress: string): Promise<void> {
     const { email } = request;
-    const uses: Use[] = [
+    const uses: RateLimitUse[] = [
       [MAILS_PER_IP_ADDRESS, ipAddress],
       [CODE_MAIL_LIMIT, email],
     ];
-    await this.spendAllOrNone(uses);
+    await this.limits.spendAllOrNone(uses);
 
     const language = request.language ?? (await this.accounts.findByEmail(email))?.language ?? "si";
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-    try {
-      await this.mailer.send({ to: email, ...codeMail(code, purpose, language) });
-    } catch (error) {
-      this.log.error("A code could not be mailed", error);
-      await this.refund(uses);
-      throw unavailable("mail_unavailable", "The mail could not be sent. Try again in a moment.");
-    }
-    // Stored last, so that a mail which never left cannot push an earlier code out.
-    await this.repository.add(email, this.hash({ email, code }), language);
+    // Stored first, because a mail can arrive although the mail server never acknowledges it.
+    const codeId = await this.repository.add(email, this.hash({ email, code }), language);
+    const mail = { to: email, ...codeMail(code, purpose, language) };
+    await pTimeout(this.deliver(mail, codeId, uses), {
+      milliseconds: MAIL_DEADLINE_MS,
+      message: mailUnavailable(),
+    });
   }
 
   /** Uses a code up, or refuses. Returns the language that it was asked for in. */
   async redeem(attempt: CodeVerify, ipAddress: string): Promise<Language> {
-    // Each try counts as wrong until it proves right, so that tries sent together gain nothing.
-    const uses: Use[] = [
+    const { email } = attempt;
+    // With no code to guess, a try must not count against the address's owner.
+    const hasCode = await this.repository.hasOutstandingCode(email);
+    const addressLimits = hasCode ? WRONG_CODE_LIMITS : [];
+    const uses: RateLimitUse[] = [
       [WRONG_CODES_PER_IP_ADDRESS, ipAddress],
-      ...WRONG_CODE_LIMITS.map((limit): Use => [limit, attempt.email]),
+      ...addressLimits.map((limit): RateLimitUse => [limit, email]),
     ];
-    await this.spendAllOrNone(uses);
+    // Each try counts as wrong until it proves right, so that tries sent together gain nothing.
+    await this.limits.spendAllOrNone(uses);
 
-    const language = await this.repository.redeem(attempt.email, this.hash(attempt));
+    const language = hasCode && (await this.repository.redeem(email, this.hash(attempt)));
     if (!language) throw unauthorized("wrong_code", "The code is wrong or has expired.");
-    await this.refund(uses);
+    await this.limits.refundAll(uses);
     return language;
   }
 
-  private async spendAllOrNone(uses: Use[]): Promise<void> {
-    for (const [index, use] of uses.entries()) {
-      try {
-        await this.limits.spend(...use);
-      } catch (refusal) {
-        // In an outage, a refund would only make the person wait twice as long.
-        if (!(refusal instanceof Refusal)) throw refusal;
-        // The limit that refuses has counted the use too.
-        await this.refund(uses.slice(0, index + 1));
-        throw refusal;
-      }
+  private async deliver(mail: Mail, codeId: number, uses: RateLimitUse[]): Promise<void> {
+    try {
+      await this.mailer.send(mail);
+    } catch (error) {
+      this.log.error("A code could not be mailed", error);
+      if (isRejectedAddress(error)) throw invalidInput({ email: "invalid" });
+      await this.limits.refundAll(uses);
+      throw mailUnavailable();
     }
-  }
-
-  private async refund(uses: Use[]): Promise<void> {
-    await Promise.all(uses.map((use) => this.limits.refund(...use)));
+    await this.repository.markMailAccepted(codeId);
   }
 
   // Keyed, because a plain hash of six digits is undone by trying them all.

@@ -1,29 +1,31 @@
-import { Injectable } from "@nestjs/common";
+import { Inject, Injectable } from "@nestjs/common";
+import type { SignIn } from "../access/accessTokens";
 import { Database } from "../database/database";
+import type { Sql } from "../database/sql";
 
 // Counted from the last refresh. Signing in again is hard for many of our listeners.
 const EXPIRY = "now() + interval '1 year'";
 
 @Injectable()
 export class TokenRepository {
-  constructor(private readonly database: Database) {}
+  constructor(@Inject(Database) private readonly database: Sql) {}
 
-  async add(userId: string, tokenHash: string): Promise<void> {
-    await this.database.run(
-      `INSERT INTO refresh_tokens (user_id, token_hash, expires_at) VALUES ($1, $2, ${EXPIRY})`,
+  add(userId: string, tokenHash: string): Promise<SignIn> {
+    return this.database.oneRow(
+      `INSERT INTO refresh_tokens (user_id, token_hash, expires_at) VALUES ($1, $2, ${EXPIRY})
+       RETURNING id, user_id AS "userId"`,
       [userId, tokenHash],
     );
   }
 
-  /** Leaves only the used token and its successor good. Returns their account's id. */
-  async rotate(usedHash: string, successorHash: string): Promise<string | undefined> {
-    const row = await this.database.firstRow<{ userId: string }>(
+  /** Leaves only the used token and the next one valid. */
+  rotate(usedHash: string, nextHash: string): Promise<SignIn | undefined> {
+    return this.database.firstRow(
       `UPDATE refresh_tokens SET previous_hash = $1, token_hash = $2, expires_at = ${EXPIRY}
        WHERE $1 IN (token_hash, previous_hash) AND expires_at > now()
-       RETURNING user_id AS "userId"`,
-      [usedHash, successorHash],
+       RETURNING id, user_id AS "userId"`,
+      [usedHash, nextHash],
     );
-    return row?.userId;
   }
 
   async delete(tokenHash: string): Promise<void> {

@@ -20,15 +20,15 @@ export class TokenService {
 
   async issue(userId: string): Promise<Tokens> {
     const refreshToken = randomBytes(32).toString("base64url");
-    await this.repository.add(userId, hashOf(refreshToken));
-    return { accessToken: this.accessTokens.issue(userId), refreshToken };
+    const signIn = await this.repository.add(userId, hashOf(refreshToken));
+    return { accessToken: this.accessTokens.issue(signIn), refreshToken };
   }
 
   async refresh(usedToken: string): Promise<Tokens> {
     const refreshToken = this.successorOf(usedToken);
-    const userId = await this.repository.rotate(hashOf(usedToken), hashOf(refreshToken));
-    if (!userId) throw unauthorized();
-    return { accessToken: this.accessTokens.issue(userId), refreshToken };
+    const signIn = await this.repository.rotate(hashOf(usedToken), hashOf(refreshToken));
+    if (!signIn) throw unauthorized();
+    return { accessToken: this.accessTokens.issue(signIn), refreshToken };
   }
 
   revoke(refreshToken: string): Promise<void> {
@@ -36,7 +36,7 @@ export class TokenService {
   }
 
   // Derived and not random, so that a repeated refresh gives the same token. Whichever reply
-  // reaches the phone, and in whatever order, the token that it keeps is good.
+  // reaches the phone, and in whatever order, the token that it keeps is valid.
   private successorOf(refreshToken: string): string {
     const hmac = createHmac("sha256", this.settings.tokenSecret);
     return hmac.update(`successor ${refreshToken}`).digest("base64url");

@@ -13,7 +13,7 @@ const GRACE_MS = 5000;
  * error from doing so: a failure there would end the process and strand the job until it expires.
  * Trying again also settles the deadlock of two instances that create the same queue at once.
  */
-function patiently(database: Database): PgBoss.Db {
+function withRetries(database: Database): PgBoss.Db {
   return {
     async executeSql(text, values) {
       for (;;) {
@@ -32,7 +32,7 @@ function patiently(database: Database): PgBoss.Db {
 @Injectable()
 export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutdown {
   constructor(database: Database, log: Log) {
-    super({ db: patiently(database) });
+    super({ db: withRetries(database) });
     this.on("error", (error) => log.error("The job queue failed", error));
   }
 

@@ -2,7 +2,7 @@ import { createHmac } from "node:crypto";
 import { Injectable } from "@nestjs/common";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { Database } from "../database/database";
-import { tooManyRequests } from "../http/refusal";
+import { Refusal, tooManyRequests } from "../http/refusal";
 import { Settings } from "./settings";
 
 export interface RateLimit {
@@ -10,6 +10,8 @@ export interface RateLimit {
   uses: number;
   perSec: number;
 }
+
+export type RateLimitUse = [limit: RateLimit, subject: string];
 
 /** Counts in PostgreSQL, so that a limit holds across instances and restarts. */
 @Injectable()
@@ -31,9 +33,22 @@ export class RateLimits {
     }
   }
 
-  /** Takes back a use that turned out not to count, such as a try with the right code. */
-  async refund(limit: RateLimit, subject: string): Promise<void> {
-    await this.limiterFor(limit).reward(this.keyOf(subject));
+  /** Counts every use, or none if one of the limits refuses. */
+  async spendAllOrNone(uses: RateLimitUse[]): Promise<void> {
+    for (const [index, use] of uses.entries()) {
+      try {
+        await this.spend(...use);
+      } catch (error) {
+        // The limit that refused has counted its use too. In an outage a refund would fail as well.
+        if (error instanceof Refusal) await this.refundAll(uses.slice(0, index + 1));
+        throw error;
+      }
+    }
+  }
+
+  /** Takes back uses that turned out not to count, such as a try with the right code. */
+  async refundAll(uses: RateLimitUse[]): Promise<void> {
+    for (const [limit, subject] of uses) await this.limiterFor(limit).reward(this.keyOf(subject));
   }
 
   // Hashed, so that the table holds no e-mail or IP address.

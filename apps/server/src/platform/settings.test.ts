@@ -10,8 +10,12 @@ const environment = {
   PUBLIC_URL: "https://savana.example.org/",
 };
 
-test("trusts no proxy and no other origin by default", () => {
-  expect(readSettings(environment)).toMatchObject({ trustProxy: false, corsOrigins: [] });
+test("trusts only a proxy on this machine by default", () => {
+  expect(readSettings(environment).trustProxy).toEqual(["127.0.0.1", "::1"]);
+});
+
+test("allows no other origin by default", () => {
+  expect(readSettings(environment).corsOrigins).toEqual([]);
 });
 
 test.each(Object.keys(environment))("names %s when it is missing", (name) => {

@@ -15,7 +15,7 @@ export abstract class Settings {
   abstract readonly host: string;
   abstract readonly port: number;
   /** The proxies whose X-Forwarded-For header is believed. */
-  abstract readonly trustProxy: string[] | false;
+  abstract readonly trustProxy: string[];
   abstract readonly corsOrigins: string[];
 }
 
@@ -60,7 +60,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ""),
     host: data.HOST,
     port: data.PORT,
-    trustProxy: data.TRUST_PROXY.length > 0 && data.TRUST_PROXY,
+    trustProxy: data.TRUST_PROXY.length > 0 ? data.TRUST_PROXY : ["127.0.0.1", "::1"],
     corsOrigins: data.CORS_ORIGINS,
   };
 }

@@ -5,7 +5,7 @@ import path from "node:path";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { Role } from "@savana/core";
 import { afterAll } from "vitest";
-import { AccessTokens } from "../../src/access/accessTokens";
+import { TokenService } from "../../src/accounts/token.service";
 import { createServer } from "../../src/createServer";
 import { Database } from "../../src/database/database";
 import { migrate } from "../../src/database/migrate";
@@ -70,7 +70,7 @@ export async function startTestServer(): Promise<TestServer> {
     const id = randomUUID();
     const user = { id, email: `${id}@example.org`, displayName: `A ${role}`, role, ...fields };
     await insertRow(database, "users", user);
-    const accessToken = app.get(AccessTokens).issue(id);
+    const { accessToken } = await app.get(TokenService).issue(id);
     return { ...createClient(url, accessToken), id, email: user.email, accessToken };
   }
 

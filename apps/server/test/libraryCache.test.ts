@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { AccessTokens } from "../src/access/accessTokens";
+import { describe, expect, test } from "vitest";
 import { insertItem, insertRow } from "./support/builders";
 import { startTestServer } from "./support/testServer";
 
-const { url, app, settings, database, guest, member } = await startTestServer();
+const { url, database, guest } = await startTestServer();
 
 /** Reads a path, changes the database as another instance would, and reads the path again. */
 async function readAfterChange(path, statement, values) {
@@ -67,15 +66,4 @@ test("an editor's unfinished change does not hold up a change to another item", 
     return database.run(rename, [second.id]);
   });
   expect(renamed).toBe(1);
-});
-
-test.each([
-  [59, "someone"],
-  [61, undefined],
-])("an access token that is %i minutes old names %s", (minutes, named) => {
-  const tokens = app.get(AccessTokens);
-  const token = tokens.issue("someone");
-  vi.setSystemTime(Date.now() + minutes * 60_000);
-  onTestFinished(() => void vi.useRealTimers());
-  expect(tokens.read(token)).toBe(named);
 });
