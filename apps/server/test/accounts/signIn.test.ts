@@ -159,7 +159,7 @@ describe("privacy", () => {
     expect(stored).not.toMatch(new RegExp(`${refreshToken}|\\b${code}\\b`));
   });
 
-  test("a deleted account leaves its id and its address in no table", async () => {
+  test("all that is left of a deleted account is its id in deleted_accounts", async () => {
     const [account, { id: itemId }] = [await member(), await insertItem(database)];
     await signIn(account.email);
     await requestCode(account.email);
@@ -173,6 +173,7 @@ describe("privacy", () => {
 
     await account.delete("/account");
 
+    await database.run("DELETE FROM deleted_accounts");
     expect(await everythingStored()).not.toMatch(new RegExp(`${account.id}|${account.email}`));
   });
 

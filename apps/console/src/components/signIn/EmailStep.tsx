@@ -6,6 +6,7 @@ import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../hooks/useLanguage";
 import { requestCode } from "../../services/account";
+import { refusalOf } from "../../services/api/apiError";
 import { ErrorAlert } from "../common/Alert";
 import { Button } from "../common/Button";
 import { TextField } from "../common/Field";
@@ -15,6 +16,10 @@ interface EmailStepProps {
   onSent: (email: string) => void;
 }
 
+function isRejectedAddress(error: unknown): boolean {
+  return refusalOf(error)?.fields?.email !== undefined;
+}
+
 export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -22,6 +27,9 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
   const sending = useMutation({
     mutationFn: requestCode,
     onSuccess: (_reply, request) => onSent(request.email),
+    onError(error) {
+      if (isRejectedAddress(error)) form.setError("email", { message: "invalid" });
+    },
   });
   const submit = form.handleSubmit((request) => sending.mutate({ ...request, language }));
 
@@ -35,7 +43,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
         />
       </FormProvider>
       <p className="text-secondary text-muted">{t("signIn.about")}</p>
-      <ErrorAlert error={sending.error} />
+      <ErrorAlert error={isRejectedAddress(sending.error) ? null : sending.error} />
       <Button
         type="submit"
         variant="primary"
