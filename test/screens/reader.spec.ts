@@ -13,11 +13,13 @@ const EVERY_KIND = `# Satipaṭṭhāna
 9. Body
    - Breath
 10. සතිපට්ඨානය (*satipaṭṭhāna*) යනු *සිහිය* පිහිටුවීමයි.
+183. Do no evil.
 
 ---
 
 | Pali | Meaning |
 |---|---|
+| sabbe sattā&#10;sukhī hontu | May all beings be happy |
 | mettā | Wishing that all beings be well |
 
 \`\`\`
@@ -63,5 +65,29 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.openTab("Home");
     await phone.text(t("home.newTalks")).scrollIntoViewIfNeeded();
     await phone.photograph("reader-continue");
+  });
+
+  test(`a corrected book in ${options.language} at ${options.width}`, async ({
+    openPhone,
+    stack,
+  }) => {
+    await publishBook(stack, "Corrected", { bodyEn: EVERY_KIND });
+    const phone = await openPhone(options);
+    const download = phone.t("downloads.download", { size: "0.1 MB" });
+    await openFromLibrary(phone, "book", /^Corrected/);
+    await readerPage(phone).waitFor();
+    await phone.press(download);
+    await phone.text(download).click();
+    await phone.page
+      .getByLabel(phone.t("downloads.status.done"))
+      .last()
+      .waitFor({ state: "attached" });
+    await stack.sql.run(
+      "UPDATE content_items SET media_key = 'new.json' WHERE title_en = 'Corrected'",
+    );
+    await phone.page.reload();
+    await openFromLibrary(phone, "book", /^Corrected/);
+    await phone.text(new RegExp(phone.t("reader.corrected"))).waitFor();
+    await phone.photograph("reader-new-version");
   });
 }

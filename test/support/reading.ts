@@ -35,7 +35,7 @@ export async function publishBook(
   });
 }
 
-/** The Reader's text, once it has reached its place. */
+/** The Reader's text, once it has reached its position. */
 export function readerPage(phone: Phone): Locator {
   return phone.page.locator(`[aria-label="${phone.t("reader.text")}"][aria-busy="false"]`);
 }

@@ -13,7 +13,8 @@ function openBook(phone) {
     bookmark,
     close: bookmark.open(),
     readTo: (offset) => bookmark.scrollTo({ offset, isFinished: false }),
-    offset: () => bookmark.store.getState().spot.offset,
+    position: () => bookmark.store.getState().position,
+    offset: () => bookmark.store.getState().position.offset,
   };
 }
 
@@ -45,13 +46,29 @@ test.each([
   ["a second after scrolling", () => pass(1)],
   ["on leaving the book", (_phone, book) => book.close()],
   ["on leaving the app", (phone) => phone.setForeground(false)],
-])("the place is safe from a kill %s", async (_name, act) => {
+])("the position is safe from a kill %s", async (_name, act) => {
   const phone = await startPhone();
   const book = openBook(phone);
   book.readTo(700);
   await act(phone, book);
   await phone.restart();
   expect(openBook(phone).offset()).toBe(700);
+});
+
+test("a finished book stays finished after scrolling up", async () => {
+  const phone = await startPhone();
+  const book = openBook(phone);
+  book.bookmark.scrollTo({ offset: 2900, isFinished: true });
+  book.readTo(2500);
+  book.close();
+  expect(openBook(phone).position()).toEqual({ offset: 2500, isFinished: true });
+});
+
+test("choosing a chapter of a finished book starts a new reading", async () => {
+  const book = openBook(await startPhone());
+  book.bookmark.finish();
+  book.bookmark.jumpTo(100);
+  expect(book.position().isFinished).toBe(false);
 });
 
 test("the way back from several jumps leads to where the reading stopped", async () => {
@@ -74,26 +91,26 @@ test("after reading on from a jump, the way back from the next leads to that rea
   expect(book.offset()).toBe(1900);
 });
 
-test("a book that was only opened turns to the place that a sync brings", async () => {
+test("a book that was only opened turns to the position that a sync brings", async () => {
   const { phone, readOnTheOther } = await twoPhones();
   const book = openBook(phone);
   await readOnTheOther(900);
   expect(book.offset()).toBe(900);
 });
 
-test("a sync only offers its place to someone who is reading", async () => {
+test("a sync only offers its position to someone who is reading", async () => {
   const { phone, readOnTheOther } = await twoPhones();
   const book = openBook(phone);
   book.readTo(100);
   await pass(35);
   await readOnTheOther(900);
   expect(book.bookmark.store.getState()).toMatchObject({
-    spot: { offset: 100 },
-    offer: { reason: "otherPhone", spot: { offset: 900 } },
+    position: { offset: 100 },
+    offer: { reason: "otherPhone", position: { offset: 900 } },
   });
 });
 
-test("a place saved after the clock was put back is still the later one", async () => {
+test("a position saved after the clock was put back is still the later one", async () => {
   const phone = await startPhone();
   const savedAt = () => Date.parse(phone.services.records.readingPositions.get(BOOK_ID).updatedAt);
   const book = openBook(phone);

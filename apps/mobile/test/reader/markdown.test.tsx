@@ -31,3 +31,31 @@ test("imported emphasis that touches the next word shows no asterisks", async ()
   await read("**Question:**&#x57;hy?");
   expect(await screen.findByText("Question:Why?")).toBeOnTheScreen();
 });
+
+test.each(["https://example.org", "mailto:a@example.org"])("a link to %s opens", async (url) => {
+  const phone = await read(`[more](${url})`);
+  await press("more", "link");
+  expect(phone.openedUrls).toEqual([url]);
+});
+
+test.each(["tel:1", "javascript:1", "savana://x"])("a link to %s is only words", async (url) => {
+  await read(`[more](${url})`);
+  await screen.findByText("more");
+  expect(screen.queryByRole("link", { name: "more" })).toBeNull();
+});
+
+test.each([
+  ["a picture shows as its description", "![A lotus](https://example.org/a.png)", "A lotus"],
+  ["HTML shows as typed", "<b>bold</b>", "<b>bold</b>"],
+  ["a verse keeps its line breaks", "first  \nsecond\nthird", "first\nsecond\nthird"],
+])("%s", async (_rule, markdown, shown) => {
+  await read(markdown);
+  expect(await screen.findByText(shown, AS_WRITTEN)).toBeOnTheScreen();
+});
+
+test("emphasis carries across a line break", async () => {
+  await read("*first  \nsecond*");
+  expect(await screen.findByText("second")).toHaveStyle({
+    fontFamily: "NotoSerif_400Regular_Italic",
+  });
+});

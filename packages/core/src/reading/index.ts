@@ -1,5 +1,5 @@
 export * from "./blocks";
 export * from "./links";
 export * from "./listNumbers";
-export * from "./place";
+export * from "./locator";
 export * from "./readingText";

@@ -2,15 +2,15 @@ import { type Heading, indexAtOffset, percentRead } from "@savana/core";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useColors } from "../../hooks/useTheme";
 import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import { useServices } from "../../hooks/useServices";
+import { useColors } from "../../hooks/useTheme";
 import type { Bookmark } from "../../services/reading/bookmark";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { plainText } from "./markdown/parser";
-import { PlacedList } from "./PlacedList";
+import { PositionedList } from "./PositionedList";
 
 const ROWS_ABOVE_CURRENT = 3;
 const INDENT = 16;
@@ -30,7 +30,7 @@ export function Contents({
   useEffect(() => lifecycle.onBackPress(onClose), [lifecycle, onClose]);
 
   const { headings, markdown } = bookmark.text;
-  const current = indexAtOffset(headings, bookmark.store.getState().spot.offset);
+  const current = indexAtOffset(headings, bookmark.store.getState().position.offset);
   const topLevel = headings.reduce((top, { level }) => Math.min(top, level), Infinity);
 
   function renderHeading(heading: Heading, index: number): ReactElement {
@@ -70,7 +70,7 @@ export function Contents({
         </Text>
         <IconButton icon="close" tone={look.ink} label={t("common.close")} onPress={onClose} />
       </View>
-      <PlacedList
+      <PositionedList
         label={t("reader.contents")}
         rows={headings}
         opensAt={{ index: Math.max(current - ROWS_ABOVE_CURRENT, 0), fraction: 0 }}

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useTextsUnderWay } from "../../hooks/reader/useTextsUnderWay";
+import { useUnfinishedTexts } from "../../hooks/reader/useUnfinishedTexts";
 import { SectionHeading } from "../common/SectionHeading";
 import { ItemRow } from "../library/ItemRow";
 
 export function ContinueReading(): ReactNode {
   const { t } = useTranslation();
-  const items = useTextsUnderWay();
+  const items = useUnfinishedTexts();
   if (items.length === 0) return null;
   return (
     <>

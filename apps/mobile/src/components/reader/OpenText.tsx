@@ -9,8 +9,8 @@ import { IconButton } from "../common/IconButton";
 import { PageHeader } from "../common/PageHeader";
 import { Text } from "../common/Text";
 import { Contents } from "./Contents";
+import { NewVersionBar, PositionOfferBar } from "./OfferBars";
 import { ReaderFooter } from "./ReaderFooter";
-import { SpotOfferBar } from "./SpotOfferBar";
 import { TextPages } from "./TextPages";
 
 export function OpenText({ item, text }: { item: ContentItem; text: ReadingText }): ReactNode {
@@ -42,7 +42,8 @@ export function OpenText({ item, text }: { item: ContentItem; text: ReadingText 
         )}
         <View className="h-px" style={{ backgroundColor: fillColor }} />
         <TextPages item={item} bookmark={bookmark} />
-        <SpotOfferBar bookmark={bookmark} />
+        <NewVersionBar item={item} />
+        <PositionOfferBar bookmark={bookmark} />
         <ReaderFooter item={item} bookmark={bookmark} />
       </View>
       {isInContents && <Contents bookmark={bookmark} onClose={() => setIsInContents(false)} />}

@@ -23,10 +23,12 @@ export function ReaderFooter({
   const { ink, quiet, ruleColor } = useReaderLook();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { headings, markdown } = bookmark.text;
-  const percent = useStore(bookmark.store, ({ spot }) => percentRead(spot, markdown.length));
+  const percent = useStore(bookmark.store, ({ position }) =>
+    percentRead(position, markdown.length),
+  );
   const heading = useStore(
     bookmark.store,
-    ({ spot }) => headings[indexAtOffset(headings, spot.offset)],
+    ({ position }) => headings[indexAtOffset(headings, position.offset)],
   );
   return (
     <View>

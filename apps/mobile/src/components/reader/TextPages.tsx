@@ -7,7 +7,7 @@ import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import type { Bookmark } from "../../services/reading/bookmark";
 import { Icon } from "../common/Icon";
 import { MarkdownBlock } from "./MarkdownBlock";
-import { type ListPoint, PlacedList } from "./PlacedList";
+import { type ListPoint, PositionedList } from "./PositionedList";
 import { TitlePage } from "./TitlePage";
 
 const END_MARK_HEIGHT = 120;
@@ -23,14 +23,14 @@ function toOffset(blocks: TextBlock[], { index, fraction }: ListPoint): number {
   return Math.floor(start + fraction * (end - start));
 }
 
-/** In multiples of the font size. It lies in the lower row, so that a place in it points onward. */
+/** In multiples of the font size. It belongs to the lower row, which is the one read next. */
 function spaceBetween(above: TextBlock | undefined, block: TextBlock): number {
   if (above?.isCutShort) return block.kind === "list" ? 0.5 : 0;
   if (above?.kind === "heading") return 0.6;
   return block.kind === "heading" ? 1.6 : 1.2;
 }
 
-/** The text itself. Whenever its lines would break differently, it is laid out anew from the spot. */
+/** The text itself. Whenever its lines would break differently, it is laid out anew from the position. */
 export function TextPages({
   item,
   bookmark,
@@ -44,19 +44,19 @@ export function TextPages({
   const jumps = useStore(bookmark.store, (state) => state.jumps);
   const { blocks, language, markdown } = bookmark.text;
   return (
-    <PlacedList
+    <PositionedList
       key={[jumps, fontSize, fontScale, width, language, markdown.length].join()}
       label={t("reader.text")}
       rows={blocks}
-      opensAt={toPoint(blocks, bookmark.store.getState().spot.offset)}
+      opensAt={toPoint(blocks, bookmark.store.getState().position.offset)}
       onScroll={(top, distanceToEnd) =>
         bookmark.scrollTo({
           offset: toOffset(blocks, top),
           isFinished: distanceToEnd < END_MARK_HEIGHT,
         })
       }
-      onAllInView={(distanceToEnd) => {
-        if (distanceToEnd < END_MARK_HEIGHT) bookmark.scrollTo({ offset: 0, isFinished: true });
+      onOpenAtEnd={(distanceToEnd) => {
+        if (distanceToEnd < END_MARK_HEIGHT) bookmark.finish();
       }}
       renderRow={(block, index) => (
         <View className="w-full max-w-2xl self-center px-6">

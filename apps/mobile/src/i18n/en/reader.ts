@@ -18,6 +18,9 @@ export const reader = {
     jump: "Back to where you were ({{percent}}%)",
     otherPhone: "Go on from your other phone ({{percent}}%)",
   },
+  corrected: "This book has been corrected.",
+  newVersionQueued: "The new version opens once it is downloaded.",
+  keepThisVersion: "Keep reading this version",
   cannotOpenLink: "No app on this phone can open that link.",
   goneHint: "There is more to read in the Library.",
 };

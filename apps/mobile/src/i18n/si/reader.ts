@@ -20,6 +20,9 @@ export const reader: typeof english.reader = {
     jump: "කියවමින් සිටි තැනට ({{percent}}%)",
     otherPhone: "අනෙක් දුරකථනයේ නැවතුණු තැනට ({{percent}}%)",
   },
+  corrected: "මෙම පොත සංශෝධනය කර ඇත.",
+  newVersionQueued: "බාගත වූ පසු අලුත් පිටපත විවෘත වේ.",
+  keepThisVersion: "මෙම පිටපතම දිගටම කියවන්න",
   cannotOpenLink: "එම සබැඳිය විවෘත කළ හැකි යෙදුමක් මෙම දුරකථනයේ නැත.",
   goneHint: "පුස්තකාලයේ කියවීමට තවත් පොත් සහ ලිපි ඇත.",
 };

@@ -1,25 +1,24 @@
-import { findSpot, type ReadingSpot, type ReadingText, toLocator } from "@savana/core";
+import { findPosition, type TextPosition, type ReadingText, toLocator } from "@savana/core";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Unsubscribe } from "../../device/device";
-import type { Lifecycle } from "../../device/device";
+import type { Lifecycle, Unsubscribe } from "../../device/device";
 import type { Records } from "../../stores/records";
 import type { Clock } from "../clock";
 
 const SAVE_WITHIN_MS = 1000;
-// Whoever stays longer than this after a jump is reading there, and no longer looking around.
-const LOOKING_AROUND_MS = 3 * 60_000;
+// A reader who stays longer than this after a jump is reading there, not browsing.
+const BROWSING_MS = 3 * 60_000;
 
-/** A spot that is one tap away: the one that a jump left, or one reached on another phone. */
-export interface SpotOffer {
-  spot: ReadingSpot;
+/** A position that is one tap away: the one that a jump left, or one reached on another phone. */
+export interface PositionOffer {
+  position: TextPosition;
   reason: "jump" | "otherPhone";
 }
 
 interface BookmarkState {
-  spot: ReadingSpot;
+  position: TextPosition;
   /** Counts the moves that were not made by scrolling, which the page has to follow. */
   jumps: number;
-  offer: SpotOffer | null;
+  offer: PositionOffer | null;
 }
 
 export interface BookmarkDependencies {
@@ -28,7 +27,7 @@ export interface BookmarkDependencies {
   records: Records;
 }
 
-/** Keeps the place in one open text. Only moving in it saves anything. */
+/** Keeps the position in one open text. Only moving in it saves anything. */
 export class Bookmark {
   readonly store: StoreApi<BookmarkState>;
   private knownLocator?: string;
@@ -44,11 +43,11 @@ export class Bookmark {
     readonly text: ReadingText,
   ) {
     this.knownLocator = deps.records.readingPositions.get(itemId)?.locator;
-    const spot = findSpot(text, this.knownLocator);
-    this.store = createStore<BookmarkState>(() => ({ spot, jumps: 0, offer: null }));
+    const position = findPosition(text, this.knownLocator);
+    this.store = createStore<BookmarkState>(() => ({ position, jumps: 0, offer: null }));
   }
 
-  /** For as long as the text is on screen. */
+  /** Follows sync while the text is on screen. The returned function stops that, and saves. */
   open(): Unsubscribe {
     const { lifecycle, records } = this.deps;
     const subscriptions = [
@@ -62,43 +61,55 @@ export class Bookmark {
     };
   }
 
-  scrollTo(spot: ReadingSpot): void {
-    this.store.setState({ spot });
-    this.hasMoved = true;
-    this.saveTimer ??= setTimeout(() => this.save(), SAVE_WITHIN_MS);
+  /** A finished text stays finished while the reader scrolls back through it. */
+  scrollTo({ offset, isFinished }: TextPosition): void {
+    const wasFinished = this.store.getState().position.isFinished;
+    this.setPosition({ offset, isFinished: isFinished || wasFinished });
   }
 
-  /** After several jumps, the way back still leads to where the reading stopped. */
+  /** For a text whose end came into view without any scrolling. */
+  finish(): void {
+    const { position } = this.store.getState();
+    if (!position.isFinished) this.setPosition({ ...position, isFinished: true });
+  }
+
+  /** Offers to go back. After several jumps in a row, that still leads to where reading stopped. */
   jumpTo(offset: number): void {
-    const { spot, offer } = this.store.getState();
-    const wayBack = spot.offset > 0 ? ({ spot, reason: "jump" } as const) : null;
-    const hasReadOn = offer?.reason === "jump" && Date.now() - this.jumpedAtMs > LOOKING_AROUND_MS;
+    const { position, offer } = this.store.getState();
+    const offerBack = position.offset > 0 ? ({ position, reason: "jump" } as const) : null;
+    const isOfferStale = offer?.reason === "jump" && Date.now() - this.jumpedAtMs > BROWSING_MS;
     this.jumpedAtMs = Date.now();
-    this.moveTo({ offset, isFinished: false }, offer && !hasReadOn ? offer : wayBack);
+    this.jump({ offset, isFinished: false }, offer && !isOfferStale ? offer : offerBack);
   }
 
   acceptOffer(): void {
     const { offer } = this.store.getState();
-    if (offer) this.moveTo(offer.spot, null);
+    if (offer) this.jump(offer.position, null);
   }
 
   dismissOffer(): void {
     this.store.setState({ offer: null });
   }
 
-  private moveTo(spot: ReadingSpot, offer: SpotOffer | null): void {
-    this.scrollTo(spot);
+  private setPosition(position: TextPosition): void {
+    this.store.setState({ position });
+    this.hasMoved = true;
+    this.saveTimer ??= setTimeout(() => this.save(), SAVE_WITHIN_MS);
+  }
+
+  private jump(position: TextPosition, offer: PositionOffer | null): void {
+    this.setPosition(position);
     this.store.setState(({ jumps }) => ({ offer, jumps: jumps + 1 }));
   }
 
-  /** A sync turns the page only for someone who is not in the middle of reading it. */
+  /** A synced position moves the page, unless the reader has scrolled it. Then it is offered. */
   private applyStoredPosition(): void {
     const locator = this.deps.records.readingPositions.get(this.itemId)?.locator;
     if (locator === undefined || locator === this.knownLocator) return;
     this.knownLocator = locator;
-    const spot = findSpot(this.text, locator);
-    if (this.hasMoved) this.store.setState({ offer: { spot, reason: "otherPhone" } });
-    else this.store.setState(({ jumps }) => ({ spot, jumps: jumps + 1 }));
+    const position = findPosition(this.text, locator);
+    if (this.hasMoved) this.store.setState({ offer: { position, reason: "otherPhone" } });
+    else this.store.setState(({ jumps }) => ({ position, jumps: jumps + 1 }));
   }
 
   /** Saves a pending move now, as the reader is leaving. */
@@ -112,10 +123,10 @@ export class Bookmark {
     this.saveTimer = undefined;
     const { clock, records } = this.deps;
     const { itemId } = this;
-    const held = records.readingPositions.get(itemId);
-    const locator = toLocator(this.text, this.store.getState().spot);
+    const stored = records.readingPositions.get(itemId);
+    const locator = toLocator(this.text, this.store.getState().position);
     this.knownLocator = locator;
-    if (locator === held?.locator) return;
-    records.readingPositions.save({ itemId, locator, updatedAt: clock.stamp(held?.updatedAt) });
+    if (locator === stored?.locator) return;
+    records.readingPositions.save({ itemId, locator, updatedAt: clock.stamp(stored?.updatedAt) });
   }
 }

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useMemo, useRef, useState } from "re
 import { type NativeScrollEvent, View } from "react-native";
 
 const ROWS_AT_A_TIME = 100;
-// Rounding moves a list by less than this, and a reader by more.
-const SLACK = 4;
+// A smaller move than this comes from rounding, not from the reader.
+const ROUNDING_PIXELS = 4;
 
 /** A point in a list: a row, and how far down that row. */
 export interface ListPoint {
@@ -12,7 +12,7 @@ export interface ListPoint {
   fraction: number;
 }
 
-interface PlacedListProps<Row> {
+interface PositionedListProps<Row> {
   label: string;
   rows: Row[];
   /** What to put at the top. It is read once: give the list a new `key` to move it. */
@@ -20,8 +20,8 @@ interface PlacedListProps<Row> {
   renderRow(row: Row, index: number): ReactElement;
   /** Tells what is at the top after the reader has scrolled, and never after the list's own moves. */
   onScroll?(top: ListPoint, distanceToEnd: number): void;
-  /** For a list so short that it opens with its first and last rows in view. */
-  onAllInView?(distanceToEnd: number): void;
+  /** Called if the list opens with its last row in view, where there may be nothing to scroll. */
+  onOpenAtEnd?(distanceToEnd: number): void;
 }
 
 function furthestOffset<Row>(view: FlashListRef<Row>): number {
@@ -33,40 +33,40 @@ function furthestOffset<Row>(view: FlashListRef<Row>): number {
  * it has not drawn, and misses across thousands of them. So it is given only the rows around the
  * point, and more as either end comes near.
  */
-export function PlacedList<Row>({
+export function PositionedList<Row>({
   label,
   rows,
   opensAt,
   renderRow,
   onScroll,
-  onAllInView,
-}: PlacedListProps<Row>): ReactNode {
+  onOpenAtEnd,
+}: PositionedListProps<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
-  /** Where the list last put itself. Null once the reader has scrolled it. */
-  const restingOffset = useRef<number | null>(0);
+  /** The offset that this component last scrolled to. Null once the reader has scrolled. */
+  const automaticOffset = useRef<number | null>(0);
   const [opening] = useState(opensAt);
   const isAtStart = opening.index === 0 && opening.fraction === 0;
-  const [isPlaced, setIsPlaced] = useState(isAtStart);
+  const [isPositioned, setIsPositioned] = useState(isAtStart);
   const [hasArrived, setHasArrived] = useState(isAtStart);
   const [first, setFirst] = useState(Math.max(opening.index - ROWS_AT_A_TIME, 0));
   const [end, setEnd] = useState(opening.index + ROWS_AT_A_TIME);
-  const givenRows = useMemo(() => rows.slice(first, end), [end, first, rows]);
+  const loadedRows = useMemo(() => rows.slice(first, end), [end, first, rows]);
 
   function openingOffset(view: FlashListRef<Row>): number {
     const { y = 0, height = 0 } = view.getLayout(opening.index - first) ?? {};
     return Math.max(Math.min(y + height * opening.fraction, furthestOffset(view)), 0);
   }
 
-  /** Rows above are still measured after it arrives, and FlashList does not yet make up for them. */
-  function holdOpening(): void {
+  /** Rows above the opening point are measured late, and each measurement shifts it. */
+  function realignToOpening(): void {
     if (!list.current) return;
-    restingOffset.current = openingOffset(list.current);
-    list.current.scrollToOffset({ offset: restingOffset.current, animated: false });
+    automaticOffset.current = openingOffset(list.current);
+    list.current.scrollToOffset({ offset: automaticOffset.current, animated: false });
   }
 
-  function checkAllInView(): void {
+  function reportIfAtEnd(): void {
     if (list.current?.computeVisibleIndices().endIndex !== rows.length - 1) return;
-    onAllInView?.(furthestOffset(list.current));
+    onOpenAtEnd?.(furthestOffset(list.current) - openingOffset(list.current));
   }
 
   async function goToOpening(): Promise<void> {
@@ -77,18 +77,23 @@ export function PlacedList<Row>({
       viewOffset: opening.fraction * list.current.getWindowSize().height,
       animated: false,
     });
-    holdOpening();
-    setIsPlaced(true);
+    realignToOpening();
+    setIsPositioned(true);
+    reportIfAtEnd();
   }
 
-  function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
     const view = list.current;
     if (!view) return;
-    const isAt = (offset: number): boolean => Math.abs(contentOffset.y - offset) < SLACK;
-    if (restingOffset.current !== null) {
+    const isAt = (offset: number): boolean => Math.abs(contentOffset.y - offset) < ROUNDING_PIXELS;
+    if (automaticOffset.current !== null) {
       if (isAt(openingOffset(view))) return setHasArrived(true);
-      if (!isPlaced || isAt(restingOffset.current)) return;
-      restingOffset.current = null;
+      if (!isPositioned || isAt(automaticOffset.current)) return;
+      automaticOffset.current = null;
     }
 
     const index = Math.max(view.getFirstVisibleIndex(), 0);
@@ -99,24 +104,26 @@ export function PlacedList<Row>({
   }
 
   return (
-    // Flattened once it is opaque, this view would re-attach the list while it is being placed.
-    <View collapsable={false} style={{ flex: 1, opacity: hasArrived || isPlaced ? 1 : 0 }}>
+    // Flattened once it is opaque, this view would re-attach the list while it is being positioned.
+    <View collapsable={false} style={{ flex: 1, opacity: hasArrived || isPositioned ? 1 : 0 }}>
       <FlashList
         ref={list}
         aria-label={label}
-        aria-busy={!isPlaced}
-        data={givenRows}
+        aria-busy={!isPositioned}
+        data={loadedRows}
         keyExtractor={(_row, index) => String(first + index)}
         renderItem={({ item, index }) => renderRow(item, first + index)}
-        // The bar would measure the rows given so far, and not the whole.
+        // The bar would measure the loaded rows, and not the whole.
         showsVerticalScrollIndicator={false}
-        // On iOS a stray tap on the clock would throw the place away.
+        // On iOS a stray tap on the clock would scroll to the top and lose the position.
         scrollsToTop={false}
         scrollEventThrottle={16}
-        onLoad={isAtStart ? checkAllInView : () => void goToOpening()}
-        onCommitLayoutEffect={hasArrived && !isPlaced ? holdOpening : undefined}
-        onScroll={({ nativeEvent }) => follow(nativeEvent)}
-        onStartReached={isPlaced ? () => setFirst(Math.max(first - ROWS_AT_A_TIME, 0)) : undefined}
+        onLoad={isAtStart ? reportIfAtEnd : () => void goToOpening()}
+        onCommitLayoutEffect={hasArrived && !isPositioned ? realignToOpening : undefined}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onStartReached={
+          isPositioned ? () => setFirst(Math.max(first - ROWS_AT_A_TIME, 0)) : undefined
+        }
         onStartReachedThreshold={1}
         onEndReached={() => setEnd(Math.min(end + ROWS_AT_A_TIME, rows.length))}
         onEndReachedThreshold={2}

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { readingPositionSchema } from "../sync";
-import { findSpot, percentRead, toLocator } from "./place";
+import { findPosition, percentRead, toLocator } from "./locator";
 import { toReadingText } from "./readingText";
 
 const paragraphs = (word, count) =>
@@ -10,14 +10,14 @@ const BOOK = `# One\n\n${paragraphs("First", 40)}# Two\n\n${paragraphs("Second",
 const english = (bodyEn) => toReadingText({ bodyEn, bodySi: null }, "en");
 const locatorAt = (book, words) =>
   toLocator(english(book), { offset: book.indexOf(words), isFinished: false });
-const readFrom = (text, locator) => text.markdown.slice(findSpot(text, locator).offset);
+const readFrom = (text, locator) => text.markdown.slice(findPosition(text, locator).offset);
 
 test.each([
   ["is unchanged", BOOK],
   ["gains a preface", `# Preface\n\n${paragraphs("New", 30)}${BOOK}`],
   ["loses its first chapter", BOOK.slice(BOOK.indexOf("# Two"))],
   ["is edited above and below", `${paragraphs("New", 30)}${BOOK}# Notes\n\nMore.`],
-])("finds the very words when the book %s", (_name, edited) => {
+])("finds the same words when the book %s", (_name, edited) => {
   expect(readFrom(english(edited), locatorAt(BOOK, "cond 3"))).toMatch(/^cond 3/);
 });
 
@@ -29,7 +29,7 @@ test("finds the paragraph when its own words were corrected", () => {
 test("tells one repeat of a refrain from the others after an edit above it", () => {
   const refrains = "All that arises passes away. ".repeat(60);
   const locator = toLocator(english(refrains), { offset: 290, isFinished: false });
-  expect(findSpot(english(`${"A preface. ".repeat(20)}${refrains}`), locator).offset).toBe(510);
+  expect(findPosition(english(`${"A preface. ".repeat(20)}${refrains}`), locator).offset).toBe(510);
 });
 
 test("opens the other language as far into the same chapter", () => {
@@ -46,7 +46,7 @@ test("opens as far into the whole when neither the words nor the headings agree"
 test.each([undefined, "page 3", "en|5/0|0.0/0|reading|"])(
   "opens at the start for the locator %j",
   (locator) => {
-    expect(findSpot(english(BOOK), locator)).toEqual({ offset: 0, isFinished: false });
+    expect(findPosition(english(BOOK), locator)).toEqual({ offset: 0, isFinished: false });
   },
 );
 

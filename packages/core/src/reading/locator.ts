@@ -5,15 +5,15 @@ const QUOTED_CHARACTERS = 120;
 const LOCATOR = /^(si|en)\|(\d+)\/(\d+)\|(\d+\.\d+)\/(\d+)\|(reading|finished)\|([^]*)$/;
 
 /** Where a reader is in a text that is open. */
-export interface ReadingSpot {
+export interface TextPosition {
   /** How many characters of the Markdown lie above the top of the screen. */
   offset: number;
-  /** The last line has come into view. */
+  /** The last line has been in view. Scrolling back up does not undo this. */
   isFinished: boolean;
 }
 
-/** A spot, with all that helps to find it again once the text is edited or in the other language. */
-export interface ReadingPlace extends ReadingSpot {
+/** A saved position, with what is needed to find it after an edit or in the other language. */
+export interface Locator extends TextPosition {
   language: string;
   length: number;
   /** 3.25 is a quarter of the way from the third heading to the fourth. */
@@ -28,7 +28,7 @@ function sectionBounds({ headings, markdown }: ReadingText, section: number): [n
 }
 
 /** For example `en|5210/88000|3.250000/12|reading|So I have heard`. */
-export function toLocator(text: ReadingText, { offset, isFinished }: ReadingSpot): string {
+export function toLocator(text: ReadingText, { offset, isFinished }: TextPosition): string {
   const section = indexAtOffset(text.headings, offset) + 1;
   const [start, end] = sectionBounds(text, section);
   const quotation = text.markdown
@@ -45,7 +45,7 @@ export function toLocator(text: ReadingText, { offset, isFinished }: ReadingSpot
 }
 
 /** Null for a locator that this release cannot read. */
-export function parseLocator(locator = ""): ReadingPlace | null {
+export function parseLocator(locator = ""): Locator | null {
   const [, language, offset, length, section, headingCount, state, quotation = ""] =
     LOCATOR.exec(locator) ?? [];
   if (!language || Number(length) === 0) return null;
@@ -61,27 +61,27 @@ export function parseLocator(locator = ""): ReadingPlace | null {
 }
 
 /** 0 only at the very start, and 100 only at the very end. */
-export function percentRead({ offset, isFinished }: ReadingSpot, length: number): number {
+export function percentRead({ offset, isFinished }: TextPosition, length: number): number {
   return isFinished ? 100 : Math.min(Math.ceil((100 * offset) / Math.max(length, 1)), 99);
 }
 
 /** As far into the same section if the headings still agree, or else as far into the whole. */
-function estimateOffset(text: ReadingText, place: ReadingPlace): number {
-  if (place.headingCount !== text.headings.length) {
-    return (place.offset / place.length) * text.markdown.length;
+function estimateOffset(text: ReadingText, saved: Locator): number {
+  if (saved.headingCount !== text.headings.length) {
+    return (saved.offset / saved.length) * text.markdown.length;
   }
-  const [start, end] = sectionBounds(text, Math.floor(place.section));
-  return start + (place.section % 1) * (end - start);
+  const [start, end] = sectionBounds(text, Math.floor(saved.section));
+  return start + (saved.section % 1) * (end - start);
 }
 
 function findQuotation(
   { markdown }: ReadingText,
-  place: ReadingPlace,
+  saved: Locator,
   near: number,
 ): number | undefined {
-  const { offset, quotation } = place;
-  // An edit below the spot keeps its distance from the start, and one above it, from the end.
-  const unmoved = [offset, offset + markdown.length - place.length];
+  const { offset, quotation } = saved;
+  // An edit below the position keeps its distance from the start, and one above it, from the end.
+  const unmoved = [offset, offset + markdown.length - saved.length];
   const nearest = (): number[] =>
     [markdown.lastIndexOf(quotation, near), markdown.indexOf(quotation, near)].sort(
       (first, second) => Math.abs(first - near) - Math.abs(second - near),
@@ -91,16 +91,16 @@ function findQuotation(
   return unmoved.find(isMatch) ?? nearest().find(isMatch);
 }
 
-/** The very words if they are still there. Otherwise, the start of the likeliest paragraph. */
-export function findSpot(text: ReadingText, locator?: string): ReadingSpot {
-  const place = parseLocator(locator);
-  if (!place) return { offset: 0, isFinished: false };
-  const { isFinished } = place;
-  if (place.offset === 0) return { offset: 0, isFinished };
+/** The quoted words if they are still there. Otherwise, the start of the likeliest paragraph. */
+export function findPosition(text: ReadingText, locator?: string): TextPosition {
+  const saved = parseLocator(locator);
+  if (!saved) return { offset: 0, isFinished: false };
+  const { isFinished } = saved;
+  if (saved.offset === 0) return { offset: 0, isFinished };
 
-  const estimate = Math.round(estimateOffset(text, place));
+  const estimate = Math.round(estimateOffset(text, saved));
   const quoted =
-    place.language === text.language ? findQuotation(text, place, estimate) : undefined;
+    saved.language === text.language ? findQuotation(text, saved, estimate) : undefined;
   return {
     offset: quoted ?? text.blocks[indexAtOffset(text.blocks, estimate)]?.start ?? 0,
     isFinished,

@@ -1,0 +1,86 @@
+import { type ContentSummary, percentRead } from "@savana/core";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { useNextStep } from "../../hooks/downloads/useDownloadActions";
+import { useDownloads } from "../../hooks/downloads/useDownloads";
+import { useReaderLook } from "../../hooks/reader/useReaderLook";
+import type { Bookmark } from "../../services/reading/bookmark";
+import { Icon, type IconName } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+
+const POSITION_ICONS = { jump: "undo-variant", otherPhone: "cellphone" } as const;
+
+interface OfferBarProps {
+  icon: IconName;
+  label: string;
+  dismissLabel: string;
+  onAccept?(): void;
+  onDismiss(): void;
+}
+
+function OfferBar({ icon, label, dismissLabel, onAccept, onDismiss }: OfferBarProps): ReactNode {
+  const { ink, quiet, fillColor } = useReaderLook();
+  return (
+    <View
+      aria-live="polite"
+      className="flex-row items-center pr-2"
+      style={{ backgroundColor: fillColor }}
+    >
+      <Touchable
+        disabled={!onAccept}
+        onPress={onAccept}
+        className="min-h-target flex-1 flex-row items-center gap-2 py-1 pl-6"
+      >
+        <Icon name={icon} size={20} tone={ink} />
+        <Text variant="secondary" strong tone={ink} className="flex-1">
+          {label}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="close"
+        iconSize={20}
+        tone={quiet}
+        label={dismissLabel}
+        onPress={onDismiss}
+      />
+    </View>
+  );
+}
+
+export function PositionOfferBar({ bookmark }: { bookmark: Bookmark }): ReactNode {
+  const { t } = useTranslation();
+  const offer = useStore(bookmark.store, (state) => state.offer);
+  if (!offer) return null;
+  const percent = percentRead(offer.position, bookmark.text.markdown.length);
+  return (
+    <OfferBar
+      icon={POSITION_ICONS[offer.reason]}
+      label={t(`reader.offers.${offer.reason}`, { percent })}
+      dismissLabel={t("player.stayHere")}
+      onAccept={() => bookmark.acceptOffer()}
+      onDismiss={() => bookmark.dismissOffer()}
+    />
+  );
+}
+
+/** Shown while the downloaded book is older than the one in the library. */
+export function NewVersionBar({ item }: { item: ContentSummary }): ReactNode {
+  const { t } = useTranslation();
+  const [isDismissed, setIsDismissed] = useState(false);
+  const isOutdated = useDownloads(({ finished }) => Boolean(finished[item.id]?.newerBytes));
+  const nextStep = useNextStep([item]);
+  if (!isOutdated || isDismissed) return null;
+  return (
+    <OfferBar
+      icon="update"
+      label={`${t("reader.corrected")}\n${nextStep?.label ?? t("reader.newVersionQueued")}`}
+      dismissLabel={t("reader.keepThisVersion")}
+      onAccept={nextStep?.onPress}
+      onDismiss={() => setIsDismissed(true)}
+    />
+  );
+}
