@@ -47,6 +47,7 @@ export function NavigationRoot({ isAfterCrash, children }: NavigationRootProps):
       documentTitle={{ enabled: false }}
       onReady={() => {
         setIsReady(true);
+        if (services.account.codes.pending.get()) navigation.navigate("SignIn");
         // Android drops the screen of an app that goes on playing, and a sitting goes on with it.
         if (services.practice.sitting.isUnderWay) navigation.navigate("Sitting");
         hideSplashScreen();

@@ -133,12 +133,14 @@ export function startServices(
   const sync = new Sync({ connection, lifecycle, owner, player, profileSync, records, recordSync });
   const account = new Account({
     api,
-    device,
+    connection,
     i18n,
+    lifecycle,
     overlays,
     owner,
     phoneStorage,
     player,
+    secrets: device.secrets,
     settings,
     sync,
   });

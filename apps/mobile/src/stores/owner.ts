@@ -49,6 +49,11 @@ export class Owner {
     return this.abortController.signal;
   }
 
+  /** The signed-out accounts whose data is still on this phone. */
+  otherAccounts(): Profile[] {
+    return this.storage.valuesOfOthers("profile", profileSchema);
+  }
+
   /** Starts work for whoever used the app last, first finishing a merge that a kill cut short. */
   start(): void {
     const mergeTarget = this.mergeTarget.get();

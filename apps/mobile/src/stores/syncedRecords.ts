@@ -1,4 +1,10 @@
-import { mergeRecords, recordKey, type RecordKind, type SyncRecords } from "@savana/core";
+import {
+  conflictCopy,
+  mergeRecords,
+  recordKey,
+  type RecordKind,
+  type SyncRecords,
+} from "@savana/core";
 import { z } from "zod";
 import { Signal } from "./signal";
 import type { ReadableStore } from "./slice";
@@ -59,6 +65,10 @@ export class SyncedRecords<Kind extends RecordKind> {
     this.saved.send(record);
   }
 
+  queueAll(): void {
+    this.write(this.all().map((record) => ({ record, sync: "queued" })));
+  }
+
   /** Takes pushed versions off the queue. A record that has changed again since stays on it. */
   markPushed(pushed: SyncRecords[Kind][], rejectedKeys: (string | null)[]): void {
     const unchanged = pushed.filter((record) => this.get(this.keyOf(record)) === record);
@@ -76,6 +86,8 @@ export class SyncedRecords<Kind extends RecordKind> {
       pulled.map((record) => {
         const local = this.entries.get(this.keyOf(record));
         if (local?.sync !== "queued") return { record, sync: "synced" };
+        // Merging here would lose one of the two. The server keeps both when this one is pushed.
+        if (conflictCopy(this.kind, record, local.record)) return local;
         return { record: mergeRecords(this.kind, record, local.record), sync: "queued" };
       }),
     );

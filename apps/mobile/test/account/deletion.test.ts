@@ -5,8 +5,21 @@ import { aMember, noteTexts, reopen, secondPhoneOf, toastOn, writeNote } from ".
 
 const lost = () => Promise.reject(new Error("Lost on the way"));
 
-async function memberWithHistory() {
+/** A member, on a server that tells her phones once her account has gone. */
+async function aDeletableMember() {
   const { phone, member, talk } = await aMember();
+  phone.server.reply("POST /auth/deleted-accounts", () => ({
+    accountIds: phone.server.findMember(member.email)?.id === member.id ? [] : [member.id],
+  }));
+  return { phone, member, talk };
+}
+
+async function deleteElsewhere(phone) {
+  await (await secondPhoneOf(phone)).services.account.delete();
+}
+
+async function memberWithHistory() {
+  const { phone, member, talk } = await aDeletableMember();
   writeNote(phone, talk, "private");
   phone.services.settings.setState({ reminderTime: "04:45" });
   phone.services.playback.player.play(talk);
@@ -33,13 +46,36 @@ test("deleting the account leaves nothing of it on the phone", async () => {
   expect(phone.server.findMember(member.email)).toBeUndefined();
 });
 
-test("a deletion whose reply was lost is finished and announced at the next sync", async () => {
+test("a deletion whose reply was lost succeeds", async () => {
   const { phone, member } = await memberWithHistory();
   divertDeletion(phone, (request) => phone.server.handle(request).then(lost));
-  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
-  await reopen(phone);
+  await phone.services.account.delete();
+  await pass();
   expect(tracesOf(member, phone)).toEqual([]);
-  expect(toastOn(phone)).toMatch("Your account has been deleted");
+});
+
+describe("when the network goes just as the deletion arrives", () => {
+  async function deleteAndLoseNetwork(phone) {
+    divertDeletion(phone, async (request) => {
+      await phone.server.handle(request);
+      phone.setNetwork("none");
+      return lost();
+    });
+    return phone.services.account.delete().catch((error) => error);
+  }
+
+  test("the outcome is reported as unknown", async () => {
+    const { phone } = await memberWithHistory();
+    expect(await deleteAndLoseNetwork(phone)).toMatchObject({ code: "deletion_unconfirmed" });
+  });
+
+  test("the phone erases the account once it is back online", async () => {
+    const { phone, member } = await memberWithHistory();
+    await deleteAndLoseNetwork(phone);
+    phone.setNetwork("wifi");
+    await pass();
+    expect(tracesOf(member, phone)).toEqual([]);
+  });
 });
 
 test("a deletion that a kill cut short is finished at the next start", async () => {
@@ -55,7 +91,7 @@ test("a deletion that a kill cut short is finished at the next start", async () 
 });
 
 test("a deletion that never arrived erases nothing when the sign-in ends later", async () => {
-  const { phone, member, talk } = await aMember();
+  const { phone, member, talk } = await aDeletableMember();
   divertDeletion(phone, lost);
   await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
   await reopen(phone);
@@ -67,7 +103,7 @@ test("a deletion that never arrived erases nothing when the sign-in ends later",
 });
 
 test("a sign-in that had already ended is not taken for a deleted account", async () => {
-  const { phone } = await aMember();
+  const { phone } = await aDeletableMember();
   phone.server.endSignIns();
   await expect(phone.services.account.delete()).rejects.toMatchObject({ status: 401 });
   await pass();
@@ -75,7 +111,7 @@ test("a sign-in that had already ended is not taken for a deleted account", asyn
 });
 
 test("a Wi-Fi login page is not taken for a deleted account", async () => {
-  const { phone, talk } = await aMember();
+  const { phone, talk } = await aDeletableMember();
   writeNote(phone, talk, "kept");
   divertDeletion(phone, async () => WIFI_LOGIN_PAGE);
   await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
@@ -83,7 +119,7 @@ test("a Wi-Fi login page is not taken for a deleted account", async () => {
 });
 
 test("after deletion, the second phone's push signs it out and recreates nothing", async () => {
-  const { phone, member, talk } = await aMember();
+  const { phone, member, talk } = await aDeletableMember();
   const other = await secondPhoneOf(phone);
   await phone.services.account.delete();
   writeNote(other, talk, "too late");
@@ -93,4 +129,33 @@ test("after deletion, the second phone's push signs it out and recreates nothing
 
   await signIn(other, { email: member.email });
   expect(noteTexts(other)).toEqual([]);
+});
+
+test("a phone erases an account that was deleted elsewhere", async () => {
+  const { phone, member } = await memberWithHistory();
+  await deleteElsewhere(phone);
+  await reopen(phone);
+  await pass(60);
+  expect(tracesOf(member, phone)).toEqual([]);
+});
+
+test("a phone says why it erased an account", async () => {
+  const { phone } = await aDeletableMember();
+  await deleteElsewhere(phone);
+  await reopen(phone);
+  expect(toastOn(phone)).toMatch("has been deleted, so its notes and practice were erased");
+});
+
+test("a signed-out account is erased after its deletion, and the next person's is not", async () => {
+  const { phone, member } = await memberWithHistory();
+  const other = await secondPhoneOf(phone);
+  await phone.services.account.signOut();
+  await signIn(phone);
+  writeNote(phone, phone.server.addItem(), "the next person's");
+
+  await other.services.account.delete();
+  await reopen(phone);
+
+  expect(tracesOf(member, phone)).toEqual([]);
+  expect(noteTexts(phone)).toEqual(["the next person's"]);
 });

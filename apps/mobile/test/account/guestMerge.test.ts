@@ -25,14 +25,14 @@ function interceptStorage(phone, before) {
 
 /** Resolves with false if the sign-in needed fewer calls than that. */
 async function killSignInAtCall(phone, fatalCall) {
+  const { account } = phone.services;
+  await account.codes.send(FIRST.email);
   let calls = 0;
   interceptStorage(phone, (proceed) => {
     if ((calls += 1) < fatalCall) return proceed();
     phone.kill();
     return new Promise(() => undefined);
   });
-  const { account } = phone.services;
-  await account.requestCode(FIRST.email);
   void account.signIn({ ...FIRST, code: phone.server.lastCodeFor(FIRST.email) });
   await pass();
   jest.restoreAllMocks();
@@ -86,7 +86,7 @@ test("a talk plays on through a sign-in on slow storage, and loses no second", a
   const { track } = phone.audio;
   await pass(25);
   interceptStorage(phone, (proceed) => new Promise((go) => setTimeout(go, 7000)).then(proceed));
-  await account.requestCode(FIRST.email);
+  await account.codes.send(FIRST.email);
   void account.signIn({ ...FIRST, code: phone.server.lastCodeFor(FIRST.email) });
   await pass(100);
   expect(phone.audio.track).toBe(track);

@@ -20,10 +20,29 @@ test("a new account starts with the settings that its guest chose", async () => 
   const phone = await startPhone();
   const email = "newcomer@example.org";
   choose(phone);
-  await phone.services.account.requestCode(email);
+  await phone.services.account.codes.send(email);
   await phone.services.account.signIn({ email, code: phone.server.lastCodeFor(email) });
   await pass();
   expect(settingsOn(await secondPhoneOf(phone))).toEqual(CHOSEN);
+});
+
+test.each([
+  [null, "05:30"],
+  ["19:00", "19:00"],
+])("a guest's 05:30 reminder and an account's %s become %s", async (reminderTime, expected) => {
+  const phone = await startPhone();
+  const { email } = phone.server.addMember({ reminderTime });
+  choose(phone);
+  await signIn(phone, { email });
+  expect(settingsOn(phone).reminderTime).toBe(expected);
+  expect(phone.server.findMember(email).reminderTime).toBe(expected);
+});
+
+test("signing out leaves the next person's downloads on Wi-Fi only", async () => {
+  const { phone } = await aMember();
+  choose(phone);
+  await phone.services.account.signOut();
+  expect(settingsOn(phone).wifiOnly).toBe(true);
 });
 
 test("settings changed offline outlast a restart and reach the other phone", async () => {

@@ -1,6 +1,6 @@
-import { screen } from "@testing-library/react-native";
-import { divert, requestsTo } from "../support/network";
-import { press, settle, showApp, type } from "../support/screens";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { divert, requestsTo, SERVER_FAULT } from "../support/network";
+import { openTab, press, settle, showApp, type } from "../support/screens";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { aMember, writeNote } from "./support";
@@ -48,6 +48,32 @@ test("going back from the code keeps the address", async () => {
   await askForCode();
   await press("Back");
   expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
+});
+
+test("an app that was killed while the mail was read opens at the code", async () => {
+  const phone = await openSignIn();
+  await askForCode();
+  screen.unmount();
+  await phone.restart();
+  await showApp(phone);
+  await type("Six-digit code", "004217");
+  expect(await screen.findByText("What shall we call you?")).toBeOnTheScreen();
+});
+
+test("the address is forgotten once its code has expired", async () => {
+  const phone = await startPhone();
+  await phone.services.account.codes.send(EMAIL);
+  jest.setSystemTime(Date.now() + 11 * 60_000);
+  await phone.restart();
+  expect([...phone.stored.values()].join()).not.toContain(EMAIL);
+});
+
+test("a double tap sends one mail", async () => {
+  const phone = await openSignIn();
+  await type("E-mail address", EMAIL);
+  const button = screen.getByRole("button", { name: "Send me a code" });
+  await settle(() => [fireEvent.press(button), fireEvent.press(button)]);
+  expect(requestsTo(phone, "/auth/code/request")).toHaveLength(1);
 });
 
 test("a code pasted with words around it is accepted", async () => {
@@ -100,6 +126,26 @@ test("Settings says what is waiting, until it has been sent", async () => {
   expect(screen.getByText(/^1 note\sLast synced today at 9:00 am/)).toBeOnTheScreen();
   await settle(() => phone.setNetwork("wifi"));
   expect(screen.getByText("Saved to your account")).toBeOnTheScreen();
+});
+
+test("a failed first pull is not shown as having no notes", async () => {
+  const phone = await startPhone();
+  const mend = divert(phone, "/sync/pull", async () => SERVER_FAULT);
+  await signIn(phone);
+  await openTab(phone, "Me");
+  await press("My notes");
+  expect(screen.getByText("Your notes have not been loaded yet")).toBeOnTheScreen();
+  mend();
+  await press("Retry");
+  expect(screen.getByText("No notes yet")).toBeOnTheScreen();
+});
+
+test("signing out leaves no search in the Library", async () => {
+  const { phone } = await aMember();
+  await openTab(phone, "Library");
+  await settle(() => fireEvent.changeText(screen.getByRole("searchbox"), "grief"));
+  await settle(() => phone.services.account.signOut());
+  expect(screen.getByRole("searchbox")).toHaveDisplayValue("");
 });
 
 test("a comment being typed when the sign-in ends closes, and waits for its writer", async () => {

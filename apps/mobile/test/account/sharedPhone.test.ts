@@ -120,7 +120,7 @@ test("an open feed is drawn anew for each owner", async () => {
   expect(ownReactionsIn(feed)).toEqual([null]);
 
   const { account } = phone.services;
-  await account.requestCode(member.email);
+  await account.codes.send(member.email);
   await settle(() => account.signIn({ ...member, code: phone.server.lastCodeFor(member.email) }));
   expect(ownReactionsIn(feed)).toEqual(["sadhu"]);
 });

@@ -24,9 +24,10 @@ export function writeNote(phone: TestPhone, talk: { id: string }, text: string):
 
 /** Empty text deletes the note. */
 export function rewriteNote(phone: TestPhone, note: Note, text: string): void {
-  const { clock, records } = phone.services;
-  const updatedAt = clock.stamp(records.notes.get(note.id)?.updatedAt);
-  records.notes.save({ ...note, text, updatedAt, deletedAt: text ? null : updatedAt });
+  const { notes, records } = phone.services;
+  const shown = records.notes.get(note.id) ?? note;
+  if (text === "") notes.remove(shown);
+  else notes.save({ ...notes.edit(shown), text });
 }
 
 export function noteTexts(phone: TestPhone): string[] {

@@ -1,6 +1,8 @@
 import { DAY_MS, PULL_PAGE_SIZE } from "@savana/core";
 import { loggedSec, savedSec, savePlace } from "../support/listening";
 import { divert, holdReplies, requestsTo, WIFI_LOGIN_PAGE } from "../support/network";
+import { signIn } from "../support/signIn";
+import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 import { aMember, noteTexts, reopen, rewriteNote, secondPhoneOf, writeNote } from "./support";
 
@@ -125,6 +127,24 @@ test("more records than fit in a push or a pull all arrive", async () => {
   other.setNetwork("none");
   await other.restart();
   expect(noteTexts(other)).toHaveLength(PULL_PAGE_SIZE + 1);
+});
+
+test("a new phone takes no position from a pull until its last page, across a kill", async () => {
+  const { phone, member, talk } = await aMember();
+  savePlace(phone, talk, 600);
+  await pass(2);
+  for (let count = 0; count < PULL_PAGE_SIZE; count += 1) writeNote(phone, talk, "a note");
+  await pass(2);
+  const newPhone = await startPhone({ server: phone.server });
+  const mend = divert(newPhone, "/sync/pull", async (request) =>
+    request.query.since === "0" ? phone.server.handle(request) : WIFI_LOGIN_PAGE,
+  );
+
+  await signIn(newPhone, member);
+  expect(savedSec(newPhone, talk)).toBeUndefined();
+  mend();
+  await newPhone.restart();
+  expect(savedSec(newPhone, talk)).toBe(600);
 });
 
 test("a page that a full phone could not save is pulled again", async () => {

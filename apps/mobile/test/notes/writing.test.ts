@@ -31,7 +31,7 @@ test("a deleted note is kept as a deletion, with none of its words left on the p
   const { phone, write } = await noteTaker();
   const id = write(310, "a private thought");
   phone.services.notes.keepDraft({ ...stored(phone, id), text: "a private thought, and more" });
-  phone.services.notes.remove(id);
+  phone.services.notes.remove(stored(phone, id));
   await phone.restart();
   expect(stored(phone, id)).toMatchObject({ text: "", deletedAt: expect.any(String) });
   expect([...phone.stored.values()].join()).not.toContain("private thought");
@@ -40,7 +40,7 @@ test("a deleted note is kept as a deletion, with none of its words left on the p
 test("saving an edit brings back a note that was deleted meanwhile", async () => {
   const { phone, write } = await noteTaker();
   const note = stored(phone, write(310, "first"));
-  phone.services.notes.remove(note.id);
+  phone.services.notes.remove(note);
   phone.services.notes.save({ ...note, text: "second" });
   expect(stored(phone, note.id)).toMatchObject({ text: "second", deletedAt: null });
 });

@@ -14,7 +14,7 @@ export async function signIn(phone: TestPhone, member: Member = {}): Promise<Pro
   const { email } =
     phone.server.findMember(member.email) ??
     phone.server.addMember({ language: settings.getState().language, ...member });
-  await account.requestCode(email);
+  await account.codes.send(email);
   await account.signIn({ email, code: phone.server.lastCodeFor(email) });
   await pass();
   return owner.profile.get() as Profile;

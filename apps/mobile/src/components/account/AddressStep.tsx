@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
+import type { SentCode } from "../../services/account/codeRequests";
 import { Button } from "../common/Button";
 import { TextField } from "../common/TextField";
 import { AccountPage } from "./AccountPage";
@@ -12,7 +13,7 @@ import { RequestProblem } from "./RequestProblem";
 
 interface AddressStepProps {
   initialEmail: string;
-  onCodeSent(email: string): void;
+  onCodeSent(sent: SentCode): void;
 }
 
 export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): ReactNode {
@@ -22,10 +23,8 @@ export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): Rea
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: initialEmail },
   });
-  const request = useMutation({ mutationFn: (email: string) => account.requestCode(email) });
-  const submit = handleSubmit(({ email }) => {
-    if (!request.isPending) request.mutate(email, { onSuccess: () => onCodeSent(email) });
-  });
+  const request = useMutation({ mutationFn: (email: string) => account.codes.send(email) });
+  const submit = handleSubmit(({ email }) => request.mutate(email, { onSuccess: onCodeSent }));
 
   return (
     <AccountPage

@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { OtpInputRef } from "react-native-otp-entry";
 import { useServices } from "../../hooks/useServices";
+import type { SentCode } from "../../services/account/codeRequests";
 import { hasStatus } from "../../services/api/apiError";
 import { Button } from "../common/Button";
 import { AccountPage } from "./AccountPage";
@@ -12,14 +13,15 @@ import { RequestProblem } from "./RequestProblem";
 import { ResendCode } from "./ResendCode";
 
 interface CodeStepProps {
-  email: string;
+  sent: SentCode;
   onChangeAddress(): void;
   onSignedIn(result: { isNewAccount: boolean }): void;
 }
 
-export function CodeStep({ email, onChangeAddress, onSignedIn }: CodeStepProps): ReactNode {
+export function CodeStep({ sent, onChangeAddress, onSignedIn }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
+  const { email } = sent;
   const boxes = useRef<OtpInputRef>(null);
   const [typed, setTyped] = useState("");
   const attempt = useMutation({ mutationFn: (code: string) => account.signIn({ email, code }) });
@@ -49,7 +51,7 @@ export function CodeStep({ email, onChangeAddress, onSignedIn }: CodeStepProps):
         isBusy={attempt.isPending}
         onPress={() => enter(typed)}
       />
-      <ResendCode email={email} />
+      <ResendCode first={sent} />
       <Button
         label={t("signIn.changeAddress")}
         variant="plain"

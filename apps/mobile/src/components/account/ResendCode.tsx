@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSecondsUntil } from "../../hooks/account/useSecondsUntil";
 import { useServices } from "../../hooks/useServices";
+import type { SentCode } from "../../services/account/codeRequests";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 import { RequestProblem } from "./RequestProblem";
@@ -10,15 +11,15 @@ import { RequestProblem } from "./RequestProblem";
 const WAIT_MS = 60_000;
 
 /** Counts down from the last mail, then offers another. */
-export function ResendCode({ email }: { email: string }): ReactNode {
+export function ResendCode({ first }: { first: SentCode }): ReactNode {
   const { t } = useTranslation();
   const { account, overlays } = useServices();
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const [sentAtMs, setSentAtMs] = useState(first.sentAtMs);
   const secondsLeft = useSecondsUntil(sentAtMs + WAIT_MS);
   const request = useMutation({
-    mutationFn: () => account.requestCode(email),
-    onSuccess: () => {
-      setSentAtMs(Date.now());
+    mutationFn: () => account.codes.send(first.email),
+    onSuccess: (sent) => {
+      setSentAtMs(sent.sentAtMs);
       overlays.toast(t("signIn.sentAgain"));
     },
   });

@@ -7,11 +7,19 @@ import { useStoredValue } from "../../hooks/useStored";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 
-/** The inside of a card that invites a guest to sign in, or says that they were signed out. */
+function useWording(): "deleted" | "signedOut" | "invitation" {
+  const { account } = useServices();
+  const wasDeleted = useStoredValue(account.wasDeleted);
+  const wasSignedOut = useStoredValue(account.wasSignedOut);
+  if (wasDeleted) return "deleted";
+  return wasSignedOut ? "signedOut" : "invitation";
+}
+
+/** The inside of a card that invites a guest to sign in, or says why they were signed out. */
 export function SignInInvitation(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const wording = useStoredValue(useServices().account.wasSignedOut) ? "signedOut" : "invitation";
+  const wording = useWording();
   return (
     <View className="gap-1 px-4 py-3">
       <Text variant="title">{t(`account.${wording}Heading`)}</Text>

@@ -18,7 +18,7 @@ interface NoteMenuProps {
 
 export function NoteMenu({ note, talk, onClose }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const { device, notes } = useServices();
   const language = useLanguage();
   const navigation = useNavigation();
   const deleteNote = useDeleteNote();
@@ -35,7 +35,7 @@ export function NoteMenu({ note, talk, onClose }: NoteMenuProps): ReactNode {
     {
       icon: "pencil-outline",
       label: t("common.edit"),
-      onPress: () => navigation.navigate("NoteEditor", { anchor: note }),
+      onPress: () => navigation.navigate("NoteEditor", { anchor: notes.edit(note) }),
     },
     {
       icon: "share-variant-outline",

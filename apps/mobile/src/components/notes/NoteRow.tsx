@@ -2,10 +2,11 @@ import { type ContentSummary, formatClock, type Note } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
-import { useColors } from "../../hooks/useTheme";
 import { useDeleteNote } from "../../hooks/notes/useDeleteNote";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
+import { useColors } from "../../hooks/useTheme";
 import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -72,6 +73,14 @@ export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode
             onPress={() => setMenuNote(note)}
           />
         </View>
+        {note.isConflictCopy && (
+          <View className="mx-gutter mb-1 mt-2 flex-row items-center gap-2">
+            <Icon name="content-duplicate" tone="accentText" size={18} />
+            <Text variant="caption" tone="accentText" className="flex-1">
+              {t("notes.conflictCopy")}
+            </Text>
+          </View>
+        )}
         {isLong && (
           <Button
             variant="plain"

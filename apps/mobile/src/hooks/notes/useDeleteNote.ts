@@ -14,7 +14,7 @@ export function useDeleteNote(): (note: Note) => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    notes.remove(note.id);
+    notes.remove(note);
     overlays.toast(t("notes.deleted"));
   };
 }

@@ -8,6 +8,9 @@ export const account = {
   signedOutHeading: "You have been signed out",
   signedOutMessage: "Please sign in again to see your notes and your practice.",
   signedOutNotice: "You have been signed out. Please sign in again whenever you are ready.",
+  deletedHeading: "The account was deleted",
+  deletedMessage:
+    "An account that was used here has been deleted, so its notes and practice were erased from this phone.",
   name: "Your name",
   nameLabel: "Name",
   nameHeading: "What shall we call you?",
@@ -38,6 +41,8 @@ export const signIn = {
   resend: "Send a new code",
   sentAgain: "A new code is on its way.",
   changeAddress: "Use another address",
+  deletion_unconfirmed:
+    "The connection was lost, so we do not know yet whether your account was deleted. If it was, this phone will tell you when it is back online.",
   wrong_code: "That code is not right, or it has expired. Please try again.",
   mail_unavailable: "We could not send the e-mail just now. Please try again in a moment.",
 };

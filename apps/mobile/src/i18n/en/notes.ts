@@ -34,6 +34,10 @@ export const notes = {
   noMatchesHint: "Try another word from the note, or the talk’s title.",
   showAll: "Show all notes",
   none: "No notes yet",
+  notLoaded: "Your notes have not been loaded yet",
+  notLoadedHint: "Any that are in your account will appear here when it can be reached.",
+  conflictCopy:
+    "Another version. This note was changed on two phones, so these words were kept too.",
   noneOnTalk: "No notes on this talk yet",
   howToAdd: "While you listen, tap “Add note” to keep a thought with that moment of the talk.",
   findTalk: "Find a talk",

@@ -10,6 +10,8 @@ export const account: typeof english.account = {
   signedOutHeading: "ඔබ ගිණුමෙන් නික්මී ඇත",
   signedOutMessage: "ඔබේ සටහන් සහ පුහුණුව බැලීමට කරුණාකර නැවත පිවිසෙන්න.",
   signedOutNotice: "ඔබ ගිණුමෙන් නික්මී ඇත. ඔබට පහසු වේලාවක නැවත පිවිසෙන්න.",
+  deletedHeading: "ගිණුම මකා ඇත",
+  deletedMessage: "මෙහි භාවිත කළ ගිණුමක් මකා ඇති නිසා, එහි සටහන් සහ පුහුණුව මෙම දුරකථනයෙන් ඉවත් කළා.",
   name: "ඔබේ නම",
   nameLabel: "නම",
   nameHeading: "අපි ඔබ අමතන්නේ කෙසේද?",
@@ -40,6 +42,8 @@ export const signIn: typeof english.signIn = {
   resend: "අලුත් කේතයක් එවන්න",
   sentAgain: "අලුත් කේතයක් එවා ඇත.",
   changeAddress: "වෙනත් ලිපිනයක් යොදන්න",
+  deletion_unconfirmed:
+    "සම්බන්ධතාව බිඳුණු නිසා ගිණුම මැකුණාදැයි තවම නොදනිමු. එය මැකී ඇත්නම්, අන්තර්ජාලය ලැබුණු විට ඔබට දන්වන්නෙමු.",
   wrong_code: "එම කේතය වැරදියි, නැතහොත් කල් ඉකුත් වී ඇත. කරුණාකර නැවත උත්සාහ කරන්න.",
   mail_unavailable: "දැන් වි-තැපෑල යැවිය නොහැකි විය. මඳ වේලාවකින් නැවත උත්සාහ කරන්න.",
 };

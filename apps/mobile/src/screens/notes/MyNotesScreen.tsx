@@ -7,18 +7,21 @@ import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { SearchField } from "../../components/common/SearchField";
 import { NoteList } from "../../components/notes/NoteList";
+import { NotesNotLoaded } from "../../components/notes/NotesNotLoaded";
 import { SignInForNotes } from "../../components/notes/SignInForNotes";
 import { useProfile } from "../../hooks/account/useProfile";
 import { useNoteGroups } from "../../hooks/notes/useNoteGroups";
 import { useNotes } from "../../hooks/notes/useNotes";
 import { useServices } from "../../hooks/useServices";
 import { useSettledValue } from "../../hooks/useSettledValue";
+import { useStoredValue } from "../../hooks/useStored";
 
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useServices();
   const profile = useProfile();
+  const hasPulledAll = useStoredValue(sync.hasPulledAll);
   const notes = useNotes();
   const [search, setSearch] = useState("");
   const query = useSettledValue(search.trim());
@@ -33,6 +36,7 @@ export function MyNotesScreen(): ReactNode {
 
   function whyEmpty(): ReactElement {
     if (!profile) return <SignInForNotes />;
+    if (notes.length === 0 && !hasPulledAll) return <NotesNotLoaded />;
     return notes.length === 0 ? (
       <EmptyState
         scene="olaBook"

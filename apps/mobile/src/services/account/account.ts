@@ -1,27 +1,32 @@
 import type { CodeVerify } from "@savana/core";
 import type { i18n as I18n } from "i18next";
 import { z } from "zod";
-import type { Device } from "../../device/device";
+import type { Lifecycle, Secrets } from "../../device/device";
 import type { Overlays } from "../../stores/overlays";
 import type { Owner } from "../../stores/owner";
-import type { Settings } from "../../stores/settings";
+import { DEFAULT_SETTINGS, type Settings } from "../../stores/settings";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredValue } from "../../stores/storage/storedCollection";
-import { requestCode, verifyCode } from "../api/accountApi";
+import { deleteAccount, findDeletedAccounts, verifyCode } from "../api/accountApi";
 import type { ApiClient } from "../api/apiClient";
+import { ApiError, hasStatus } from "../api/apiError";
+import type { Connection } from "../connection";
 import type { Player } from "../playback/player";
 import type { Sync } from "../sync/sync";
-import { Deletion } from "./deletion";
+import { CodeRequests } from "./codeRequests";
 import { forgetTokens, Session, storeTokens } from "./session";
+import { SignedOutAccounts } from "./signedOutAccounts";
 
 interface Dependencies {
   api: ApiClient;
-  device: Pick<Device, "lifecycle" | "secrets">;
+  connection: Connection;
   i18n: I18n;
+  lifecycle: Lifecycle;
   overlays: Overlays;
   owner: Owner;
   phoneStorage: StorageArea;
   player: Player;
+  secrets: Secrets;
   settings: Settings;
   sync: Sync;
 }
@@ -30,19 +35,23 @@ interface Dependencies {
 export class Account {
   /** True from when the server ends a sign-in until someone signs in again. */
   readonly wasSignedOut: StoredValue<boolean>;
-  private readonly deletion: Deletion;
+  /** True from when this phone learns of a deletion until someone signs in again. */
+  readonly wasDeleted: StoredValue<boolean>;
+  readonly codes: CodeRequests;
+  private readonly signedOutAccounts: SignedOutAccounts;
   private session: Session | null = null;
   private waitingAction: (() => void) | null = null;
 
   constructor(private readonly deps: Dependencies) {
-    this.deletion = new Deletion(deps, deps.sync.profile);
+    this.codes = new CodeRequests(deps.api, deps.settings, deps.phoneStorage);
+    this.signedOutAccounts = new SignedOutAccounts(deps, () => this.onDeletedElsewhere());
+    this.wasDeleted = deps.phoneStorage.value("wasDeleted", z.boolean(), false);
     this.wasSignedOut = deps.phoneStorage.value("wasSignedOut", z.boolean(), false);
     deps.api.forbidden.subscribe(() => void this.refreshProfile());
   }
 
   afterOwnerChange(): void {
-    const { api, device, owner } = this.deps;
-    const { secrets } = device;
+    const { api, owner, secrets } = this.deps;
     const { abortSignal } = owner;
     const onLost = (): void => void this.onSessionLost();
     this.session = owner.isGuest
@@ -51,24 +60,20 @@ export class Account {
     api.credentials = this.session;
     // Also at a first start: an iPhone's keychain outlives the app.
     if (owner.isGuest) void forgetTokens(secrets);
-    // If the erasing fails, the next start tries again.
-    this.deletion.eraseIfLeft().catch(() => undefined);
-  }
-
-  requestCode(email: string): Promise<void> {
-    const { api, settings } = this.deps;
-    return requestCode(api, { email, language: settings.getState().language });
+    void this.signedOutAccounts.check();
   }
 
   async signIn(attempt: CodeVerify): Promise<{ isNewAccount: boolean }> {
-    const { api, device, owner } = this.deps;
-    const { profile, isNewAccount, ...tokens } = await verifyCode(api, attempt);
+    const { api, owner, secrets, sync } = this.deps;
+    const reply = await verifyCode(api, attempt);
     if (!owner.isGuest) throw new Error("Someone else signed in meanwhile.");
-    await storeTokens(device.secrets, profile.id, tokens);
-    if (isNewAccount) this.deps.sync.profile.queueAllSettings();
-    await owner.changeToAccount(profile);
+    await storeTokens(secrets, reply.profile.id, reply);
+    this.codes.pending.set(null);
+    sync.profile.keepGuestSettings(reply);
+    await owner.changeToAccount(reply.profile);
     this.wasSignedOut.set(false);
-    return { isNewAccount };
+    this.wasDeleted.set(false);
+    return { isNewAccount: reply.isNewAccount };
   }
 
   /** Keeps what a guest was about to do while the sign-in screen is open. */
@@ -94,17 +99,40 @@ export class Account {
 
   /** Works offline too. What could not be sent stays queued until the account returns. */
   async signOut(): Promise<void> {
-    this.deletion.cancel();
     this.deps.player.offer(null);
     await this.deps.sync.sendBeforeLeaving();
     await this.leave();
-    // The reminder is the account's, and comes back with it.
-    this.deps.settings.setState({ reminderTime: null });
+    this.resetAccountSettings();
   }
 
   async delete(): Promise<void> {
-    await this.deletion.request();
+    const { api, owner, sync } = this.deps;
+    const accountId = owner.id.get();
+    // With no connection this fails before anything is sent, so the outcome is not in doubt.
+    await sync.profile.exchange();
+    try {
+      await deleteAccount(api);
+    } catch (error) {
+      const wasReplyLost = hasStatus(error, null) && (await this.isDeleted(accountId));
+      if (!wasReplyLost) throw error;
+    }
     await this.leave();
+    this.resetAccountSettings();
+    await owner.storage.erase(accountId);
+  }
+
+  private async isDeleted(accountId: string): Promise<boolean> {
+    try {
+      return (await findDeletedAccounts(this.deps.api, [accountId])).includes(accountId);
+    } catch {
+      throw new ApiError(null, { code: "deletion_unconfirmed", message: "No reply came." });
+    }
+  }
+
+  /** They belong to the account that has left, and come back with it. The language stays. */
+  private resetAccountSettings(): void {
+    const { reminderTime, wifiOnly } = DEFAULT_SETTINGS;
+    this.deps.settings.setState({ reminderTime, wifiOnly });
   }
 
   private async leave(): Promise<void> {
@@ -115,18 +143,28 @@ export class Account {
   }
 
   private async onSessionLost(): Promise<void> {
-    const { device, i18n, overlays } = this.deps;
-    const wasDeleted = this.deletion.isUnderWay;
-    this.wasSignedOut.set(!wasDeleted);
+    this.wasSignedOut.set(true);
     await this.leave();
+    await this.signedOutAccounts.check();
+    if (this.wasSignedOut.get())
+      this.toastInForeground(this.deps.i18n.t("account.signedOutNotice"));
+  }
 
-    const notice = i18n.t(wasDeleted ? "deleteAccount.done" : "account.signedOutNotice");
-    const tell = (): void => overlays.toast(notice);
-    if (device.lifecycle.isForeground()) return tell();
-    const stopWaiting = device.lifecycle.onForegroundChange((isForeground) => {
+  private onDeletedElsewhere(): void {
+    const { i18n, owner } = this.deps;
+    if (owner.isGuest && this.wasSignedOut.get()) this.resetAccountSettings();
+    this.wasSignedOut.set(false);
+    this.wasDeleted.set(owner.isGuest);
+    this.toastInForeground(i18n.t("account.deletedMessage"));
+  }
+
+  private toastInForeground(message: string): void {
+    const { lifecycle, overlays } = this.deps;
+    if (lifecycle.isForeground()) return overlays.toast(message);
+    const stopWaiting = lifecycle.onForegroundChange((isForeground) => {
       if (!isForeground) return;
       stopWaiting();
-      tell();
+      overlays.toast(message);
     });
   }
 }

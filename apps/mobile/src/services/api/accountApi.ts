@@ -1,4 +1,5 @@
 import {
+  accountIdsSchema,
   type CodeRequest,
   type CodeVerify,
   type Profile,
@@ -39,4 +40,9 @@ export function changeProfile(api: ApiClient, data: ProfileChanges): Promise<Pro
 
 export async function deleteAccount(api: ApiClient): Promise<void> {
   await api.request({ method: "delete", url: "/account" }, noContentSchema);
+}
+
+export async function findDeletedAccounts(api: ApiClient, accountIds: string[]): Promise<string[]> {
+  const request = { method: "post", url: "/auth/deleted-accounts", data: { accountIds } };
+  return (await api.request(request, accountIdsSchema)).accountIds;
 }

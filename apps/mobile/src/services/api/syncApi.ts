@@ -15,6 +15,6 @@ export function pushRecords(api: ApiClient, lists: RecordLists): Promise<PushRep
   return api.request({ method: "post", url: "/sync/push", data, timeout }, pushReplySchema);
 }
 
-export function pullRecords(api: ApiClient, since: string | null): Promise<PullReply> {
+export function pullRecords(api: ApiClient, since: string): Promise<PullReply> {
   return api.request({ url: "/sync/pull", params: { since }, timeout }, pullReplySchema);
 }

@@ -1,4 +1,11 @@
-import { type ContentSummary, normaliseText, NOTE_LIMITS, textSchema } from "@savana/core";
+import {
+  type ContentSummary,
+  normaliseText,
+  type Note,
+  NOTE_LIMITS,
+  textSchema,
+  textsSeenIn,
+} from "@savana/core";
 import { z } from "zod";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
@@ -17,6 +24,8 @@ const draftSchema = z.object({
   itemTitleEn: z.string().nullish(),
   positionSec: z.int(),
   text: z.string(),
+  /** As of when the editor opened, so that an edit which arrives meanwhile counts as unseen. */
+  seenTexts: z.array(z.string()).nullish(),
 });
 type NoteDraft = z.infer<typeof draftSchema>;
 
@@ -48,6 +57,10 @@ export class Notes {
     };
   }
 
+  edit(note: Note): NoteAnchor {
+    return this.drafts.get(note.id) ?? draftSchema.parse({ ...note, seenTexts: textsSeenIn(note) });
+  }
+
   keepDraft(draft: NoteDraft): void {
     const savedText = this.notes.get(draft.id)?.text ?? "";
     if (normaliseText(draft.text) === savedText) this.drafts.remove([draft.id]);
@@ -61,6 +74,7 @@ export class Notes {
     this.notes.save({
       ...draft,
       text: normaliseText(draft.text),
+      seenTexts: draft.seenTexts ?? [],
       createdAt: previous?.createdAt ?? now,
       updatedAt: now,
       deletedAt: null,
@@ -68,11 +82,10 @@ export class Notes {
     this.drafts.remove([draft.id]);
   }
 
-  remove(noteId: string): void {
-    const note = this.notes.get(noteId);
-    if (!note) return;
-    const now = this.clock.stamp(note.updatedAt);
-    this.notes.save({ ...note, text: "", updatedAt: now, deletedAt: now });
-    this.drafts.remove([noteId]);
+  remove(note: Note): void {
+    const now = this.clock.stamp(this.notes.get(note.id)?.updatedAt);
+    const seenTexts = textsSeenIn(note);
+    this.notes.save({ ...note, text: "", seenTexts, updatedAt: now, deletedAt: now });
+    this.drafts.remove([note.id]);
   }
 }

@@ -1,8 +1,7 @@
-import { type ProfileChanges, profileChangesSchema } from "@savana/core";
+import { type ProfileChanges, profileChangesSchema, type SignInReply } from "@savana/core";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Owner } from "../../stores/owner";
 import type { Settings, SettingsState } from "../../stores/settings";
-import { Signal } from "../../stores/signal";
 import type { StoredValue } from "../../stores/storage/storedCollection";
 import { TaskQueue } from "../../stores/taskQueue";
 import { changeProfile, fetchProfile } from "../api/accountApi";
@@ -20,8 +19,6 @@ function accountSettingsIn({ language, reminderTime, wifiOnly }: AccountSettings
 export class ProfileSync {
   /** Settings changed on this phone that the server has not confirmed. They win over the profile. */
   readonly unsent: StoredValue<ProfileChanges>;
-  /** Sent each time the server answers with the profile. */
-  readonly received = new Signal();
   // One request at a time, or a slow old profile could undo a newer one.
   private requests = new TaskQueue();
 
@@ -30,7 +27,12 @@ export class ProfileSync {
     private readonly owner: Owner,
     private readonly settings: Settings,
   ) {
-    this.unsent = owner.storage.value("unsentSettings", profileChangesSchema, {});
+    this.unsent = owner.storage.value(
+      "unsentSettings",
+      profileChangesSchema,
+      {},
+      { merge: (accounts, guests) => ({ ...guests, ...accounts }) },
+    );
     settings.subscribe((chosen) => this.queueChangedSettings(chosen));
   }
 
@@ -43,9 +45,12 @@ export class ProfileSync {
     this.applySettings();
   }
 
-  /** A new account starts with the settings that its guest chose. */
-  queueAllSettings(): void {
-    this.unsent.set(accountSettingsIn(this.settings.getState()));
+  /** A new account takes the guest's settings, and one without a reminder takes the guest's. */
+  keepGuestSettings({ profile, isNewAccount }: SignInReply): void {
+    const chosen = accountSettingsIn(this.settings.getState());
+    const { reminderTime } = chosen;
+    if (isNewAccount) this.unsent.set(chosen);
+    else if (reminderTime && !profile.reminderTime) this.unsent.set({ reminderTime });
   }
 
   /** Sends `changes` and the unsent settings, if there are any, and stores the latest profile. */
@@ -65,7 +70,6 @@ export class ProfileSync {
       const newer = Object.entries(this.unsent.get()).filter(([name, now]) => now !== sent[name]);
       if (hasChanges) this.unsent.set(Object.fromEntries(newer));
       this.applySettings();
-      this.received.send();
     });
   }
 

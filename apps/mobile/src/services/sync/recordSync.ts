@@ -1,5 +1,7 @@
 import {
   emptyRecordLists,
+  type PlaybackState,
+  playbackStateSchema,
   type PullReply,
   PUSH_BATCH_SIZE,
   RECORD_KINDS,
@@ -10,7 +12,7 @@ import {
 import { z } from "zod";
 import type { Owner } from "../../stores/owner";
 import { earlierAward, type Records, type RecordsByKind } from "../../stores/records";
-import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { StoredCollection, StoredValue } from "../../stores/storage/storedCollection";
 import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { ApiClient } from "../api/apiClient";
 import { requireSameOwner } from "../api/apiError";
@@ -23,14 +25,19 @@ type Visitor = <Kind extends RecordKind>(
 
 /** Carries records to the server and back. Both directions fail if the owner changes meanwhile. */
 export class RecordSync {
-  private readonly since: StoredValue<string | null>;
+  /** False until a pull has reached its last page. Before that, an empty list proves nothing. */
+  readonly hasPulledAll: StoredValue<boolean>;
+  private readonly since: StoredValue<string>;
+  private readonly pulledPositions: StoredCollection<PlaybackState>;
 
   constructor(
     private readonly api: ApiClient,
     private readonly owner: Owner,
     private readonly records: Records,
   ) {
-    this.since = owner.storage.value("since", z.string().nullable(), null);
+    this.since = owner.storage.value("since", z.string(), "0");
+    this.hasPulledAll = owner.storage.value("hasPulledAll", z.boolean(), false);
+    this.pulledPositions = owner.storage.collection("pulledPositions", playbackStateSchema);
   }
 
   async push(abortSignal: AbortSignal): Promise<void> {
@@ -52,15 +59,32 @@ export class RecordSync {
     if (count === PUSH_BATCH_SIZE) await this.push(abortSignal);
   }
 
-  /** The cursor moves only once its page is saved, so a kill or a full phone skips nothing. */
-  async pull(abortSignal: AbortSignal): Promise<void> {
+  /** Resolves with whether the server had been restored, which queues every record again. */
+  async pull(abortSignal: AbortSignal): Promise<{ wasRestored: boolean }> {
     const page = await pullRecords(this.api, this.since.get());
     requireSameOwner(abortSignal);
+    if (page.wasRestored) for (const kind of RECORD_KINDS) this.records[kind].queueAll();
     this.apply(page);
+
+    // The cursor moves only once its page is saved, so a kill or a full phone skips nothing.
     await this.owner.storage.whenSaved();
     requireSameOwner(abortSignal);
+    if (!page.hasMore) this.finishPull();
     this.since.set(page.since);
     if (page.hasMore) await this.pull(abortSignal);
+    return page;
+  }
+
+  private finishPull(): void {
+    this.pulledPositions.remove(this.pulledPositions.all().map(({ itemId }) => itemId));
+    this.hasPulledAll.set(true);
+  }
+
+  /** Pages come oldest first. Positions wait for the last, or Continue listening would show old talks. */
+  private positionsToApply({ playbackStates, hasMore }: PullReply): PlaybackState[] {
+    if (!hasMore) return [...this.pulledPositions.all(), ...playbackStates];
+    this.pulledPositions.putMany(playbackStates.map((state) => [state.itemId, state]));
+    return [];
   }
 
   private apply(page: PullReply): void {
@@ -68,7 +92,8 @@ export class RecordSync {
     milestones.putMany(
       page.milestones.map((award) => [award.code, earlierAward(milestones.get(award.code), award)]),
     );
-    this.forEachKind(page, (records, list) => records.applyPulled(list));
+    const lists = { ...page, playbackStates: this.positionsToApply(page) };
+    this.forEachKind(lists, (records, list) => records.applyPulled(list));
   }
 
   private forEachKind(lists: RecordLists, visit: Visitor): void {

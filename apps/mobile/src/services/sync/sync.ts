@@ -17,6 +17,13 @@ const WHILE_READING_MS = 30_000;
 const WHILE_PLAYING_MS = 55_000;
 const LONGEST_SIGN_OUT_WAIT_MS = 5000;
 
+const SAVED_WHILE_PLAYING: RecordKind[] = [
+  "playbackStates",
+  "returnPoints",
+  "listeningLogs",
+  "meditationSessions",
+];
+
 const SEND_ONLY: Round = {};
 const EVERYTHING: Round = { records: true, profile: true };
 
@@ -36,12 +43,14 @@ interface Dependencies {
 export class Sync {
   readonly status = createStore<SyncStatus>(() => "idle");
   readonly lastSyncedAtMs: StoredValue<number | null>;
+  readonly hasPulledAll: StoredValue<boolean>;
   readonly profile: ProfileSync;
   private schedule: SyncSchedule | null = null;
 
   constructor(private readonly deps: Dependencies) {
     const { connection, lifecycle, owner, player, profileSync, records } = deps;
     this.lastSyncedAtMs = owner.storage.value("syncedAtMs", z.number().nullable(), null);
+    this.hasPulledAll = deps.recordSync.hasPulledAll;
     this.profile = profileSync;
 
     for (const kind of RECORD_KINDS) records[kind].saved.subscribe(() => this.onSaved(kind));
@@ -103,7 +112,8 @@ export class Sync {
   /** A talk saves every ten seconds, so its pushes come a minute apart with no timer needed. */
   private onSaved(kind: RecordKind): void {
     const { lifecycle, player } = this.deps;
-    const isFromPlayer = kind !== "notes" && isSounding(player.store.getState().status);
+    const isFromPlayer =
+      SAVED_WHILE_PLAYING.includes(kind) && isSounding(player.store.getState().status);
     if (isFromPlayer) return this.schedule?.within(WHILE_PLAYING_MS, SEND_ONLY);
     if (!lifecycle.isForeground()) return this.schedule?.within(0, SEND_ONLY);
     if (kind === "readingPositions") return this.schedule?.within(WHILE_READING_MS, SEND_ONLY);
@@ -123,7 +133,10 @@ export class Sync {
         await recordSync.pull(abortSignal).catch(() => undefined);
       }
       await recordSync.push(abortSignal);
-      if (round.records) await recordSync.pull(abortSignal);
+      if (round.records) {
+        const { wasRestored } = await recordSync.pull(abortSignal);
+        if (wasRestored) this.schedule?.now({ records: true });
+      }
       if (round.profile || this.profile.unsentCount > 0) await this.profile.exchange();
     } catch (error) {
       if (!abortSignal.aborted) this.status.setState("failed");

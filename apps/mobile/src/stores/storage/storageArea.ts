@@ -68,6 +68,33 @@ export class StorageArea {
     this.load(ownerId, this.store.getState());
   }
 
+  /** Moves another owner's data to the present one, whose values win where there is no `merge`. */
+  async takeOver(ownerId: string): Promise<void> {
+    for (const [name, { schema, merge }] of this.definitions) {
+      const own = this.store.getState()[name];
+      const merged = Object.entries(this.read(name, schema, ownerId)).map(
+        ([key, value]): [string, unknown] => [
+          key,
+          merge ? merge(own?.[key], value) : (own?.[key] ?? value),
+        ],
+      );
+      this.put(
+        name,
+        merged.filter(([, value]) => value !== undefined),
+      );
+    }
+    await this.whenSaved();
+    await this.erase(ownerId);
+  }
+
+  /** What each of the other owners on this phone has stored under `name`. */
+  valuesOfOthers<Value>(name: string, schema: z.ZodType<Value>): Value[] {
+    return this.storage
+      .keys()
+      .filter((key) => key.endsWith(`/${name}/value`) && !key.startsWith(this.prefixOf(name)))
+      .flatMap((key) => schema.safeParse(parseJson(this.storage.get(key))).data ?? []);
+  }
+
   /** Removes everything that is stored for an owner other than the present one. */
   erase(ownerId: string): Promise<void> {
     this.storage.remove(this.storage.keys(`${ownerId}/`));
@@ -105,8 +132,8 @@ export class StorageArea {
   }
 
   /** A value that fails its schema stays on the disk, in case a later release can read it. */
-  private read(name: string, schema: z.ZodType): ByKey<unknown> {
-    const prefix = this.prefixOf(name);
+  private read(name: string, schema: z.ZodType, ownerId = this.ownerId): ByKey<unknown> {
+    const prefix = this.prefixOf(name, ownerId);
     const values: Record<string, unknown> = {};
     for (const key of this.storage.keys(prefix)) {
       const result = schema.safeParse(parseJson(this.storage.get(key)));
@@ -120,7 +147,7 @@ export class StorageArea {
     this.storage.write(entries.map(([key, value]) => [prefix + key, JSON.stringify(value)]));
   }
 
-  private prefixOf(name: string): string {
-    return `${this.ownerId}/${name}/`;
+  private prefixOf(name: string, ownerId = this.ownerId): string {
+    return `${ownerId}/${name}/`;
   }
 }
