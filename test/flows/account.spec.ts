@@ -1,7 +1,33 @@
+import { aNote } from "../../apps/server/test/support/records";
 import { LOGINS } from "../../dev/logins";
+import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
+import { clientOf } from "../support/member";
 import { signIn } from "../support/signIn";
+
+/** Gives the listener one note, and returns her client. */
+async function listenerWithANote(stack, text) {
+  const listener = await clientOf(stack, LOGINS.listener.email);
+  const note = aNote(SAMPLE_ITEMS.mindfulnessOfBreathing.id, { text });
+  await listener.post("/sync/push", { notes: [note] });
+  return listener;
+}
+
+async function openMyNotes(openPhone) {
+  const phone = await openPhone({ signedInAs: LOGINS.listener.email });
+  await phone.openTab("Me");
+  await phone.press("My notes");
+  await phone.control("button", /^Play from 05:10/).waitFor();
+  return phone;
+}
+
+async function editNote(phone, text) {
+  await phone.press("Options for the note at 05:10");
+  await phone.press("Edit");
+  await phone.control("textbox", "Your note").fill(text);
+  await phone.press("Save");
+}
 
 test("acceptance check 11: a note made offline on one phone is in My Notes on another", async ({
   openPhone,
@@ -25,4 +51,40 @@ test("acceptance check 11: a note made offline on one phone is in My Notes on an
   await second.openTab("Me");
   await second.press("My notes");
   await expect(second.control("button", "Play from 00:00: impermanence")).toBeVisible();
+});
+
+test("a note edited on two phones keeps the losing words as a marked second note", async ({
+  openPhone,
+  stack,
+}) => {
+  await listenerWithANote(stack, "first thought");
+  const [offline, online] = [await openMyNotes(openPhone), await openMyNotes(openPhone)];
+
+  await setAirplaneMode(offline, true);
+  await editNote(offline, "on the bus");
+  await editNote(online, "at home");
+  await expect
+    .poll(() => stack.sql.rows("SELECT 1 FROM notes WHERE text = 'at home'"))
+    .toHaveLength(1);
+  await setAirplaneMode(offline, false);
+
+  await expect(offline.control("button", "Play from 05:10: at home")).toBeVisible();
+  await expect(offline.control("button", "Play from 05:10: on the bus")).toBeVisible();
+  await expect(offline.text(/^Another version/)).toBeVisible();
+});
+
+test("a phone erases an account that was deleted elsewhere, and says why", async ({
+  openPhone,
+  stack,
+}) => {
+  const elsewhere = await listenerWithANote(stack, "a private thought");
+  const phone = await openMyNotes(openPhone);
+
+  await elsewhere.delete("/account");
+  await phone.page.reload();
+
+  await expect(phone.text(/has been deleted, so its notes and practice were erased/)).toBeVisible();
+  const stored = await phone.page.evaluate(() => JSON.stringify(localStorage));
+  expect(stored).not.toContain("a private thought");
+  expect(stored).not.toContain(LOGINS.listener.email);
 });

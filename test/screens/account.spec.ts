@@ -65,7 +65,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
 
     await stack.sql.run("DELETE FROM users WHERE email = $1", [EMAIL]);
     await setAirplaneMode(phone, false);
-    await phone.text(t("account.signedOutHeading")).scrollIntoViewIfNeeded();
-    await phone.photograph("account-14-signed-out");
+    await phone.text(t("account.deletedHeading")).scrollIntoViewIfNeeded();
+    await phone.photograph("account-14-deleted-elsewhere");
   });
 }

@@ -23,7 +23,7 @@ function sampleNotes(language) {
     [unpublishedTalk, 95, word],
   ].map(([talk, positionSec, text], daysAgo) => {
     const createdAt = new Date(Date.now() - daysAgo * 86_400_000).toISOString();
-    return aNote(talk.id, { positionSec, text, createdAt });
+    return aNote(talk.id, { positionSec, text, createdAt, isConflictCopy: daysAgo === 1 });
   });
 }
 

@@ -90,6 +90,14 @@ test("a mistyped address is pointed out before anything is sent", async () => {
   expect(requestsTo(phone, "/auth/code/request")).toEqual([]);
 });
 
+test("an address that the mail server refuses is pointed out at its field", async () => {
+  const phone = await openSignIn();
+  const refusal = { code: "invalid_input", message: "", fields: { email: "invalid" } };
+  phone.server.reply("POST /auth/code/request", refusal, 422);
+  await askForCode();
+  expect(await screen.findByRole("alert")).toHaveTextContent(/such as name@example.com/);
+});
+
 test("a request that takes 15 seconds gives up and keeps the address", async () => {
   const phone = await openSignIn();
   divert(phone, "/auth/code/request", () => new Promise(() => undefined));

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { daySchema, idSchema, instantSchema, secondsSchema } from "../api/values";
+import { daySchema, idSchema, instantSchema, listSchema, secondsSchema } from "../api/values";
 import { contentKindSchema } from "../content/schemas";
 import { textSchema } from "../text/text";
 
@@ -88,7 +88,7 @@ export const noteSchema = z
     updatedAt: instantSchema,
     deletedAt: instantSchema.nullable().default(null),
     /** Hashes of the earlier texts that this version's writer had seen. Release 1 leaves it out. */
-    seenTexts: z.array(z.hex().length(8)).max(MOST_SEEN_TEXTS).nullish(),
+    seenTexts: listSchema(z.hex().length(8), MOST_SEEN_TEXTS).nullish(),
     /** Holds the words that lost when a note was edited on two phones at once. */
     isConflictCopy: z.boolean().optional(),
     ...itemTitles,

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
 import type { SentCode } from "../../services/account/codeRequests";
+import { hasStatus } from "../../services/api/apiError";
 import { Button } from "../common/Button";
 import { TextField } from "../common/TextField";
 import { AccountPage } from "./AccountPage";
@@ -19,11 +20,15 @@ interface AddressStepProps {
 export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: initialEmail },
   });
-  const request = useMutation({ mutationFn: (email: string) => account.codes.send(email) });
+  const request = useMutation({
+    mutationFn: (email: string) => account.codes.send(email),
+    // The mail server may refuse an address that looks right.
+    onError: (error) => hasStatus(error, 422) && setError("email", { message: "invalid" }),
+  });
   const submit = handleSubmit(({ email }) => request.mutate(email, { onSuccess: onCodeSent }));
 
   return (
@@ -47,7 +52,7 @@ export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): Rea
         submitBehavior="submit"
         onSubmitEditing={() => void submit()}
       />
-      <RequestProblem error={request.error} />
+      {!hasStatus(request.error, 422) && <RequestProblem error={request.error} />}
       <Button
         label={t("signIn.sendCode")}
         isBusy={request.isPending}
