@@ -31,6 +31,10 @@ test("sends a list again once it has changed", async () => {
   expect(reply.status).toBe(200);
 });
 
+test("has a client check a list's ETag before it reuses the list", async () => {
+  expect((await guest.get("/content")).headers.get("cache-control")).toBe("private, no-cache");
+});
+
 test("compresses a page of JSON", async () => {
   await Promise.all(Array.from({ length: 10 }, () => insertItem(database)));
   expect((await guest.get("/content")).headers.get("content-encoding")).toBe("gzip");

@@ -7,7 +7,9 @@ import { notFound } from "../http/refusal";
 import { CONSOLE_DIRECTORY } from "../paths";
 
 async function sendBuiltFile(reply: FastifyReply, file: string, caching: string): Promise<void> {
-  const result = await send(reply.request.raw, file, { root: CONSOLE_DIRECTORY });
+  // With an ETag here, @fastify/etag could answer 304 and leave the file's stream open.
+  const options = { root: CONSOLE_DIRECTORY, etag: false, lastModified: false };
+  const result = await send(reply.request.raw, file, options);
   if (result.type !== "file") throw notFound();
   await reply
     .status(result.statusCode)
