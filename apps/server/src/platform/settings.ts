@@ -17,6 +17,10 @@ export abstract class Settings {
   /** The proxies whose X-Forwarded-For header is believed. */
   abstract readonly trustProxy: string[];
   abstract readonly corsOrigins: string[];
+  /** The released apps that may open this server's talk links. */
+  abstract readonly androidAppId: string;
+  abstract readonly androidCertificates: string[];
+  abstract readonly iosAppIds: string[];
 }
 
 export class SettingsError extends Error {}
@@ -30,6 +34,14 @@ const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: "must list the proxies' addresses or CIDR ranges, such as 127.0.0.1",
 });
 
+const certificateFingerprint = z
+  .string()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, "must list SHA-256 fingerprints, such as 14:6D:…");
+
+const iosAppId = z
+  .string()
+  .regex(/^[0-9A-Z]{10}\.\S+$/, "must list team and app ids, such as ABCDE12345.org.savana.app");
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string("must be a postgres:// address").regex(/^postgres(ql)?:\/\//),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }),
@@ -42,6 +54,9 @@ const environmentSchema = z.object({
   PORT: z.coerce.number("must be a port number").int().min(0).max(65535).default(3000),
   TRUST_PROXY: commaSeparated.pipe(z.array(proxyAddress)),
   CORS_ORIGINS: commaSeparated.pipe(z.array(z.url("must list origins, such as https://host"))),
+  ANDROID_APP_ID: z.string().default("org.savana.app"),
+  ANDROID_CERTIFICATES: commaSeparated.pipe(z.array(certificateFingerprint)),
+  IOS_APP_IDS: commaSeparated.pipe(z.array(iosAppId)),
 });
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -62,5 +77,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     port: data.PORT,
     trustProxy: data.TRUST_PROXY.length > 0 ? data.TRUST_PROXY : ["127.0.0.1", "::1"],
     corsOrigins: data.CORS_ORIGINS,
+    androidAppId: data.ANDROID_APP_ID,
+    androidCertificates: data.ANDROID_CERTIFICATES,
+    iosAppIds: data.IOS_APP_IDS,
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { APP_LINKS, parseAppLink, talkLink } from "./links";
+import { APP_LINKS, parseAppLink, talkLink, talkPagePath } from "./links";
 
 const itemId = "50ad6055-44fc-4ee2-ac75-7340a934b622";
 
@@ -30,4 +30,9 @@ test.each([
   "savana://player?action=erase",
 ])("refuses %s", (url) => {
   expect(parseAppLink(url)).toBeNull();
+});
+
+test("a talk's shared page opens that talk at its moment", () => {
+  const url = `https://savana.example.org${talkPagePath(itemId, "si", 747)}`;
+  expect(parseAppLink(url)).toEqual({ to: "talk", itemId, atSec: 747 });
 });

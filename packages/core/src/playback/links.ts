@@ -14,7 +14,7 @@ export const APP_LINKS = {
 const NOTIFICATION_LINK = "trackplayer://notification.click";
 
 // Read by pattern, because React Native's URL finds no host or path outside http and https.
-const TALK_LINK = /^savana:\/\/talk\/([^/?#]+)\/?(?:[?#]|$)/;
+const TALK_LINK = /^(?:savana:\/|https:\/\/[^/?#]+)\/talk\/([^/?#]+)\/?(?:[?#]|$)/;
 const MOMENT_PARAMETER = /[?&]t=([^&#]*)/;
 
 /** Messengers cut and pad links, so a moment that cannot be read still leaves the talk. */
