@@ -86,8 +86,21 @@ export async function exportBundles(directory: string): Promise<Bundle[]> {
   return [await readBundle(directory, "android"), await readBundle(directory, "ios")];
 }
 
+async function checkPlainHttp(directory: string): Promise<Finding> {
+  const isRefused = await runExpo(
+    `export --output-dir "${directory}"`,
+    MOBILE_DIRECTORY,
+    "http://localhost",
+  ).then(
+    () => false,
+    (error: Error) => error.message.includes("A release needs"),
+  );
+  return ["a release with no https address fails to build", isRefused];
+}
+
 export async function checkBundles(directory: string): Promise<Finding[]> {
+  const plainHttp = await checkPlainHttp(directory);
   const bundles = await exportBundles(directory);
   const findings = await Promise.all(bundles.map(checkBundle));
-  return [...findings.flat(), await checkLicences(bundles)];
+  return [plainHttp, ...findings.flat(), await checkLicences(bundles)];
 }

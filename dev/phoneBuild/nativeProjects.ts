@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { cp } from "node:fs/promises";
 import path from "node:path";
-import { type Finding, MOBILE_DIRECTORY, runExpo } from "./expo";
+import { type Finding, MOBILE_DIRECTORY, runExpo, SERVER_HOST } from "./expo";
 
 const CONFIGURATION = ["app.config.ts", "package.json", "plugins", "assets"];
 const WIDGETS = ["QuoteWidget", "PlayerWidget"];
@@ -11,6 +11,7 @@ function checkAndroid(directory: string): Finding[] {
   const has = (file: string): boolean => existsSync(path.join(directory, file));
   const read = (file: string): string => readFileSync(path.join(directory, file), "utf8");
   const manifest = read("AndroidManifest.xml");
+  const styles = read("res/values/styles.xml");
   const asksFor = (permission: string): boolean =>
     manifest.includes(`"android.permission.${permission}"/>`);
 
@@ -23,9 +24,29 @@ function checkAndroid(directory: string): Finding[] {
     ],
     ["android: the reminder may ring on time", asksFor("SCHEDULE_EXACT_ALARM")],
     ["android: a release allows no plain HTTP", !manifest.includes("usesCleartextTraffic")],
+    ["android: no phone may force it dark", /forceDarkAllowed"[^>]*>false</.test(styles)],
     [
-      "android: no phone may force it dark",
-      /forceDarkAllowed"[^>]*>false</.test(read("res/values/styles.xml")),
+      "android: text wraps as React Native measured it",
+      styles.includes('textViewStyle">@style/AppText<') &&
+        /useBoundsForWidth"[^>]*>false</.test(styles),
+    ],
+    [
+      "android: the splash has a dark form",
+      read("res/values-night/colors.xml").includes("splashscreen_background"),
+    ],
+    [
+      "android: stored records are backed up",
+      manifest.includes('android:allowBackup="true"') &&
+        ["backup_rules", "data_extraction_rules"].every(
+          (name) =>
+            manifest.includes(`"@xml/${name}"`) &&
+            read(`res/xml/${name}.xml`).includes("RKStorage"),
+        ),
+    ],
+    [
+      "android: a talk's https link opens the app",
+      manifest.includes('android:autoVerify="true"') &&
+        manifest.includes(`android:host="${SERVER_HOST}"`),
     ],
     ["android: savana:// links open the app", manifest.includes('android:scheme="savana"')],
     ...WIDGETS.map((name): Finding => [
@@ -57,6 +78,32 @@ function checkIos(directory: string): Finding[] {
         project.includes(`${name}.swift in Sources`),
     ]),
     ["ios: the privacy manifest is in the app", project.includes("PrivacyInfo.xcprivacy")],
+    [
+      "ios: the widgets have a privacy manifest of their own",
+      read("ExpoWidgetsTarget/PrivacyInfo.xcprivacy").includes("1C8F.1") &&
+        project.match(/PrivacyInfo.xcprivacy in Resources \*\/,/g)?.length === 2,
+    ],
+    [
+      "ios: it follows the system's theme",
+      /UIUserInterfaceStyle<\/key>\s*<string>Automatic/.test(info),
+    ],
+    [
+      "ios: stored records are backed up",
+      /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/.test(info),
+    ],
+    [
+      "ios: downloads are not backed up",
+      read("Savana/AppDelegate.swift").includes("isExcludedFromBackup"),
+    ],
+    [
+      "ios: a talk's https link opens the app",
+      read("Savana/Savana.entitlements").includes(`applinks:${SERVER_HOST}`),
+    ],
+    [
+      "ios: the background task may run",
+      info.includes("<string>processing</string>") &&
+        info.includes("BGTaskSchedulerPermittedIdentifiers"),
+    ],
   ];
 }
 

@@ -16,12 +16,13 @@ export interface PrivacyText {
 const english: PrivacyText = {
   title: "Privacy",
   summary:
-    "Savana has no advertising and no tracking. What it keeps is on your phone and on the monastery’s server, and nowhere else.",
+    "Savana has no advertising and no tracking. What it keeps is on your phone, in that phone’s own backup and on the monastery’s server, and nowhere else.",
   topics: {
     guest: {
       heading: "Without an account",
       paragraphs: [
         "Your downloads, your place in each talk and book, and your practice record stay on your phone.",
+        "If your phone makes backups with Google or Apple, they include your places, notes and records, so that these reach a new phone. They never include your sign-in or your downloads.",
         "To answer your phone, the server sees its internet address and what it asks for, such as a talk or a search. Savana keeps no record of who asked. To prevent misuse, it keeps a scrambled form of the address for a few hours.",
       ],
     },
@@ -63,12 +64,13 @@ const english: PrivacyText = {
 const sinhala: PrivacyText = {
   title: "පෞද්ගලිකත්වය",
   summary:
-    "සවනෙහි වෙළඳ දැන්වීම් හෝ ඔබ ගැන ඔත්තු බැලීම් නැත. එය තබාගන්නා දේ ඇත්තේ ඔබේ දුරකථනයේ සහ ආරාමයේ සේවාදායක පරිගණකයේ පමණි.",
+    "සවනෙහි වෙළඳ දැන්වීම් හෝ ඔබ ගැන ඔත්තු බැලීම් නැත. එය තබාගන්නා දේ ඇත්තේ ඔබේ දුරකථනයේ, එහි උපස්ථයේ සහ ආරාමයේ සේවාදායක පරිගණකයේ පමණි.",
   topics: {
     guest: {
       heading: "ගිණුමක් නැති විට",
       paragraphs: [
         "ඔබ බාගත කළ දේ, එක් එක් දේශනාවේ හා පොතේ ඔබ නැවතුණු තැන සහ ඔබේ පුහුණු වාර්තාව ඔබේ දුරකථනයේම පවතී.",
+        "ඔබේ දුරකථනය Google හෝ Apple වෙත උපස්ථ කරන්නේ නම්, අලුත් දුරකථනයකට ගෙන යා හැකි වන පරිදි ඔබ නැවතුණු තැන්, සටහන් සහ වාර්තා ඊට ඇතුළත් වේ. ඔබේ පිවිසුම හෝ බාගත කළ දේ ඊට ඇතුළත් නොවේ.",
         "ඔබේ දුරකථනයට පිළිතුරු දීමේදී, එහි අන්තර්ජාල ලිපිනය සහ එය ඉල්ලන දේශනාව හෝ සෙවුම වැනි දේ සේවාදායකයට පෙනේ. ඉල්ලුවේ කවුරුන්දැයි සවන සටහන් කර නොගනී. අනිසි භාවිතය වැළැක්වීමට, එම ලිපිනය කියවිය නොහැකි ආකාරයකින් පැය කිහිපයක් තබාගනී.",
       ],
     },

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, use, useState } from "react";
 import { View } from "react-native";
@@ -25,7 +26,7 @@ export function Screen({
   isFullBleed,
 }: ScreenProps): ReactNode {
   const colors = useColors();
-  const hasDarkTop = useIsDark() || isDark;
+  const isThemeDark = useIsDark();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -44,7 +45,8 @@ export function Screen({
         paddingBottom: Math.max(underKeyboard, hasTabBar ? 0 : insets.bottom),
       }}
     >
-      {isFocused && <StatusBar style={hasDarkTop ? "light" : "dark"} />}
+      {isFocused && <StatusBar style={isThemeDark || isDark ? "light" : "dark"} />}
+      {isFocused && <NavigationBar style={isThemeDark ? "light" : "dark"} />}
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { SHORTEST_SITTING_SEC } from "@savana/core";
 import { type ReactNode, useEffect } from "react";
 import { ScrollView } from "react-native";
 import { Screen } from "../../components/common/Screen";
+import { Theme } from "../../components/common/Theme";
 import { Countdown } from "../../components/meditation/Countdown";
 import { SittingClosing } from "../../components/meditation/SittingClosing";
 import { SittingControls } from "../../components/meditation/SittingControls";
@@ -25,18 +26,20 @@ export function SittingScreen(): ReactNode {
   }, [hasNothingToShow, i18n, navigation, overlays]);
 
   return (
-    <Screen background="ember" isDark>
-      <ScrollView contentContainerClassName="grow items-center justify-evenly gap-4 px-gutter py-4">
-        <SittingLamp />
-        {isOver && isLongEnough ? (
-          <SittingClosing />
-        ) : (
-          <>
-            <Countdown />
-            <SittingControls />
-          </>
-        )}
-      </ScrollView>
-    </Screen>
+    <Theme name="dark" className="flex-1">
+      <Screen background="ember">
+        <ScrollView contentContainerClassName="grow items-center justify-evenly gap-4 px-gutter py-4">
+          <SittingLamp />
+          {isOver && isLongEnough ? (
+            <SittingClosing />
+          ) : (
+            <>
+              <Countdown />
+              <SittingControls />
+            </>
+          )}
+        </ScrollView>
+      </Screen>
+    </Theme>
   );
 }
