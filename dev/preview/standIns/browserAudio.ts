@@ -57,6 +57,7 @@ function playTrack(track: Track, listener: AudioListener): LoadedTrack & { giveW
 export function createBrowserAudio(): AudioEngine {
   let current: ReturnType<typeof playTrack> | undefined;
   return {
+    prepare: () => undefined,
     load(track, listener) {
       current?.giveWay();
       current = playTrack(track, listener);

@@ -48,6 +48,8 @@ export interface LoadedTrack {
 
 /** Background audio. It holds one track at a time. */
 export interface AudioEngine {
+  /** Call it while the app is in front if `load` may come later: Android refuses set-up after that. */
+  prepare(): void;
   /** Starts playing a track at full volume. The listener hears about this track alone. */
   load(track: Track, listener: AudioListener): LoadedTrack;
 }

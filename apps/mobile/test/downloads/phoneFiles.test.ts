@@ -2,6 +2,8 @@
 import { File, Paths } from "expo-file-system";
 import { createPhoneFiles } from "../../src/device/phone/phoneFiles";
 
+jest.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => 7000 }));
+
 const files = createPhoneFiles();
 const write = (path, text) => files.append(path, new Uint8Array(Buffer.from(text)));
 
@@ -39,8 +41,8 @@ test("files are in the documents folder, which the system never clears", () => {
   expect(files.urlOf("downloads/talk.mp3")).toBe(`${Paths.document.uri}downloads/talk.mp3`);
 });
 
-test("free space is what is available, not the size of the disk", async () => {
-  expect(await files.freeBytes()).toBe(Paths.availableDiskSpace);
+test("free space comes from the call that counts what iOS can purge", async () => {
+  expect(await files.freeBytes()).toBe(7000);
 });
 
 test("a write to a full phone fails, and still closes the file", async () => {

@@ -20,6 +20,7 @@ export const native = {
   commands: [] as [name: string, ...values: unknown[]][],
   position: 0,
   playWhenReady: false,
+  isFocusRefused: false,
   setUpRefusal: null as string | null,
 
   async emit(event: string, body?: object): Promise<void> {
@@ -59,7 +60,7 @@ NativeModules.TrackPlayerModule = Object.fromEntries([
     "setupPlayer",
     () => native.setUpRefusal && Promise.reject({ code: native.setUpRefusal }),
   ),
-  command("play", () => (native.playWhenReady = true)),
+  command("play", () => (native.playWhenReady = !native.isFocusRefused)),
   command("pause", () => (native.playWhenReady = false)),
   command("reset", () => new Promise((resolve) => setTimeout(resolve, ANDROID_RESET_MS))),
   ["getProgress", async () => ({ position: native.position })],

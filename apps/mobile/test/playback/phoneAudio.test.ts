@@ -21,7 +21,13 @@ let foreground;
 
 beforeEach(() => {
   DeviceEventEmitter.removeAllListeners();
-  Object.assign(native, { commands: [], position: 0, playWhenReady: false, setUpRefusal: null });
+  Object.assign(native, {
+    commands: [],
+    position: 0,
+    playWhenReady: false,
+    setUpRefusal: null,
+    isFocusRefused: false,
+  });
   foreground = new Signal();
   engine = createPhoneAudio({ onForegroundChange: (listener) => foreground.subscribe(listener) });
 });
@@ -171,13 +177,6 @@ describe("interruptions", () => {
     expect(heard).toEqual([{ type: "paused", positionSec: 748.6 }]);
   });
 
-  test("Android: a call only holds the ticks back, and they go on after it", async () => {
-    const { heard } = await playing();
-    await pass(120);
-    await native.ticks(749);
-    expect(heard).toEqual([{ type: "progress", positionSec: 749 }]);
-  });
-
   test("iOS: the last tick after unplugged headphones is not taken for sound", async () => {
     const { heard } = await playing();
     await native.changePlayWhenReady(false);
@@ -257,5 +256,51 @@ describe("the lock screen", () => {
     const { heard } = await playing();
     await native.emit(event, body);
     expect(heard).toEqual([expected]);
+  });
+});
+
+describe("what Android does not announce", () => {
+  test("a player prepared in front plays a track that is loaded after the phone is locked", async () => {
+    engine.prepare();
+    await pass();
+    native.setUpRefusal = "android_cannot_setup_player_in_background";
+    load();
+    await pass();
+    expect(native.playWhenReady).toBe(true);
+  });
+
+  test("refused audio focus is reported as a pause", async () => {
+    native.isFocusRefused = true;
+    const { heard } = load();
+    await pass();
+    expect(heard).toEqual([{ type: "paused", positionSec: 747 }]);
+  });
+
+  test("ticks that stop for a call are reported as a pause", async () => {
+    const { heard } = await playing();
+    await pass(6);
+    expect(heard).toEqual([{ type: "paused", positionSec: 748 }]);
+  });
+
+  test("ticks that return after a call are reported as playing", async () => {
+    const { heard } = await playing();
+    await pass(60);
+    await native.ticks(749, 750);
+    expect(types(heard)).toEqual(["paused", "progress", "playing", "progress"]);
+  });
+
+  test("a track that has ended is not also reported as paused", async () => {
+    const { heard } = await playing();
+    await native.states("ended");
+    await pass(6);
+    expect(types(heard)).toEqual(["ended"]);
+  });
+
+  test("a service that was refused the foreground asks again when the app is opened", async () => {
+    await playing();
+    await native.emit("player-error", { code: "android-foreground-service-start-not-allowed" });
+    foreground.send(true);
+    await pass();
+    expect(native.commands).toEqual([["play"]]);
   });
 });

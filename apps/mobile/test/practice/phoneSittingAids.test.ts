@@ -48,9 +48,10 @@ test("without permission no notice is scheduled", async () => {
 });
 
 function ringBell() {
-  const bell = { report: undefined, onSilent: jest.fn() };
+  const bell = { report: undefined, onSilent: jest.fn(), release: jest.fn() };
   jest.mocked(createAudioPlayer).mockReturnValue({
-    seekTo: async () => undefined,
+    remove: () => undefined,
+    release: bell.release,
     play: () => undefined,
     addListener: (_event, listener) => {
       bell.report = listener;
@@ -61,8 +62,9 @@ function ringBell() {
   return bell;
 }
 
-test("a bell keeps iOS's audio session", () => {
+test("a bell keeps iOS's audio session", async () => {
   ringBell();
+  await pass();
   expect(jest.mocked(createAudioPlayer).mock.lastCall[1]).toEqual({ keepAudioSessionActive: true });
 });
 
@@ -79,4 +81,12 @@ test.each([
   bell.report(lastStatus);
   await pass();
   expect(bell.onSilent).toHaveBeenCalled();
+});
+
+test("a bell that has faded is released, so that it no longer takes the headset's button", async () => {
+  const bell = ringBell();
+  await pass();
+  bell.report({ playing: false, didJustFinish: true });
+  await pass();
+  expect(bell.release).toHaveBeenCalled();
 });

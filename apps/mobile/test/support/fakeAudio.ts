@@ -28,6 +28,8 @@ export class FakeAudio implements AudioEngine {
     return Math.min(this.anchor.positionSec + playedSec, this.track?.durationSec ?? 0);
   }
 
+  readonly prepare = jest.fn();
+
   load(track: Track, listener: AudioListener): LoadedTrack {
     this.send({ type: "replaced" });
     this.unload();

@@ -125,7 +125,10 @@ export class TestPhone {
 
   private deviceFor(run: Run): Device {
     return {
-      audio: run.whileAlive({ load: this.audio.load.bind(this.audio) }),
+      audio: run.whileAlive({
+        prepare: this.audio.prepare,
+        load: this.audio.load.bind(this.audio),
+      }),
       storage: run.whileAlive(this.storage),
       secrets: run.whileAlive(this.secrets),
       files: run.whileAlive(this.files),

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy";
 import type { Files } from "../files";
 
 function fileAt(path: string): File {
@@ -37,6 +38,7 @@ export function createPhoneFiles(): Files {
     readText: (path) => fileAt(path).text(),
     rename: (path, toPath) => fileAt(path).move(fileAt(toPath), { overwrite: true }),
     urlOf: (path) => fileAt(path).uri,
-    freeBytes: async () => Paths.availableDiskSpace,
+    // `Paths.availableDiskSpace` leaves out the space that iOS would free on demand.
+    freeBytes: getFreeDiskStorageAsync,
   };
 }

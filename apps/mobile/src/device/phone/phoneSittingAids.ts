@@ -28,16 +28,23 @@ function whenSilent(bell: AudioPlayer): Promise<void> {
   });
 }
 
-async function strike(bell: AudioPlayer): Promise<void> {
+async function strike(): Promise<void> {
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     // On Android any other mode interrupts a talk. On iOS mixing costs talks their lock screen.
     interruptionMode: Platform.OS === "android" ? "mixWithOthers" : "doNotMix",
   });
-  await bell.seekTo(0);
-  bell.play();
-  await whenSilent(bell);
+  // Otherwise iOS gives up the audio session when the bell ends, and silences any talk.
+  const bell = createAudioPlayer(BELLS.single, { keepAudioSessionActive: true });
+  try {
+    bell.play();
+    await whenSilent(bell);
+  } finally {
+    // On Android each player has a media session, which takes the headset's button until released.
+    bell.remove();
+    bell.release();
+  }
 }
 
 async function schedule({ title, body, afterSec }: EndNotice): Promise<void> {
@@ -58,7 +65,6 @@ async function schedule({ title, body, afterSec }: EndNotice): Promise<void> {
 }
 
 export function createPhoneSittingAids(): SittingAids {
-  let bell: AudioPlayer | undefined;
   let noticeChanges = Promise.resolve();
 
   /** One at a time, or a cancel could overtake the scheduling that it is meant to undo. */
@@ -73,11 +79,7 @@ export function createPhoneSittingAids(): SittingAids {
       return new File(localUri ?? uri).bytes();
     },
 
-    ringBell() {
-      // Otherwise iOS gives up the audio session when the bell ends, and silences any talk.
-      bell ??= createAudioPlayer(BELLS.single, { keepAudioSessionActive: true });
-      return strike(bell).catch(goOnWithout);
-    },
+    ringBell: () => strike().catch(goOnWithout),
 
     keepDisplayOn() {
       activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(goOnWithout);

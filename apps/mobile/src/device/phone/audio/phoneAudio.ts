@@ -2,7 +2,7 @@ import TrackPlayer, { Event } from "react-native-track-player";
 import type { AudioEngine } from "../../audio";
 import type { Lifecycle } from "../../device";
 import { PhoneTrack } from "./phoneTrack";
-import { setUpPlayer } from "./playerSetUp";
+import { nextForeground, setUpPlayer } from "./playerSetUp";
 
 function forwardEvents(current: () => PhoneTrack | undefined): void {
   const on = TrackPlayer.addEventListener;
@@ -33,18 +33,31 @@ export function createPhoneAudio(lifecycle: Lifecycle): AudioEngine {
   let current: PhoneTrack | undefined;
   let playerReady: Promise<void> | undefined;
 
-  // Android runs this task each time its service starts, so the listeners are added outside it.
-  // The task never finishes, because React Native stops timers in the background when none runs.
+  // Android starts this task each time playback begins, so the listeners are added outside it. It
+  // keeps timers running in the background, and the patched service ends it.
   TrackPlayer.registerPlaybackService(() => () => new Promise(() => undefined));
   forwardEvents(() => current);
 
+  // Android refused to make the service a foreground one. Playing with the app in front asks again.
+  TrackPlayer.addEventListener(Event.PlayerError, async () => {
+    await nextForeground(lifecycle);
+    if (await TrackPlayer.getPlayWhenReady()) current?.play();
+  });
+
+  function setUpOnce(): Promise<void> {
+    playerReady ??= setUpPlayer(lifecycle).catch((error: unknown) => {
+      playerReady = undefined;
+      throw error;
+    });
+    return playerReady;
+  }
+
   return {
+    // If it fails, `load` tries again and reports it.
+    prepare: () => void setUpOnce().catch(() => undefined),
+
     load(track, listener) {
-      playerReady ??= setUpPlayer(lifecycle).catch((error: unknown) => {
-        playerReady = undefined;
-        throw error;
-      });
-      current = new PhoneTrack(track, listener, Promise.all([playerReady, current?.giveWay()]));
+      current = new PhoneTrack(track, listener, Promise.all([setUpOnce(), current?.giveWay()]));
       return current;
     },
   };

@@ -7,7 +7,7 @@ import TrackPlayer, {
 import { SKIP_SEC } from "@savana/core";
 import type { Lifecycle } from "../../device";
 
-function nextForeground(lifecycle: Lifecycle): Promise<void> {
+export function nextForeground(lifecycle: Lifecycle): Promise<void> {
   return new Promise((resolve) => {
     const unsubscribe = lifecycle.onForegroundChange((isForeground) => {
       if (!isForeground) return;
