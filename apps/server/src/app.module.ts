@@ -12,6 +12,7 @@ import type { Log } from "./platform/log";
 import { PlatformModule } from "./platform/platform.module";
 import type { Settings } from "./platform/settings";
 import { QuotesModule } from "./quotes/quotes.module";
+import { SadhuModule } from "./sadhu/sadhu.module";
 import { SharingModule } from "./sharing/sharing.module";
 import { SyncModule } from "./sync/sync.module";
 
@@ -26,6 +27,7 @@ import { SyncModule } from "./sync/sync.module";
     EditorModule,
     MediaModule,
     QuotesModule,
+    SadhuModule,
     SharingModule,
     SyncModule,
   ],

@@ -15,6 +15,7 @@ export * from "./playback";
 export * from "./practice";
 export * from "./quotes";
 export * from "./reading";
+export * from "./sadhu";
 export * from "./search/matching";
 export * from "./search/searchKey";
 export * from "./sync";

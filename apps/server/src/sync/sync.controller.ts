@@ -1,8 +1,7 @@
-import { Body, Controller, Get, HttpCode, Param, Post, Query } from "@nestjs/common";
+import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
 import {
   type AccountIds,
   accountIdsSchema,
-  idSchema,
   type PositionReply,
   positionReplySchema,
   type PullQuery,
@@ -15,6 +14,7 @@ import {
   pushRequestSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../access/access";
+import { IdParam } from "../http/idParam";
 import { Replies } from "../http/openApi";
 import { SyncService } from "./sync.service";
 
@@ -42,12 +42,9 @@ export class SyncController {
     return this.sync.pull(caller.id, query);
   }
 
-  @Get("positions/:itemId")
+  @Get("positions/:id")
   @Replies(positionReplySchema)
-  position(
-    @CurrentCaller() caller: Caller,
-    @Param("itemId", { schema: idSchema }) itemId: string,
-  ): Promise<PositionReply> {
+  position(@CurrentCaller() caller: Caller, @IdParam() itemId: string): Promise<PositionReply> {
     return this.sync.position(caller.id, itemId);
   }
 }
