@@ -16,6 +16,15 @@ export interface PagedItems<Item> {
   refresh(): Promise<unknown>;
 }
 
+/** A list that arrives in one piece. */
+export function wholeList<Item>(
+  items: Item[] | undefined,
+  refresh: () => Promise<unknown>,
+  error: Error | null = null,
+): PagedItems<Item> {
+  return { items, error, refresh, hasMore: false, loadMore: () => undefined };
+}
+
 interface PagedQuery<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;

@@ -14,7 +14,11 @@ import type { WidgetHelpScreen } from "../screens/daily/WidgetHelpScreen";
 import type { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
 import type { HomeScreen } from "../screens/home/HomeScreen";
 import type { InboxScreen } from "../screens/inbox/InboxScreen";
+import type { BrowseScreen } from "../screens/library/BrowseScreen";
 import type { LibraryScreen } from "../screens/library/LibraryScreen";
+import type { SearchScreen } from "../screens/library/SearchScreen";
+import type { TeacherScreen } from "../screens/library/TeacherScreen";
+import type { TopicOrYearScreen } from "../screens/library/TopicOrYearScreen";
 import type { ContinueListeningScreen } from "../screens/listening/ContinueListeningScreen";
 import type { SeriesScreen } from "../screens/listening/SeriesScreen";
 import type { MeditateScreen } from "../screens/meditation/MeditateScreen";
@@ -47,6 +51,7 @@ export const PAGE_SCREENS = {
   About: (): typeof AboutScreen => require("../screens/about/AboutScreen").AboutScreen,
   BlockedMembers: (): typeof BlockedMembersScreen =>
     require("../screens/moderation/BlockedMembersScreen").BlockedMembersScreen,
+  Browse: (): typeof BrowseScreen => require("../screens/library/BrowseScreen").BrowseScreen,
   ContinueListening: (): typeof ContinueListeningScreen =>
     require("../screens/listening/ContinueListeningScreen").ContinueListeningScreen,
   Downloads: (): typeof DownloadsScreen =>
@@ -59,9 +64,13 @@ export const PAGE_SCREENS = {
     require("../screens/moderation/ModerationScreen").ModerationScreen,
   MyNotes: (): typeof MyNotesScreen => require("../screens/notes/MyNotesScreen").MyNotesScreen,
   Privacy: (): typeof PrivacyScreen => require("../screens/about/PrivacyScreen").PrivacyScreen,
+  Search: (): typeof SearchScreen => require("../screens/library/SearchScreen").SearchScreen,
   Series: (): typeof SeriesScreen => require("../screens/listening/SeriesScreen").SeriesScreen,
   Settings: (): typeof SettingsScreen =>
     require("../screens/settings/SettingsScreen").SettingsScreen,
+  Teacher: (): typeof TeacherScreen => require("../screens/library/TeacherScreen").TeacherScreen,
+  TopicOrYear: (): typeof TopicOrYearScreen =>
+    require("../screens/library/TopicOrYearScreen").TopicOrYearScreen,
   WidgetHelp: (): typeof WidgetHelpScreen =>
     require("../screens/daily/WidgetHelpScreen").WidgetHelpScreen,
 };

@@ -21,6 +21,7 @@ import { Quotes } from "./daily/quotes";
 import { Reminder } from "./daily/reminder";
 import { WidgetUpdates } from "./daily/widgetUpdates";
 import { Downloads } from "./downloads/downloads";
+import { RecentSearches } from "./library/recentSearches";
 import { Notes } from "./notes/notes";
 import { Playback } from "./playback/playback";
 import { Practice } from "./practice/practice";
@@ -50,6 +51,7 @@ export interface Services {
   queryClient: QueryClient;
   quotes: Quotes;
   reading: Reading;
+  recentSearches: RecentSearches;
   records: Records;
   reminder: Reminder;
   savedQueries: SavedQueries;
@@ -111,6 +113,7 @@ export function startServices(
     records,
   });
   const reading = new Reading({ api, clock, downloads, lifecycle, phoneStorage, records });
+  const recentSearches = new RecentSearches(ownerStorage);
   const notes = new Notes(records.notes, ownerStorage, clock, newId);
   const community = createCommunity({
     api,
@@ -184,6 +187,7 @@ export function startServices(
     queryClient,
     quotes,
     reading,
+    recentSearches,
     records,
     reminder,
     savedQueries,

@@ -1,4 +1,4 @@
-import { languageSchema, reminderTimeSchema } from "@savana/core";
+import { languageSchema, reminderTimeSchema, spokenLanguageSchema } from "@savana/core";
 import { z } from "zod";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -8,6 +8,8 @@ import type { CachedStorage } from "./storage/cachedStorage";
 const settingsSchema = z.object({
   hasOnboarded: z.boolean().catch(false),
   language: languageSchema.catch("si"),
+  /** The Library lists only recordings in this language. Null lists them all. */
+  spokenLanguage: spokenLanguageSchema.nullable().catch(null),
   wifiOnly: z.boolean().catch(true),
   /** Null while the reminder is off. */
   reminderTime: reminderTimeSchema.nullable().catch(null),

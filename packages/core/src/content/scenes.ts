@@ -1,3 +1,5 @@
+import type { ContentKind } from "./schemas";
+
 const SCENE_NAMES = ["moon", "lotus", "forest", "bodhi", "lamp", "dawn", "olaBook"] as const;
 export type SceneName = (typeof SCENE_NAMES)[number];
 
@@ -6,9 +8,18 @@ export function sceneFor(id: string): SceneName {
   return SCENE_NAMES[parseInt(id.slice(-6), 16) % SCENE_NAMES.length] ?? "moon";
 }
 
+/** These have a plain sky, which a book's cover continues upward behind its title. */
+const BOOK_SCENE_NAMES = ["moon", "lotus", "lamp", "dawn"] as const;
+export type BookSceneName = (typeof BOOK_SCENE_NAMES)[number];
+
+export function bookSceneFor(id: string): BookSceneName {
+  return BOOK_SCENE_NAMES[parseInt(id.slice(-6), 16) % BOOK_SCENE_NAMES.length] ?? "moon";
+}
+
 /** An item, or a series. */
 export interface Pictured {
   id: string;
+  kind?: ContentKind;
   coverKey: string | null;
   seriesId?: string | null;
   seriesCoverKey?: string | null;
@@ -18,6 +29,6 @@ export interface Pictured {
 export function pictureOf(item: Pictured): { coverKey: string | null; scene: SceneName } {
   return {
     coverKey: item.coverKey ?? item.seriesCoverKey ?? null,
-    scene: sceneFor(item.seriesId ?? item.id),
+    scene: item.kind === "book" ? bookSceneFor(item.id) : sceneFor(item.seriesId ?? item.id),
   };
 }

@@ -11,13 +11,21 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange(value: string): void;
+  /** For a field that heads its screen. It then has a back button, and starts with the focus. */
+  onBack?(): void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, onChange, onBack }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="mx-gutter flex-row items-center gap-2.5 rounded-control bg-control pl-3.5">
-      <Icon name="magnify" tone="muted" />
+    <View className="mx-gutter flex-row items-center rounded-control bg-control">
+      <View className="w-target items-center">
+        {onBack ? (
+          <IconButton icon="arrow-left" iconSize={24} label={t("common.back")} onPress={onBack} />
+        ) : (
+          <Icon name="magnify" tone="muted" />
+        )}
+      </View>
       <Input
         role="searchbox"
         aria-label={label}
@@ -26,6 +34,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         onChangeText={onChange}
         maxLength={SEARCH_LIMITS.max}
         maxFontSizeMultiplier={value ? undefined : MOST_PROMPT_GROWTH}
+        autoFocus={onBack !== undefined}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,39 +1,84 @@
+// What the server works out for the library, worked out for the downloads.
 import {
   type ContentItem,
-  type ContentKind,
-  type Label,
-  searchEntry,
-  searchItems,
+  type Facets,
+  ITEMS_PER_SEARCH_GROUP,
+  itemSearchEntry,
+  listItems,
+  nearestItems,
+  type SearchResults,
+  yearOf,
 } from "@savana/core";
 
-export interface LibraryFilter {
-  kind: ContentKind;
-  q?: string;
-  topic?: string;
+type Group<Value> = [Value, ...Value[]];
+
+/** The groups are in the order of their first values. */
+function groupBy<Value>(values: Value[], keyOf: (value: Value) => unknown): Group<Value>[] {
+  const groups = new Map<unknown, Group<Value>>();
+  for (const value of values) {
+    const group = groups.get(keyOf(value));
+    if (group) group.push(value);
+    else groups.set(keyOf(value), [value]);
+  }
+  return Array.from(groups.values());
 }
 
-function namesOf({ speaker, speakerSi, speakerEn, topicLabels }: ContentItem): string[] {
-  const topics = topicLabels.flatMap(({ name, nameSi, nameEn }) => [name, nameSi, nameEn]);
-  return [speaker, speakerSi, speakerEn, ...topics];
+function largestFirst(first: { count: number }, second: { count: number }): number {
+  return second.count - first.count;
 }
 
-function listedAtMs(item: ContentItem): number {
-  return Date.parse(item.givenOn ?? item.publishedAt);
+function teachersOf(items: ContentItem[]): Facets["teachers"] {
+  const taught = items.filter((item) => item.speaker !== "");
+  return groupBy(taught, (item) => item.speaker).map((group) => ({
+    name: group[0].speaker,
+    nameSi: group[0].speakerSi,
+    nameEn: group[0].speakerEn,
+    descriptionSi: null,
+    descriptionEn: null,
+    count: group.length,
+  }));
 }
 
-/** Lists downloads as the server lists the library: by best match, or else newest first. */
-export function filterItems(
-  items: ContentItem[],
-  { kind, q, topic }: LibraryFilter,
-): ContentItem[] {
-  const listed = items.filter(
-    (item) => item.kind === kind && (!topic || item.topics.includes(topic)),
-  );
-  if (!q) return listed.sort((first, second) => listedAtMs(second) - listedAtMs(first));
-  return searchItems(listed, q, (item) => searchEntry([item.titleSi, item.titleEn], namesOf(item)));
+function seriesOf(items: ContentItem[]): Facets["series"] {
+  return groupBy(items, (item) => item.seriesId).flatMap((parts) => {
+    const [{ seriesId, seriesTitleSi, seriesTitleEn, seriesCoverKey, speaker }] = parts;
+    // A part that an older release downloaded has no series title until it is next opened online.
+    if (!seriesId || !(seriesTitleSi ?? seriesTitleEn)) return [];
+    return {
+      id: seriesId,
+      titleSi: seriesTitleSi,
+      titleEn: seriesTitleEn,
+      coverKey: seriesCoverKey,
+      speaker: parts.every((part) => part.speaker === speaker) ? speaker : null,
+      count: parts.length,
+    };
+  });
 }
 
-export function topicsOf(items: ContentItem[], kind: ContentKind): Label[] {
-  const labels = filterItems(items, { kind }).flatMap((item) => item.topicLabels);
-  return Array.from(new Map(labels.map((label) => [label.name, label])).values());
+/** `items` must be newest first. */
+export function facetsOf(items: ContentItem[]): Facets {
+  const topicLabels = items.flatMap((item) => item.topicLabels);
+  return {
+    kinds: groupBy(items, (item) => item.kind)
+      .map((group) => ({ kind: group[0].kind, count: group.length }))
+      .sort(largestFirst),
+    teachers: teachersOf(items).sort(largestFirst),
+    topics: groupBy(topicLabels, (topic) => topic.name)
+      .map((group) => ({ ...group[0], count: group.length }))
+      .sort(largestFirst),
+    series: seriesOf(items),
+    years: groupBy(items, yearOf).map((group) => ({ year: yearOf(group[0]), count: group.length })),
+  };
+}
+
+export function searchResultsOf(items: ContentItem[], query: string): SearchResults {
+  const groups = groupBy(listItems(items, { q: query }), (item) => item.kind).map((group) => ({
+    kind: group[0].kind,
+    count: group.length,
+    items: group.slice(0, ITEMS_PER_SEARCH_GROUP),
+  }));
+  return {
+    groups,
+    nearMatches: groups.length > 0 ? [] : nearestItems(items, query, itemSearchEntry),
+  };
 }

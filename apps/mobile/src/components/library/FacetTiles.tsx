@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ContentKind } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { useFacets } from "../../hooks/library/useFacets";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+
+const TILES = [
+  { facet: "teachers", icon: "account-voice", fill: "bg-selected" },
+  { facet: "series", icon: "format-list-numbered", fill: "bg-mint" },
+  { facet: "topics", icon: "tag-outline", fill: "bg-blush" },
+  { facet: "years", icon: "calendar-blank-outline", fill: "bg-control" },
+] as const;
+
+/** The ways to browse one kind. With large text they lie flat, to leave the list its room. */
+export function FacetTiles({ kind }: { kind: ContentKind }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFlat = useIsTextLarge() || kind === "book";
+  const { facets } = useFacets({ kind });
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="grow gap-2 px-gutter pt-3"
+    >
+      {TILES.filter(({ facet }) => facets?.[facet].length !== 0).map(({ facet, icon, fill }) => (
+        <Touchable
+          key={facet}
+          onPress={() => navigation.navigate("Browse", { facet, kind })}
+          className={`min-h-target min-w-[60px] grow items-center justify-center rounded-control px-2 ${fill} ${isFlat ? "flex-row gap-2" : "py-2"}`}
+        >
+          {!isFlat && <Icon name={icon} />}
+          <Text variant="secondary" strong>
+            {t(`library.facets.${facet}`)}
+          </Text>
+          <Text variant="secondary" tone="muted">
+            {String(facets?.[facet].length ?? " ")}
+          </Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}

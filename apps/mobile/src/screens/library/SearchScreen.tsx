@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { OfflineBanner } from "../../components/common/OfflineBanner";
+import { Screen } from "../../components/common/Screen";
+import { SearchField } from "../../components/common/SearchField";
+import { RecentSearchList } from "../../components/search/RecentSearchList";
+import { SearchResultList } from "../../components/search/SearchResultList";
+import { useServices } from "../../hooks/useServices";
+import { useSettledValue } from "../../hooks/useSettledValue";
+import { useStoredValue } from "../../hooks/useStored";
+
+function Search(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [text, setText] = useState("");
+  const query = useSettledValue(text.trim());
+  return (
+    <Screen>
+      <View className="pb-1 pt-3">
+        <SearchField
+          label={t("library.search")}
+          value={text}
+          onChange={setText}
+          onBack={() => navigation.goBack()}
+        />
+      </View>
+      <OfflineBanner message={t("library.offline")} />
+      {query ? <SearchResultList query={query} /> : <RecentSearchList onSelect={setText} />}
+    </Screen>
+  );
+}
+
+/** It stays open in its tab through a sign-out, so the key drops what the last owner typed. */
+export function SearchScreen(): ReactNode {
+  return <Search key={useStoredValue(useServices().owner.id)} />;
+}
