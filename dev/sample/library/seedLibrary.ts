@@ -5,8 +5,9 @@ import { dayOf, daysFromNow } from "./days";
 import { SAMPLE_ITEMS } from "./items";
 import { RAINS_RETREAT } from "./items/rainsRetreat";
 import type { SampleItem } from "./items/sampleItem";
-import { SPEAKERS, TOPICS } from "./labels";
+import { DESCRIPTIONS, SPEAKERS, TOPICS } from "./labels";
 import quotes from "./quotes.json" with { type: "json" };
+import { seedArchive } from "./seedArchive";
 import { storeItemFiles } from "./storeItemFiles";
 
 /** In days from today. The gaps give an editor something to fill. */
@@ -22,7 +23,7 @@ export async function seedLibrary(sql: Sql, mediaDirectory: string): Promise<voi
 
 async function seedLabels(sql: Sql, type: string, names: Record<string, string>): Promise<void> {
   for (const [name, nameSi] of Object.entries(names)) {
-    await insertRow(sql, "labels", { type, name, nameSi, nameEn: name });
+    await insertRow(sql, "labels", { type, name, nameSi, nameEn: name, ...DESCRIPTIONS[name] });
   }
 }
 
@@ -31,7 +32,10 @@ async function seedItems(sql: Sql, mediaDirectory: string): Promise<void> {
     const fromFiles = await storeItemFiles(mediaDirectory, name, item);
     await insertRow(sql, "content_items", { ...itemFields(item), ...fromFiles });
   }
-  const ids = Object.values(SAMPLE_ITEMS).map((item) => item.id);
+  await seedArchive(sql);
+  const { ids } = await sql.oneRow<{ ids: string[] }>(
+    "SELECT json_agg(id) AS ids FROM content_items",
+  );
   await refreshSearchKeys(sql, ids);
 }
 
@@ -47,6 +51,7 @@ function itemFields(item: SampleItem): Record<string, unknown> {
     descriptionEn: item.descriptionEn,
     speaker: item.speaker,
     topics: item.topics,
+    spokenLanguage: item.recording?.language,
     seriesId: item.seriesPosition ? RAINS_RETREAT.id : null,
     seriesPosition: item.seriesPosition,
     givenOn: item.recording ? dayOf(moment) : null,
