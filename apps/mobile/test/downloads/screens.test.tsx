@@ -1,15 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { download, MB, withDownload, withTalk } from "../support/downloading";
-import { press, settle, showApp, type } from "../support/screens";
+import { press, settle, showApp } from "../support/screens";
 
 async function openLibrary(phone) {
   await showApp(phone);
   await press("Library", "tab");
-}
-
-async function search(text) {
-  await type("Talks, teachers, series", text);
-  await settle(undefined, 1);
 }
 
 async function offlineWithTwoTalks() {
@@ -50,16 +45,11 @@ test("acceptance check 6: on mobile data a download stays queued until Wi-Fi ret
   expect(link.hasArrivedWhole(talk)).toBe(true);
 });
 
-test("offline, search finds a download from Sinhala typed in Latin letters", async () => {
-  await offlineWithTwoTalks();
-  await search("sathipattana");
-  expect(screen.getByText("Foundations")).toBeOnTheScreen();
-  expect(screen.queryByText("Kindness")).toBeNull();
-});
-
 test("offline, a topic narrows the downloads", async () => {
   await offlineWithTwoTalks();
+  await press("Filter");
   await press("metta", "radio");
+  await press("Close");
   expect(screen.getByText("Kindness")).toBeOnTheScreen();
   expect(screen.queryByText("Foundations")).toBeNull();
 });
@@ -128,12 +118,4 @@ test("a stray tap on a row's cross does not throw away what has arrived", async 
   await press("Cancel the download of On patience");
   await press("Keep");
   expect(screen.getByText("0.5 MB of 1.0 MB")).toBeOnTheScreen();
-});
-
-test("Library keeps its rows while a search is on its way", async () => {
-  const { phone } = await withTalk({ titleEn: "On patience" });
-  await openLibrary(phone);
-  phone.wire = () => new Promise(() => undefined);
-  await search("pat");
-  expect(screen.getByText("On patience")).toBeOnTheScreen();
 });

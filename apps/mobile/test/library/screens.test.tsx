@@ -1,6 +1,6 @@
-import { screen, waitForElementToBeRemoved } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { playingAt } from "../support/listening";
-import { press, showApp, type } from "../support/screens";
+import { press, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 
@@ -33,20 +33,6 @@ test("each tab lists its own kind", async () => {
   await press("Short Talks", "tab");
   expect(await screen.findByText("A short one")).toBeOnTheScreen();
   expect(screen.queryByText("A long one")).toBeNull();
-});
-
-test("search narrows the list to Sinhala typed in Latin letters", async () => {
-  await openLibrary({ titleEn: "Foundations", titleSi: "සතිපට්ඨානය" }, { titleEn: "Giving" });
-  await type("Talks, teachers, series", "sathipattana");
-  await waitForElementToBeRemoved(() => screen.queryByText("Giving"));
-  expect(screen.getByText("Foundations")).toBeOnTheScreen();
-});
-
-test("a topic narrows the list", async () => {
-  await openLibrary({ titleEn: "Kindness", topics: ["metta"] }, { titleEn: "Giving" });
-  await press("metta", "radio");
-  expect(await screen.findByText("Kindness")).toBeOnTheScreen();
-  expect(screen.queryByText("Giving")).toBeNull();
 });
 
 test("a finished talk's row has the completed mark", async () => {

@@ -1,0 +1,177 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { download, withDownload } from "../support/downloading";
+import { playingAt } from "../support/listening";
+import { openTab, press, settle } from "../support/screens";
+import { startPhone } from "../support/testPhone";
+import { aLabel, aTeacher, replyWithFacets } from "./support";
+
+async function openLibrary(items, facets = {}) {
+  const phone = await startPhone();
+  items.forEach((item) => phone.server.addItem(item));
+  replyWithFacets(phone, facets);
+  await openTab(phone, "Library");
+  return phone;
+}
+
+async function choose(option, role = "radio") {
+  await press("Filter");
+  await press(option, role);
+  await press("Close");
+}
+
+const listedTitles = () =>
+  screen
+    .queryAllByRole("button", { name: /^Play / })
+    .map((button) => button.props.accessibilityLabel.replace("Play ", ""));
+
+const rowOf = (title) => screen.getByRole("button", { name: new RegExp(`^${title}`) });
+
+test("a teacher's talks of one year are four taps from Home", async () => {
+  const talks = [
+    { titleEn: "Hers of 2019", speaker: "A nun", givenOn: "2019-05-01" },
+    { titleEn: "Hers of 2020", speaker: "A nun", givenOn: "2020-05-01" },
+    { titleEn: "His of 2019", givenOn: "2019-05-01" },
+  ];
+  await openLibrary(talks, { teachers: [aTeacher("A nun")], years: [{ year: 2019, count: 1 }] });
+  await press(/^Teachers/);
+  await press(/^A nun/);
+  await press("2019", "radio");
+  expect(listedTitles()).toEqual(["Hers of 2019"]);
+});
+
+test("a topic narrows the list", async () => {
+  const talks = [{ titleEn: "Kindness", topics: ["metta"] }, { titleEn: "Giving" }];
+  await openLibrary(talks, { topics: [aLabel("metta")] });
+  await choose("metta");
+  expect(listedTitles()).toEqual(["Kindness"]);
+});
+
+test("a chosen filter's pill takes the choice back", async () => {
+  await openLibrary([{ titleEn: "An hour long" }]);
+  await choose("Under 20 min");
+  await press("Remove the filter: Under 20 min");
+  expect(listedTitles()).toEqual(["An hour long"]);
+});
+
+test("the list says how many match", async () => {
+  const phone = await startPhone();
+  phone.server.addItem();
+  phone.server.reply("GET /content-count", { count: 2022 });
+  await openTab(phone, "Library");
+  expect(screen.getByText("2,022 talks")).toBeOnTheScreen();
+});
+
+test("the spoken language is remembered after a restart", async () => {
+  const phone = await openLibrary([
+    { titleEn: "Chanting", spokenLanguage: "pi" },
+    { titleEn: "A sermon", spokenLanguage: "si" },
+  ]);
+  await choose("In Pali");
+  screen.unmount();
+  await phone.restart();
+  await openTab(phone, "Library");
+  expect(listedTitles()).toEqual(["Chanting"]);
+});
+
+test("Downloaded lists only what is on the phone", async () => {
+  const { phone, link } = await withDownload({ titleEn: "On the phone" });
+  link.publish({ titleEn: "On the server" });
+  await openTab(phone, "Library");
+  await choose("Downloaded", "checkbox");
+  expect(listedTitles()).toEqual(["On the phone"]);
+});
+
+test("offline, the teachers are those of the downloads", async () => {
+  const { phone, link } = await withDownload({ speaker: "A nun" });
+  await download(phone, link.publish({ speaker: "A nun" }));
+  phone.setNetwork("none");
+  await openTab(phone, "Library");
+  await press(/^Teachers/);
+  expect(rowOf("A nun")).toHaveTextContent(/2 talks/);
+});
+
+describe("Unheard, for a guest who has finished one talk of three", () => {
+  let phone, talks;
+
+  beforeEach(async () => {
+    const finished = await playingAt(3500, { titleEn: "Heard" });
+    phone = finished.phone;
+    talks = ["First", "Second"].map((titleEn, index) =>
+      phone.server.addItem({ titleEn, givenOn: `${2020 - index}-01-01` }),
+    );
+    phone.server.reply("GET /content-ids", { ids: [finished.talk, ...talks].map(({ id }) => id) });
+    await openTab(phone, "Library");
+    phone.server.reply("GET /content", ({ query }) => ({
+      items: [finished.talk, ...talks].filter(({ id }) => query.ids.includes(id)),
+      nextCursor: null,
+    }));
+    await press("Unheard", "checkbox");
+    await settle();
+  });
+
+  test("lists the other two", () => {
+    const rows = screen.getAllByRole("button", { name: /^More options: / });
+    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+      "More options: First",
+      "More options: Second",
+    ]);
+  });
+
+  test("counts the other two", () => {
+    expect(screen.getByText("2 talks")).toBeOnTheScreen();
+  });
+
+  test("drops a talk once it is finished", async () => {
+    const updatedAt = new Date().toISOString();
+    const state = { itemId: talks[0].id, positionSec: 3600, completed: true, updatedAt };
+    await settle(() => phone.services.records.playbackStates.save(state));
+    await settle();
+    expect(listedTitles()).toEqual(["Second"]);
+  });
+});
+
+describe("a row", () => {
+  const part = { seriesId: "00000000-0000-4000-8000-000000000001", seriesPosition: 3 };
+
+  test.each([
+    ["its part number", {}, /The Abbot · Part 3/],
+    ["its date", { givenOn: "2019-01-06" }, /6 Jan 2019/],
+    ["a spoken language that is not the app's", { spokenLanguage: "si" }, /60 min · Sinhala$/],
+    ["no spoken language that is the app's", { spokenLanguage: "en" }, /60 min$/],
+  ])("shows %s", async (_what, fields, text) => {
+    await openLibrary([{ titleEn: "On patience", ...part, ...fields }]);
+    expect(rowOf("On patience")).toHaveTextContent(text);
+  });
+});
+
+test.each([
+  [50, "About 50 min"],
+  [830, "About 14 hours"],
+])('a book of %i minutes says "%s"', async (readingMinutes, label) => {
+  await openLibrary([{ kind: "book", readingMinutes }]);
+  await press("Books", "tab");
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+describe("a list at its end", () => {
+  async function cursorsAskedAfter(action) {
+    const phone = await openLibrary(Array.from({ length: 100 }, () => ({})));
+    const row = screen.getAllByText("A talk")[0];
+    await action();
+    const cursors = [];
+    phone.server.reply("GET /content", ({ query }) => {
+      cursors.push(query.cursor);
+      return { items: [], nextCursor: null };
+    });
+    await settle(() => fireEvent(row, "endReached"));
+    return cursors;
+  }
+
+  test("fetches the next page", async () => {
+    expect(await cursorsAskedAfter(settle)).toHaveLength(1);
+  });
+
+  test("fetches nothing while another screen covers it", async () => {
+    expect(await cursorsAskedAfter(() => press("Search"))).toEqual([]);
+  });
+});
