@@ -1,16 +1,11 @@
 import {
   type ContentItem,
-  type ContentKind,
-  type ContentQuery,
   contentQuerySchema,
   type ContentSummary,
   contentSummarySchema,
   idSchema,
   isAudioKind,
-  type Label,
-  type SearchEntry,
-  searchEntry,
-  searchItems,
+  listItems,
   type Series,
 } from "@savana/core";
 import { toPage } from "./paging";
@@ -72,32 +67,13 @@ function newestFirst(first: ContentItem, second: ContentItem): number {
   return listedAt(second) - listedAt(first) || second.id.localeCompare(first.id);
 }
 
-function entryOf(item: ContentItem): SearchEntry {
-  const speakers = [item.speaker, item.speakerSi, item.speakerEn];
-  const topics = item.topicLabels.flatMap((label) => Object.values(label));
-  return searchEntry([item.titleSi, item.titleEn], [...speakers, ...topics]);
-}
-
-function topicsByUse(items: ContentItem[]): Label[] {
-  const labels = items.flatMap((item) => item.topicLabels);
-  const uses = ({ name }: Label): number => labels.filter((label) => label.name === name).length;
-  return [...new Map(labels.map((label) => [label.name, label])).values()].sort(
-    (first, second) => uses(second) - uses(first) || first.name.localeCompare(second.name),
-  );
-}
-
 export function contentArea(state: FakeState): FakeArea<ContentHelpers> {
   const headings = new Map<string, SeriesHeading>();
 
-  function published(kind?: ContentKind): ContentItem[] {
+  function published(): ContentItem[] {
     return [...state.items.values()]
-      .filter((item) => item.status === "published" && (!kind || item.kind === kind))
+      .filter((item) => item.status === "published")
       .sort(newestFirst);
-  }
-
-  function matching({ kind, topic, q }: ContentQuery): ContentItem[] {
-    const items = published(kind).filter((item) => !topic || item.topics.includes(topic));
-    return q ? searchItems(items, q, entryOf) : items;
   }
 
   function series(id: string): Series {
@@ -113,19 +89,12 @@ export function contentArea(state: FakeState): FakeArea<ContentHelpers> {
     routes: [
       route("GET /content", "anyone", (call) => {
         const query = parse(contentQuerySchema, call.query);
-        return toPage(matching(query).map(toSummary), query);
+        return toPage(listItems(published(), query).map(toSummary), query);
       }),
       route("GET /content/:id", "anyone", ({ id }) => {
         const item = state.items.get(parse(idSchema, id));
         return item?.status === "published" ? item : refuse(404, "not_found");
       }),
-      route("GET /topics", "anyone", ({ query }) => ({
-        items: topicsByUse(published(parse(contentQuerySchema, query).kind)).map((label) => ({
-          ...label,
-          count: 1,
-        })),
-        nextCursor: null,
-      })),
       route("GET /series/:id", "anyone", ({ id }) => series(parse(idSchema, id))),
     ],
     helpers: {

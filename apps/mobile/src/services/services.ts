@@ -153,6 +153,7 @@ export function startServices(
     playback.beforeOwnerChange();
     practice.beforeOwnerChange();
     reading.beforeOwnerChange();
+    recentSearches.clear();
   }
 
   function afterOwnerChange(): void {

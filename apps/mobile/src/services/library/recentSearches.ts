@@ -4,7 +4,7 @@ import type { StoredValue } from "../../stores/storage/storedCollection";
 
 const MOST_SEARCHES = 8;
 
-/** The owner's latest searches, newest first. They never leave the phone. */
+/** The owner's latest searches, newest first. They are not synced, and a change of owner clears them. */
 export class RecentSearches {
   readonly queries: StoredValue<string[]>;
 
@@ -21,6 +21,6 @@ export class RecentSearches {
   }
 
   clear(): void {
-    this.queries.set([]);
+    if (this.queries.get().length > 0) this.queries.set([]);
   }
 }
