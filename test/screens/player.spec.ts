@@ -52,7 +52,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.control("radio", t("sleep.off")).waitFor({ state: "hidden" });
     await dragSeekBar(phone, 1.02);
     await page.mouse.up();
-    await phone.text(t("series.next")).waitFor();
+    await phone.text(t("player.next.series")).waitFor();
     await phone.photograph("player-ended");
   });
 

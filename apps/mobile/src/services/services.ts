@@ -86,22 +86,21 @@ export function startServices(
   const savedQueries = new SavedQueries(queryClient, ownerStorage);
 
   const downloads = new Downloads({ api, connection, files, phoneStorage, settings });
-  const playback = new Playback(
-    {
-      api,
-      clock,
-      connection,
-      device,
-      i18n,
-      overlays,
-      owner,
-      ownerStorage,
-      phoneStorage,
-      records,
-      settings,
-    },
+  const playback = new Playback({
+    api,
+    clock,
+    connection,
+    device,
     downloads,
-  );
+    i18n,
+    overlays,
+    owner,
+    phoneStorage,
+    queryClient,
+    records,
+    savedQueries,
+    settings,
+  });
   const { player } = playback;
   const practice = new Practice({
     clock,

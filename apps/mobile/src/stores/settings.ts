@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   /** The Library lists only recordings in this language. Null lists them all. */
   spokenLanguage: spokenLanguageSchema.nullable().catch(null),
   wifiOnly: z.boolean().catch(true),
+  /** Streams the 32 kbit/s copy on a metered network. */
+  saveData: z.boolean().catch(true),
   /** Null while the reminder is off. */
   reminderTime: reminderTimeSchema.nullable().catch(null),
 });

@@ -1,4 +1,4 @@
-import type { ContentItem } from "@savana/core";
+import { type ContentItem, livePointsOf, pointsToOffer } from "@savana/core";
 import type { Player } from "../../src/services/playback/player";
 import { startPhone, type TestPhone } from "./testPhone";
 import { pass } from "./time";
@@ -12,12 +12,8 @@ interface Listener {
 
 export function savePlace(phone: TestPhone, talk: ContentItem, positionSec: number): void {
   const { clock, records } = phone.services;
-  records.playbackStates.save({
-    itemId: talk.id,
-    positionSec,
-    completed: false,
-    updatedAt: clock.stamp(),
-  });
+  const position = { itemId: talk.id, positionSec, updatedAt: clock.stamp() };
+  records.playbackStates.save({ ...position, completed: false });
 }
 
 /** A phone on which a talk was left at `positionSec`, and is not loaded. */
@@ -49,7 +45,22 @@ export function loggedSec(phone: TestPhone): number {
   return phone.services.records.listeningLogs.all().reduce((sum, log) => sum + log.seconds, 0);
 }
 
-/** The places that the talk's page offers to go back to. */
-export function offeredSecs(phone: TestPhone, talk: ContentItem): number[] {
-  return phone.services.playback.returnPoints.of(talk.id).map((point) => point.positionSec);
+/** The positions that the talk's page offers to go back to, the latest first. */
+export function offeredSecs({ services }: TestPhone, talk: ContentItem): number[] {
+  const points = livePointsOf(services.records.returnPoints.all(), talk.id);
+  const positionSec = services.playback.player.positionOf(talk);
+  return pointsToOffer(points, positionSec, talk.durationSec ?? 0).map(
+    (point) => point.positionSec,
+  );
+}
+
+/** Really plays the half minute before `positionSec`, and goes on playing. */
+export async function listenUpTo(
+  phone: TestPhone,
+  talk: ContentItem,
+  positionSec: number,
+): Promise<void> {
+  phone.services.playback.player.play(talk, positionSec - 30);
+  await pass();
+  await pass(30);
 }

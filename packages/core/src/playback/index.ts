@@ -1,5 +1,6 @@
 export * from "./links";
 export * from "./listeningTime";
 export * from "./resume";
+export * from "./returnPoints";
 export * from "./series";
 export * from "./speed";

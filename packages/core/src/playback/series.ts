@@ -40,3 +40,9 @@ export function seriesProgress(
     next: unfinished.find((talk) => talk.updatedAt === lastHeardAt)?.item,
   };
 }
+
+/** The recording that follows a part, among a series' items in their order. */
+export function partAfter(items: ContentSummary[], itemId: string): ContentSummary | undefined {
+  const parts = items.filter(({ kind }) => isAudioKind(kind));
+  return parts.find((_part, index) => parts[index - 1]?.id === itemId);
+}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useTalkStatus } from "../../hooks/player/usePlayer";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
-import { isSounding } from "../../services/playback/player";
+import { isSounding } from "../../services/playback/playerState";
 import { IconButton, type IconButtonProps } from "../common/IconButton";
 
 interface PlayItemButtonProps extends Pick<IconButtonProps, "variant"> {

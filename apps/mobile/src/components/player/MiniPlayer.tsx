@@ -1,48 +1,30 @@
-import { type ContentSummary, inLanguage, SKIP_SEC, toMinutes } from "@savana/core";
+import { type ContentSummary, inLanguage, SKIP_SEC } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_SHADOW } from "../../constants/colors";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
-import { usePosition, useTalkStatus } from "../../hooks/player/usePlayer";
-import { useTalkProgress } from "../../hooks/player/useTalkProgress";
+import { type NextTalk, useNextTalk } from "../../hooks/player/useNextTalk";
+import { useTalkStatus } from "../../hooks/player/usePlayer";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
-import { isSounding } from "../../services/playback/player";
+import { isSounding } from "../../services/playback/playerState";
 import { IconButton } from "../common/IconButton";
-import { ProgressBar } from "../common/ProgressBar";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { Cover } from "../library/Cover";
+import { TalkProgressBar, TalkStatus } from "./TalkStatus";
 
-function MiniPlayerProgress({ item }: { item: ContentSummary }): ReactNode {
-  return <ProgressBar fraction={usePosition(item) / (item.durationSec || 1)} />;
+interface MiniPlayerProps {
+  item: ContentSummary;
+  /** Set when the talk is not the current one, but offered after it. */
+  source?: NextTalk["source"];
 }
 
-function useStatusWords(item: ContentSummary): string {
+function MiniPlayerBar({ item, source }: MiniPlayerProps): ReactNode {
   const { t } = useTranslation();
-  const status = useTalkStatus(item.id);
-  const { secondsLeft } = useTalkProgress(item);
-  if (status === "failed") return t("player.cannotPlay");
-  if (status === "buffering") return t("player.buffering");
-  if (secondsLeft <= 0) return t("library.completed");
-  return t("common.minutesLeft", { count: toMinutes(secondsLeft) });
-}
-
-function MiniPlayerStatus({ item }: { item: ContentSummary }): ReactNode {
-  const hasFailed = useTalkStatus(item.id) === "failed";
-  return (
-    <Text variant="caption" tone={hasFailed ? "danger" : "muted"} numberOfLines={1}>
-      {useStatusWords(item)}
-    </Text>
-  );
-}
-
-export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
-  const { t } = useTranslation();
-  const { playback } = useServices();
-  const { player } = playback;
+  const { player } = useServices().playback;
   const openItem = useOpenItem();
   const isTextLarge = useIsTextLarge();
   const title = inLanguage(item, "title", useLanguage());
@@ -63,7 +45,13 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
             <Text variant="secondary" strong numberOfLines={1}>
               {title}
             </Text>
-            <MiniPlayerStatus item={item} />
+            {source ? (
+              <Text variant="caption" tone="accentText" numberOfLines={1}>
+                {t(`player.next.${source}`)}
+              </Text>
+            ) : (
+              <TalkStatus item={item} />
+            )}
           </View>
         </Touchable>
         {isSounding(status) ? (
@@ -78,7 +66,7 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
             iconSize={22}
             tone="muted"
             label={t("player.putAway")}
-            onPress={() => playback.putAway()}
+            onPress={() => player.putAway()}
           />
         )}
         <IconButton
@@ -88,7 +76,13 @@ export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
           onPress={() => player.toggle(item)}
         />
       </View>
-      <MiniPlayerProgress item={item} />
+      <TalkProgressBar item={item} />
     </View>
   );
+}
+
+/** Once the current talk is over, the talk that comes next takes its place, so Play carries on. */
+export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
+  const next = useNextTalk(item);
+  return <MiniPlayerBar item={next?.item ?? item} source={next?.source} />;
 }

@@ -1,28 +1,14 @@
-import { type ContentSummary, formatClock } from "@savana/core";
+import { type ContentSummary, formatClock, type ReturnPoint } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useStore } from "zustand";
 import { CARD_SHADOW } from "../../constants/colors";
-import { useTalkProgress } from "../../hooks/player/useTalkProgress";
+import { useReturnPoints } from "../../hooks/player/useReturnPoints";
 import { useServices } from "../../hooks/useServices";
-import type { ReturnPoint } from "../../services/playback/returnPoints";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-
-function OfferBar({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View
-      aria-live="polite"
-      className="max-w-full flex-row items-center self-center rounded-3xl bg-card"
-      style={CARD_SHADOW}
-    >
-      {children}
-    </View>
-  );
-}
 
 function BackButton({ point, onPress }: { point: ReturnPoint; onPress(): void }): ReactNode {
   const { t } = useTranslation();
@@ -44,33 +30,22 @@ function BackButton({ point, onPress }: { point: ReturnPoint; onPress(): void })
   );
 }
 
-/** While a link's moment is showing, the listener's own place is the one to go back to. */
-function OwnPlaceOffer({ item }: { item: ContentSummary }): ReactNode {
-  const { player } = useServices().playback;
-  const { isUnderWay, positionSec } = useTalkProgress(item);
-  if (!isUnderWay) return null;
-  return (
-    <OfferBar>
-      <BackButton point={{ positionSec, reason: "jump" }} onPress={() => player.dropCue(item.id)} />
-    </OfferBar>
-  );
-}
-
 export function ReturnOffer({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const { player, returnPoints } = useServices().playback;
-  const points = useStore(returnPoints.byItem.store, (offers) => offers[item.id]?.points);
-  const isCued = useStore(player.cue, (cue) => cue?.itemId === item.id);
-
-  if (isCued) return <OwnPlaceOffer item={item} />;
-  if (!points) return null;
+  const points = useReturnPoints(item);
+  if (points.length === 0) return null;
   return (
-    <OfferBar>
-      {/* The latest comes first. Half a row shows that there are more. */}
+    <View
+      aria-live="polite"
+      className="max-w-full flex-row items-center self-center rounded-3xl bg-card"
+      style={CARD_SHADOW}
+    >
+      {/* Half a row shows that there are more. */}
       <ScrollView nestedScrollEnabled className="max-h-[124px] grow-0 border-r border-control">
-        {[...points].reverse().map((point) => (
+        {points.map((point) => (
           <BackButton
-            key={point.positionSec}
+            key={point.id}
             point={point}
             onPress={() => player.seek(item, point.positionSec)}
           />
@@ -81,8 +56,8 @@ export function ReturnOffer({ item }: { item: ContentSummary }): ReactNode {
         iconSize={20}
         tone="muted"
         label={t("player.stayHere")}
-        onPress={() => returnPoints.dismiss(item.id)}
+        onPress={() => returnPoints.dismiss(points)}
       />
-    </OfferBar>
+    </View>
   );
 }

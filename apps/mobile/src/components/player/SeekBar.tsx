@@ -2,9 +2,10 @@ import { type ContentSummary, formatClock, SKIP_SEC } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
-import { useColors } from "../../hooks/useTheme";
-import { usePosition, useTalkStatus } from "../../hooks/player/usePlayer";
+import { usePosition, useSpeed, useTalkStatus } from "../../hooks/player/usePlayer";
+import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useServices } from "../../hooks/useServices";
+import { useColors } from "../../hooks/useTheme";
 import { Text } from "../common/Text";
 import { SeekTrack } from "./SeekTrack";
 
@@ -42,8 +43,11 @@ export function SeekBar({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices().playback;
   const status = useTalkStatus(item.id);
+  const speed = useSpeed(item);
   const durationSec = item.durationSec ?? 0;
-  const positionSec = Math.min(usePosition(item), durationSec);
+  const { isAtEnd } = useTalkProgress(item);
+  const reachedSec = usePosition(item);
+  const positionSec = isAtEnd ? durationSec : Math.min(reachedSec, durationSec);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const shownSec = draggedSec ?? positionSec;
   // A screen reader speaks each change, and once a second it would drown the talk.
@@ -83,7 +87,7 @@ export function SeekBar({ item }: { item: ContentSummary }): ReactNode {
         </Text>
         {status === "buffering" && <Buffering />}
         <Text variant="secondary" tone="muted">
-          {`−${formatClock(durationSec - shownSec)}`}
+          {`−${formatClock(Math.round((durationSec - shownSec) / speed))}`}
         </Text>
       </View>
     </View>

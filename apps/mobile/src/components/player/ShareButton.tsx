@@ -45,7 +45,7 @@ export function ShareButton({ item }: { item: ContentSummary }): ReactNode {
           title={t("common.share")}
           onClose={() => setMomentSec(null)}
           actions={[
-            { icon: "share-variant-outline", label: t("shareTalk.whole"), onPress: () => share() },
+            { icon: "share-variant-outline", label: t("shareTalk.whole"), onPress: () => share(0) },
             {
               icon: "clock-outline",
               label: t("shareTalk.from", { time: formatClock(momentSec) }),

@@ -2,7 +2,8 @@ import { type ContentSummary, SPEEDS, toMinutes } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { usePosition, useSpeed } from "../../hooks/player/usePlayer";
+import { useSpeed } from "../../hooks/player/usePlayer";
+import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useServices } from "../../hooks/useServices";
 import { Choice } from "../common/Choice";
 import { Sheet } from "../common/Sheet";
@@ -12,9 +13,7 @@ function SpeedSheet({ item, onClose }: { item: ContentSummary; onClose(): void }
   const { t } = useTranslation();
   const { player } = useServices().playback;
   const current = useSpeed(item);
-  const durationSec = item.durationSec ?? 0;
-  const secondsLeft = durationSec - usePosition(item);
-  const secondsToHear = secondsLeft > 0 ? secondsLeft : durationSec;
+  const secondsToHear = useTalkProgress(item).secondsLeft * current;
   return (
     <Sheet title={t("player.speed")} onClose={onClose}>
       <View role="radiogroup" className="gap-2 px-gutter">

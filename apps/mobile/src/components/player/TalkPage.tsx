@@ -1,5 +1,5 @@
-import { type ContentSummary, sceneFor } from "@savana/core";
-import type { ReactNode } from "react";
+import { type ContentSummary, pictureOf } from "@savana/core";
+import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCENES } from "../../constants/scenes";
@@ -13,6 +13,7 @@ import { NextTalkOffer } from "./NextTalkOffer";
 import { PlaybackFailure } from "./PlaybackFailure";
 import { ReturnOffer } from "./ReturnOffer";
 import { SeekBar } from "./SeekBar";
+import { SlimPlayer } from "./SlimPlayer";
 import { TalkHeading } from "./TalkHeading";
 import { TalkScene } from "./TalkScene";
 import { TalkTabs } from "./TalkTabs";
@@ -20,18 +21,34 @@ import { Transport } from "./Transport";
 
 // The tabs, and enough under them to show that the page scrolls.
 const ROOM_FOR_TABS = 110;
+// From the middle of the large Pause button down to the tabs.
+const FROM_PAUSE_TO_TABS = 100;
 
 /** A scene above, and a white panel of controls below. The scene takes the room that is left. */
 export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { isScrolled, scrollProps } = useSceneScroll();
-  const hasDarkTop = item.coverKey !== null || SCENES[sceneFor(item.id)].isDark;
+  const panelBottom = useRef(Infinity);
+  const [isPauseHidden, setIsPauseHidden] = useState(false);
+  const { coverKey, scene } = pictureOf(item);
+  const hasDarkTop = coverKey !== null || SCENES[scene].isDark;
 
   return (
     <Screen isFullBleed isDark={hasDarkTop && !isScrolled}>
-      <ScrollView bounces={false} {...scrollProps}>
-        <View style={{ minHeight: height - insets.bottom - ROOM_FOR_TABS }}>
+      <ScrollView
+        bounces={false}
+        {...scrollProps}
+        onScroll={(event) => {
+          scrollProps.onScroll?.(event);
+          const top = event.nativeEvent.contentOffset.y + insets.top;
+          setIsPauseHidden(top > panelBottom.current - FROM_PAUSE_TO_TABS);
+        }}
+      >
+        <View
+          style={{ minHeight: height - insets.bottom - ROOM_FOR_TABS }}
+          onLayout={({ nativeEvent }) => (panelBottom.current = nativeEvent.layout.height)}
+        >
           {/* Notices lie over the scene, so that the controls stay where they are. */}
           <TalkScene item={item}>
             <ReturnOffer item={item} />
@@ -64,6 +81,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
         <TalkTabs item={item} />
       </ScrollView>
       {isScrolled && <View className="absolute w-full bg-surface" style={{ height: insets.top }} />}
+      {isPauseHidden && <SlimPlayer item={item} />}
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ContentSummary, sceneFor } from "@savana/core";
+import { type ContentSummary, pictureOf } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../common/IconButton";
-import { Scene } from "../common/Scene";
 import { Cover } from "../library/Cover";
+import { RepeatButton } from "./RepeatButton";
 import { ShareButton } from "./ShareButton";
 
 interface TalkSceneProps {
@@ -21,14 +21,10 @@ export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View className="grow gap-2 px-3 pb-7" style={{ paddingTop: insets.top + 8 }}>
-      {item.coverKey ? (
-        <>
-          <Cover item={item} isLarge className="absolute inset-0" />
-          {/* A cover can be any colour, so the status bar gets a ground of its own. */}
-          <View className="absolute inset-x-0 top-0 bg-scrim/60" style={{ height: insets.top }} />
-        </>
-      ) : (
-        <Scene name={sceneFor(item.id)} className="absolute inset-0" />
+      <Cover item={item} isLarge className="absolute inset-0" />
+      {/* A cover can be any colour, so the status bar gets a background of its own. */}
+      {pictureOf(item).coverKey !== null && (
+        <View className="absolute inset-x-0 top-0 bg-scrim/60" style={{ height: insets.top }} />
       )}
       <View className="grow flex-row items-start justify-between">
         <IconButton
@@ -38,7 +34,10 @@ export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
           label={t("player.close")}
           onPress={() => navigation.goBack()}
         />
-        <ShareButton item={item} />
+        <View className="flex-row gap-2">
+          <RepeatButton item={item} />
+          <ShareButton item={item} />
+        </View>
       </View>
       {children}
     </View>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTalkStatus } from "../../hooks/player/usePlayer";
 import { useServices } from "../../hooks/useServices";
-import { isSounding } from "../../services/playback/player";
+import { isSounding } from "../../services/playback/playerState";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Touchable } from "../common/Touchable";

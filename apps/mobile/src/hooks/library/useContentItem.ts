@@ -2,7 +2,6 @@ import { type ContentItem, contentItemSchema, type ContentSummary } from "@savan
 import { type QueryClient, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { ApiError, hasStatus } from "../../services/api/apiError";
 import { fetchContentItem } from "../../services/api/contentApi";
-import { withDownloadedMedia } from "../../services/downloads/downloadsState";
 import type { Services } from "../../services/services";
 import { useDownloads } from "../downloads/useDownloads";
 import type { Pages } from "../usePagedQuery";
@@ -32,14 +31,13 @@ export function contentItemQuery(
   services: Services,
   itemId: string,
 ): UseQueryOptions<ContentItem | null> {
-  const { api, downloads, playback, queryClient, savedQueries } = services;
+  const { api, playback, queryClient, savedQueries } = services;
   return {
     ...savedQueries.options(["content", "item", itemId], contentItemSchema.nullable()),
     queryFn: async () => {
       try {
         const item = await fetchContentItem(api, itemId);
-        downloads.refresh(item);
-        playback.refresh(withDownloadedMedia(downloads.state, item));
+        playback.checks.notePublished(item);
         return item;
       } catch (thrown) {
         if (!hasStatus(thrown, 404)) throw thrown;

@@ -1,17 +1,16 @@
-import { type Series, seriesSchema } from "@savana/core";
+import type { Series } from "@savana/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { fetchSeries } from "../../services/api/contentApi";
 import { withDownloadedMedia } from "../../services/downloads/downloadsState";
+import { seriesQuery } from "../../services/library/seriesQuery";
 import { useServices } from "../useServices";
 
 export function useSeries(seriesId: string): UseQueryResult<Series> {
-  const { api, downloads, savedQueries } = useServices();
+  const services = useServices();
   return useQuery({
-    ...savedQueries.options(["content", "series", seriesId], seriesSchema),
-    queryFn: () => fetchSeries(api, seriesId),
+    ...seriesQuery(services, seriesId),
     select: (series) => ({
       ...series,
-      items: series.items.map((item) => withDownloadedMedia(downloads.state, item)),
+      items: series.items.map((item) => withDownloadedMedia(services.downloads.state, item)),
     }),
   });
 }

@@ -1,31 +1,40 @@
 import type { ContentSummary, Speed } from "@savana/core";
 import { useStore } from "zustand";
-import type { PlayerStatus } from "../../services/playback/talkSession";
+import {
+  livePosition,
+  type PlayerState,
+  type PlayerStatus,
+} from "../../services/playback/playerState";
+import { startingSpeed } from "../../services/playback/speeds";
 import { useServices } from "../useServices";
+import { useRecord, useStoredValue } from "../useStored";
+
+export function usePlayerState<Value>(select: (state: PlayerState) => Value): Value {
+  return useStore(useServices().playback.player.store, select);
+}
 
 /** The talk in the mini player. */
 export function useCurrentTalk(): ContentSummary | null {
-  return useStore(useServices().playback.player.store, (nowPlaying) => nowPlaying.item);
+  return usePlayerState((state) => state.item);
 }
 
 /** Any talk but the current one is paused. */
 export function useTalkStatus(itemId: string): PlayerStatus {
-  const { store } = useServices().playback.player;
-  return useStore(store, ({ item, status }) => (item?.id === itemId ? status : "paused"));
+  return usePlayerState(({ item, status }) => (item?.id === itemId ? status : "paused"));
 }
 
 /** Changes every second while the talk plays, so use it only in the smallest component. */
 export function usePosition(item: ContentSummary): number {
-  const { playback, records } = useServices();
-  const read = (): number => Math.floor(playback.player.positionOf(item));
-  useStore(records.playbackStates.store, read);
-  useStore(playback.player.store, read);
-  useStore(playback.player.cue, read);
-  return useStore(playback.player.ticks, read);
+  const liveSec = usePlayerState((state) => livePosition(state, item.id));
+  const saved = useRecord(useServices().records.playbackStates, item.id);
+  return Math.floor(liveSec ?? saved?.positionSec ?? 0);
 }
 
 export function useSpeed(item: ContentSummary): Speed {
   const { speeds } = useServices().playback;
-  useStore(speeds.lastChosen.store, () => speeds.of(item));
-  return useStore(speeds.byItem.store, () => speeds.of(item));
+  const lastChosen = useStoredValue(speeds.lastChosen);
+  return useStore(
+    speeds.byItem.store,
+    (byItem) => byItem[item.id] ?? startingSpeed(item, lastChosen),
+  );
 }

@@ -5,5 +5,6 @@ import { useServices } from "../useServices";
 
 /** The talks begun and not finished, the one heard last first. Offline, only downloads. */
 export function useTalksUnderWay(): ContentSummary[] {
-  return useAvailableItems(useStore(useServices().playback.continueListening.store));
+  const { store } = useServices().playback.continueListening;
+  return useAvailableItems(useStore(store, (talks) => talks.underWay));
 }

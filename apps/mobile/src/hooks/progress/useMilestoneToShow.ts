@@ -1,7 +1,7 @@
 import { type Milestone, MILESTONES } from "@savana/core";
 import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
-import { isSounding } from "../../services/playback/player";
+import { isSounding } from "../../services/playback/playerState";
 import { useSitting } from "../meditation/useSitting";
 import { useServices } from "../useServices";
 import { useStoredValue } from "../useStored";

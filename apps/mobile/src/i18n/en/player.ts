@@ -18,6 +18,20 @@ export const player = {
   stayHere: "Stay here",
   fromStart: "Play from the beginning",
   putAway: "Put the player away",
+  movedTo: "Moved to {{time}}, where you stopped on your other phone",
+  next: { upNext: "Up next", series: "Next in this series" },
+  settings: "Listening",
+  saveData: "Use less mobile data",
+  saveDataHint: "About 14 MB an hour, with slightly plainer sound",
+};
+
+export const repeat = {
+  title: "Repeat",
+  hint: "The recording begins again each time it ends.",
+  off: "Off",
+  times: "{{count}} times",
+  round: "{{round}} of {{total}}",
+  untilSleep: "Until the sleep timer ends",
 };
 
 export const sleep = {
@@ -48,7 +62,8 @@ export const series = {
   title: "Series",
   talkOf: "{{series}} · Talk {{number}} of {{total}}",
   partOf: "{{series}} · Part {{number}} of {{total}}",
-  next: "Next in this series",
+  keepPlaying: "Keep playing",
+  keepPlayingHint: "The next part starts by itself",
   finished: "{{finished}} of {{total}} finished",
   hoursLeft: "{{hours}} h {{minutes}} min left",
   begin: "Begin",
@@ -61,8 +76,10 @@ export const listening = {
   emptyHint: "A talk that you pause part of the way through will wait for you here.",
   openLibrary: "Go to the Library",
   offline: "Only downloaded talks can be played just now.",
-  markFinished: "Mark as finished",
-  markedFinished: "Marked as finished",
+  markFinished: "Mark as heard",
+  markedFinished: "Marked as heard",
+  markUnheard: "Mark as unheard",
+  markedUnheard: "Marked as unheard",
   gone: "This is no longer available",
   goneHint: "There is more to hear in the Library.",
 };

@@ -20,6 +20,20 @@ export const player: typeof english.player = {
   stayHere: "මෙතැනම සිටින්න",
   fromStart: "මුල සිට ශ්‍රවණය කරන්න",
   putAway: "වාදකය ඉවත් කරන්න",
+  movedTo: "ඔබ අනෙක් දුරකථනයේ නැවතුණු {{time}} වෙත ගෙන ගියා",
+  next: { upNext: "ඊළඟ දේශනාව", series: "ඊළඟ කොටස" },
+  settings: "ශ්‍රවණය",
+  saveData: "ජංගම දත්ත අඩුවෙන් යොදාගන්න",
+  saveDataHint: "පැයකට 14 MB පමණ. හඬේ ගුණය මඳක් අඩු වේ",
+};
+
+export const repeat: typeof english.repeat = {
+  title: "නැවත නැවත අසන්න",
+  hint: "අවසන් වන සෑම වරකම මුල සිට යළි වාදනය වේ.",
+  off: "අක්‍රියයි",
+  times: "{{count}} වරක්",
+  round: "{{total}}න් {{round}} වන වර",
+  untilSleep: "නින්දට කාල ගණකය අවසන් වන තුරු",
 };
 
 export const sleep: typeof english.sleep = {
@@ -49,7 +63,8 @@ export const series: typeof english.series = {
   title: "දේශනා මාලාව",
   talkOf: "{{series}} · {{number}}/{{total}}",
   partOf: "{{series}} · {{number}}/{{total}}",
-  next: "ඊළඟ කොටස",
+  keepPlaying: "දිගටම වාදනය කරන්න",
+  keepPlayingHint: "ඊළඟ කොටස ඉබේම ඇරඹේ",
   finished: "{{total}}න් {{finished}}ක් අසා අවසන්",
   hoursLeft: "තව පැය {{hours}} විනාඩි {{minutes}}",
   begin: "අසන්න පටන් ගන්න",
@@ -64,6 +79,8 @@ export const listening: typeof english.listening = {
   offline: "දැන් ඇසිය හැක්කේ බාගත කළ දේශනා පමණි.",
   markFinished: "අසා අවසන් ලෙස සලකුණු කරන්න",
   markedFinished: "අසා අවසන් ලෙස සලකුණු කළා",
+  markUnheard: "නොඇසූ ලෙස සලකුණු කරන්න",
+  markedUnheard: "නොඇසූ ලෙස සලකුණු කළා",
   gone: "මෙය තවදුරටත් ලබාගත නොහැක",
   goneHint: "පුස්තකාලයේ තවත් දේශනා ඇත.",
 };

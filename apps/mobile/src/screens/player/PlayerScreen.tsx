@@ -28,7 +28,7 @@ type PlayerParams = {
 export function PlayerScreen({ route: { params } }: StaticScreenProps<PlayerParams>): ReactNode {
   const { itemId } = params;
   const navigation = useNavigation<NavigationProp<{ Player: PlayerParams }>>();
-  const { recentTalks, upNext } = useServices().playback;
+  const { autoplay, latestPositions, recentTalks } = useServices().playback;
   const { data, error, refetch } = useContentItem(itemId);
   const item = data ?? params.item ?? recentTalks.get(itemId);
   const isUnpublished = !data && hasStatus(error, 404);
@@ -36,12 +36,13 @@ export function PlayerScreen({ route: { params } }: StaticScreenProps<PlayerPara
   const isGone = (isUnpublished && !isCurrent) || (item && !isAudioKind(item.kind));
 
   useLinkedMoment(item, params);
+  useEffect(() => void latestPositions.fetch(itemId), [itemId, latestPositions]);
   useEffect(
     () =>
-      upNext.followed.subscribe(({ ended, next }) => {
+      autoplay.followed.subscribe(({ ended, next }) => {
         if (ended.id === itemId) navigation.replaceParams({ itemId: next.id, item: next });
       }),
-    [itemId, navigation, upNext],
+    [autoplay, itemId, navigation],
   );
 
   if (item && !isGone) return <TalkPage key={item.id} item={item} />;

@@ -8,6 +8,7 @@ import { RowGroup } from "../../components/common/RowGroup";
 import { Screen } from "../../components/common/Screen";
 import { DailySettings } from "../../components/daily/DailySettings";
 import { DownloadSettings } from "../../components/downloads/DownloadSettings";
+import { ListeningSettings } from "../../components/player/ListeningSettings";
 import { LanguageChoices } from "../../components/settings/LanguageChoices";
 
 export function SettingsScreen(): ReactNode {
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
         <RowGroup title={t("settings.language")}>
           <LanguageChoices className="px-4 py-3" />
         </RowGroup>
+        <ListeningSettings />
         <DownloadSettings />
         <DailySettings />
         <AccountSettings />

@@ -99,7 +99,7 @@ export class Account {
 
   /** Works offline too. What could not be sent stays queued until the account returns. */
   async signOut(): Promise<void> {
-    this.deps.player.offer(null);
+    this.deps.player.stop();
     await this.deps.sync.sendBeforeLeaving();
     await this.leave();
     this.resetAccountSettings();

@@ -6,7 +6,7 @@ import {
   type PlayerWidgetContent,
   type QuoteWidgetContent,
 } from "../../device/widgets";
-import { isSounding, type NowPlaying } from "../playback/player";
+import { isSounding, type PlayerState } from "../playback/playerState";
 
 export function quoteWidgetContent(
   quotes: Quote[],
@@ -25,7 +25,7 @@ export function quoteWidgetContent(
 }
 
 export function playerWidgetContent(
-  { item, status }: Pick<NowPlaying, "item" | "status">,
+  { item, status }: Pick<PlayerState, "item" | "status">,
   t: TFunction,
   language: Language,
 ): PlayerWidgetContent {

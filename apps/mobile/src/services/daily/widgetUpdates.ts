@@ -71,9 +71,9 @@ export class WidgetUpdates {
     device.lifecycle.onForegroundChange((isForeground) => isForeground && quoteFeed.send());
 
     settings.subscribe(() => playerFeed.sendIfChanged());
-    player.store.subscribe(() => playerFeed.sendIfChanged());
-    player.ticks.subscribe(() => {
+    player.store.subscribe(() => {
       if (Date.now() - playerFeed.sentAtMs >= REPEAT_PLAYING_MS) playerFeed.send();
+      else playerFeed.sendIfChanged();
     });
     device.widgets.onPausePressed(() => player.pause());
   }

@@ -30,6 +30,13 @@ export function downloadedItems({ finished }: DownloadsState): ContentItem[] {
     .map(({ item }) => item);
 }
 
+/** One series' downloads, in the series' order. */
+export function downloadedParts(state: DownloadsState, seriesId: string): ContentItem[] {
+  return downloadedItems(state)
+    .filter((item) => item.seriesId === seriesId)
+    .sort((first, second) => (first.seriesPosition ?? 0) - (second.seriesPosition ?? 0));
+}
+
 /** The queued in their order, then the finished. */
 export function allDownloads(state: DownloadsState): ContentSummary[] {
   const queued = state.queued.map(({ item }) => item);

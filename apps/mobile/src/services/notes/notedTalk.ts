@@ -3,7 +3,7 @@ import type { FetchQueryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "../api/apiClient";
 import { unreachable } from "../api/apiError";
 import { fetchContentItem } from "../api/contentApi";
-import { isSounding } from "../playback/player";
+import { isSounding } from "../playback/playerState";
 import type { Services } from "../services";
 
 const FRESH_MS = 10 * 60_000;

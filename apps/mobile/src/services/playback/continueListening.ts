@@ -1,7 +1,7 @@
 import { type ContentSummary, isUnderWay, type PlaybackState } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
-import type { Records } from "../../stores/records";
+import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { Connection } from "../connection";
 import type { Downloads } from "../downloads/downloads";
 import type { RecentTalks } from "./recentTalks";
@@ -11,61 +11,49 @@ const MOST_UNFINISHED = 100;
 // A completed talk may be in a second listen, and only its length can tell.
 const MOST_COMPLETED = 20;
 
+/** In both lists, the talk heard last comes first. */
+interface HeardTalks {
+  all: ContentSummary[];
+  underWay: ContentSummary[];
+}
+
+interface Dependencies {
+  checks: TalkChecks;
+  connection: Connection;
+  downloads: Downloads;
+  recentTalks: RecentTalks;
+  states: SyncedRecords<"playbackStates">;
+}
+
 function newestFirst(first: PlaybackState, second: PlaybackState): number {
   return first.updatedAt < second.updatedAt ? 1 : -1;
 }
 
-interface Dependencies {
-  connection: Connection;
-  records: Records;
-}
-
-/** The talks begun and not finished, on this phone or another. */
+/** The talks heard lately on any of the listener's phones. It fetches the details that it lacks. */
 export class ContinueListening {
-  /** The one heard last comes first. Saving the place of that one changes nothing here. */
-  readonly store = createStore<ContentSummary[]>(() => []);
+  readonly store = createStore<HeardTalks>(() => ({ all: [], underWay: [] }));
   private missingIds: string[] = [];
   private isFetching = false;
 
-  constructor(
-    private readonly deps: Dependencies,
-    private readonly recentTalks: RecentTalks,
-    private readonly checks: TalkChecks,
-    private readonly downloads: Downloads,
-  ) {
-    const { connection, records } = deps;
-    this.relist();
+  constructor(private readonly deps: Dependencies) {
+    const { checks, connection, downloads, recentTalks, states } = deps;
+    this.updateLists();
+    for (const { store } of [recentTalks.talks, checks.unpublished, downloads, states]) {
+      store.subscribe(() => this.updateLists());
+    }
     connection.cameOnline.subscribe(() => void this.fetchMissingDetails());
-    recentTalks.talks.store.subscribe(() => this.relist());
-    checks.missedAtMs.store.subscribe(() => this.relist());
-    downloads.store.subscribe(() => this.relist());
-    records.playbackStates.store.subscribe((entries, before) => {
-      this.relist();
-      // This phone's own saves come every ten seconds, and need no look through all the places.
-      const firstId = this.store.getState()[0]?.id ?? "";
-      const isOwnSave = entries[firstId] !== before[firstId] && entries[firstId]?.sync === "queued";
+    checks.unpublished.store.subscribe(() => this.findMissingDetails());
+    states.store.subscribe((entries, before) => {
+      // The playing talk is saved every ten seconds, and that needs no search of all positions.
+      const itemId = recentTalks.last()?.id ?? "";
+      const isOwnSave = entries[itemId] !== before[itemId] && entries[itemId]?.sync === "queued";
       if (!isOwnSave) this.findMissingDetails();
     });
   }
 
-  /** Goes through the kept details, which are few however many places there are. */
-  private relist(): void {
-    const { checks, downloads, deps, recentTalks } = this;
-    const talks = recentTalks.talks
-      .all()
-      .filter(({ item }) => !checks.isUnpublished(item.id) || downloads.isDownloaded(item.id))
-      .flatMap(({ item }) => {
-        const state = deps.records.playbackStates.get(item.id);
-        return state && isUnderWay(state.positionSec, item.durationSec ?? 0) ? { item, state } : [];
-      })
-      .sort((first, second) => newestFirst(first.state, second.state))
-      .map(({ item }) => item);
-    if (!shallow(talks, this.store.getState())) this.store.setState(talks, true);
-  }
-
   findMissingDetails(): void {
-    const { checks, recentTalks } = this;
-    const begun = this.deps.records.playbackStates
+    const { checks, recentTalks, states } = this.deps;
+    const begun = states
       .all()
       .filter((state) => state.positionSec > 0)
       .sort(newestFirst);
@@ -75,10 +63,28 @@ export class ContinueListening {
     ].map((state) => state.itemId);
 
     recentTalks.prune(new Set(wantedIds));
-    this.missingIds = wantedIds.filter((id) =>
-      checks.isUnpublished(id) ? checks.mayBeBack(id) : !recentTalks.get(id),
-    );
+    this.missingIds = wantedIds.filter((id) => !recentTalks.get(id) && !checks.isUnpublished(id));
     void this.fetchMissingDetails();
+  }
+
+  /** Goes through the kept details, which are few however many positions there are. */
+  private updateLists(): void {
+    const { checks, downloads, recentTalks, states } = this.deps;
+    const heard = recentTalks.talks
+      .all()
+      .filter(({ item }) => !checks.isUnpublished(item.id) || downloads.isDownloaded(item.id))
+      .flatMap(({ item }) => {
+        const state = states.get(item.id);
+        return state && state.positionSec > 0 ? { item, state } : [];
+      })
+      .sort((first, second) => newestFirst(first.state, second.state));
+    const all = heard.map(({ item }) => item);
+    const underWay = heard
+      .filter(({ item, state }) => isUnderWay(state.positionSec, item.durationSec ?? 0))
+      .map(({ item }) => item);
+
+    if (!shallow(all, this.store.getState().all)) this.store.setState({ all });
+    if (!shallow(underWay, this.store.getState().underWay)) this.store.setState({ underWay });
   }
 
   /** One at a time. The list may be replaced meanwhile, by a sync or for another owner. */
@@ -86,11 +92,13 @@ export class ContinueListening {
     const [itemId] = this.missingIds;
     if (!itemId || this.isFetching) return;
     this.isFetching = true;
-    const result = await this.checks.check(itemId);
+    const result = await this.deps.checks.check(itemId);
     this.isFetching = false;
     if (result === "noAnswer") return;
 
-    if (result !== "unpublished" && this.missingIds.includes(itemId)) this.recentTalks.keep(result);
+    if (result !== "unpublished" && this.missingIds.includes(itemId)) {
+      this.deps.recentTalks.keep(result);
+    }
     this.missingIds = this.missingIds.filter((id) => id !== itemId);
     await this.fetchMissingDetails();
   }

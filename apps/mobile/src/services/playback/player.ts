@@ -1,73 +1,60 @@
-import type { ContentSummary, Speed } from "@savana/core";
+import { areFarApart, type ContentSummary, type Speed } from "@savana/core";
 import { createStore } from "zustand/vanilla";
-import type { AudioEngine, AudioEvent, Track } from "../../device/audio";
+import type { AudioEvent } from "../../device/audio";
 import { Signal } from "../../stores/signal";
-import { Bookkeeper, type Listening } from "./bookkeeper";
-import type { Moment, Places } from "./places";
+import { cuedPosition, isSounding, livePosition, type PlayerState } from "./playerState";
+import { type Listening, PositionSaver, type SaverDependencies } from "./positionSaver";
+import type { RecentTalks } from "./recentTalks";
 import type { Speeds } from "./speeds";
-import { type PlayerStatus, TalkSession } from "./talkSession";
+import { TalkSession } from "./talkSession";
+import type { Tracks } from "./tracks";
+import type { UpNext } from "./upNext";
 
-export interface NowPlaying {
-  /** The talk in the mini player. It is loaded only once it is played. */
-  item: ContentSummary | null;
-  status: PlayerStatus;
-}
-
-export interface Jump {
-  item: ContentSummary;
-  fromSec: number;
-  toSec: number;
-}
-
-interface PlayerParts {
-  audio: AudioEngine;
-  places: Places;
+interface Dependencies extends SaverDependencies {
+  recentTalks: RecentTalks;
   speeds: Speeds;
-  trackOf(item: ContentSummary, startSec: number): Track;
-  /** A downloaded copy may have another length than the server's audio has now. */
-  asKept(item: ContentSummary): ContentSummary;
-  /** Called once every listener has heard of the end, so it may start another talk. */
-  afterEnd(item: ContentSummary): void;
-}
-
-export function isSounding(status: PlayerStatus): boolean {
-  return status === "playing" || status === "buffering";
+  tracks: Tracks;
+  upNext: UpNext;
 }
 
 /** Plays one talk at a time. Seeking in another talk, or setting its speed, never disturbs it. */
 export class Player {
-  readonly store = createStore<NowPlaying>(() => ({ item: null, status: "paused" }));
-  /** The loaded talk's position. It has a store of its own, so that a tick draws little. */
-  readonly ticks = createStore<number>(() => 0);
-  /** A moment that a link points at. It becomes the listener's place only if they play it. */
-  readonly cue = createStore<Moment | null>(() => null);
+  readonly store = createStore<PlayerState>(() => ({
+    item: null,
+    status: "paused",
+    positionSec: null,
+    cue: null,
+  }));
+  /** A talk was loaded. */
   readonly started = new Signal<ContentSummary>();
+  /** A talk was played from the listener's own position, and not from a chosen moment. */
+  readonly resumed = new Signal<ContentSummary>();
   readonly listened = new Signal<Listening>();
-  readonly jumped = new Signal<Jump>();
   readonly ended = new Signal<ContentSummary>();
-  /** The talk has left the engine: it was put away, or a sitting began. */
-  readonly unloaded = new Signal();
-
+  /** The talk was put away, or a sitting took the audio engine. */
+  readonly stopped = new Signal();
   private session: TalkSession | null = null;
 
-  constructor(private readonly parts: PlayerParts) {}
-
-  /** The position to show. */
-  positionOf(item: ContentSummary): number {
-    return this.cuedSec(item) ?? this.placeOf(item);
+  constructor(private readonly deps: Dependencies) {
+    deps.positions.store.subscribe(() => this.onSavedPositionChange());
   }
 
-  /** The listener's own place, whatever moment a link is showing. */
-  placeOf(item: ContentSummary): number {
-    return this.sessionOf(item) ? this.ticks.getState() : this.parts.places.savedSec(item);
+  get state(): PlayerState {
+    return this.store.getState();
+  }
+
+  positionOf(item: ContentSummary): number {
+    return livePosition(this.state, item.id) ?? this.deps.positions.savedSec(item.id);
   }
 
   /** Resumes a talk, or plays it from exactly `atSec`. */
-  play(item: ContentSummary, atSec = this.cuedSec(item)): void {
+  play(item: ContentSummary, atSec = cuedPosition(this.state, item.id)): void {
     if (atSec !== undefined) this.seek(item, atSec);
+    if (this.isPlaying(item)) return;
     const session = this.sessionOf(item);
     if (session) session.play();
-    else this.start(this.parts.asKept(item));
+    else this.start(this.deps.tracks.withPlayedMedia(item));
+    if (atSec === undefined) this.resumed.send(item);
   }
 
   pause(): void {
@@ -81,36 +68,36 @@ export class Player {
 
   seek(item: ContentSummary, wantedSec: number): void {
     const durationSec = item.durationSec ?? 0;
-    const fromSec = Math.floor(this.placeOf(item));
     const toSec = Math.min(Math.max(Math.round(wantedSec), 0), durationSec);
-    // A paused engine that is sent to the end says "ended", which would start Up next.
-    if (toSec === durationSec && this.sessionOf(item) && !this.isPlaying(item)) this.offer(item);
-
     const session = this.sessionOf(item);
-    if (session) session.seekTo(toSec);
-    else this.parts.places.pick(item, toSec);
     this.dropCue(item.id);
-    this.jumped.send({ item, fromSec, toSec });
+    if (!session) return this.seekUnloaded(item, toSec);
+
+    // A drag from the middle to the very end may be a slip, so no other talk may follow it.
+    const fromSec = this.positionOf(item);
+    const mayBeSlip = areFarApart(fromSec, 0) && areFarApart(fromSec, durationSec);
+    if (toSec === durationSec && (mayBeSlip || !this.isPlaying(item))) session.stopAtEnd();
+    else session.seekTo(toSec);
   }
 
   skip(item: ContentSummary, bySec: number): void {
     this.seek(item, this.positionOf(item) + bySec);
   }
 
-  /** Shows a moment and stores nothing, unless that very talk is playing: then it jumps there. */
+  /** Shows a link's moment and saves nothing. If that very talk is playing, it jumps there. */
   cueAt(item: ContentSummary, positionSec: number): void {
     if (positionSec >= (item.durationSec ?? 0)) return;
     if (this.isPlaying(item)) this.seek(item, positionSec);
-    else this.cue.setState({ itemId: item.id, positionSec });
+    else this.store.setState({ cue: { itemId: item.id, positionSec, source: "link" } });
   }
 
   dropCue(itemId: string): void {
-    if (this.cue.getState()?.itemId === itemId) this.cue.setState(null);
+    if (this.state.cue?.itemId === itemId) this.store.setState({ cue: null });
   }
 
   setSpeed(item: ContentSummary, speed: Speed): void {
-    this.parts.speeds.choose(item, speed);
-    if (this.session?.item.id === item.id) this.session.setSpeed(speed);
+    this.deps.speeds.choose(item, speed);
+    if (this.isCurrent(item)) this.session?.setSpeed(speed);
   }
 
   /** Lasts until the next track is loaded. */
@@ -118,85 +105,101 @@ export class Player {
     this.session?.track.setVolume(volume);
   }
 
+  markHeard(item: ContentSummary): void {
+    if (this.isCurrent(item)) this.putAway();
+    this.deps.positions.markHeard(item);
+    this.deps.upNext.remove(item.id);
+  }
+
+  markUnheard(item: ContentSummary): void {
+    if (this.isCurrent(item)) this.putAway();
+    this.deps.positions.markUnheard(item);
+  }
+
   save(): void {
-    this.session?.books.save();
+    this.session?.saver.save();
   }
 
-  onNetworkBack(): void {
-    this.session?.onNetworkBack();
-  }
-
-  onDownloaded(item: ContentSummary): void {
-    this.redescribe(item);
-    this.sessionOf(item)?.onDownloaded();
-  }
-
-  /** Shows new details, or another language, for the talk in the mini player. */
-  redescribe(latest: ContentSummary): void {
-    if (this.store.getState().item?.id !== latest.id) return;
-    const item = this.parts.asKept(latest);
-    this.store.setState({ item });
-    this.session?.redescribe(item);
-  }
-
-  /** Stops, clears the lock screen, and puts `item` in the mini player without loading it. */
-  offer(item: ContentSummary | null): void {
+  /** Ends the sound and clears the lock screen. The mini player then shows `item`, not loaded. */
+  stop(item: ContentSummary | null = null): void {
     this.session?.track.stop();
-    this.closeSession();
-    this.store.setState({ item, status: "paused" });
-    this.unloaded.send();
+    this.session?.close();
+    this.session = null;
+    this.store.setState({ item, status: "paused", positionSec: null });
+    this.stopped.send();
   }
 
-  private cuedSec(item: ContentSummary): number | undefined {
-    const cue = this.cue.getState();
-    return cue?.itemId === item.id ? cue.positionSec : undefined;
+  /** Closes the mini player until a talk is played again, across restarts too. */
+  putAway(): void {
+    this.deps.recentTalks.isPutAway.set(true);
+    this.stop();
+  }
+
+  /** Shows the current talk's latest details, in the present language. */
+  refreshDetails(latest = this.state.item): void {
+    if (!latest || !this.isCurrent(latest)) return;
+    const item = this.deps.tracks.withPlayedMedia(latest);
+    this.store.setState({ item });
+    this.session?.refreshDetails(item);
+  }
+
+  retryNow(): void {
+    this.session?.recovery.retryNow();
+  }
+
+  updateSource(): void {
+    this.session?.updateSource();
+  }
+
+  private isCurrent(item: ContentSummary): boolean {
+    return this.state.item?.id === item.id;
   }
 
   private isPlaying(item: ContentSummary): boolean {
-    return this.sessionOf(item) !== null && isSounding(this.store.getState().status);
+    return this.isCurrent(item) && isSounding(this.state.status);
   }
 
-  /** A talk that has ended, or that another phone moved on while it rested, counts as not loaded. */
   private sessionOf(item: ContentSummary): TalkSession | null {
-    const { status } = this.store.getState();
-    if (this.session?.item.id !== item.id || status === "ended") return null;
-    return !isSounding(status) && this.session.books.wasMovedElsewhere ? null : this.session;
+    return this.isCurrent(item) && this.state.positionSec !== null ? this.session : null;
+  }
+
+  private seekUnloaded(item: ContentSummary, positionSec: number): void {
+    this.deps.positions.saveJump(item, positionSec);
+    if (positionSec === item.durationSec) return;
+    this.store.setState({ cue: { itemId: item.id, positionSec, source: "seek" } });
   }
 
   private start(item: ContentSummary): void {
-    const { audio, places, speeds, trackOf } = this.parts;
-    this.closeSession();
+    const { recentTalks, speeds, tracks, upNext } = this.deps;
+    this.session?.close();
     speeds.keep(item);
+    recentTalks.notePlayed(item);
+    upNext.remove(item.id);
 
-    const start = places.takeStart(item);
-    const books = new Bookkeeper(item, start, speeds.of(item), places, this.listened);
-    this.session = new TalkSession(books, start.startSec, {
-      audio,
-      trackOf,
-      onStatus: (status) => this.onStatus(books.item, status),
-      onPosition: (positionSec) => this.ticks.setState(positionSec),
-      onButton: (event) => this.onButton(books.item, event),
-      onReplaced: () => this.offer(books.item),
-    });
-    this.store.setState({ item, status: "buffering" });
-    this.ticks.setState(start.startSec);
+    const start = { cuedSec: cuedPosition(this.state, item.id), speed: speeds.of(item) };
+    const saver = new PositionSaver(item, start, this.deps, this.listened);
+    this.session = new TalkSession(saver, tracks, this.store, (event) =>
+      this.onAudioEvent(saver.item, event),
+    );
+    this.dropCue(item.id);
     this.started.send(item);
   }
 
-  private closeSession(): void {
-    this.session?.close();
-    this.session = null;
+  /** If sync changed the position while paused, Play reloads the talk instead of resuming it. */
+  private onSavedPositionChange(): void {
+    const { cue, status } = this.state;
+    if (cue?.source === "seek" && cue.positionSec !== this.deps.positions.savedSec(cue.itemId)) {
+      this.dropCue(cue.itemId);
+    }
+    if (!isSounding(status) && this.session?.saver.wasChangedBySync) {
+      this.store.setState({ positionSec: null });
+    }
   }
 
-  private onStatus(item: ContentSummary, status: PlayerStatus): void {
-    this.store.setState({ status });
-    if (status === "playing") this.dropCue(item.id);
-    if (status !== "ended") return;
-    this.ended.send(item);
-    this.parts.afterEnd(item);
-  }
-
-  private onButton(item: ContentSummary, event: AudioEvent): void {
+  private onAudioEvent(item: ContentSummary, event: AudioEvent): void {
+    if (event.type === "playing") this.dropCue(item.id);
+    if (event.type === "ended") this.ended.send(item);
+    if (event.type === "replaced") this.stop(item);
     if (event.type === "playPressed") this.play(item);
     if (event.type === "pausePressed") this.pause();
     if (event.type === "skipPressed") this.skip(item, event.bySec);

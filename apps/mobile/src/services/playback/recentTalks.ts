@@ -1,9 +1,8 @@
 import { type ContentSummary, contentSummarySchema } from "@savana/core";
 import { z } from "zod";
-import { Signal } from "../../stores/signal";
 import type { StorageArea } from "../../stores/storage/storageArea";
-import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { StoredCollection, StoredValue } from "../../stores/storage/storedCollection";
+import type { Speeds } from "./speeds";
 
 const LATEST_ALWAYS_KEPT = 100;
 
@@ -19,9 +18,11 @@ export class RecentTalks {
   readonly talks: StoredCollection<RecentTalk>;
   /** Whether the listener has closed the mini player since the last talk began. */
   readonly isPutAway: StoredValue<boolean>;
-  readonly forgotten = new Signal<string[]>();
 
-  constructor(ownerStorage: StorageArea) {
+  constructor(
+    ownerStorage: StorageArea,
+    private readonly speeds: Speeds,
+  ) {
     this.talks = ownerStorage.collection("recentTalks", recentTalkSchema);
     this.isPutAway = ownerStorage.value("playerPutAway", z.boolean(), false);
   }
@@ -44,7 +45,7 @@ export class RecentTalks {
     this.talks.put(item.id, { item: contentSummarySchema.parse(item), turn });
   }
 
-  /** Takes in an editor's changes, such as a new title or new audio. */
+  /** Stores an editor's changes, such as a new title or new audio. */
   update(item: ContentSummary): void {
     if (this.get(item.id)) this.keep(item);
   }
@@ -55,7 +56,7 @@ export class RecentTalks {
       .map((talk) => talk.item.id)
       .filter((id) => !stillWantedIds.has(id));
     this.talks.remove(olderIds);
-    this.forgotten.send(olderIds);
+    this.speeds.byItem.remove(olderIds);
   }
 
   private newestFirst(): RecentTalk[] {

@@ -1,93 +1,76 @@
-import type { ContentSummary } from "@savana/core";
-import { z } from "zod";
-import type { StorageArea } from "../../stores/storage/storageArea";
-import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { Jump } from "./player";
+import { areFarApart, livePointsOf, type ReturnPoint, SHORTEST_STRETCH_SEC } from "@savana/core";
+import type { SyncedRecords } from "../../stores/syncedRecords";
+import type { Clock } from "../clock";
 
-const NEARBY_SEC = 60;
-const JUST_NOW_MS = 60_000;
+const MOST_LISTENING_POINTS = 6;
 
-const returnPointSchema = z.object({ positionSec: z.int(), reason: z.enum(["jump", "sleep"]) });
-export type ReturnPoint = z.infer<typeof returnPointSchema>;
-
-const offerSchema = z.object({
-  points: z.array(returnPointSchema),
-  /** Where the last long jump landed, or where the sleep timer stopped. */
-  landedSec: z.number(),
-});
-type Offer = z.infer<typeof offerSchema>;
-
-export function areFarApart(firstSec: number, secondSec: number): boolean {
-  return Math.abs(firstSec - secondSec) > NEARBY_SEC;
+/** Listening that no seek has broken. Its return point has its id, and moves on with each save. */
+export interface Stretch {
+  id: string;
+  startSec: number;
 }
 
-/** A new point takes the place of any within a minute of it, so a talk holds only so many. */
-function withPoint(points: ReturnPoint[], point: ReturnPoint): ReturnPoint[] {
-  const others = points.filter((other) => areFarApart(other.positionSec, point.positionSec));
-  return [...others, point];
+export interface HeardSpan {
+  stretch: Stretch;
+  fromSec: number;
+  toSec: number;
 }
 
-/** The places that "Back to 22:00" offers, for each talk. Seeking to one uses it up. */
+/** The positions that "Back to 22:00" can offer. They sync with the account. */
 export class ReturnPoints {
-  readonly byItem: StoredCollection<Offer>;
-  /** Going back does not count: it lands on a place that is the listener's own. */
-  private jumpedAtMs = 0;
+  constructor(
+    private readonly records: SyncedRecords<"returnPoints">,
+    private readonly clock: Clock,
+    private readonly newId: () => string,
+  ) {}
 
-  constructor(ownerStorage: StorageArea) {
-    this.byItem = ownerStorage.collection("jumpOffers", offerSchema);
+  newStretch(startSec: number): Stretch {
+    return { id: this.newId(), startSec };
   }
 
-  of(itemId: string): ReturnPoint[] {
-    return this.byItem.get(itemId)?.points ?? [];
+  /** A stretch is remembered from 20 s on, or at once if it carries on from a remembered point. */
+  noteHeard(itemId: string, { stretch, fromSec, toSec }: HeardSpan): void {
+    const points = this.of(itemId);
+    const passed = points.filter(
+      ({ positionSec }) => positionSec >= fromSec && positionSec <= toSec,
+    );
+    if (passed.length === 0 && toSec - stretch.startSec < SHORTEST_STRETCH_SEC) return;
+
+    this.write({ id: stretch.id, itemId, positionSec: toSec, reason: "listening" });
+    this.clear(passed.filter(({ id }) => id !== stretch.id));
+    const listening = this.of(itemId).filter(({ reason }) => reason === "listening");
+    this.clear(listening.slice(MOST_LISTENING_POINTS));
   }
 
-  noteJump({ item, fromSec, toSec }: Jump): void {
-    const offer = this.byItem.get(item.id);
-    const points = this.of(item.id);
-    const unused = points.filter((point) => point.positionSec !== toSec);
-    if (!areFarApart(fromSec, toSec)) return this.store(item.id, unused, offer?.landedSec ?? toSec);
-
-    // Where a jump landed is no place of the listener's, if they go back or search on at once.
-    const isWhereItLanded = offer !== undefined && !areFarApart(offer.landedSec, fromSec);
-    const isGoingBack = unused.length < points.length;
-    const isPassing = isWhereItLanded && (isGoingBack || this.hasJustJumped);
-    const leavesPlace = !isPassing && fromSec > 0 && fromSec < (item.durationSec ?? 0);
-    const left = { positionSec: fromSec, reason: "jump" } as const;
-    this.store(item.id, leavesPlace ? withPoint(unused, left) : unused, toSec);
-    this.jumpedAtMs = isGoingBack ? 0 : Date.now();
+  /** A talk keeps one point for each of these reasons. */
+  replace(itemId: string, reason: "sleep" | "skippedToEnd", positionSec: number): void {
+    this.clear(this.of(itemId).filter((point) => point.reason === reason));
+    this.write({ id: this.newId(), itemId, positionSec, reason });
   }
 
-  /** Keeps a place further on, which listening at `presentSec` is about to overwrite. */
-  noteOverwritten(item: ContentSummary, placeSec: number, presentSec: number): void {
-    const leftSec = (item.durationSec ?? 0) - placeSec;
-    if (placeSec - presentSec <= NEARBY_SEC || leftSec <= NEARBY_SEC) return;
-    const point = { positionSec: placeSec, reason: "jump" } as const;
-    this.store(item.id, withPoint(this.of(item.id), point), presentSec);
+  /** Where the listener was when a jump completed the talk. */
+  skipToEndOf(itemId: string): ReturnPoint | undefined {
+    return this.of(itemId).find(({ reason }) => reason === "skippedToEnd");
   }
 
-  /** Whether the thumb has just gone from well inside the talk to the very end of the bar. */
-  hasSlippedToEnd(item: ContentSummary): boolean {
-    const offer = this.byItem.get(item.id);
-    if (!this.hasJustJumped || offer?.landedSec !== item.durationSec) return false;
-    return offer.points.some((point) => point.positionSec > NEARBY_SEC);
+  /** Also clears the points near these, which would otherwise be offered in their place. */
+  dismiss(offered: ReturnPoint[]): void {
+    for (const { itemId, positionSec } of offered) {
+      this.clear(this.of(itemId).filter((point) => !areFarApart(point.positionSec, positionSec)));
+    }
   }
 
-  noteSleep(itemId: string, setAtSec: number, stoppedAtSec: number): void {
-    if (!areFarApart(setAtSec, stoppedAtSec)) return;
-    const jumps = this.of(itemId).filter((point) => point.reason === "jump");
-    this.store(itemId, withPoint(jumps, { positionSec: setAtSec, reason: "sleep" }), stoppedAtSec);
+  /** The stamp stays, so that a point survives if its own phone has moved it on meanwhile. */
+  clear(points: ReturnPoint[]): void {
+    for (const point of points) this.records.save({ ...point, cleared: true });
   }
 
-  dismiss(itemId: string): void {
-    if (this.byItem.get(itemId)) this.byItem.remove([itemId]);
+  private of(itemId: string): ReturnPoint[] {
+    return livePointsOf(this.records.all(), itemId);
   }
 
-  private get hasJustJumped(): boolean {
-    return Math.abs(Date.now() - this.jumpedAtMs) < JUST_NOW_MS;
-  }
-
-  private store(itemId: string, points: ReturnPoint[], landedSec: number): void {
-    if (points.length === 0) this.dismiss(itemId);
-    else this.byItem.put(itemId, { points, landedSec });
+  private write(point: Omit<ReturnPoint, "cleared" | "updatedAt">): void {
+    const updatedAt = this.clock.stamp(this.records.get(point.id)?.updatedAt);
+    this.records.save({ ...point, cleared: false, updatedAt });
   }
 }

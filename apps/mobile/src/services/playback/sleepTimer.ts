@@ -1,7 +1,9 @@
-import type { ContentSummary } from "@savana/core";
+import { areFarApart } from "@savana/core";
 import { createStore } from "zustand/vanilla";
-import { isSounding, type NowPlaying, type Player } from "./player";
-import { areFarApart, type ReturnPoints } from "./returnPoints";
+import type { Player } from "./player";
+import { isSounding, type PlayerState } from "./playerState";
+import type { Listening } from "./positionSaver";
+import type { ReturnPoints } from "./returnPoints";
 
 export const SLEEP_CHOICES = [15, 30, 45, 60, "endOfTalk"] as const;
 export type SleepChoice = (typeof SLEEP_CHOICES)[number];
@@ -17,33 +19,33 @@ export interface SleepSetting {
 /** Fades the talk out and pauses it. A locked phone runs no timers, so the player's ticks drive it. */
 export class SleepTimer {
   readonly store = createStore<SleepSetting | null>(() => null);
-  /** The last place in the present talk that the listener is sure to have heard. */
-  private awakeAt: { item: ContentSummary; positionSec: number } | null = null;
+  /** Where the timer was set, or where the last seek or change of talk after that landed. */
+  private awakeAt: { stretchId: string; positionSec: number; isSaved: boolean } | null = null;
   private isFaded = false;
 
   constructor(
     private readonly player: Player,
     private readonly returnPoints: ReturnPoints,
   ) {
-    player.ticks.subscribe(() => this.onTick());
-    player.store.subscribe((now, before) => this.onStatus(now, before));
-    player.started.subscribe((item) =>
-      item.kind === "meditation" ? this.cancel() : this.markPlace(),
-    );
-    player.jumped.subscribe(({ item, fromSec, toSec }) => {
-      if (item.id === this.awakeAt?.item.id && areFarApart(fromSec, toSec)) this.markPlace();
-    });
-    player.unloaded.subscribe(() => this.cancel());
+    player.store.subscribe((state, before) => this.onPlayerChange(state, before));
+    player.listened.subscribe((listening) => this.saveReturnPoint(listening));
+    player.started.subscribe(({ kind }) => kind === "meditation" && this.cancel());
+    player.stopped.subscribe(() => this.cancel());
   }
 
   get stopsAtEndOfTalk(): boolean {
     return this.store.getState()?.choice === "endOfTalk" || this.leftMs <= FADE_MS;
   }
 
+  get isCountingDown(): boolean {
+    return this.store.getState() !== null && !this.stopsAtEndOfTalk;
+  }
+
   set(choice: SleepChoice): void {
+    this.player.save();
+    this.awakeAt = null;
     const endsAtMs = choice === "endOfTalk" ? Infinity : Date.now() + choice * 60_000;
     this.store.setState({ choice, endsAtMs });
-    this.markPlace();
     this.restoreVolume();
   }
 
@@ -57,24 +59,30 @@ export class SleepTimer {
     this.store.setState(null);
   }
 
-  /** Whatever stopped the sound (the timer, the end, a flat headset), the listener may be asleep. */
-  private keepReturnPoint(): void {
-    if (!this.store.getState() || !this.awakeAt) return;
-    const { item, positionSec } = this.awakeAt;
-    this.returnPoints.noteSleep(item.id, positionSec, this.player.positionOf(item));
-  }
-
   private get leftMs(): number {
     return (this.store.getState()?.endsAtMs ?? Infinity) - Date.now();
   }
 
-  private markPlace(): void {
-    const { item } = this.player.store.getState();
-    this.awakeAt = item && { item, positionSec: Math.floor(this.player.positionOf(item)) };
+  private saveReturnPoint({ item, stretch, fromSec, toSec }: Listening): void {
+    if (!this.store.getState()) return;
+    if (this.awakeAt?.stretchId !== stretch.id) {
+      this.awakeAt = { stretchId: stretch.id, positionSec: fromSec, isSaved: false };
+    }
+    if (this.awakeAt.isSaved || !areFarApart(this.awakeAt.positionSec, toSec)) return;
+    this.awakeAt.isSaved = true;
+    this.returnPoints.replace(item.id, "sleep", this.awakeAt.positionSec);
   }
 
-  private onTick(): void {
-    if (this.leftMs >= FADE_MS || this.player.store.getState().status !== "playing") return;
+  private onPlayerChange({ status }: PlayerState, before: PlayerState): void {
+    if (status === "playing") return this.fadeIfDue();
+    if (status !== "buffering" || isSounding(before.status)) return;
+    // Someone who presses Play during the fade or after it is awake, and wants to listen.
+    if (this.leftMs <= FADE_MS) this.cancel();
+    else this.restoreVolume();
+  }
+
+  private fadeIfDue(): void {
+    if (this.leftMs >= FADE_MS) return;
     if (this.leftMs > 0) {
       this.isFaded = true;
       // Squared, because the ear hears an even fall in loudness that way.
@@ -82,14 +90,6 @@ export class SleepTimer {
     }
     this.player.pause();
     this.finish();
-  }
-
-  private onStatus(now: NowPlaying, before: NowPlaying): void {
-    if (isSounding(before.status) && !isSounding(now.status)) this.keepReturnPoint();
-    if (now.status !== "buffering" || isSounding(before.status)) return;
-    // Someone who presses Play during the fade or after it is awake, and wants to listen.
-    if (this.leftMs <= FADE_MS) this.cancel();
-    else this.restoreVolume();
   }
 
   private restoreVolume(): void {

@@ -1,7 +1,10 @@
 import { type ContentSummary, type Speed, speedSchema } from "@savana/core";
 import type { StorageArea } from "../../stores/storage/storageArea";
-import type { StoredCollection } from "../../stores/storage/storedCollection";
-import type { StoredValue } from "../../stores/storage/storedCollection";
+import type { StoredCollection, StoredValue } from "../../stores/storage/storedCollection";
+
+export function startingSpeed(item: ContentSummary, lastChosen: Speed): Speed {
+  return item.kind === "meditation" ? 1 : lastChosen;
+}
 
 /** Each talk keeps its speed. A new talk starts at the last one chosen, a meditation at 1×. */
 export class Speeds {
@@ -14,7 +17,7 @@ export class Speeds {
   }
 
   of(item: ContentSummary): Speed {
-    return this.byItem.get(item.id) ?? (item.kind === "meditation" ? 1 : this.lastChosen.get());
+    return this.byItem.get(item.id) ?? startingSpeed(item, this.lastChosen.get());
   }
 
   choose(item: ContentSummary, speed: Speed): void {

@@ -1,38 +1,59 @@
-import type { ContentSummary } from "@savana/core";
+import type { ContentItem, ContentSummary } from "@savana/core";
+import type { QueryClient } from "@tanstack/react-query";
+import type { i18n as I18n } from "i18next";
 import { z } from "zod";
-import { Signal } from "../../stores/signal";
+import type { Overlays } from "../../stores/overlays";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
 import { fetchContentItem } from "../api/contentApi";
+import type { Downloads } from "../downloads/downloads";
+import type { Player } from "./player";
+import { isSounding } from "./playerState";
+import type { RecentTalks } from "./recentTalks";
+import type { Tracks } from "./tracks";
+import type { UpNext } from "./upNext";
 
-// An editor may take a talk down only to mend it.
-const ASK_AGAIN_AFTER_MS = 24 * 60 * 60_000;
+const RECHECK_SPACING_MS = 5000;
+const MOST_RECHECKED = 10;
 
 export type CheckResult = ContentSummary | "unpublished" | "noAnswer";
 
 interface Dependencies {
   api: ApiClient;
+  downloads: Downloads;
+  i18n: I18n;
+  overlays: Overlays;
   phoneStorage: StorageArea;
+  player: Player;
+  queryClient: QueryClient;
+  recentTalks: RecentTalks;
+  tracks: Tracks;
+  upNext: UpNext;
 }
 
-/** Asks the server how a talk that the phone remembers stands now. */
+/** Keeps the talks that the phone remembers in step with what editors change, remove and restore. */
 export class TalkChecks {
-  readonly found = new Signal<ContentSummary>();
-  readonly missed = new Signal<string>();
-  /** When the server last said that it does not have each talk. */
-  readonly missedAtMs: StoredCollection<number>;
+  /** When the server last answered 404 for each talk. */
+  readonly unpublished: StoredCollection<number>;
+  private recheckedAtMs = 0;
 
   constructor(private readonly deps: Dependencies) {
-    this.missedAtMs = deps.phoneStorage.collection("unpublishedTalks", z.number());
+    this.unpublished = deps.phoneStorage.collection("unpublishedTalks", z.number());
+    // An editor may have replaced the audio, and then the address that was playing is gone.
+    deps.player.store.subscribe(({ item, status }, before) => {
+      if (item && status === "failed" && before.status !== "failed") void this.check(item.id);
+    });
+    deps.queryClient.getQueryCache().subscribe((event) => {
+      const hasNewData = event.type === "updated" && event.action.type === "success";
+      if (hasNewData && event.query.queryKey[0] === "content") this.recheckUnpublished();
+    });
   }
 
   async check(itemId: string): Promise<CheckResult> {
     try {
-      const item = await fetchContentItem(this.deps.api, itemId);
-      this.found.send(item);
-      return item;
+      return this.notePublished(await fetchContentItem(this.deps.api, itemId));
     } catch (error) {
       if (!hasStatus(error, 404)) return "noAnswer";
       this.noteUnpublished(itemId);
@@ -41,19 +62,49 @@ export class TalkChecks {
   }
 
   isUnpublished(itemId: string): boolean {
-    return this.missedAtMs.get(itemId) !== undefined;
+    return this.unpublished.get(itemId) !== undefined;
   }
 
-  mayBeBack(itemId: string): boolean {
-    return Math.abs(Date.now() - (this.missedAtMs.get(itemId) ?? 0)) > ASK_AGAIN_AFTER_MS;
+  notePublished(latest: ContentItem): ContentSummary {
+    const { downloads, player, recentTalks, tracks, upNext } = this.deps;
+    const item = tracks.withPlayedMedia(latest);
+    this.unpublished.remove([item.id]);
+    downloads.refresh(latest);
+    if (this.withdrawnDownloadIds().includes(item.id)) downloads.retry([item]);
+    recentTalks.update(item);
+    upNext.update(item);
+    player.refreshDetails(item);
+    return item;
   }
 
   noteUnpublished(itemId: string): void {
-    this.missedAtMs.put(itemId, Date.now());
-    this.missed.send(itemId);
+    const { downloads, i18n, overlays, player, upNext } = this.deps;
+    this.unpublished.put(itemId, Date.now());
+    if (downloads.isDownloaded(itemId)) return;
+    upNext.remove(itemId);
+    const { item, status } = player.state;
+    if (item?.id !== itemId || isSounding(status)) return;
+    if (status === "failed") overlays.toast(i18n.t("errors.not_found"));
+    player.putAway();
   }
 
-  notePublished(itemId: string): void {
-    if (this.isUnpublished(itemId)) this.missedAtMs.remove([itemId]);
+  /** Runs whenever the library is refreshed, because a talk may be taken down only to be mended. */
+  private recheckUnpublished(): void {
+    const isDue = (atMs: number): boolean => Math.abs(Date.now() - atMs) >= RECHECK_SPACING_MS;
+    const askedAtMs = (itemId: string): number => this.unpublished.get(itemId) ?? 0;
+    const itemIds = [
+      ...Object.keys(this.unpublished.store.getState()),
+      ...this.withdrawnDownloadIds(),
+    ].filter((itemId) => isDue(askedAtMs(itemId)));
+    if (itemIds.length === 0 || !isDue(this.recheckedAtMs)) return;
+
+    this.recheckedAtMs = Date.now();
+    const longestAgoFirst = [...new Set(itemIds)].sort((a, b) => askedAtMs(a) - askedAtMs(b));
+    for (const itemId of longestAgoFirst.slice(0, MOST_RECHECKED)) void this.check(itemId);
+  }
+
+  private withdrawnDownloadIds(): string[] {
+    const { queued } = this.deps.downloads.state;
+    return queued.filter(({ status }) => status === "withdrawn").map(({ item }) => item.id);
   }
 }

@@ -1,61 +1,44 @@
 import { type ContentSummary, isNearEnd, stepBack } from "@savana/core";
-import type {
-  AudioEngine,
-  AudioEvent,
-  AudioListener,
-  LoadedTrack,
-  Track,
-} from "../../device/audio";
-import type { Bookkeeper } from "./bookkeeper";
+import type { StoreApi } from "zustand/vanilla";
+import type { AudioEvent, AudioListener, LoadedTrack } from "../../device/audio";
+import type { PlayerState, PlayerStatus } from "./playerState";
+import type { PositionSaver } from "./positionSaver";
 import { Recovery } from "./recovery";
+import type { Tracks } from "./tracks";
 
 // The last tick can come this long before the real end.
 const END_SLACK_SEC = 5;
 
-export type PlayerStatus = "paused" | "buffering" | "playing" | "failed" | "ended";
-
-export interface SessionHost {
-  audio: AudioEngine;
-  /** Asked at each load, because the talk may have been downloaded or given new audio since. */
-  trackOf(item: ContentSummary, startSec: number): Track;
-  onStatus(status: PlayerStatus): void;
-  onPosition(positionSec: number): void;
-  onButton(event: AudioEvent): void;
-  onReplaced(): void;
-}
-
-/** One talk's time in the audio engine, from loading until it ends or another track takes over. */
+/** One talk in the audio engine. It turns the engine's events into the player's state. */
 export class TalkSession {
   track: LoadedTrack;
-  private status: PlayerStatus = "buffering";
-  private needsReload = false;
-  private listener: AudioListener | null = null;
-  private readonly recovery = new Recovery({
+  readonly recovery = new Recovery({
     reload: () => this.reload(),
     showFailure: () => this.setStatus("failed"),
     giveUp: () => this.fail(),
   });
+  private url = "";
+  private needsReload = false;
+  private listener: AudioListener | null = null;
 
+  /** `forward` gets the events that the player acts on, such as the end and the buttons. */
   constructor(
-    readonly books: Bookkeeper,
-    startSec: number,
-    private readonly host: SessionHost,
+    readonly saver: PositionSaver,
+    private readonly tracks: Tracks,
+    private readonly store: StoreApi<PlayerState>,
+    private readonly forward: AudioListener,
   ) {
-    this.track = this.load(startSec);
+    this.track = this.load();
     this.recovery.awaitSound();
-  }
-
-  get item(): ContentSummary {
-    return this.books.item;
+    store.setState({ item: saver.item, status: "buffering", positionSec: saver.audioSec });
   }
 
   play(): void {
-    if (this.status === "playing" || this.status === "buffering") return;
     const mustReload = this.needsReload || this.status === "failed";
     this.recovery.end();
     this.recovery.awaitSound();
     this.setStatus("buffering");
-    this.books.beginStretch();
+    this.saver.restartMeter();
     if (mustReload) this.reload();
     else this.track.play();
   }
@@ -63,33 +46,36 @@ export class TalkSession {
   pause(): void {
     if (this.status === "ended") return;
     this.track.pause();
-    this.rest("paused");
+    this.halt("paused");
   }
 
   seekTo(positionSec: number): void {
-    this.books.jumpTo(positionSec);
-    this.host.onPosition(positionSec);
+    this.saver.jumpTo(positionSec);
+    this.store.setState({ positionSec });
     this.track.seekTo(positionSec);
   }
 
+  /** Goes to the end without playing it, so that no other talk follows. */
+  stopAtEnd(): void {
+    this.track.pause();
+    this.finish();
+  }
+
   setSpeed(speed: number): void {
-    this.books.beginStretch(speed);
+    this.saver.restartMeter(speed);
     this.track.setSpeed(speed);
   }
 
-  redescribe(item: ContentSummary): void {
-    this.books.item = item;
-    this.track.setCaption(this.host.trackOf(item, 0));
+  refreshDetails(item: ContentSummary): void {
+    this.saver.item = item;
+    this.track.setCaption(this.tracks.captionOf(item));
   }
 
-  /** Leaves the stream, which would go on spending data. */
-  onDownloaded(): void {
-    if (this.status === "playing") return this.reload(this.books.placeSec);
+  /** Reloads the talk if it should now play from another file, such as its download. */
+  updateSource(): void {
+    if (this.tracks.urlOf(this.saver.item) === this.url) return;
+    if (this.status === "playing") return this.reload(this.saver.positionSec);
     this.needsReload = true;
-    this.recovery.retryNow();
-  }
-
-  onNetworkBack(): void {
     this.recovery.retryNow();
   }
 
@@ -97,29 +83,37 @@ export class TalkSession {
   close(): void {
     this.listener = null;
     this.recovery.end();
-    this.books.save();
+    this.saver.save();
   }
 
-  private load(startSec: number): LoadedTrack {
-    // Only the latest load is heard, so replacing our own track is not taken for losing the engine.
+  private get status(): PlayerStatus {
+    return this.store.getState().status;
+  }
+
+  private get durationSec(): number {
+    return this.saver.item.durationSec ?? 0;
+  }
+
+  private load(): LoadedTrack {
+    // Events of an earlier load are dropped, or our own reload would arrive as "replaced".
     const listener: AudioListener = (event) => {
       if (this.listener === listener) this.onEvent(event);
     };
     this.listener = listener;
-    return this.host.audio.load(this.host.trackOf(this.item, startSec), listener);
+    this.url = this.tracks.urlOf(this.saver.item);
+    return this.tracks.load(this.saver.item, this.saver.audioSec, listener);
   }
 
-  private reload(startSec = stepBack(this.books.placeSec)): void {
-    this.books.rewindTo(startSec);
-    this.host.onPosition(startSec);
+  private reload(startSec = stepBack(this.saver.positionSec)): void {
+    this.saver.rewindTo(startSec);
     this.needsReload = false;
-    this.track = this.load(startSec);
+    this.track = this.load();
+    this.store.setState({ positionSec: startSec });
   }
 
   private onEvent(event: AudioEvent): void {
-    if (event.type === "replaced") return this.host.onReplaced();
-    // A talk that has ended stays on the lock screen, where only its buttons still matter.
-    if (this.status === "ended") return this.host.onButton(event);
+    // A talk that has ended stays on the lock screen, where its buttons still work.
+    if (this.status === "ended") return event.type === "ended" ? undefined : this.forward(event);
     switch (event.type) {
       case "progress":
         // iOS also ticks when a paused track seeks.
@@ -128,69 +122,72 @@ export class TalkSession {
       case "playing":
         this.needsReload = false;
         this.recovery.end();
-        return this.setStatus("playing");
+        this.setStatus("playing");
+        return this.forward(event);
       case "buffering":
-        return this.onSilence();
+        return this.onStall();
       case "paused":
         if (this.needsReload) return;
         this.advanceTo(event.positionSec);
-        return this.rest("paused");
+        return this.halt("paused");
       case "failed":
         return this.onError();
       case "ended":
-        return this.onEnded();
+        return this.onEnded(event);
       default:
-        return this.host.onButton(event);
+        return this.forward(event);
     }
   }
 
   private advanceTo(positionSec: number): void {
-    this.books.advanceTo(positionSec);
-    this.host.onPosition(positionSec);
+    this.saver.advanceTo(positionSec);
+    this.store.setState({ positionSec });
   }
 
   /** No tick comes during a stall, so this is the last chance to save for a while. */
-  private onSilence(): void {
+  private onStall(): void {
     if (this.status !== "playing") return;
-    this.books.save();
+    this.saver.save();
     this.recovery.awaitSound();
     this.setStatus("buffering");
   }
 
   private onError(): void {
-    const wasBrokenAlready = this.needsReload;
+    const hadFailedAlready = this.needsReload;
     this.needsReload = true;
-    if (this.status === "paused" || wasBrokenAlready) return;
-    this.books.save();
+    if (this.status === "paused" || hadFailedAlready) return;
+    this.saver.save();
     if (this.status === "playing") this.setStatus("buffering");
     this.recovery.retrySoon();
   }
 
-  /** A stream that is cut off also says "ended", so the place decides whether the talk is over. */
-  private onEnded(): void {
-    const durationSec = this.item.durationSec ?? 0;
-    if (!isNearEnd(this.books.placeSec + END_SLACK_SEC, durationSec)) return this.fail();
-    this.books.advanceTo(durationSec);
-    this.books.jumpTo(durationSec);
-    this.host.onPosition(durationSec);
-    this.rest("ended");
+  /** A stream that is cut off also says "ended", so the position decides whether the talk is over. */
+  private onEnded(event: AudioEvent): void {
+    if (!isNearEnd(this.saver.positionSec + END_SLACK_SEC, this.durationSec)) return this.fail();
+    this.saver.advanceTo(this.durationSec);
+    this.finish();
+    this.forward(event);
+  }
+
+  private finish(): void {
+    this.recovery.end();
+    this.saver.jumpTo(this.durationSec);
+    this.store.setState({ status: "ended", positionSec: null });
   }
 
   private fail(): void {
     this.needsReload = true;
     this.track.pause();
-    this.rest("failed");
+    this.halt("failed");
   }
 
-  private rest(status: PlayerStatus): void {
+  private halt(status: "paused" | "failed"): void {
     this.recovery.end();
-    this.books.save();
+    this.saver.save();
     this.setStatus(status);
   }
 
   private setStatus(status: PlayerStatus): void {
-    if (status === this.status) return;
-    this.status = status;
-    this.host.onStatus(status);
+    this.store.setState({ status });
   }
 }

@@ -1,6 +1,7 @@
 import { localDay } from "@savana/core";
-import type { Listening } from "../playback/bookkeeper";
-import { isSounding, type Player } from "../playback/player";
+import type { Player } from "../playback/player";
+import { isSounding } from "../playback/playerState";
+import type { Listening } from "../playback/positionSaver";
 import type { DraftDependencies, MeditationDraft } from "./meditationDraft";
 
 /** Going on after a longer break is a new session. */

@@ -1,4 +1,5 @@
 import { type CachedStorage, parseJson, type StoredEntry } from "./cachedStorage";
+import { isFormat1Offer, returnPointsFor } from "./migrateReturnPoints";
 
 const FORMAT_KEY = "phone/format/value";
 const FORMAT = "2";
@@ -35,6 +36,7 @@ function namedRecord(fields: string, key: string, [status, ...values]: unknown[]
 function convertEntry(fullKey: string, json: string): StoredEntry[] | null {
   const [owner, name = "", key = ""] = fullKey.split("/");
   if (SETTINGS.includes(name) || DROPPED.includes(name)) return [];
+  if (name === "returnPoints" && isFormat1Offer(json)) return [];
   if (RENAMED[name]) return [[`${owner}/${RENAMED[name]}/${key}`, json]];
 
   const layout = RECORD_LISTS[name];
@@ -60,7 +62,7 @@ export async function migrateStorage(storage: CachedStorage): Promise<void> {
   for (const key of storage.keys()) {
     const converted = convertEntry(key, storage.get(key) ?? "");
     if (converted === null) continue;
-    newEntries.push(...converted);
+    newEntries.push(...converted, ...returnPointsFor(storage, key));
     oldKeys.add(key);
   }
   storage.write(newEntries.filter(([key]) => oldKeys.has(key) || storage.get(key) === undefined));
