@@ -113,6 +113,11 @@ export default defineConfig(
         "error",
         { selector: "Literal[regex.flags=/v/]", message: NOT_IN_HERMES },
         {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text|Span/] > JSXExpressionContainer > Literal[value=' ']",
+          message: "On a phone, even a space must be inside a Text.",
+        },
+        {
           selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])`,
           message: NOT_IN_HERMES,
         },

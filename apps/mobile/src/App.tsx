@@ -1,10 +1,10 @@
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
-import { useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "./components/about/CrashBoundary";
 import { Theme } from "./components/common/Theme";
 import { FONT_FILES } from "./constants/fonts";
+import { useSystemTheme } from "./hooks/useTheme";
 import { RunningApp } from "./RunningApp";
 import { type Failure, RecoveryScreen } from "./screens/about/RecoveryScreen";
 import type { Services } from "./services/services";
@@ -13,7 +13,7 @@ import type { Supervisor } from "./services/supervisor";
 /** The splash screen stays up until the fonts and the phone's stored data have been read. */
 export function App({ supervisor }: { supervisor: Supervisor }): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const theme = useColorScheme() === "dark" ? "dark" : "light";
+  const systemTheme = useSystemTheme();
   const [services, setServices] = useState<Services>();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [hasCrashed, setHasCrashed] = useState(false);
@@ -31,21 +31,20 @@ export function App({ supervisor }: { supervisor: Supervisor }): ReactNode {
   if (!fontsLoaded && !fontError) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Theme name={theme} className="flex-1 bg-surface">
-        {" "}
-        {failure && (
+      {failure && (
+        <Theme name={systemTheme} className="flex-1">
           <RecoveryScreen
             failure={failure}
             language={supervisor.language}
             onContinue={() => setFailure(null)}
           />
-        )}
-        {!failure && services && (
-          <CrashBoundary onCrash={onCrash}>
-            <RunningApp services={services} isAfterCrash={hasCrashed} />
-          </CrashBoundary>
-        )}
-      </Theme>
+        </Theme>
+      )}
+      {!failure && services && (
+        <CrashBoundary onCrash={onCrash}>
+          <RunningApp services={services} isAfterCrash={hasCrashed} />
+        </CrashBoundary>
+      )}
     </SafeAreaProvider>
   );
 }

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ConfirmationHost } from "./components/common/ConfirmationHost";
 import { ToastHost } from "./components/common/ToastHost";
 import { MilestonePopup } from "./components/progress/MilestonePopup";
+import { ChosenTheme } from "./components/settings/ChosenTheme";
 import { ServicesContext } from "./hooks/useServices";
 import { NavigationRoot } from "./navigation/NavigationRoot";
 import { RootStack } from "./navigation/RootStack";
@@ -23,14 +24,16 @@ export function RunningApp({ services, isAfterCrash }: RunningAppProps): ReactNo
       <I18nextProvider i18n={services.i18n}>
         <QueryClientProvider client={services.queryClient}>
           <GestureHandlerRootView>
-            <NavigationRoot isAfterCrash={isAfterCrash}>
-              <BottomSheetModalProvider>
-                <RootStack />
-              </BottomSheetModalProvider>
-              <MilestonePopup />
-              <ConfirmationHost />
-              <ToastHost />
-            </NavigationRoot>
+            <ChosenTheme>
+              <NavigationRoot isAfterCrash={isAfterCrash}>
+                <BottomSheetModalProvider>
+                  <RootStack />
+                </BottomSheetModalProvider>
+                <MilestonePopup />
+                <ConfirmationHost />
+                <ToastHost />
+              </NavigationRoot>
+            </ChosenTheme>
           </GestureHandlerRootView>
         </QueryClientProvider>
       </I18nextProvider>

@@ -32,6 +32,7 @@ export function createBrowserDevice(): Device {
     crashes: browserCrashes,
     appVersion: app.version,
     newId: () => crypto.randomUUID(),
+    setTheme: () => undefined,
     tapLightly: () => undefined,
     shareText: async (text) => void window.prompt("A phone would now offer to share this:", text),
     openUrl: async (url) => void window.open(url, "_blank", "noopener"),

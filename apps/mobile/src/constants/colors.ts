@@ -1,6 +1,9 @@
 import lightColors from "@savana/theme/colors.json";
 import darkColors from "@savana/theme/darkColors.json";
 
+export const THEME_CHOICES = ["system", "light", "dark"] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+
 export type ThemeName = "light" | "dark";
 export type ColorName = keyof typeof lightColors;
 export type Palette = Record<ColorName, string>;

@@ -1,3 +1,4 @@
+import type { ThemeChoice } from "../constants/colors";
 import type { AudioEngine } from "./audio";
 import type { Crashes } from "./crashes";
 import type { Files } from "./files";
@@ -57,6 +58,8 @@ export interface Device {
   crashes: Crashes;
   appVersion: string;
   newId(): string;
+  /** For what the system draws, such as the keyboard and the time picker. */
+  setTheme(choice: ThemeChoice): void;
   tapLightly(): void;
   shareText(text: string): Promise<void>;
   /** Opens a web or mail address in another app. */

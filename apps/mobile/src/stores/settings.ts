@@ -2,6 +2,7 @@ import { languageSchema, reminderTimeSchema, spokenLanguageSchema } from "@savan
 import { z } from "zod";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { THEME_CHOICES } from "../constants/colors";
 import type { CachedStorage } from "./storage/cachedStorage";
 
 /** A setting that is missing or damaged takes its default, and costs none of the others. */
@@ -10,6 +11,7 @@ const settingsSchema = z.object({
   language: languageSchema.catch("si"),
   /** The Library lists only recordings in this language. Null lists them all. */
   spokenLanguage: spokenLanguageSchema.nullable().catch(null),
+  theme: z.enum(THEME_CHOICES).catch("system"),
   wifiOnly: z.boolean().catch(true),
   /** Streams the 32 kbit/s copy on a metered network. */
   saveData: z.boolean().catch(true),

@@ -65,6 +65,7 @@ export class TestPhone {
   readonly requests: FakeRequest[] = [];
   readonly sharedTexts: string[] = [];
   readonly openedUrls: string[] = [];
+  readonly setTheme = jest.fn();
   lightTaps = 0;
   /** Replace it to drop, delay, repeat or garble requests. */
   wire: Wire = (request) => this.server.handle(request);
@@ -151,6 +152,7 @@ export class TestPhone {
       crashes: this.crashes,
       appVersion: "1.0.0",
       newId: randomUUID,
+      setTheme: this.setTheme,
       tapLightly: () => void (this.lightTaps += 1),
       shareText: async (text) => void this.sharedTexts.push(text),
       openUrl: async (url) => void this.openedUrls.push(url),

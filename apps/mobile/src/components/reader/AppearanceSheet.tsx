@@ -8,6 +8,7 @@ import {
   READER_THEMES,
   type ReaderThemeName,
 } from "../../constants/readerLook";
+import { useReaderThemeName } from "../../hooks/reader/useReaderLook";
 import { useServices } from "../../hooks/useServices";
 import { useStoredValue } from "../../hooks/useStored";
 import { ProgressBar } from "../common/ProgressBar";
@@ -36,7 +37,7 @@ function SizeButton({ step, size }: { step: "smaller" | "larger"; size?: number 
 function ThemeChoice({ name }: { name: ReaderThemeName }): ReactNode {
   const { t } = useTranslation();
   const { theme } = useServices().reading;
-  const isSelected = useStoredValue(theme) === name;
+  const isSelected = useReaderThemeName() === name;
   const { page, ink } = READER_THEMES[name];
   return (
     <Touchable

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { Linking, Share } from "react-native";
+import { Appearance, Linking, Share } from "react-native";
 import type { Device } from "../device";
 import type { Widgets } from "../widgets";
 import { createPhoneAudio } from "./audio/phoneAudio";
@@ -30,6 +30,7 @@ export function createPhoneDevice(widgets: Widgets): Device {
     crashes: phoneCrashes,
     appVersion: Constants.expoConfig?.version ?? "0",
     newId: randomUUID,
+    setTheme: (choice) => Appearance.setColorScheme(choice === "system" ? "unspecified" : choice),
     tapLightly: () => void impactAsync(ImpactFeedbackStyle.Light),
     shareText: async (message) => void (await Share.share({ message })),
     openUrl: (url) => Linking.openURL(url),

@@ -64,3 +64,5 @@ export const widgets = {
   noTalk: "Choose a talk",
   openApp: "Tap to open Savana",
 };
+
+export const theme = { title: "Appearance", system: "System", light: "Light", dark: "Dark" };

@@ -66,3 +66,10 @@ export const widgets: typeof english.widgets = {
   noTalk: "දේශනාවක් තෝරන්න",
   openApp: "සවන විවෘත කරන්න",
 };
+
+export const theme: typeof english.theme = {
+  title: "පෙනුම",
+  system: "දුරකථනයට අනුව",
+  light: "සුදු",
+  dark: "අඳුරු",
+};

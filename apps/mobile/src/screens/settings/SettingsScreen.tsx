@@ -10,6 +10,7 @@ import { DailySettings } from "../../components/daily/DailySettings";
 import { DownloadSettings } from "../../components/downloads/DownloadSettings";
 import { ListeningSettings } from "../../components/player/ListeningSettings";
 import { LanguageChoices } from "../../components/settings/LanguageChoices";
+import { ThemeSettings } from "../../components/settings/ThemeSettings";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
           <LanguageChoices className="px-4 py-3" />
         </RowGroup>
         <ListeningSettings />
+        <ThemeSettings />
         <DownloadSettings />
         <DailySettings />
         <AccountSettings />

@@ -55,6 +55,8 @@ export class Sitting {
 
   begin(plan: SittingPlan): void {
     if (this.isUnderWay) return;
+    // The phone may be locked before the sitting's file has been written.
+    this.deps.device.audio.prepare();
     this.store.setState({ plan, status: "starting", elapsedSec: 0 });
     this.talkPlayer.pause();
     this.draft.begin(null, this.plannedSec);

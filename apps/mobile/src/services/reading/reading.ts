@@ -21,14 +21,15 @@ interface Dependencies extends BookmarkDependencies {
 export class Reading {
   /** These two belong to the phone, since they suit its screen. */
   readonly fontSize: StoredValue<number>;
-  readonly theme: StoredValue<ReaderThemeName>;
+  /** Null until a page colour is chosen. The page follows the app's theme until then. */
+  readonly theme: StoredValue<ReaderThemeName | null>;
   /** Of the text that was opened last. */
   private bookmark?: Bookmark;
 
   constructor(private readonly deps: Dependencies) {
     const { phoneStorage } = deps;
     this.fontSize = phoneStorage.value("readerFontSize", z.number().positive(), DEFAULT_FONT_SIZE);
-    this.theme = phoneStorage.value("readerTheme", z.enum(READER_THEME_NAMES), "sepia");
+    this.theme = phoneStorage.value("readerTheme", z.enum(READER_THEME_NAMES).nullable(), null);
   }
 
   /** From the download if there is one. */
