@@ -1,5 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import {
+  CONTENT_KINDS,
   type ContentSummary,
   ITEMS_PER_SEARCH_GROUP,
   MOST_NEAR_MATCHES,
@@ -27,9 +28,12 @@ export class SearchRepository {
          SELECT id, rank, count(*) OVER (PARTITION BY kind),
            row_number() OVER (PARTITION BY kind ORDER BY rank, id)
          FROM matches
+       ), best AS (
+         SELECT id, rank, count FROM numbered WHERE row_number <= ${ITEMS_PER_SEARCH_GROUP}
+         LIMIT ${ITEMS_PER_SEARCH_GROUP * CONTENT_KINDS.length}
        )
-       SELECT ${SUMMARY_COLUMNS}, count FROM numbered JOIN (${SUMMARY_TABLES}) USING (id)
-       WHERE row_number <= ${ITEMS_PER_SEARCH_GROUP} ORDER BY rank, id`,
+       SELECT ${SUMMARY_COLUMNS}, count FROM best JOIN (${SUMMARY_TABLES}) USING (id)
+       ORDER BY rank, id`,
       values.list,
     );
     const counts = new Map(rows.map(({ kind, count }) => [kind, count]));
