@@ -5,6 +5,8 @@ export type Speaker = keyof typeof SPEAKERS;
 export type ArchiveTalk = [titleEn: string, titleSi: string, topic: keyof typeof TOPICS];
 
 interface ArchiveSeries {
+  /** Its last digits decide the scene. */
+  id: string;
   titleEn: string;
   titleSi: string;
   speaker: Speaker;
@@ -14,6 +16,7 @@ interface ArchiveSeries {
 
 export const ARCHIVE_SERIES: ArchiveSeries[] = [
   {
+    id: "5e41e500-0000-4000-8000-000000000002",
     titleEn: "Middle Discourses",
     titleSi: "මජ්ඣිම නිකාය",
     speaker: "The Abbot",
@@ -28,6 +31,7 @@ export const ARCHIVE_SERIES: ArchiveSeries[] = [
     ],
   },
   {
+    id: "5e41e500-0000-4000-8000-000000000003",
     titleEn: "The meaning of the Maha Piritha",
     titleSi: "මහ පිරිතේ අර්ථය",
     speaker: "The Abbot",
@@ -39,6 +43,7 @@ export const ARCHIVE_SERIES: ArchiveSeries[] = [
     ],
   },
   {
+    id: "5e41e500-0000-4000-8000-000000000005",
     titleEn: "The first three sermons",
     titleSi: "මුල් දේශනා තුන",
     speaker: "The Abbot",
@@ -50,6 +55,7 @@ export const ARCHIVE_SERIES: ArchiveSeries[] = [
     ],
   },
   {
+    id: "5e41e500-0000-4000-8000-000000000001",
     titleEn: "The four divine abodes",
     titleSi: "සතර බ්‍රහ්ම විහරණ",
     speaker: "A Senior Nun",

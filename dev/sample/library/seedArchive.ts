@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import type { Sql } from "../../../apps/server/src/database/sql";
 import { insertRow } from "../../../apps/server/test/support/builders";
 import { ARCHIVE_SERIES, type ArchiveTalk, RECURRING_TALKS } from "./archive";
@@ -28,8 +27,7 @@ function recurringRows(): object[] {
 /** Call it once the short talks are stored. */
 export async function seedArchive(sql: Sql): Promise<void> {
   const rows = recurringRows();
-  for (const { titleEn, titleSi, speaker, yearsAgo, parts } of ARCHIVE_SERIES) {
-    const seriesId = randomUUID();
+  for (const { id: seriesId, titleEn, titleSi, speaker, yearsAgo, parts } of ARCHIVE_SERIES) {
     await insertRow(sql, "series", { id: seriesId, titleEn, titleSi });
     parts.forEach((talk, index) => {
       rows.push({

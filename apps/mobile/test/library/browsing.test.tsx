@@ -136,7 +136,7 @@ describe("a row", () => {
   test.each([
     ["its part number", {}, /The Abbot · Part 3/],
     ["its date", { givenOn: "2019-01-06" }, /6 Jan 2019/],
-    ["a spoken language that is not the app's", { spokenLanguage: "si" }, /60 min · Sinhala$/],
+    ["a spoken language that is not the app's", { spokenLanguage: "si" }, /Sinhala$/],
     ["no spoken language that is the app's", { spokenLanguage: "en" }, /60 min$/],
   ])("shows %s", async (_what, fields, text) => {
     await openLibrary([{ titleEn: "On patience", ...part, ...fields }]);

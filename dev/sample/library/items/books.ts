@@ -2,7 +2,7 @@ import type { SampleItem } from "./sampleItem";
 
 export const BOOKS = {
   dhammapada: {
-    id: "6aba7e4d-4ac1-4d77-ae1e-f89824d94ab3",
+    id: "6aba7e4d-4ac1-4d77-ae1e-f89824d94ab0",
     kind: "book",
     titleEn: "Readings from the Dhammapada",
     titleSi: "ධම්මපදයෙන් පාඩම්",
@@ -28,7 +28,7 @@ export const BOOKS = {
     hasCover: true,
   },
   fivePreceptsAtHome: {
-    id: "d6554f97-8f64-4a97-a50d-69456981e633",
+    id: "d6554f97-8f64-4a97-a50d-69456981e632",
     kind: "book",
     titleSi: "ගිහි ජීවිතයට පන්සිල්",
     descriptionSi: "දිනපතා සමාදන් වන සිල් පද පහේ අරුත. නිවසේ දීත් රැකියාවේ දීත් ඒවා රකින හැටි සරල බසින්.",

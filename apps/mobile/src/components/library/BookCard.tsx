@@ -1,6 +1,6 @@
 import { bookSceneFor, type BookSceneName, type ContentSummary, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { ColorName } from "../../constants/colors";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
 import { useReadingTime } from "../../hooks/library/useReadingTime";
@@ -22,15 +22,20 @@ const BINDINGS: Record<BookSceneName, { fill: string; tone: ColorName }> = {
   dawn: { fill: "bg-selected", tone: "onAccent" },
 };
 
+// On a narrower phone, a long word in the title face would break in two.
+const LEAST_ROOMY_WIDTH = 360;
+
 function DrawnCover({ id, title }: { id: string; title: string }): ReactNode {
   const scene = bookSceneFor(id);
+  const isNarrow = useWindowDimensions().width < LEAST_ROOMY_WIDTH;
   return (
     <Theme name="light" className="flex-1">
       <View className={`flex-1 ${BINDINGS[scene].fill}`}>
         <Scene name={scene} className="absolute bottom-0 h-[56%] w-full" />
         <View className="absolute h-full w-2 bg-scrim/15" />
         <Text
-          variant="title"
+          variant={isNarrow ? "secondary" : "title"}
+          strong
           tone={BINDINGS[scene].tone}
           numberOfLines={4}
           allowFontScaling={false}
@@ -69,7 +74,7 @@ export function BookCard({
           {title}
         </Text>
       )}
-      <View className="flex-row items-center gap-x-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-1">
         <ItemFacts item={book} date="" />
         <DownloadBadge item={book} />
       </View>

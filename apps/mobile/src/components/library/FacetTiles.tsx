@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useFacets } from "../../hooks/library/useFacets";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
+import { useLanguage } from "../../hooks/useLanguage";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -21,6 +22,8 @@ export function FacetTiles({ kind }: { kind: ContentKind }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFlat = useIsTextLarge() || kind === "book";
+  // The Sinhala labels are longer, and all four must fit a small phone.
+  const labelSize = useLanguage() === "si" ? "caption" : "secondary";
   const { facets } = useFacets({ kind });
   return (
     <ScrollView
@@ -32,10 +35,10 @@ export function FacetTiles({ kind }: { kind: ContentKind }): ReactNode {
         <Touchable
           key={facet}
           onPress={() => navigation.navigate("Browse", { facet, kind })}
-          className={`min-h-target min-w-[60px] grow items-center justify-center rounded-control px-2 ${fill} ${isFlat ? "flex-row gap-2" : "py-2"}`}
+          className={`min-h-target min-w-target grow items-center justify-center rounded-control ${fill} ${isFlat ? "flex-row gap-2 px-3" : "px-1 py-2"}`}
         >
           {!isFlat && <Icon name={icon} />}
-          <Text variant="secondary" strong>
+          <Text variant={labelSize} strong>
             {t(`library.facets.${facet}`)}
           </Text>
           <Text variant="secondary" tone="muted">

@@ -12,12 +12,16 @@ interface ItemFactsProps {
   date: string;
 }
 
+/** Each fact is a text of its own, so that a line breaks only between two. */
 function Facts({ facts, finishedLabel }: { facts: string[]; finishedLabel?: string }): ReactNode {
+  const shown = facts.filter(Boolean);
   return (
     <>
-      <Text variant="secondary" tone="muted" className="shrink">
-        {facts.filter(Boolean).join(" · ")}
-      </Text>
+      {shown.map((fact, index) => (
+        <Text key={fact} variant="secondary" tone="muted" className="shrink">
+          {index < shown.length - 1 ? `${fact} ·` : fact}
+        </Text>
+      ))}
       {finishedLabel && <Icon name="check-circle" size={18} tone="muted" label={finishedLabel} />}
     </>
   );

@@ -31,52 +31,45 @@ export interface ItemRowProps {
   trailing?: ReactNode;
 }
 
-function Details({ item, number, byline = "speaker", badge }: ItemRowProps): ReactNode {
+/** A long name is cut short, so that the part number stays on its line. */
+function Byline({ name, part }: { name: string; part: number | null }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const isTileShown = !useIsTextLarge() && hasDateTile(item);
-  const part = item.seriesPosition && t("library.part", { number: item.seriesPosition });
-  const names = [inLanguage(item, byline, language), part].filter(Boolean);
+  const isTextLarge = useIsTextLarge();
   return (
-    <>
-      {number === undefined && names.length > 0 && (
-        <Text variant="secondary" tone="muted" numberOfLines={2}>
-          {names.join(" · ")}
+    <View className={isTextLarge ? "flex-row flex-wrap" : "flex-row"}>
+      <Text variant="secondary" tone="muted" numberOfLines={isTextLarge ? 2 : 1} className="shrink">
+        {name}
+      </Text>
+      {part !== null && (
+        <Text variant="secondary" tone="muted" className="shrink-0">
+          {` · ${t("library.part", { number: part })}`}
         </Text>
       )}
-      <View className="flex-row items-center gap-x-1.5">
-        <ItemFacts
-          item={item}
-          date={formatDate(listedAt(item), language, isTileShown ? "year" : "shortDate")}
-        />
-        {badge ?? <DownloadBadge item={item} />}
-      </View>
-    </>
+    </View>
   );
 }
 
 /** The row of every list of talks and texts. */
 export function ItemRow(props: ItemRowProps): ReactNode {
-  const { item, onPress, leading, number, details, trailing } = props;
+  const { item, onPress, leading, number, byline = "speaker", details, badge, trailing } = props;
   const language = useLanguage();
   const openItem = useOpenItem();
-  const isTextLarge = useIsTextLarge();
-  const buttons = (
-    <>
-      <ItemMenuButton item={item} />
-      {isAudioKind(item.kind) && <PlayItemButton item={item} />}
-    </>
-  );
+  const hasPicture = !useIsTextLarge() && number === undefined;
+  const name = number === undefined ? inLanguage(item, byline, language) : "";
+  const datePattern = hasPicture && hasDateTile(item) ? "year" : "shortDate";
+  const isPlayable = isAudioKind(item.kind);
+  // Two buttons fit beside the two lines under the title, which leaves the title the whole width.
+  const isTitleWide = name !== "" && isPlayable && trailing === undefined;
+
   return (
     <View className="flex-row items-center pl-gutter pr-3">
       {leading}
       <Touchable
         onPress={onPress ?? (() => openItem(item))}
-        className="flex-1 flex-row items-center gap-3 py-1.5"
+        className="flex-1 flex-row items-center gap-3 pb-1 pt-2.5"
       >
-        {number === undefined ? (
-          !isTextLarge && <RowPicture item={item} />
-        ) : (
+        {hasPicture && <RowPicture item={item} />}
+        {number !== undefined && (
           <Text strong tone="accentText" className="min-w-5 text-center">
             {String(number)}
           </Text>
@@ -85,10 +78,25 @@ export function ItemRow(props: ItemRowProps): ReactNode {
           <Text strong numberOfLines={3}>
             {inLanguage(item, "title", language)}
           </Text>
-          {details ?? <Details {...props} />}
+          {details ?? (
+            <View className={isTitleWide ? "pr-[84px] pt-0.5" : ""}>
+              {name !== "" && <Byline name={name} part={item.seriesPosition} />}
+              <View className="flex-row flex-wrap items-center gap-x-1">
+                <ItemFacts item={item} date={formatDate(listedAt(item), language, datePattern)} />
+                {badge ?? <DownloadBadge item={item} />}
+              </View>
+            </View>
+          )}
         </View>
       </Touchable>
-      {trailing === undefined ? buttons : trailing}
+      {trailing === undefined ? (
+        <View className={`flex-row ${isTitleWide ? "absolute bottom-0 right-3" : ""}`}>
+          <ItemMenuButton item={item} />
+          {isPlayable && <PlayItemButton item={item} />}
+        </View>
+      ) : (
+        trailing
+      )}
     </View>
   );
 }

@@ -27,6 +27,17 @@ export function TeacherLink({ item }: { item: ContentSummary }): ReactNode {
   );
 }
 
+export function TeacherLinks({ items }: { items: ContentSummary[] }): ReactNode {
+  const itemsBySpeaker = new Map(items.map((item) => [item.speaker, item]));
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      {Array.from(itemsBySpeaker, ([speaker, item]) => (
+        <TeacherLink key={speaker} item={item} />
+      ))}
+    </View>
+  );
+}
+
 /** An item's topics, each leading to all that is filed under it. */
 export function TopicLinks({ item }: { item: ContentItem }): ReactNode {
   const language = useLanguage();

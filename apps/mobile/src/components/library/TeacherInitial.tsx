@@ -9,8 +9,11 @@ const ARTICLE_OR_HONORIFIC = /^(the|an?|ven\.?|venerable|පූජ්‍ය)\s+/
 
 /** A class name. It comes from the teacher's stored name, so it is the same in both languages. */
 export function teacherTint(speaker: string): string | undefined {
-  const sum = Array.from(speaker).reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return TINTS[sum % TINTS.length];
+  const hash = Array.from(speaker).reduce(
+    (sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 97,
+    0,
+  );
+  return TINTS[hash % TINTS.length];
 }
 
 interface TeacherInitialProps {

@@ -11,6 +11,8 @@ import { ProgressBar } from "../common/ProgressBar";
 import { Scene } from "../common/Scene";
 import { Text } from "../common/Text";
 import { DownloadSeriesButton } from "../downloads/DownloadSeriesButton";
+import { Cover } from "../library/Cover";
+import { TeacherLinks } from "../library/NameLinks";
 
 function TimeLeft({ seconds }: { seconds: number }): ReactNode {
   const { t } = useTranslation();
@@ -34,12 +36,17 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
 
   return (
     <View className="gap-3 px-gutter pb-3">
-      <Scene name={sceneFor(series.id)} className="h-[20vh] rounded-card" />
+      {series.coverKey ? (
+        <Cover item={series} isLarge className="h-[20vh] rounded-card" />
+      ) : (
+        <Scene name={sceneFor(series.id)} className="h-[20vh] rounded-card" />
+      )}
       <View>
         <Text variant="display" role="heading">
           {inLanguage(series, "title", language)}
         </Text>
         {description !== "" && <Text tone="muted">{description}</Text>}
+        <TeacherLinks items={series.items} />
       </View>
       {talkCount > 0 && (
         <View className="gap-1.5">

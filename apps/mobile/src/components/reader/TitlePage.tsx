@@ -5,6 +5,7 @@ import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Cover } from "../library/Cover";
+import { TeacherLink } from "../library/NameLinks";
 
 export function TitlePage({ item }: { item: ContentItem }): ReactNode {
   const language = useLanguage();
@@ -18,11 +19,7 @@ export function TitlePage({ item }: { item: ContentItem }): ReactNode {
           <Text variant="heading" tone={ink}>
             {inLanguage(item, "title", language)}
           </Text>
-          {item.speaker !== "" && (
-            <Text variant="secondary" tone={quiet}>
-              {inLanguage(item, "speaker", language)}
-            </Text>
-          )}
+          <TeacherLink item={item} />
         </View>
       </View>
       {description !== "" && (

@@ -7,11 +7,9 @@ import { Screen } from "../../components/common/Screen";
 import { SearchField } from "../../components/common/SearchField";
 import { RecentSearchList } from "../../components/search/RecentSearchList";
 import { SearchResultList } from "../../components/search/SearchResultList";
-import { useServices } from "../../hooks/useServices";
 import { useSettledValue } from "../../hooks/useSettledValue";
-import { useStoredValue } from "../../hooks/useStored";
 
-function Search(): ReactNode {
+export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [text, setText] = useState("");
@@ -30,9 +28,4 @@ function Search(): ReactNode {
       {query ? <SearchResultList query={query} /> : <RecentSearchList onSelect={setText} />}
     </Screen>
   );
-}
-
-/** It stays open in its tab through a sign-out, so the key drops what the last owner typed. */
-export function SearchScreen(): ReactNode {
-  return <Search key={useStoredValue(useServices().owner.id)} />;
 }

@@ -9,27 +9,41 @@ import { Screen } from "../../components/common/Screen";
 import { ItemRow } from "../../components/library/ItemRow";
 import { NoLongerHere } from "../../components/listening/NoLongerHere";
 import { SeriesHeader } from "../../components/listening/SeriesHeader";
-import { useAvailableItems } from "../../hooks/downloads/useDownloads";
+import { useAvailableItems, useDownloadedItems } from "../../hooks/downloads/useDownloads";
 import { useSeries } from "../../hooks/listening/useSeries";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { wholeList } from "../../hooks/usePagedQuery";
 import { hasStatus } from "../../services/api/apiError";
 
 export function SeriesScreen({ route }: StaticScreenProps<{ seriesId: string }>): ReactNode {
   const { t } = useTranslation();
-  const { data: series, error, refetch } = useSeries(route.params.seriesId);
+  const { seriesId } = route.params;
+  const isOnline = useIsOnline();
+  const { data: series, error, refetch } = useSeries(seriesId);
   const isGone = hasStatus(error, 404);
   const available = useAvailableItems(series?.items);
-  const items = isGone ? [] : series && available;
+  // Offline, a series that was never opened can still list its downloaded parts.
+  const downloaded = useDownloadedItems()
+    .filter((item) => item.seriesId === seriesId)
+    .sort((first, second) => (first.seriesPosition ?? 0) - (second.seriesPosition ?? 0));
+  const parts = isOnline || downloaded.length === 0 ? series && available : downloaded;
 
   return (
     <Screen>
       <PageHeader title={t("series.title")} />
-      {series && <OfflineBanner message={t("listening.offline")} />}
+      {parts && <OfflineBanner message={t("listening.offline")} />}
       <PagedList
-        list={{ items, error, refresh: refetch, hasMore: false, loadMore: () => undefined }}
+        list={wholeList(isGone ? [] : parts, refetch, error)}
         ListHeaderComponent={series && !isGone ? <SeriesHeader series={series} /> : null}
         empty={<NoLongerHere />}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ItemRow item={item} number={numberInSeries(series, item.id)} />}
+        renderItem={({ item }) => (
+          <ItemRow
+            item={item}
+            byline="seriesTitle"
+            number={numberInSeries(series, item.id) || undefined}
+          />
+        )}
       />
     </Screen>
   );
