@@ -35,6 +35,8 @@ export function createBrowserDevice(): Device {
     setTheme: () => undefined,
     tapLightly: () => undefined,
     shareText: async (text) => void window.prompt("A phone would now offer to share this:", text),
+    shareTextFile: async (href, title) =>
+      Object.assign(document.createElement("a"), { href, download: `${title}.txt` }).click(),
     openUrl: async (url) => void window.open(url, "_blank", "noopener"),
   };
 }

@@ -62,6 +62,8 @@ export interface Device {
   setTheme(choice: ThemeChoice): void;
   tapLightly(): void;
   shareText(text: string): Promise<void>;
+  /** `url` comes from `files.urlOf`. */
+  shareTextFile(url: string, title: string): Promise<void>;
   /** Opens a web or mail address in another app. */
   openUrl(url: string): Promise<void>;
 }

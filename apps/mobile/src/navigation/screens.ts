@@ -11,6 +11,7 @@ import type { PostEditorScreen } from "../screens/community/PostEditorScreen";
 import type { PostScreen } from "../screens/community/PostScreen";
 import type { TalkPickerScreen } from "../screens/community/TalkPickerScreen";
 import type { WidgetHelpScreen } from "../screens/daily/WidgetHelpScreen";
+import type { MyDaysScreen } from "../screens/days/MyDaysScreen";
 import type { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
 import type { HomeScreen } from "../screens/home/HomeScreen";
 import type { InboxScreen } from "../screens/inbox/InboxScreen";
@@ -20,7 +21,9 @@ import type { SearchScreen } from "../screens/library/SearchScreen";
 import type { TeacherScreen } from "../screens/library/TeacherScreen";
 import type { TopicOrYearScreen } from "../screens/library/TopicOrYearScreen";
 import type { ContinueListeningScreen } from "../screens/listening/ContinueListeningScreen";
+import type { FavouritesScreen } from "../screens/listening/FavouritesScreen";
 import type { SeriesScreen } from "../screens/listening/SeriesScreen";
+import type { UpNextScreen } from "../screens/listening/UpNextScreen";
 import type { MeditateScreen } from "../screens/meditation/MeditateScreen";
 import type { SittingScreen } from "../screens/meditation/SittingScreen";
 import type { BlockedMembersScreen } from "../screens/moderation/BlockedMembersScreen";
@@ -56,12 +59,15 @@ export const PAGE_SCREENS = {
     require("../screens/listening/ContinueListeningScreen").ContinueListeningScreen,
   Downloads: (): typeof DownloadsScreen =>
     require("../screens/downloads/DownloadsScreen").DownloadsScreen,
+  Favourites: (): typeof FavouritesScreen =>
+    require("../screens/listening/FavouritesScreen").FavouritesScreen,
   Inbox: (): typeof InboxScreen => require("../screens/inbox/InboxScreen").InboxScreen,
   Licences: (): typeof LicencesScreen => require("../screens/about/LicencesScreen").LicencesScreen,
   Milestones: (): typeof MilestonesScreen =>
     require("../screens/progress/MilestonesScreen").MilestonesScreen,
   Moderation: (): typeof ModerationScreen =>
     require("../screens/moderation/ModerationScreen").ModerationScreen,
+  MyDays: (): typeof MyDaysScreen => require("../screens/days/MyDaysScreen").MyDaysScreen,
   MyNotes: (): typeof MyNotesScreen => require("../screens/notes/MyNotesScreen").MyNotesScreen,
   Privacy: (): typeof PrivacyScreen => require("../screens/about/PrivacyScreen").PrivacyScreen,
   Search: (): typeof SearchScreen => require("../screens/library/SearchScreen").SearchScreen,
@@ -71,6 +77,7 @@ export const PAGE_SCREENS = {
   Teacher: (): typeof TeacherScreen => require("../screens/library/TeacherScreen").TeacherScreen,
   TopicOrYear: (): typeof TopicOrYearScreen =>
     require("../screens/library/TopicOrYearScreen").TopicOrYearScreen,
+  UpNext: (): typeof UpNextScreen => require("../screens/listening/UpNextScreen").UpNextScreen,
   WidgetHelp: (): typeof WidgetHelpScreen =>
     require("../screens/daily/WidgetHelpScreen").WidgetHelpScreen,
 };

@@ -21,9 +21,12 @@ import { Quotes } from "./daily/quotes";
 import { Reminder } from "./daily/reminder";
 import { WidgetUpdates } from "./daily/widgetUpdates";
 import { Downloads } from "./downloads/downloads";
+import { Favourites } from "./favourites";
 import { RecentSearches } from "./library/recentSearches";
 import { Notes } from "./notes/notes";
+import { NotesExport } from "./notes/notesExport";
 import { Playback } from "./playback/playback";
+import { ManualSittings } from "./practice/manualSittings";
 import { Practice } from "./practice/practice";
 import { createQueryClient } from "./queries/queryClient";
 import { SavedQueries } from "./queries/savedQueries";
@@ -41,9 +44,12 @@ export interface Services {
   connection: Connection;
   device: Device;
   downloads: Downloads;
+  favourites: Favourites;
   i18n: I18n;
+  manualSittings: ManualSittings;
   monastery: Monastery;
   notes: Notes;
+  notesExport: NotesExport;
   overlays: Overlays;
   owner: Owner;
   playback: Playback;
@@ -114,6 +120,9 @@ export function startServices(
   const reading = new Reading({ api, clock, downloads, lifecycle, phoneStorage, records });
   const recentSearches = new RecentSearches(ownerStorage);
   const notes = new Notes(records.notes, ownerStorage, clock, newId);
+  const notesExport = new NotesExport({ api, device, i18n, settings });
+  const favourites = new Favourites(records.favourites, clock);
+  const manualSittings = new ManualSittings(records.meditationSessions, clock, newId);
   const community = createCommunity({
     api,
     clock,
@@ -162,6 +171,7 @@ export function startServices(
     community.reactions.afterOwnerChange();
     playback.afterOwnerChange();
     practice.afterOwnerChange();
+    notesExport.deleteFile();
     widgetUpdates.sendAll();
     sync.start();
   }
@@ -177,9 +187,12 @@ export function startServices(
     connection,
     device,
     downloads,
+    favourites,
     i18n,
+    manualSittings,
     monastery,
     notes,
+    notesExport,
     overlays,
     owner,
     playback,

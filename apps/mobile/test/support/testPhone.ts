@@ -64,6 +64,7 @@ export class TestPhone {
   readonly crashes = new FakeCrashes();
   readonly requests: FakeRequest[] = [];
   readonly sharedTexts: string[] = [];
+  readonly sharedFileUrls: string[] = [];
   readonly openedUrls: string[] = [];
   readonly setTheme = jest.fn();
   lightTaps = 0;
@@ -155,6 +156,7 @@ export class TestPhone {
       setTheme: this.setTheme,
       tapLightly: () => void (this.lightTaps += 1),
       shareText: async (text) => void this.sharedTexts.push(text),
+      shareTextFile: async (url) => void this.sharedFileUrls.push(url),
       openUrl: async (url) => void this.openedUrls.push(url),
     };
   }

@@ -1,3 +1,4 @@
+export * from "./history";
 export * from "./milestones";
 export * from "./sitting";
 export * from "./streak";

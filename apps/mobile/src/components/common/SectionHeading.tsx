@@ -29,3 +29,12 @@ export function SectionHeading({
     </View>
   );
 }
+
+/** The quiet heading of a group of rows within a list. */
+export function Subheading({ title }: { title: string }): ReactNode {
+  return (
+    <Text variant="secondary" strong tone="muted" role="heading" className="px-gutter pt-4">
+      {title}
+    </Text>
+  );
+}

@@ -66,7 +66,7 @@ export function QuoteCard(): ReactNode {
   const [quoteToShare, setQuoteToShare] = useState<Quote | null>(null);
 
   return (
-    <Card className="mx-gutter -mt-20">
+    <Card className="mx-gutter">
       <View className="min-h-target flex-row items-center pl-4 pr-1">
         <Text role="heading" variant="secondary" strong tone="accentText" className="flex-1">
           {t("quote.heading")}

@@ -1,9 +1,9 @@
 import { type ContentSummary, formatBytes } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useStartDownload } from "../../hooks/downloads/useDownloadActions";
 import { useDownloadProgress } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
-import { progressOf } from "../../services/downloads/downloadsState";
 import { type DownloadStatus, percentOf } from "../../services/downloads/downloadStatus";
 import type { IconName } from "../common/Icon";
 import { DownloadSheet } from "./DownloadSheet";
@@ -18,6 +18,7 @@ export interface DownloadFace {
   spokenLabel: string;
   /** Starts or retries the download, or else opens its sheet. */
   onPress(): void;
+  start(): void;
   openSheet(): void;
 }
 
@@ -32,20 +33,14 @@ export function DownloadControl({ items, title, children }: DownloadControlProps
   const { t } = useTranslation();
   const { downloads } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const start = useStartDownload(items, () => setIsSheetOpen(true));
   const progress = useDownloadProgress(items);
   const { status } = progress;
   const size = formatBytes(progress.bytes - progress.receivedBytes);
   if (progress.bytes === 0) return null;
 
-  async function start(): Promise<void> {
-    await downloads.add(items);
-    // Many listeners never have Wi-Fi, so the way round is shown without another tap.
-    const outcome = progressOf(downloads.state, items).status;
-    setIsSheetOpen(outcome === "waitingForWifi" || outcome === "noSpace");
-  }
-
   function onPress(): void {
-    if (status === "none") void start();
+    if (status === "none") start();
     else if (status === "failed") downloads.retry(items);
     else setIsSheetOpen(true);
   }
@@ -56,6 +51,7 @@ export function DownloadControl({ items, title, children }: DownloadControlProps
         status,
         size,
         onPress,
+        start,
         icon: STATUS_ICONS[status],
         percent: percentOf(progress),
         spokenLabel:
@@ -63,12 +59,7 @@ export function DownloadControl({ items, title, children }: DownloadControlProps
         openSheet: () => setIsSheetOpen(true),
       })}
       {isSheetOpen && (
-        <DownloadSheet
-          items={items}
-          title={title}
-          onStart={start}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <DownloadSheet items={items} title={title} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -2,11 +2,7 @@ import { type ContentSummary, formatBytes, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  useCancelDownloads,
-  useDeleteDownloads,
-  useNextStep,
-} from "../../hooks/downloads/useDownloadActions";
+import { useCancelDownloads, useNextStep } from "../../hooks/downloads/useDownloadActions";
 import { useDownloadProgress } from "../../hooks/downloads/useDownloads";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Button } from "../common/Button";
@@ -16,9 +12,6 @@ import { ItemRow } from "../library/ItemRow";
 import { DownloadState } from "./DownloadState";
 
 function FinishedRow({ item, bytes }: { item: ContentSummary; bytes: number }): ReactNode {
-  const { t } = useTranslation();
-  const deleteDownloads = useDeleteDownloads();
-  const title = inLanguage(item, "title", useLanguage());
   return (
     <ItemRow
       item={item}
@@ -26,14 +19,6 @@ function FinishedRow({ item, bytes }: { item: ContentSummary; bytes: number }): 
         <Text variant="secondary" strong tone="muted" className="pl-1">
           {formatBytes(bytes)}
         </Text>
-      }
-      trailing={
-        <IconButton
-          icon="trash-can-outline"
-          tone="muted"
-          label={t("downloads.deleteItem", { title })}
-          onPress={() => deleteDownloads([item], t("downloads.deleteQuestion", { title }))}
-        />
       }
     />
   );

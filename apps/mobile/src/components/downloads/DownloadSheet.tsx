@@ -13,12 +13,11 @@ import { DownloadState } from "./DownloadState";
 interface DownloadSheetProps {
   items: ContentSummary[];
   title: string;
-  onStart(): void;
   onClose(): void;
 }
 
 /** Says how a download stands, and offers all that can be done with it. */
-export function DownloadSheet({ items, title, onStart, onClose }: DownloadSheetProps): ReactNode {
+export function DownloadSheet({ items, title, onClose }: DownloadSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { downloads } = useServices();
@@ -55,7 +54,7 @@ export function DownloadSheet({ items, title, onStart, onClose }: DownloadSheetP
           <Button
             icon="tray-arrow-down"
             label={t("downloads.download", { size: formatBytes(bytes - receivedBytes) })}
-            onPress={onStart}
+            onPress={() => downloads.add(items)}
           />
         )}
         {choices.map((choice) => (

@@ -9,7 +9,7 @@ import type { DownloadFace } from "./DownloadControl";
 interface ProgressButtonProps {
   face: DownloadFace;
   /** What it says before the download is asked for. */
-  offer: Pick<ButtonProps, "label" | "spokenLabel">;
+  offer: Pick<ButtonProps, "label" | "spokenLabel" | "variant">;
 }
 
 /** A download's button, which grows to fill its row. */

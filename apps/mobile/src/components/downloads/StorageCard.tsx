@@ -3,18 +3,19 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDeleteDownloads } from "../../hooks/downloads/useDownloadActions";
+import { useDeleteDownloads, useHeardDownloads } from "../../hooks/downloads/useDownloadActions";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
-import { allDownloads, usedBytes } from "../../services/downloads/downloadsState";
+import { usedBytes } from "../../services/downloads/downloadsState";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 
-/** The room that downloads take, the room that is left, and a way to have it all back. */
+/** The room that downloads take, the room that is left, and a way to free some. */
 export function StorageCard(): ReactNode {
   const { t } = useTranslation();
-  const { device, downloads } = useServices();
+  const { device } = useServices();
   const deleteDownloads = useDeleteDownloads();
+  const heard = useHeardDownloads();
   const used = useDownloads((state) => formatBytes(usedBytes(state)));
   const { data: freeBytes } = useQuery({
     queryKey: ["downloads", "freeBytes", used],
@@ -34,15 +35,15 @@ export function StorageCard(): ReactNode {
           </Text>
         )}
       </View>
-      <Pill
-        role="button"
-        isOnTint
-        icon="trash-can-outline"
-        label={t("downloads.deleteAll")}
-        onPress={() =>
-          deleteDownloads(allDownloads(downloads.state), t("downloads.deleteAllQuestion"))
-        }
-      />
+      {heard.length > 0 && (
+        <Pill
+          role="button"
+          isOnTint
+          icon="broom"
+          label={t("downloads.removeHeard", { count: heard.length })}
+          onPress={() => deleteDownloads(heard, t("downloads.removeHeardQuestion"))}
+        />
+      )}
     </View>
   );
 }

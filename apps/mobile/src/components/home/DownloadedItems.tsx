@@ -12,6 +12,7 @@ export function DownloadedItems({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useDownloadedItems();
+  if (items.length === 0) return <NothingDownloaded />;
   return (
     <>
       <SectionHeading
@@ -19,7 +20,6 @@ export function DownloadedItems({ count }: { count: number }): ReactNode {
         onSeeAll={() => navigation.navigate("Downloads")}
       />
       <OfflineBanner message={t("library.offline")} />
-      {items.length === 0 && <NothingDownloaded />}
       {items.slice(0, count).map((item) => (
         <ItemRow key={item.id} item={item} />
       ))}

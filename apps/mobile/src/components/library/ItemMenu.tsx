@@ -1,26 +1,75 @@
 import { type ContentSummary, inLanguage, isAudioKind } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDownloadAction } from "../../hooks/downloads/useDownloadActions";
+import { useNameActions } from "../../hooks/library/useNameActions";
+import { useFavouriteAction } from "../../hooks/listening/useFavourites";
+import { useShareTalk } from "../../hooks/listening/useShareTalk";
+import { useQueueActions } from "../../hooks/listening/useUpNext";
+import { useHeardActions } from "../../hooks/player/useHeardActions";
 import { useLanguage } from "../../hooks/useLanguage";
+import { ActionSheet } from "../common/ActionSheet";
 import { IconButton } from "../common/IconButton";
-import { TalkMenu } from "../listening/TalkMenu";
+import { DownloadSheet } from "../downloads/DownloadSheet";
 
+interface ItemMenuProps {
+  item: ContentSummary;
+  onClose(): void;
+  onOpenDownload(): void;
+}
+
+function ItemMenu({ item, onClose, onOpenDownload }: ItemMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const share = useShareTalk(item);
+  const download = useDownloadAction(item, onOpenDownload);
+  const nameActions = useNameActions(item);
+  const talkActions = [
+    ...useQueueActions(item),
+    download,
+    useFavouriteAction(item),
+    ...useHeardActions(item),
+    { icon: "share-variant-outline", label: t("common.share"), onPress: () => share() } as const,
+  ];
+  return (
+    <ActionSheet
+      title={inLanguage(item, "title", useLanguage())}
+      actions={[...(isAudioKind(item.kind) ? talkActions : [download]), ...nameActions]}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The one menu that every row has. */
 export function ItemMenuButton({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
-  const title = inLanguage(item, "title", useLanguage());
-  // A list may reuse this row for another item while the menu is open.
-  const [menuItem, setMenuItem] = useState<ContentSummary | null>(null);
-  if (!isAudioKind(item.kind)) return null;
+  const language = useLanguage();
+  // The item is kept too, because a list may reuse this row for another while a sheet is open.
+  const [open, setOpen] = useState<{ sheet: "menu" | "download"; item: ContentSummary }>();
+  const close = (): void => setOpen(undefined);
+  if (!item.mediaKey) return null;
   return (
     <>
       <IconButton
         icon="dots-vertical"
         iconSize={22}
         tone="muted"
-        label={`${t("common.more")}: ${title}`}
-        onPress={() => setMenuItem(item)}
+        label={`${t("common.more")}: ${inLanguage(item, "title", language)}`}
+        onPress={() => setOpen({ sheet: "menu", item })}
       />
-      {menuItem && <TalkMenu item={menuItem} onClose={() => setMenuItem(null)} />}
+      {open?.sheet === "menu" && (
+        <ItemMenu
+          item={open.item}
+          onClose={close}
+          onOpenDownload={() => setOpen({ ...open, sheet: "download" })}
+        />
+      )}
+      {open?.sheet === "download" && (
+        <DownloadSheet
+          items={[open.item]}
+          title={inLanguage(open.item, "title", language)}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

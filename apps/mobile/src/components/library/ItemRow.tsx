@@ -8,6 +8,7 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { DownloadBadge } from "../downloads/DownloadBadge";
+import { FavouriteMark } from "../favourites/FavouriteButton";
 import { ItemFacts } from "./ItemFacts";
 import { ItemMenuButton } from "./ItemMenu";
 import { PlayItemButton } from "./PlayItemButton";
@@ -83,7 +84,8 @@ export function ItemRow(props: ItemRowProps): ReactNode {
               {name !== "" && <Byline name={name} part={item.seriesPosition} />}
               <View className="flex-row flex-wrap items-center gap-x-1">
                 <ItemFacts item={item} date={formatDate(listedAt(item), language, datePattern)} />
-                {badge ?? <DownloadBadge item={item} />}
+                <FavouriteMark itemId={item.id} />
+        {badge ?? <DownloadBadge item={item} />}
               </View>
             </View>
           )}

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ContentKind, inLanguage, type SeriesSummary } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { useCountLabel } from "../../hooks/library/useCountLabel";
 import { useFacets } from "../../hooks/library/useFacets";
 import { useUnheardIds } from "../../hooks/library/useUnheardIds";
@@ -10,7 +9,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { ProgressBar } from "../common/ProgressBar";
-import { SectionHeading } from "../common/SectionHeading";
+import { Shelf } from "../common/Shelf";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { Cover } from "./Cover";
@@ -60,20 +59,13 @@ export function SeriesShelf({ speaker, kind }: SeriesShelfProps): ReactNode {
   const allSeries = useFacets({ speaker, kind }).facets?.series ?? [];
   if (allSeries.length === 0) return null;
   return (
-    <>
-      <SectionHeading
-        title={t("library.facets.series")}
-        onSeeAll={() => navigation.navigate("Browse", { facet: "series", kind, speaker })}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-3 px-gutter"
-      >
-        {allSeries.slice(0, MOST_CARDS).map((series) => (
-          <SeriesCard key={series.id} series={series} speaker={speaker} kind={kind} />
-        ))}
-      </ScrollView>
-    </>
+    <Shelf
+      title={t("library.facets.series")}
+      onSeeAll={() => navigation.navigate("Browse", { facet: "series", kind, speaker })}
+    >
+      {allSeries.slice(0, MOST_CARDS).map((series) => (
+        <SeriesCard key={series.id} series={series} speaker={speaker} kind={kind} />
+      ))}
+    </Shelf>
   );
 }

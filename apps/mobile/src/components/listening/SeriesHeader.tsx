@@ -13,6 +13,7 @@ import { Text } from "../common/Text";
 import { DownloadSeriesButton } from "../downloads/DownloadSeriesButton";
 import { Cover } from "../library/Cover";
 import { TeacherLinks } from "../library/NameLinks";
+import { QueueNextPartsButton } from "../upNext/QueueNextPartsButton";
 
 function TimeLeft({ seconds }: { seconds: number }): ReactNode {
   const { t } = useTranslation();
@@ -73,6 +74,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
           />
         )}
         <DownloadSeriesButton series={series} />
+        <QueueNextPartsButton series={series} />
       </View>
     </View>
   );

@@ -1,29 +1,17 @@
-import { type ContentSummary, formatClock, inLanguage, talkPagePath } from "@savana/core";
+import { type ContentSummary, formatClock } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLanguage } from "../../hooks/useLanguage";
+import { useShareTalk } from "../../hooks/listening/useShareTalk";
 import { useServices } from "../../hooks/useServices";
 import { ActionSheet } from "../common/ActionSheet";
 import { IconButton } from "../common/IconButton";
 
 export function ShareButton({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { api, device, overlays, playback } = useServices();
+  const share = useShareTalk(item);
+  const { playback } = useServices();
   // Taken at the press, because the talk goes on while the listener chooses.
   const [momentSec, setMomentSec] = useState<number | null>(null);
-
-  function share(atSec?: number): void {
-    const heading = [
-      inLanguage(item, "title", language),
-      inLanguage(item, "speaker", language),
-      atSec && t("shareTalk.from", { time: formatClock(atSec) }),
-    ];
-    const url = api.urlOf(talkPagePath(item.id, language, atSec));
-    device
-      .shareText(`${heading.filter(Boolean).join(" · ")}\n${url}`)
-      .catch(() => overlays.toast(t("errors.unknown")));
-  }
 
   function begin(): void {
     const positionSec = Math.floor(playback.player.positionOf(item));

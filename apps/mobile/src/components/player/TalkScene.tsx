@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../common/IconButton";
+import { FavouriteButton } from "../favourites/FavouriteButton";
 import { Cover } from "../library/Cover";
 import { RepeatButton } from "./RepeatButton";
 import { ShareButton } from "./ShareButton";
@@ -36,7 +37,10 @@ export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
         />
         <View className="flex-row gap-2">
           <RepeatButton item={item} />
-          <ShareButton item={item} />
+          <View className="flex-row gap-2">
+            <FavouriteButton item={item} />
+            <ShareButton item={item} />
+          </View>
         </View>
       </View>
       {children}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { DAILY_GOAL_SEC, formatCount, wholeMinutes } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,9 +10,11 @@ import { useServices } from "../../hooks/useServices";
 import { Card } from "../common/Card";
 import { Scene } from "../common/Scene";
 import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
 
 export function StreakCard(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const streak = useStreak();
   const isTextLarge = useIsTextLarge();
   const { total, talksCompleted } = useStore(useServices().practice.progress);
@@ -44,7 +47,12 @@ export function StreakCard(): ReactNode {
       )}
       <View className="flex-row gap-1">
         {figures.map(({ value, label }) => (
-          <View key={label} accessible className="flex-1">
+          <Touchable
+            key={label}
+            accessibilityHint={t("myDays.title")}
+            onPress={() => navigation.navigate("MyDays")}
+            className="min-h-target flex-1"
+          >
             <Text variant="figure" strong maxFontSizeMultiplier={1.2} className="text-center">
               {formatCount(value)}
             </Text>
@@ -56,7 +64,7 @@ export function StreakCard(): ReactNode {
             >
               {label}
             </Text>
-          </View>
+          </Touchable>
         ))}
       </View>
     </Card>

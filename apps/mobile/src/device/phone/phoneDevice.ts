@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { shareAsync } from "expo-sharing";
 import { Appearance, Linking, Share } from "react-native";
 import type { Device } from "../device";
 import type { Widgets } from "../widgets";
@@ -33,6 +34,8 @@ export function createPhoneDevice(widgets: Widgets): Device {
     setTheme: (choice) => Appearance.setColorScheme(choice === "system" ? "unspecified" : choice),
     tapLightly: () => void impactAsync(ImpactFeedbackStyle.Light),
     shareText: async (message) => void (await Share.share({ message })),
+    shareTextFile: (url, dialogTitle) =>
+      shareAsync(url, { mimeType: "text/plain", UTI: "public.plain-text", dialogTitle }),
     openUrl: (url) => Linking.openURL(url),
   };
 }

@@ -1,10 +1,29 @@
-import { type Series, type SeriesProgress, seriesProgress } from "@savana/core";
+import {
+  type ContentSummary,
+  isAudioKind,
+  type Series,
+  type SeriesProgress,
+  seriesProgress,
+} from "@savana/core";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { useCurrentTalk } from "../player/usePlayer";
 import { useServices } from "../useServices";
 
 export function useSeriesProgress(series: Series): SeriesProgress {
   const states = useServices().records.playbackStates;
   const read = useShallow(() => seriesProgress(series.items, (itemId) => states.get(itemId)));
   return useStore(states.store, read);
+}
+
+/** The unheard parts from where the listener is in a series, without the one in the player. */
+export function useNextParts(series: Series, count: number): ContentSummary[] {
+  const states = useServices().records.playbackStates;
+  const { next } = useSeriesProgress(series);
+  const current = useCurrentTalk();
+  if (!next) return [];
+  return series.items
+    .slice(series.items.indexOf(next))
+    .filter(({ id, kind }) => isAudioKind(kind) && id !== current?.id && !states.get(id)?.completed)
+    .slice(0, count);
 }

@@ -20,12 +20,19 @@ export function useQueueActions(item: ContentSummary): Action[] {
   const { t } = useTranslation();
   const { overlays, playback } = useServices();
   const isCurrent = useCurrentTalk()?.id === item.id;
+  const isQueued = useStore(playback.upNext.talks.store, (talks) => item.id in talks);
   if (isCurrent || (item.kind !== "talk" && item.kind !== "short_talk")) return [];
 
   const add = (end: QueueEnd): void =>
     overlays.toast(t(playback.upNext.add(item, end) ? "upNext.added" : "upNext.full"));
   return [
     { icon: "playlist-play", label: t("upNext.playNext"), onPress: () => add("first") },
-    { icon: "playlist-plus", label: t("upNext.addToEnd"), onPress: () => add("last") },
+    isQueued
+      ? {
+          icon: "playlist-minus",
+          label: t("upNext.remove"),
+          onPress: () => playback.upNext.remove(item.id),
+        }
+      : { icon: "playlist-plus", label: t("upNext.add"), onPress: () => add("last") },
   ];
 }

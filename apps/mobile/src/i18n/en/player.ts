@@ -45,17 +45,30 @@ export const sleep = {
 
 export const upNext = {
   title: "Up next",
-  hint: "These follow in order, each from where you left it.",
-  empty:
-    "Nothing is waiting, so it will be quiet when the talk ends. You can add a talk from its own page or from its series.",
+  empty: "Nothing is waiting",
+  emptyHint: "It will be quiet when the talk ends. Add talks from the menu on any row.",
   offline: "Only downloaded talks will follow.",
-  chooseFromSeries: "Choose from this series",
+  playing: "Playing",
+  then: "Then",
+  talks_one: "{{count}} talk",
+  talks_other: "{{count}} talks",
+  hours: "{{hours}} h {{minutes}} min",
+  atSpeed: "{{time}} at {{speed}}×",
+  onPhone: "{{count}} on this phone",
+  allOnPhone: "All on this phone",
+  downloadOthers: "Download the other {{count}} ({{size}})",
+  queueNextParts: "Queue and download the next {{count}}",
   playNext: "Play next",
-  addToEnd: "Add to the end",
+  add: "Add to Up next",
   added: "Added to Up next",
-  full: "Up next is full. Please remove a talk first.",
-  moveFirst: "Move to the top: {{title}}",
-  remove: "Remove from Up next: {{title}}",
+  full: "Up next is full. Please remove some talks first.",
+  remove: "Remove from Up next",
+  move: "Number {{number}}: move {{title}}",
+  moveUp: "Move up",
+  moveDown: "Move down",
+  clear: "Clear the list",
+  clearQuestion: "Clear Up next?",
+  clearHint: "Your downloads and your place in each talk are kept.",
 };
 
 export const series = {

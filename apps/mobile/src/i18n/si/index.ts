@@ -5,6 +5,7 @@ export * from "./common";
 export * from "./community";
 export * from "./daily";
 export * from "./downloads";
+export * from "./history";
 export * from "./home";
 export * from "./library";
 export * from "./moderation";

@@ -1,30 +1,67 @@
+import { inLanguage } from "@savana/core";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Button } from "../../components/common/Button";
 import { EmptyState } from "../../components/common/EmptyState";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
+import { Subheading } from "../../components/common/SectionHeading";
 import { DownloadRow } from "../../components/downloads/DownloadRow";
 import { StorageCard } from "../../components/downloads/StorageCard";
+import { useDeleteDownloads } from "../../hooks/downloads/useDownloadActions";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useOpenLibrary } from "../../hooks/library/useOpenLibrary";
-import { allDownloads } from "../../services/downloads/downloadsState";
+import { useLanguage } from "../../hooks/useLanguage";
+import { type DownloadGroup, groupDownloads } from "../../services/downloads/downloadGroups";
+
+function GroupHeading({ group: { key, items } }: { group: DownloadGroup }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (key === "unfinished" || key === "other")
+    return <Subheading title={t(`downloads.groups.${key}`)} />;
+  return items[0] && <Subheading title={inLanguage(items[0], "seriesTitle", language)} />;
+}
 
 export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
   const openLibrary = useOpenLibrary();
-  const items = useDownloads(allDownloads);
+  const deleteDownloads = useDeleteDownloads();
+  const groups = groupDownloads(useDownloads((state) => state));
+  const rows = groups.flatMap((group) => group.items.map((item) => ({ group, item })));
+  const hasHeadings = groups.some(({ key }) => key !== "other");
+
+  const deleteAll = (
+    <Button
+      variant="plain"
+      size="small"
+      label={t("downloads.deleteAll")}
+      className="my-4 self-center"
+      onPress={() =>
+        deleteDownloads(
+          rows.map(({ item }) => item),
+          t("downloads.deleteAllQuestion"),
+        )
+      }
+    />
+  );
+
   return (
     <Screen>
       <PageHeader title={t("downloads.title")} />
       <FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <DownloadRow item={item} />}
+        data={rows}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: { group, item } }) => (
+          <View>
+            {hasHeadings && item === group.items[0] && <GroupHeading group={group} />}
+            <DownloadRow item={item} />
+          </View>
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={items.length > 0 ? <StorageCard /> : null}
-        ListFooterComponent={<View className="h-4" />}
+        ListHeaderComponent={rows.length > 0 ? <StorageCard /> : null}
+        ListFooterComponent={rows.length > 0 ? deleteAll : null}
         ListEmptyComponent={
           <EmptyState
             scene="bodhi"

@@ -2,14 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Scene } from "../../components/common/Scene";
 import { Screen } from "../../components/common/Screen";
-import { Text } from "../../components/common/Text";
+import { SectionHeading } from "../../components/common/SectionHeading";
 import { QuoteCard } from "../../components/daily/QuoteCard";
+import { ContinueShelf } from "../../components/home/ContinueShelf";
+import { FavouritesShelf } from "../../components/home/FavouritesShelf";
+import { Greeting } from "../../components/home/Greeting";
 import { NewItems } from "../../components/home/NewItems";
-import { ContinueListening } from "../../components/listening/ContinueListening";
-import { StreakPill } from "../../components/progress/StreakPill";
+import { ResumeCard } from "../../components/home/ResumeCard";
+import { UpNextPreview } from "../../components/home/UpNextPreview";
+import { ItemRow } from "../../components/library/ItemRow";
 import { ContinueReading } from "../../components/reader/ContinueReading";
+import { useHomeTalks } from "../../hooks/listening/useHomeTalks";
 import { useNow } from "../../hooks/useNow";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSceneScroll } from "../../hooks/useSceneScroll";
@@ -19,11 +23,6 @@ import { useIsDark } from "../../hooks/useTheme";
 const FIRST_LIGHT_HOUR = 5;
 const NIGHTFALL_HOUR = 18;
 
-function partOfDay(hour: number): "morning" | "afternoon" | "evening" {
-  if (hour < 12) return "morning";
-  return hour < 17 ? "afternoon" : "evening";
-}
-
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { queryClient, sync } = useServices();
@@ -32,6 +31,7 @@ export function HomeScreen(): ReactNode {
     Promise.all([queryClient.invalidateQueries({ queryKey: ["content"] }), sync.now()]),
   );
   const { isScrolled, scrollProps } = useSceneScroll();
+  const { lead, othersUnderWay, nextPart } = useHomeTalks();
   const hour = useNow((nowMs) => new Date(nowMs).getHours());
   const isNight = useIsDark() || hour < FIRST_LIGHT_HOUR || hour >= NIGHTFALL_HOUR;
 
@@ -42,18 +42,20 @@ export function HomeScreen(): ReactNode {
         refreshControl={<RefreshControl {...pullToRefresh} progressViewOffset={insets.top} />}
         {...scrollProps}
       >
-        <View
-          className="min-h-[330px] items-start gap-2 px-gutter pb-24"
-          style={{ paddingTop: insets.top + 20 }}
-        >
-          <Scene name={isNight ? "moon" : "dawn"} className="absolute inset-0" />
-          <Text variant="display" role="heading" tone={isNight ? "onScene" : "ink"}>
-            {t(`home.${partOfDay(hour)}`)}
-          </Text>
-          <StreakPill />
+        <Greeting hour={hour} isNight={isNight} />
+        <View className="-mt-14 gap-3">
+          {lead && <ResumeCard item={lead} />}
+          <QuoteCard />
         </View>
-        <QuoteCard />
-        <ContinueListening />
+        <FavouritesShelf />
+        <ContinueShelf talks={othersUnderWay} />
+        {nextPart && (
+          <>
+            <SectionHeading title={t("home.nextInSeries")} />
+            <ItemRow item={nextPart} byline="seriesTitle" />
+          </>
+        )}
+        <UpNextPreview />
         <ContinueReading />
         <NewItems kind="talk" title={t("home.newTalks")} />
         <NewItems kind="article" title={t("home.newArticles")} isOptional />

@@ -6,6 +6,7 @@ import { EmptyState } from "../../components/common/EmptyState";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { SearchField } from "../../components/common/SearchField";
+import { ExportNotesButton } from "../../components/notes/ExportNotesButton";
 import { NoteList } from "../../components/notes/NoteList";
 import { NotesNotLoaded } from "../../components/notes/NotesNotLoaded";
 import { SignInForNotes } from "../../components/notes/SignInForNotes";
@@ -56,7 +57,9 @@ export function MyNotesScreen(): ReactNode {
 
   return (
     <Screen>
-      <PageHeader title={t("notes.title")} />
+      <PageHeader title={t("notes.title")}>
+        <ExportNotesButton notes={notes} />
+      </PageHeader>
       {notes.length > 0 && (
         <View className="pb-1">
           <SearchField label={t("notes.search")} value={search} onChange={setSearch} />

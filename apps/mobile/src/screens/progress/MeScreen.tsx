@@ -31,6 +31,16 @@ export function MeScreen(): ReactNode {
         <MilestonesCard />
         <View className="flex-row flex-wrap gap-3">
           <LinkTile
+            icon="calendar-month-outline"
+            label={t("myDays.title")}
+            onPress={() => navigation.navigate("MyDays")}
+          />
+          <LinkTile
+            icon="heart-outline"
+            label={t("favourites.title")}
+            onPress={() => navigation.navigate("Favourites")}
+          />
+          <LinkTile
             icon="note-text-outline"
             label={t("progress.myNotes")}
             onPress={() => navigation.navigate("MyNotes")}

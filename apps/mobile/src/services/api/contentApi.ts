@@ -64,6 +64,20 @@ export function fetchSeries(api: ApiClient, seriesId: string): Promise<Series> {
   return api.get(`/series/${seriesId}`, seriesSchema);
 }
 
+/** Those of the items that are published, in no particular order. */
+export async function fetchItemsById(api: ApiClient, ids: string[]): Promise<ContentSummary[]> {
+  const limit = 100;
+  const items: ContentSummary[] = [];
+  for (let start = 0; start < ids.length; start += limit) {
+    const page = await fetchContentPage(api, {
+      ids: ids.slice(start, start + limit).join(),
+      limit,
+    });
+    items.push(...page.items);
+  }
+  return items;
+}
+
 export function mediaUrl(api: ApiClient, mediaKey: string): string {
   return api.urlOf(`/media/${mediaKey}`);
 }

@@ -36,6 +36,26 @@ export class UpNext {
     return true;
   }
 
+  /** Adds those that are not queued yet to the end. False, adding none, when they do not all fit. */
+  addAll(items: ContentSummary[]): boolean {
+    const added = items.filter(({ id }) => !this.talks.get(id));
+    if (this.talks.all().length + added.length > MOST_QUEUED) return false;
+    for (const item of added) this.add(item, "last");
+    return true;
+  }
+
+  move(itemId: string, toIndex: number): void {
+    const moved = this.talks.get(itemId)?.item;
+    if (!moved) return;
+    const items = this.items().filter(({ id }) => id !== itemId);
+    items.splice(Math.max(toIndex, 0), 0, moved);
+    this.talks.putMany(items.map((item, order) => [item.id, { item, order }]));
+  }
+
+  clear(): void {
+    this.talks.remove(this.items().map(({ id }) => id));
+  }
+
   remove(itemId: string): void {
     if (this.talks.get(itemId)) this.talks.remove([itemId]);
   }

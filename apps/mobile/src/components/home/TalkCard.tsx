@@ -1,9 +1,7 @@
-import { type ContentSummary, inLanguage, toMinutes } from "@savana/core";
+import { type ContentSummary, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
-import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
@@ -13,27 +11,24 @@ import { Touchable } from "../common/Touchable";
 import { Cover } from "../library/Cover";
 import { PlayItemButton } from "../library/PlayItemButton";
 
-/** The card opens the talk's page. Its button resumes the talk. */
-export function ContinueCard({ item }: { item: ContentSummary }): ReactNode {
-  const { t } = useTranslation();
+/** A talk on a shelf. The card opens its page, and the button plays it. */
+export function TalkCard({ item }: { item: ContentSummary }): ReactNode {
   const language = useLanguage();
   const openItem = useOpenItem();
-  const { fraction, secondsLeft } = useTalkProgress(item);
-  const isTextLarge = useIsTextLarge();
-  useTalkCheck(item.id);
+  const { fraction, isUnderWay, label } = useTalkProgress(item);
   return (
-    <View className={isTextLarge ? "w-[250px]" : "w-[152px]"}>
+    <View className={useIsTextLarge() ? "w-[250px]" : "w-[140px]"}>
       <Touchable onPress={() => openItem(item)}>
-        <Cover item={item} isLarge className="h-28 rounded-control" />
-        <ProgressBar fraction={fraction} className="my-1.5" />
+        <Cover item={item} isLarge className="mb-1.5 h-24 rounded-control" />
+        {isUnderWay && <ProgressBar fraction={fraction} className="mb-1.5" />}
         <Text variant="secondary" strong numberOfLines={2}>
           {inLanguage(item, "title", language)}
         </Text>
         <Text variant="secondary" tone="muted">
-          {t("common.minutesLeft", { count: toMinutes(secondsLeft) })}
+          {label}
         </Text>
       </Touchable>
-      <View className="absolute right-1.5 top-[58px]">
+      <View className="absolute right-1.5 top-[42px]">
         <PlayItemButton item={item} variant="surface" />
       </View>
     </View>

@@ -1,0 +1,71 @@
+import { type ContentSummary, inLanguage } from "@savana/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Sortable from "react-native-sortables";
+import { useTalkProgress } from "../../hooks/player/useTalkProgress";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useServices } from "../../hooks/useServices";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { DownloadBadge } from "../downloads/DownloadBadge";
+import { ItemMenuButton } from "../library/ItemMenu";
+import { ItemRow } from "../library/ItemRow";
+
+interface QueuedRowProps {
+  item: ContentSummary;
+  index: number;
+}
+
+/** A screen reader cannot drag, so the handle also has an action for each direction. */
+function Handle({ item, index }: QueuedRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { upNext } = useServices().playback;
+  const title = inLanguage(item, "title", useLanguage());
+  return (
+    <Sortable.Handle>
+      <View
+        accessible
+        role="button"
+        aria-label={t("upNext.move", { title, number: index + 1 })}
+        accessibilityActions={[
+          { name: "up", label: t("upNext.moveUp") },
+          { name: "down", label: t("upNext.moveDown") },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          upNext.move(item.id, nativeEvent.actionName === "up" ? index - 1 : index + 1)
+        }
+        className="h-button w-target items-center justify-center"
+      >
+        <Icon name="drag-horizontal-variant" tone="muted" />
+      </View>
+    </Sortable.Handle>
+  );
+}
+
+export function QueueDetails({ item }: { item: ContentSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { label } = useTalkProgress(item);
+  const part = item.seriesPosition && t("library.part", { number: item.seriesPosition });
+  return (
+    <View className="flex-row items-center gap-x-1.5">
+      <Text variant="secondary" tone="muted" className="shrink">
+        {[part, label].filter(Boolean).join(" · ")}
+      </Text>
+      <DownloadBadge item={item} />
+    </View>
+  );
+}
+
+export function QueuedRow({ item, index }: QueuedRowProps): ReactNode {
+  return (
+    <View className="-ml-3 bg-surface">
+      <ItemRow
+        item={item}
+        leading={<Handle item={item} index={index} />}
+        details={<QueueDetails item={item} />}
+        trailing={<ItemMenuButton item={item} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { savePlace } from "../support/listening";
+import { press, settle, showApp } from "../support/screens";
+import { startPhone } from "../support/testPhone";
+import { addParts, downloadingTitles, queuedTitles } from "./support";
+
+/** Three hour-long talks are queued. On mobile data, their downloads would wait. */
+async function withQueue() {
+  const phone = await startPhone();
+  const parts = addParts(phone, 3);
+  phone.services.playback.upNext.addAll(parts);
+  phone.setNetwork("mobileData");
+  return { phone, parts };
+}
+
+async function openUpNext(phone) {
+  await showApp(phone);
+  await press("Up next: see all");
+}
+
+test("the total time counts the listener's speed and what she has heard", async () => {
+  const { phone, parts } = await withQueue();
+  phone.services.playback.player.setSpeed(parts[0], 1.25);
+  savePlace(phone, parts[0], 1800);
+  await openUpNext(phone);
+  expect(screen.getByText("3 talks · 2 h 0 min at 1.25×")).toBeVisible();
+});
+
+test("one button downloads the whole queue", async () => {
+  const { phone } = await withQueue();
+  await openUpNext(phone);
+  await press(/^Download all/);
+  expect(downloadingTitles(phone)).toEqual(["Part 1", "Part 2", "Part 3"]);
+});
+
+test("a screen reader can move a talk", async () => {
+  const { phone } = await withQueue();
+  await openUpNext(phone);
+  const handle = screen.getByLabelText("Number 1: move Part 1");
+  await settle(() =>
+    fireEvent(handle, "accessibilityAction", { nativeEvent: { actionName: "down" } }),
+  );
+  expect(queuedTitles(phone)).toEqual(["Part 2", "Part 1", "Part 3"]);
+});
+
+test("a new order outlasts a restart", async () => {
+  const { phone, parts } = await withQueue();
+  phone.services.playback.upNext.move(parts[2].id, 0);
+  await phone.restart();
+  expect(queuedTitles(phone)).toEqual(["Part 3", "Part 1", "Part 2"]);
+});
+
+test("talks that do not all fit in Up next are not added", async () => {
+  const { phone } = await withQueue();
+  const isAdded = phone.services.playback.upNext.addAll(addParts(phone, 48));
+  expect([isAdded, queuedTitles(phone).length]).toEqual([false, 3]);
+});
+
+test("a series queues and downloads its next seven unheard parts in one tap", async () => {
+  const phone = await startPhone();
+  const parts = addParts(phone, 10);
+  for (const heard of [parts[0], parts[2]]) phone.services.playback.player.markHeard(heard);
+  phone.setNetwork("mobileData");
+  await showApp(phone);
+  await settle(() => phone.openLink(`savana://talk/${parts[9].id}`));
+  await press(/^Rains retreat/, "link");
+  await press("Queue and download the next 7");
+  const expected = [2, 4, 5, 6, 7, 8, 9].map((number) => `Part ${number}`);
+  expect([queuedTitles(phone), downloadingTitles(phone)]).toEqual([expected, expected]);
+});
