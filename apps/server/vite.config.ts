@@ -9,8 +9,10 @@ export default defineConfig({
     rolldownOptions: {
       input: {
         main: "src/main.ts",
-        "set-role": "src/set-role.ts",
-        "crash-reports": "src/crash-reports.ts",
+        backup: "src/commands/backup.ts",
+        restore: "src/commands/restore.ts",
+        "set-role": "src/commands/set-role.ts",
+        "crash-reports": "src/commands/crash-reports.ts",
       },
       // paths.ts finds the package's folders from one level below it.
       output: { chunkFileNames: "[name].js" },

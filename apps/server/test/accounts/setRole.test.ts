@@ -1,19 +1,13 @@
-import { execFile } from "node:child_process";
-import path from "node:path";
-import { promisify } from "node:util";
 import { describe, expect, test } from "vitest";
 import { anAddress } from "../support/builders";
 import { mailedCode } from "../support/mailedCode";
+import { runCommand } from "../support/runCommand";
 import { startTestServer } from "../support/testServer";
 
 const { settings, inbox, guest, member } = await startTestServer();
 
 describe("set-role", () => {
-  const script = path.join(import.meta.dirname, "../../src/set-role.ts");
-  const setRole = (...values) =>
-    promisify(execFile)(process.execPath, ["--import", "tsx", script, ...values], {
-      env: { ...process.env, DATABASE_URL: settings.databaseUrl },
-    });
+  const setRole = (...values) => runCommand(settings, "set-role", ...values);
 
   test("changes a role from the very next request", async () => {
     const account = await member();

@@ -1,17 +1,15 @@
 // `npm run crash-reports -- [how many]` prints the faults that phones have reported, latest first.
 import { z } from "zod";
-import { CrashesRepository } from "./crashes/crashes.repository";
-import { describeFault } from "./crashes/describeFault";
-import { createPool } from "./database/pool";
-import { Sql } from "./database/sql";
-import { fail } from "./fail";
+import { CrashesRepository } from "../crashes/crashes.repository";
+import { describeFault } from "../crashes/describeFault";
+import { createPool } from "../database/pool";
+import { Sql } from "../database/sql";
+import { fail, requireSetting } from "./commandLine";
 
 const limit =
   z.coerce.number().int().positive().default(20).safeParse(process.argv[2]).data ??
   fail("Usage: npm run crash-reports -- [how many]");
-const pool = createPool(
-  process.env.DATABASE_URL || fail("DATABASE_URL must be a postgres:// address."),
-);
+const pool = createPool(requireSetting("DATABASE_URL"));
 
 try {
   const faults = await new CrashesRepository(new Sql(pool)).latest(limit);

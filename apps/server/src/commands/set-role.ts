@@ -1,9 +1,9 @@
 // `npm run set-role -- <email> <role>` makes the first editor or moderator.
 import { emailSchema, NEUTRAL_NAMES, type Role, ROLES, roleSchema } from "@savana/core";
 import { z } from "zod";
-import { migrate } from "./database/migrate";
-import { createPool } from "./database/pool";
-import { fail } from "./fail";
+import { migrate } from "../database/migrate";
+import { createPool } from "../database/pool";
+import { fail, requireSetting } from "./commandLine";
 
 /** Returns whether the account had to be made. */
 async function setRole(databaseUrl: string, email: string, role: Role): Promise<boolean> {
@@ -24,7 +24,7 @@ async function setRole(databaseUrl: string, email: string, role: Role): Promise<
 const [email, role] =
   z.tuple([emailSchema, roleSchema]).safeParse(process.argv.slice(2)).data ??
   fail(`Usage: npm run set-role -- <email> <${ROLES.join("|")}>`);
-const databaseUrl = process.env.DATABASE_URL || fail("DATABASE_URL must be a postgres:// address.");
+const databaseUrl = requireSetting("DATABASE_URL");
 
 try {
   const account = (await setRole(databaseUrl, email, role)) ? "A new account" : "The account";
