@@ -8,7 +8,10 @@ import { backUp, restore } from "../src/backups/backups";
 import { migrate } from "../src/database/migrate";
 import { MIGRATIONS_DIRECTORY } from "../src/paths";
 import { runCommand } from "./support/runCommand";
+import { startInstance, startTestServer } from "./support/testServer";
 import { createThrowawayDatabase } from "./support/throwawayDatabase";
+
+const { settings } = await startTestServer();
 
 /** An empty database and media folder, which nothing stays connected to. */
 async function emptyInstallation() {
@@ -110,6 +113,14 @@ describe("with a backup of one member and one recording", () => {
     const newest = [await backUp(site, site.folder), await backUp(site, site.folder)];
     expect(await readdir(site.folder)).toEqual(newest.map((each) => path.basename(each)));
   });
+});
+
+test("an instance starts on the restored backup of a running one", async () => {
+  const site = await emptyInstallation();
+  await restore(await backUp(settings, site.folder), site);
+  const instance = await startInstance({ ...settings, databaseUrl: site.databaseUrl });
+  onTestFinished(() => instance.close());
+  expect((await fetch(`${await instance.getUrl()}/content`)).status).toBe(200);
 });
 
 describe("a backup from 1.0.0, restored over a later database", () => {
