@@ -20,11 +20,13 @@ export interface Nginx {
   stop(): Promise<void>;
 }
 
-interface NginxOptions {
+export interface NginxOptions {
   instanceUrls: string[];
   mediaDirectory: string;
   /** Another site than deploy/nginx.conf. */
   siteFile?: string;
+  /** Parameters of the `listen` directive behind `url`. */
+  listenOptions?: string;
 }
 
 /** One worker of nginx from PATH, on the files in deploy/ with their ports and folders changed. */
@@ -43,7 +45,7 @@ export async function startNginx(options: NginxOptions): Promise<Nginx> {
   const site = (await readFile(siteFile, "utf8"))
     .replace(/( *server 127\.0\.0\.1:.*\n)+/, upstreams.join(""))
     .replace("listen 80", `listen ${await freeAddress()}`)
-    .replace("listen 443", `listen ${address}; listen ${tlsAddress}`)
+    .replace("listen 443", `listen ${address} ${options.listenOptions ?? ""}; listen ${tlsAddress}`)
     .replace("/var/lib/savana/media", mediaDirectory)
     .replaceAll(`/etc/letsencrypt/live/${HOST_NAME}`, directory);
   const temporaryPaths = ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"].map(
