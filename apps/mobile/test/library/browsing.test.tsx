@@ -175,3 +175,23 @@ describe("a list at its end", () => {
     expect(await cursorsAskedAfter(() => press("Search"))).toEqual([]);
   });
 });
+
+describe("on the Player", () => {
+  beforeEach(async () => {
+    const nuns = { speaker: "A nun", topics: ["metta"] };
+    const talks = [{ titleEn: "Kindness", ...nuns }, { titleEn: "Giving" }];
+    await openLibrary(talks, { teachers: [aTeacher("A nun")] });
+    await press(/Kindness.*A nun/);
+  });
+
+  test("the teacher's name leads to their talks", async () => {
+    await press(/^A nun/, "link");
+    await settle();
+    expect(listedTitles()).toEqual(["Kindness"]);
+  });
+
+  test("a topic's name leads to its talks", async () => {
+    await press("metta");
+    expect(listedTitles()).toEqual(["Kindness"]);
+  });
+});

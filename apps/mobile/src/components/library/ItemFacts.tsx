@@ -1,4 +1,4 @@
-import { type ContentSummary, isAudioKind, toMinutes } from "@savana/core";
+import { type ContentSummary, isAudioKind } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useReadingTime } from "../../hooks/library/useReadingTime";
@@ -30,14 +30,11 @@ function Facts({ facts, finishedLabel }: { facts: string[]; finishedLabel?: stri
 function TalkFacts({ item, date }: ItemFactsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isCompleted, isUnderWay, secondsLeft } = useTalkProgress(item);
-  const length = isUnderWay
-    ? t("common.minutesLeft", { count: toMinutes(secondsLeft) })
-    : t("common.minutes", { count: toMinutes(item.durationSec ?? 0) });
+  const { isCompleted, label } = useTalkProgress(item);
   const spoken = item.spokenLanguage ?? language;
   return (
     <Facts
-      facts={[date, length, spoken === language ? "" : t(`library.languages.${spoken}`)]}
+      facts={[date, label, spoken === language ? "" : t(`library.languages.${spoken}`)]}
       finishedLabel={isCompleted ? t("library.completed") : undefined}
     />
   );

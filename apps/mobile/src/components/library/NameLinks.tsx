@@ -8,8 +8,14 @@ import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 
+interface TeacherLinkProps {
+  item: ContentSummary;
+  /** Takes the room of one line of text. Its target reaches over the lines above and below. */
+  isInline?: boolean;
+}
+
 /** An item's teacher, leading to their page. */
-export function TeacherLink({ item }: { item: ContentSummary }): ReactNode {
+export function TeacherLink({ item, isInline }: TeacherLinkProps): ReactNode {
   const language = useLanguage();
   const navigation = useNavigation();
   if (item.speaker === "") return null;
@@ -17,7 +23,7 @@ export function TeacherLink({ item }: { item: ContentSummary }): ReactNode {
     <Touchable
       role="link"
       onPress={() => navigation.navigate("Teacher", { speaker: item.speaker, kind: item.kind })}
-      className="min-h-target max-w-full flex-row items-center self-start"
+      className={`min-h-target max-w-full flex-row items-center self-start ${isInline ? "-my-3" : ""}`}
     >
       <Text variant="secondary" strong tone="accentText" className="shrink">
         {inLanguage(item, "speaker", language)}

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useContentItem } from "../../hooks/library/useContentItem";
 import { useLanguage } from "../../hooks/useLanguage";
-import { Badge } from "../common/Badge";
 import { ErrorState } from "../common/ErrorState";
 import { SkeletonRows } from "../common/SkeletonRows";
 import { Text } from "../common/Text";
+import { TopicLinks } from "../library/NameLinks";
 
 export function AboutTalk({ itemId }: { itemId: string }): ReactNode {
   const { t } = useTranslation();
@@ -20,11 +20,7 @@ export function AboutTalk({ itemId }: { itemId: string }): ReactNode {
   return (
     <View className="gap-3 px-gutter py-4">
       <Text tone={description ? "ink" : "muted"}>{description || t("player.noDescription")}</Text>
-      <View className="flex-row flex-wrap gap-2">
-        {item.topicLabels.map((topic) => (
-          <Badge key={topic.name} variant="neutral" label={inLanguage(topic, "name", language)} />
-        ))}
-      </View>
+      <TopicLinks item={item} />
     </View>
   );
 }

@@ -1,5 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ContentSummary, formatDate, inLanguage, numberInSeries } from "@savana/core";
+import {
+  type ContentSummary,
+  formatDate,
+  inLanguage,
+  listedAt,
+  numberInSeries,
+} from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,9 +14,9 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { TeacherLink } from "../library/NameLinks";
 
 const LONG_TITLE_LENGTH = 50;
-const NO_BREAK_SPACE = "\u00A0";
 
 function SeriesLink({ item, seriesId }: { item: ContentSummary; seriesId: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +31,7 @@ function SeriesLink({ item, seriesId }: { item: ContentSummary; seriesId: string
           number,
           total: series.items.length,
         })
-      : t("series.title");
+      : inLanguage(item, "seriesTitle", language) || t("series.title");
   return (
     <Touchable
       role="link"
@@ -41,21 +47,23 @@ function SeriesLink({ item, seriesId }: { item: ContentSummary; seriesId: string
 }
 
 export function TalkHeading({ item }: { item: ContentSummary }): ReactNode {
+  const { t } = useTranslation();
   const language = useLanguage();
   const title = inLanguage(item, "title", language);
-  const byline = [
-    inLanguage(item, "speaker", language),
-    formatDate(item.givenOn ?? item.publishedAt, language).replaceAll(" ", NO_BREAK_SPACE),
-  ];
+  const date = formatDate(listedAt(item), language);
+  const spoken = item.spokenLanguage ?? language;
   return (
     <View className={item.seriesId ? "" : "pt-5"}>
       {item.seriesId && <SeriesLink item={item} seriesId={item.seriesId} />}
       <Text variant={title.length > LONG_TITLE_LENGTH ? "title" : "heading"} role="heading">
         {title}
       </Text>
-      <Text variant="secondary" tone="muted">
-        {byline.filter(Boolean).join(" · ")}
-      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <TeacherLink item={item} isInline />
+        <Text variant="secondary" tone="muted" className="shrink">
+          {spoken === language ? date : `${date} · ${t(`library.spokenIn.${spoken}`)}`}
+        </Text>
+      </View>
     </View>
   );
 }
