@@ -22,7 +22,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("community-reactions");
     await phone.press(t("common.close"));
     await phone.press(t("comments.replyTo", { name: "New to sitting" }));
-    await phone.control("textbox", t("comments.prompt")).fill(t("community.mineEmptyHint"));
+    await phone.control("textbox", t("comments.prompt")).fill(t("community.emptyHint.mine"));
     await phone.photograph("community-replying");
     await phone.press(t("comments.send"));
     await phone.photograph("community-guidelines");
@@ -47,6 +47,31 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("community-suspended");
   });
 
+  test(`following a discussion ${where}`, async ({ openPhone }) => {
+    const phone = await openPhone({ ...options, signedInAs: LOGINS.listener.email });
+    const { t } = phone;
+    await phone.openTab("Community");
+    await phone.press(t("community.search"));
+    await phone.control("searchbox", t("community.search")).fill("helicopter");
+    await phone.text(t("community.empty.search")).waitFor();
+    await phone.photograph("community-search-empty");
+    await phone.control("searchbox", t("community.search")).fill("sleepy");
+    await phone.control("button", /Sleepy every time/).waitFor();
+    await phone.photograph("community-search");
+
+    await phone.press(/Sleepy every time/);
+    await phone.text(t("comments.newSinceVisit", { number: 7 })).waitFor();
+    await phone.photograph("discussion-new");
+    await phone.press(t("comments.latest"));
+    await phone.control("link", t("community.listenFrom", { time: "23:10" })).click();
+    await phone.press(t("player.close"));
+    await phone.photograph("discussion-latest");
+    await phone.press(t("comments.showEarlier", { count: 6 }));
+    await phone.photograph("discussion-earlier");
+    await phone.control("link", /suttacentral/).click();
+    await phone.photograph("discussion-link");
+  });
+
   test(`writing a first post ${where}`, async ({ openPhone, stack }) => {
     const phone = await openPhone(options);
     const { t } = phone;
@@ -55,13 +80,13 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("community-mine-guest");
     await phone.press(t("account.signIn"));
     await completeSignIn(phone, stack, "newcomer@savana.test");
-    await phone.text(t("community.mineEmpty")).waitFor();
+    await phone.text(t("community.empty.mine")).waitFor();
     await phone.photograph("community-mine-empty");
 
     await phone.press(t("community.sharePrompt"));
     await phone.press(t("postEditor.publish"));
     await phone.photograph("post-editor-empty");
-    await phone.control("textbox", t("postEditor.body")).fill(t("community.mineEmptyHint"));
+    await phone.control("textbox", t("postEditor.body")).fill(t("community.emptyHint.mine"));
     await phone.press(t("postEditor.linkTalk"));
     await phone.photograph("post-editor-talk-picker");
     await phone.press(new RegExp(t("common.minutes", { count: 0 }).replace("0", "\\d+")));

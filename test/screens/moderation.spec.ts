@@ -1,4 +1,4 @@
-import { report } from "../../apps/server/test/support/community";
+import { decide, report } from "../../apps/server/test/support/community";
 import { LOGINS } from "../../dev/logins";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
@@ -64,6 +64,36 @@ for (const options of PHONES_PHOTOGRAPHED) {
     }
   });
 
+  test(`a case whose text was deleted ${where}`, async ({ openPhone, stack }) => {
+    const writer = await clientOf(stack, "visitor@savana.test");
+    const { id } = await stack.sql.oneRow(
+      "SELECT target_id AS id FROM reports WHERE reason = 'spam'",
+    );
+    await writer.delete(`/comments/${id}`);
+    const phone = await openPhone({ ...options, signedInAs: LOGINS.moderator.email });
+    await phone.openTab("Me");
+    await phone.press(new RegExp(phone.t("moderation.title")));
+    await phone.control("button", phone.t("moderation.actions.close")).scrollIntoViewIfNeeded();
+    await phone.photograph("moderation-deleted-case");
+  });
+
+  test(`an inbox with decisions ${where}`, async ({ openPhone, stack }) => {
+    const [writer, moderator] = await Promise.all(
+      [LOGINS.listener, LOGINS.moderator].map(({ email }) => clientOf(stack, email)),
+    );
+    const post = (await writer.get("/posts?mine=true")).body.items.at(-1);
+    await decide(moderator, "hide", post, "privacy");
+    await moderator.post("/moderation/suspensions", {
+      userId: post.author.id,
+      days: 7,
+      reason: "privacy",
+    });
+    const phone = await openPhone({ ...options, signedInAs: LOGINS.listener.email });
+    await phone.openTab("Community");
+    await phone.press(phone.t("community.inboxWithNews"));
+    await phone.photograph("inbox-decisions");
+  });
+
   test(`moderating ${where}`, async ({ openPhone, stack }) => {
     await hideByReports(stack);
     const phone = await openPhone({ ...options, signedInAs: LOGINS.moderator.email });
@@ -81,10 +111,13 @@ for (const options of PHONES_PHOTOGRAPHED) {
 
     await phone.press(t("common.more"));
     await phone.press(t("suspensions.suspendMember", { name: "A lay follower" }));
+    await phone.control("radio", t("moderation.reasons.advertising")).click();
     await phone.photograph("moderation-suspend");
     await phone.press(t("suspensions.suspend"));
     await phone.press(t("moderation.actions.remove"));
-    await page.getByRole("dialog").getByLabel(t("moderation.actions.remove")).click();
+    await phone.control("radio", t("moderation.reasons.advertising")).click();
+    await phone.photograph("moderation-reason");
+    await phone.press(t("moderation.actions.remove"));
     await phone
       .text(t("moderation.outcome.removed"))
       .evaluate((line) => line.scrollIntoView({ block: "center" }));

@@ -5,6 +5,7 @@ export const ENGLISH_POSTS: SamplePost[] = [
     by: "layFollower",
     hoursAgo: 2,
     title: "While the kettle boiled",
+    isPinned: true,
     body: "I always said I had no time to practise. This morning I stood by the kettle and only watched the breath until it boiled. Four minutes, and they had been there every day.",
     link: { talk: "Mindfulness of Breathing", positionSec: 310 },
     reactions: { sadhu: 7, grateful: 3, inspired: 2 },
@@ -13,11 +14,13 @@ export const ENGLISH_POSTS: SamplePost[] = [
         by: "listener",
         hoursAgo: 1.5,
         body: "Where do you feel the breath most clearly? I keep searching for the right place.",
+        sadhus: 4,
         replies: [
           {
             by: "editor",
             hoursAgo: 0.7,
-            body: "Wherever it is plainest to you is the right place. Choose one spot and stay with it for the whole sitting.",
+            body: "Wherever it is plainest to you is the right place. Choose one spot and stay with it for the whole sitting. This is explained at 12:40 in the talk.",
+            sadhus: 11,
           },
           { by: "beginner", hoursAgo: 0.4, body: "I had the same question. Thank you." },
         ],
@@ -51,6 +54,35 @@ export const ENGLISH_POSTS: SamplePost[] = [
     reactions: { sadhu: 2, grateful: 4 },
     comments: [
       {
+        by: "student",
+        hoursAgo: 51.8,
+        body: "The same happens to me. I thought I was the only one.",
+        sadhus: 2,
+      },
+      { by: "laywoman", hoursAgo: 51.6, body: "මටත් එහෙම වෙනවා. බොහොම පින්." },
+      {
+        by: "layFollower",
+        hoursAgo: 51.4,
+        body: "Counting to five helped me stay with it.",
+        sadhus: 3,
+      },
+      { by: "farmer", hoursAgo: 51.2, body: "මම භාවනා කරන්නේ අලුයම. එවිට නිදිමත අඩුයි." },
+      {
+        by: "student",
+        hoursAgo: 51,
+        body: "The Buddha’s advice on nodding off is at https://suttacentral.net/an7.61",
+        sadhus: 6,
+      },
+      { by: "nurse", hoursAgo: 50.8, body: "A lighter dinner made a difference for me." },
+      { by: "mother", hoursAgo: 50.6, body: "කොන්ද කෙළින් තබාගැනීමත් උදව් වෙනවා." },
+      {
+        by: "listener",
+        hoursAgo: 50.4,
+        body: "I stand up for a minute, and then sit again.",
+        sadhus: 1,
+      },
+      { by: "layman", hoursAgo: 7, body: "සාධු! මේ සාකච්ඡාවෙන් මමත් බොහෝ දේ ඉගෙනගත්තා." },
+      {
         by: "teacher",
         hoursAgo: 50,
         body: "Try sitting before the meal instead of after it.",
@@ -61,7 +93,8 @@ export const ENGLISH_POSTS: SamplePost[] = [
           {
             by: "editor",
             hoursAgo: 30,
-            body: "You might walk for ten minutes first. And if the body is simply tired, rest is no failure.",
+            body: "You might walk for ten minutes first. And if the body is simply tired, rest is no failure. The talk comes to this at 23:10.",
+            sadhus: 9,
           },
           {
             by: "beginner",

@@ -5,6 +5,8 @@ export interface SampleWriting {
   by: MemberKey;
   hoursAgo: number;
   body: string;
+  /** On a comment. */
+  sadhus?: number;
   report?: ReportForm & { by: MemberKey };
 }
 
@@ -17,6 +19,7 @@ export interface SamplePost extends SampleWriting {
   title?: string;
   /** Visible, unless given. */
   status?: DiscussionStatus;
+  isPinned?: boolean;
   link?: { talk: string; positionSec?: number };
   reactions?: Partial<Record<ReactionType, number>>;
   comments?: SampleComment[];

@@ -1,12 +1,15 @@
 // The discussions are model-written samples, and their members are not real people.
 import { randomUUID } from "node:crypto";
-import { type InboxNotice, REACTION_TYPES, type Target, whoHearsOfComment } from "@savana/core";
+import { REACTION_TYPES, type Target } from "@savana/core";
+import { VisitsRepository } from "../../../apps/server/src/community/discussions/visits.repository";
+import { NoticesRepository } from "../../../apps/server/src/community/inbox/notices.repository";
+import { writePostSearchKeys } from "../../../apps/server/src/community/posts/posts.repository";
 import type { Sql } from "../../../apps/server/src/database/sql";
 import { insertRow } from "../../../apps/server/test/support/builders";
 import { LOGINS } from "../../logins";
 import { ENGLISH_POSTS } from "./englishPosts";
 import { MEMBER_NAMES, type MemberKey } from "./members";
-import type { SampleComment, SamplePost, SampleWriting } from "./samplePost";
+import type { SamplePost, SampleWriting } from "./samplePost";
 import { SINHALA_POSTS } from "./sinhalaPosts";
 
 const MEMBER_IDS = Object.fromEntries([
@@ -15,6 +18,13 @@ const MEMBER_IDS = Object.fromEntries([
 ]) as Record<MemberKey, string>;
 
 type SeededPost = SamplePost & { id: string };
+
+const visits = new VisitsRepository();
+const notices = new NoticesRepository();
+
+function othersThan(member: MemberKey): string[] {
+  return Object.values(MEMBER_IDS).filter((userId) => userId !== MEMBER_IDS[member]);
+}
 
 function momentOf({ hoursAgo }: SampleWriting): Date {
   return new Date(Date.now() - hoursAgo * 60 * 60 * 1000);
@@ -30,7 +40,7 @@ export async function seedCommunity(sql: Sql): Promise<void> {
     const post = { ...sample, id: randomUUID() };
     await seedPost(sql, post);
     await seedReactions(sql, post);
-    for (const comment of post.comments ?? []) await seedThread(sql, post, comment);
+    await seedComments(sql, post);
   }
 }
 
@@ -57,6 +67,9 @@ async function seedPost(sql: Sql, post: SeededPost): Promise<void> {
     publishedAt: status === "pending" ? null : createdAt,
     waitingSince: status === "pending" || post.report ? createdAt : null,
   });
+  await writePostSearchKeys(sql, [id]);
+  await visits.subscribe(sql, MEMBER_IDS[post.by], id, "following");
+  if (post.isPinned) await insertRow(sql, "pinned_post", { postId: id });
   await seedReport(sql, post, { targetType: "post", targetId: id, postId: id });
   if (wasApproved) await seedApproval(sql, post);
 }
@@ -72,11 +85,17 @@ async function seedApproval(sql: Sql, post: SeededPost): Promise<void> {
     postId: post.id,
     createdAt: momentOf(post),
   });
-  await seedInboxEntry(sql, post, { userId: authorId, kind: "approve", postId: post.id });
+  await insertRow(sql, "inbox_entries", {
+    userId: authorId,
+    kind: "approve",
+    postId: post.id,
+    isRead: true,
+    createdAt: momentOf(post),
+  });
 }
 
 async function seedReactions(sql: Sql, { id, by, reactions = {} }: SeededPost): Promise<void> {
-  const others = Object.values(MEMBER_IDS).filter((userId) => userId !== MEMBER_IDS[by]);
+  const others = othersThan(by);
   for (const type of REACTION_TYPES) {
     for (const userId of others.splice(0, reactions[type] ?? 0)) {
       await insertRow(sql, "reactions", { postId: id, userId, type });
@@ -84,30 +103,35 @@ async function seedReactions(sql: Sql, { id, by, reactions = {} }: SeededPost): 
   }
 }
 
-async function seedThread(sql: Sql, post: SeededPost, start: SampleComment): Promise<void> {
-  const thread: { id: string; authorId: string }[] = [];
-  for (const writing of [start, ...(start.replies ?? [])]) {
-    const comment = { id: randomUUID(), authorId: MEMBER_IDS[writing.by] };
-    const answered = thread.at(-1);
-    await insertRow(sql, "comments", {
+/** Writes a post's comments in the order of their times, with all that the server does for each. */
+async function seedComments(sql: Sql, post: SeededPost): Promise<void> {
+  const comments = (post.comments ?? []).flatMap((start) => {
+    const thread = [start, ...(start.replies ?? [])].map((each) => ({ ...each, id: randomUUID() }));
+    return thread.map((comment, index) => ({
       ...comment,
+      parentId: index > 0 ? thread[0]?.id : undefined,
+      answered: thread[index - 1],
+    }));
+  });
+  for (const comment of comments.toSorted((first, second) => second.hoursAgo - first.hoursAgo)) {
+    const { id, parentId, answered, body } = comment;
+    const authorId = MEMBER_IDS[comment.by];
+    await insertRow(sql, "comments", {
+      id,
+      authorId,
       postId: post.id,
-      parentId: thread[0]?.id,
+      parentId,
       answeredId: answered?.id,
-      body: writing.body,
-      createdAt: momentOf(writing),
-      waitingSince: writing.report && momentOf(writing),
+      body,
+      createdAt: momentOf(comment),
+      waitingSince: comment.report && momentOf(comment),
     });
-    await seedReport(sql, writing, {
-      targetType: "comment",
-      targetId: comment.id,
-      postId: post.id,
-    });
-    const notices = whoHearsOfComment(comment.authorId, MEMBER_IDS[post.by], answered?.authorId);
-    for (const notice of notices) {
-      await seedInboxEntry(sql, writing, { ...notice, postId: post.id, commentId: comment.id });
+    await seedReport(sql, comment, { targetType: "comment", targetId: id, postId: post.id });
+    for (const userId of othersThan(comment.by).slice(0, comment.sadhus ?? 0)) {
+      await insertRow(sql, "comment_sadhus", { commentId: id, userId });
     }
-    thread.push(comment);
+    await visits.subscribe(sql, authorId, post.id, "following");
+    await notices.addComment(sql, id, answered && MEMBER_IDS[answered.by]);
   }
 }
 
@@ -119,14 +143,4 @@ async function seedReport(
   if (!report) return;
   const { by, ...form } = report;
   await insertRow(sql, "reports", { ...target, ...form, body, reporterId: MEMBER_IDS[by] });
-}
-
-/** What came in the last day is still unread. */
-function seedInboxEntry(
-  sql: Sql,
-  writing: SampleWriting,
-  entry: InboxNotice & { postId: string; commentId?: string },
-): Promise<void> {
-  const isRead = writing.hoursAgo > 24;
-  return insertRow(sql, "inbox_entries", { ...entry, isRead, createdAt: momentOf(writing) });
 }

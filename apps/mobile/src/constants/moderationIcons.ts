@@ -6,6 +6,7 @@ export const ACTION_ICONS: Record<HistoryEntry["action"], IconName> = {
   hide: "eye-off-outline",
   restore: "restore",
   remove: "close-circle-outline",
+  close: "archive-check-outline",
   auto_hide: "flag-outline",
   suspend: "pause-circle-outline",
   lift_suspension: "account-check-outline",

@@ -31,6 +31,9 @@ interface PagedQuery<Item> {
   /** Given a page's schema, it keeps the first page to show at the next start and offline. */
   savedAs?: z.ZodType<Page<Item>>;
   enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+  refetchOnMount?: "always";
 }
 
 function firstPageSchema<Item>(pageSchema: z.ZodType<Page<Item>>): z.ZodType<Pages<Item>> {
@@ -43,7 +46,7 @@ export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
   savedAs,
-  enabled,
+  ...options
 }: PagedQuery<Item>): PagedItems<Item> {
   const { queryClient, savedQueries } = useServices();
   const savedSchema = useMemo(() => savedAs && firstPageSchema(savedAs), [savedAs]);
@@ -53,7 +56,7 @@ export function usePagedQuery<Item>({
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
-    enabled,
+    ...options,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
 

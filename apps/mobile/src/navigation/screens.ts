@@ -30,6 +30,7 @@ import type { BlockedMembersScreen } from "../screens/moderation/BlockedMembersS
 import type { ModerationScreen } from "../screens/moderation/ModerationScreen";
 import type { ReportScreen } from "../screens/moderation/ReportScreen";
 import type { SuspendScreen } from "../screens/moderation/SuspendScreen";
+import type { WithholdScreen } from "../screens/moderation/WithholdScreen";
 import type { MyNotesScreen } from "../screens/notes/MyNotesScreen";
 import type { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
 import type { PlayerScreen } from "../screens/player/PlayerScreen";
@@ -99,6 +100,8 @@ export const COVERING_SCREENS = {
   SignIn: (): typeof SignInScreen => require("../screens/account/SignInScreen").SignInScreen,
   Sitting: (): typeof SittingScreen => require("../screens/meditation/SittingScreen").SittingScreen,
   Suspend: (): typeof SuspendScreen => require("../screens/moderation/SuspendScreen").SuspendScreen,
+  Withhold: (): typeof WithholdScreen =>
+    require("../screens/moderation/WithholdScreen").WithholdScreen,
   TalkPicker: (): typeof TalkPickerScreen =>
     require("../screens/community/TalkPickerScreen").TalkPickerScreen,
 };

@@ -37,7 +37,8 @@ async function leftWithUnsentNotes() {
 
 async function memberWhoReacted() {
   const { phone, member } = await aMember();
-  phone.server.addReaction(member, phone.server.addPost(phone.server.addMember()).id, "sadhu");
+  phone.services.community.reactions.set(phone.server.addPost(member).id, "sadhu");
+  await pass();
   return { phone, member };
 }
 

@@ -14,7 +14,7 @@ async function askThrough(wire) {
 test.each([
   ["a lost connection", () => Promise.reject(new Error()), "unreachable"],
   ["a Wi-Fi login page", async () => ({ status: 200, body: "<html>" }), "unreachable"],
-  ["a proxy's error page", async () => ({ status: 502, body: "<html>" }), "unreachable"],
+  ["a proxy's error page", async () => ({ status: 502, body: "<html>" }), "unavailable"],
   ["fifteen seconds of silence", () => new Promise(() => undefined), "timeout"],
 ])("%s counts as being offline", async (_what, wire, code) => {
   const { phone, error } = await askThrough(wire);

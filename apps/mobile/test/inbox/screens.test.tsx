@@ -1,13 +1,29 @@
+import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
-import { memberWithPost } from "../community/support";
+import { anInboxEntry, aPage, MONASTERY } from "../community/builders";
+import { comeBackLater, memberWithPost } from "../community/support";
 import { requestsTo, slowDown } from "../support/network";
 import { openTab, press, settle, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 
-async function comeBackLater(phone) {
-  await settle(() => phone.setForeground(false), 61);
-  await settle(() => phone.setForeground(true));
+/** An inbox with an entry for each set of fields. */
+async function openInbox(...entryFields) {
+  const { phone, post } = await memberWithPost();
+  const entries = entryFields.map((fields, index) =>
+    anInboxEntry(post, { id: 9 - index, ...fields }),
+  );
+  phone.server.reply("GET /inbox", aPage(...entries));
+  phone.server.reply("GET /inbox/unread", { count: entries.length });
+  phone.server.reply("POST /inbox/read", () =>
+    phone.server.reply("GET /inbox/unread", { count: 0 }),
+  );
+  await openTab(phone, "Community");
+  await press("Inbox, something new");
+  await settle();
+  return { phone, entries };
 }
+
+const saying = (body) => ({ comment: { id: randomUUID(), author: MONASTERY, body } });
 
 describe("the inbox", () => {
   test("costs a guest no request", async () => {
@@ -19,63 +35,77 @@ describe("the inbox", () => {
   });
 
   test("is not polled, and shows its dot when the app comes back", async () => {
-    const { phone, writer } = await memberWithPost();
+    const { phone } = await memberWithPost();
     await showApp(phone);
-    phone.server.addComment(writer, phone.server.addPost(phone.services.owner.profile.get()).id);
+    phone.server.reply("GET /inbox/unread", { count: 1 });
     await settle(undefined, 600);
     expect(requestsTo(phone, "/inbox")).toHaveLength(1);
     await comeBackLater(phone);
     expect(screen.getByRole("tab", { name: "Community, something new" })).toBeOnTheScreen();
   });
 
-  test("clears its dot when read, and lands on a reply that is pages down", async () => {
-    const { phone, writer, post } = await memberWithPost();
-    for (let count = 0; count < 25; count++) phone.server.addComment(writer, post.id);
-    const mine = phone.server.addComment(phone.services.owner.profile.get(), post.id);
-    const reply = phone.server.addComment(writer, post.id, { parentId: mine.id });
-    await openTab(phone, "Community");
-    await press("Inbox, something new");
+  test("clears its dot when read", async () => {
+    await openInbox({});
     expect(await screen.findByRole("tab", { name: /^Community$/ })).toBeOnTheScreen();
+  });
+
+  test("opens a discussion at the reply that was pressed", async () => {
+    const {
+      phone,
+      entries: [{ postId, comment }],
+    } = await openInbox({ kind: "reply" });
     await press(/A lay follower replied to you/);
-    expect(requestsTo(phone, `/comments/${reply.id}`)).toHaveLength(1);
+    expect(requestsTo(phone, `/posts/${postId}/comments`)).toMatchObject([
+      { query: { at: comment.id } },
+    ]);
+  });
+
+  test("says so when the comment that was pressed has gone", async () => {
+    await openInbox({});
+    await press(/A lay follower commented/);
+    expect(await screen.findByText("That comment is no longer here.")).toBeOnTheScreen();
+  });
+
+  test("words a discussion's comments as one row", async () => {
+    await openInbox({ commentCount: 4 });
+    expect(screen.getByText("4 comments, the latest by A lay follower")).toBeOnTheScreen();
+  });
+
+  test("says which comment was removed, and why", async () => {
+    const target = {
+      targetType: "comment",
+      targetId: randomUUID(),
+      excerpt: "Harsh words.",
+      canOpen: false,
+    };
+    await openInbox({ kind: "remove", decision: { reason: "unkind", target } });
+    expect(screen.getByText("Your comment was removed")).toBeOnTheScreen();
+    expect(screen.getByText("Reason: Unkind or indecent words")).toBeOnTheScreen();
+    expect(screen.getByText("“Harsh words.”")).toBeOnTheScreen();
+  });
+
+  test("badges the monastery", async () => {
+    await openInbox(saying("Kind words."));
+    expect(screen.getByText("Monastery")).toBeOnTheScreen();
   });
 });
 
-describe("an inbox with a comment from the monastery and one that gets hidden", () => {
-  async function openInbox() {
-    const { phone, writer } = await memberWithPost();
-    const { server, services } = phone;
-    const editor = server.addMember({ role: "editor" });
-    const post = server.addPost(services.owner.profile.get());
-    const harsh = server.addComment(writer, post.id, { body: "Harsh words." });
-    server.addComment(editor, post.id, { body: "Kind words." });
-    await openTab(phone, "Community");
-    await press("Inbox, something new");
-    await screen.findByText("Harsh words.");
-    await server.handle({
-      method: "POST",
-      path: "/moderation/actions",
-      headers: { authorization: `Bearer ${editor.accessToken}` },
-      body: { targetType: "comment", targetId: harsh.id, action: "hide" },
-    });
-    return phone;
-  }
-
-  test("badges the monastery", async () => {
-    await openInbox();
-    expect(screen.getByText("Monastery")).toBeOnTheScreen();
+describe("an inbox with a comment that gets hidden", () => {
+  let phone;
+  beforeEach(async () => {
+    const opened = await openInbox(saying("Kind words."), saying("Harsh words."));
+    phone = opened.phone;
+    phone.server.reply("GET /inbox", aPage({ ...opened.entries[0], isRead: true }));
   });
 
-  test("drops the hidden one on coming back to the front, and keeps the other's mark", async () => {
-    await openInbox();
+  test("drops it on coming back to the front, and keeps the other's mark", async () => {
     await press(/Kind words/);
     await press("Back");
     expect(await screen.findByLabelText("New")).toBeOnTheScreen();
     expect(screen.queryByText("Harsh words.")).toBeNull();
   });
 
-  test("does not show the hidden one while the next visit loads", async () => {
-    const phone = await openInbox();
+  test("does not show it while the next visit loads", async () => {
     await press("Back");
     slowDown(phone);
     await press("Inbox");

@@ -9,9 +9,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   ...jest.requireActual("./fakeSheets"),
 }));
-jest.mock("@shopify/flash-list", () => ({
-  FlashList: jest.requireActual("react-native").FlatList,
-}));
+jest.mock("@shopify/flash-list", () => jest.requireActual("./fakeList"));
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 9), doNotFake: ["nextTick", "queueMicrotask"] });

@@ -22,6 +22,15 @@ export class AccountRepository {
     return this.database.firstRow(`SELECT ${PROFILE_COLUMNS} FROM users WHERE email = $1`, [email]);
   }
 
+  /** The names of the editors and moderators other than this member. */
+  async staffNames(exceptId: string): Promise<string[]> {
+    const staff = await this.database.rows<{ name: string }>(
+      "SELECT display_name AS name FROM users WHERE role <> 'listener' AND id <> $1",
+      [exceptId],
+    );
+    return staff.map(({ name }) => name);
+  }
+
   /** Gives nothing when the address has an account already. */
   createIfMissing(email: string, language: Language): Promise<Profile | undefined> {
     return this.database.firstRow(

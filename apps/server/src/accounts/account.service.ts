@@ -1,8 +1,9 @@
 import { Injectable } from "@nestjs/common";
 import type { CodeVerify, Profile, ProfileChanges, SignInReply } from "@savana/core";
-import { unauthorized } from "../http/refusal";
+import { conflict, unauthorized } from "../http/refusal";
 import { AccountRepository } from "./account.repository";
 import { CodeService } from "./code.service";
+import { isReservedName } from "./reservedNames";
 import { TokenService } from "./token.service";
 
 /** Another phone may delete the account between the access check and the work. */
@@ -31,6 +32,10 @@ export class AccountService {
   }
 
   async change(id: string, changes: ProfileChanges): Promise<Profile> {
+    const { displayName } = changes;
+    if (displayName && isReservedName(displayName, await this.repository.staffNames(id))) {
+      throw conflict("name_taken", "That name is reserved. Choose another.");
+    }
     return requireProfile(await this.repository.update(id, changes));
   }
 

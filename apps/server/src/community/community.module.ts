@@ -5,16 +5,24 @@ import { CommentsController } from "./comments/comments.controller";
 import { CommentsRepository } from "./comments/comments.repository";
 import { CommentsService } from "./comments/comments.service";
 import { ThreadsService } from "./comments/threads.service";
+import { DiscussionsController } from "./discussions/discussions.controller";
+import { DiscussionsRepository } from "./discussions/discussions.repository";
+import { DiscussionsService } from "./discussions/discussions.service";
+import { VisitsRepository } from "./discussions/visits.repository";
 import { InboxController } from "./inbox/inbox.controller";
 import { InboxRepository } from "./inbox/inbox.repository";
+import { NoticesRepository } from "./inbox/notices.repository";
 import { ItemsRepository } from "./items.repository";
 import { DecisionsService } from "./moderation/decisions.service";
 import { HistoryRepository } from "./moderation/history.repository";
 import { ModerationController } from "./moderation/moderation.controller";
 import { QueueRepository } from "./moderation/queue.repository";
+import { StandingController } from "./moderation/standing.controller";
+import { FeedRepository } from "./posts/feed.repository";
 import { PostsController } from "./posts/posts.controller";
 import { PostsRepository } from "./posts/posts.repository";
 import { PostsService } from "./posts/posts.service";
+import { CommentSadhuController } from "./reactions/commentSadhu.controller";
 import { ReactionsController } from "./reactions/reactions.controller";
 import { ReactionsRepository } from "./reactions/reactions.repository";
 import { ReactionsService } from "./reactions/reactions.service";
@@ -30,12 +38,15 @@ import { SuspensionsService } from "./suspensions/suspensions.service";
 @Module({
   controllers: [
     BlocksController,
+    CommentSadhuController,
     CommentsController,
+    DiscussionsController,
     InboxController,
     ModerationController,
     PostsController,
     ReactionsController,
     ReportsController,
+    StandingController,
     SuspensionsController,
   ],
   providers: [
@@ -43,9 +54,13 @@ import { SuspensionsService } from "./suspensions/suspensions.service";
     CommentsRepository,
     CommentsService,
     DecisionsService,
+    DiscussionsRepository,
+    DiscussionsService,
+    FeedRepository,
     HistoryRepository,
     InboxRepository,
     ItemsRepository,
+    NoticesRepository,
     PostsRepository,
     PostsService,
     QueueRepository,
@@ -58,6 +73,7 @@ import { SuspensionsService } from "./suspensions/suspensions.service";
     SuspensionsRepository,
     SuspensionsService,
     ThreadsService,
+    VisitsRepository,
   ],
 })
 export class CommunityModule {}

@@ -1,6 +1,6 @@
 // Pieces of SQL that the community's queries share. Wherever the reader matters, $1 is their id,
 // or null for a guest. Arguments are names from the calling query, never input.
-import { type DiscussionStatus, FORMER_MEMBER, readableStatuses } from "@savana/core";
+import { type DiscussionStatus, FORMER_MEMBER, readableStatuses, type Target } from "@savana/core";
 import type { Caller } from "../access/access";
 
 /** The columns of a `Member`, read from `users member`. */
@@ -14,17 +14,22 @@ export function authorOf(userId: string): string {
     '${JSON.stringify(FORMER_MEMBER)}')`;
 }
 
-const BLOCKED_BY_READER = "ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1)";
-
 export function isNotBlocked(userId: string): string {
-  return `coalesce(${userId} <> ALL (${BLOCKED_BY_READER}), true)`;
+  return `NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = ${userId})`;
+}
+
+/** A moderator's blocks thin out their feed and inbox, but hide nothing in a post that they open. */
+function doBlocksApply(reader: Caller | undefined): boolean {
+  return reader?.role === "listener";
 }
 
 /** How many of the visible comments that meet `condition` the reader's blocks take away. */
-export function countOfBlocked(condition: string): string {
-  return `(SELECT count(*) FROM comments blocked
-    WHERE ${condition} AND blocked.status = 'visible' AND blocked.author_id = ANY (${BLOCKED_BY_READER})
-      AND EXISTS (SELECT FROM blocks WHERE blocker_id = $1))`;
+export function countOfBlocked(condition: string, reader: Caller | undefined): string {
+  if (!doBlocksApply(reader)) return "0";
+  return `CASE WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1) THEN (
+      SELECT count(*) FROM comments blocked JOIN blocks ON blocked_id = blocked.author_id
+      WHERE blocker_id = $1 AND ${condition} AND blocked.status = 'visible'
+    ) ELSE 0 END`;
 }
 
 function listOf(statuses: DiscussionStatus[]): string {
@@ -35,4 +40,25 @@ function listOf(statuses: DiscussionStatus[]): string {
 export function isReadable(item: string, reader: Caller | undefined): string {
   return `(${item}.status IN (${listOf(readableStatuses(reader?.role, false))})
     OR ${item}.author_id = $1 AND ${item}.status IN (${listOf(readableStatuses(reader?.role, true))}))`;
+}
+
+/** Whether both its status and the reader's blocks let the reader see it. */
+export function isShown(item: string, reader: Caller | undefined): string {
+  const readable = isReadable(item, reader);
+  return doBlocksApply(reader)
+    ? `(${readable} AND ${isNotBlocked(`${item}.author_id`)})`
+    : readable;
+}
+
+/** Whether a comment is someone else's, and came after the comment numbered `since`. */
+export function isNew(comment: string, since: string, reader: Caller | undefined): string {
+  return `${comment}.number > ${since} AND ${comment}.author_id IS DISTINCT FROM $1
+    AND ${comment}.status = 'visible' AND ${isShown(comment, reader)}`;
+}
+
+/** The `waiting_since` of the row `item` once its author has deleted it. */
+export function waitingWhileReported(type: Target["targetType"]): string {
+  return `CASE WHEN EXISTS (
+    SELECT FROM reports WHERE target_type = '${type}' AND target_id = item.id AND status = 'open'
+  ) THEN item.waiting_since END`;
 }

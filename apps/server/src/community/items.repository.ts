@@ -1,10 +1,9 @@
 import { Injectable } from "@nestjs/common";
-import type { DiscussionStatus, Target } from "@savana/core";
+import { type DiscussionStatus, readableStatuses, type Target } from "@savana/core";
 import type { Caller } from "../access/access";
 import { Database } from "../database/database";
 import type { Sql } from "../database/sql";
 import { conflict, notFound } from "../http/refusal";
-import { isReadable } from "./communitySql";
 
 /** A post or a comment. */
 export interface DiscussionItem extends Target {
@@ -15,6 +14,12 @@ export interface DiscussionItem extends Target {
   body: string;
   editedAt: string | null;
   isWaiting: boolean;
+}
+
+type Authored = Pick<DiscussionItem, "authorId" | "status">;
+
+function mayRead(caller: Caller, { authorId, status }: Authored): boolean {
+  return readableStatuses(caller.role, authorId === caller.id).includes(status);
 }
 
 const TABLES = { post: "posts", comment: "comments" } as const;
@@ -34,42 +39,51 @@ export class ItemsRepository {
 
   /**
    * Runs `work` in a transaction that holds the lock of the item's post, or refuses with 404 if the
-   * caller may not read the post or the item. Every change under a post goes through here, so they
-   * happen one at a time and each sees what the one before it left.
+   * caller may not read the post or the item.
    */
   change<Result>(
     target: Target,
     caller: Caller,
     work: (sql: Sql, item: DiscussionItem) => Promise<Result>,
   ): Promise<Result> {
-    const values = [caller.id, target.targetType, target.targetId];
     return this.database.transaction(async (sql) => {
-      const post = await sql.firstRow(
-        `SELECT id FROM posts post
-         WHERE id = (SELECT post_id FROM discussion_items WHERE type = $2 AND id = $3)
-           AND ${isReadable("post", caller)}
-         FOR NO KEY UPDATE`,
-        values,
-      );
-      const item = await sql.firstRow<DiscussionItem>(
-        `SELECT type AS "targetType", id AS "targetId", post_id AS "postId", author_id AS "authorId",
-           status, title, body, edited_at AS "editedAt", waiting_since IS NOT NULL AS "isWaiting"
-         FROM discussion_items item WHERE type = $2 AND id = $3 AND ${isReadable("item", caller)}`,
-        values,
-      );
-      if (!post || !item) throw notFound();
+      const { post, item } = await this.lock(sql, target);
+      if (!mayRead(caller, post) || !mayRead(caller, item)) throw notFound();
       return work(sql, item);
     });
   }
 
-  /** Whether the caller has made this item already. An id that is someone else's is refused. */
-  async isRepeat({ targetType, targetId }: Target, caller: Caller): Promise<boolean> {
-    const earlier = await this.database.firstRow<{ authorId: string | null }>(
-      `SELECT author_id AS "authorId" FROM ${TABLES[targetType]} WHERE id = $1`,
-      [targetId],
+  /** Every change under a post takes this lock, so each sees what the one before it left. */
+  async lock(sql: Sql, target: Target): Promise<{ post: Authored; item: DiscussionItem }> {
+    const post = await sql.firstRow<Authored>(
+      `SELECT author_id AS "authorId", status FROM posts
+       WHERE id = (SELECT post_id FROM discussion_items WHERE type = $1 AND id = $2)
+       FOR NO KEY UPDATE`,
+      [target.targetType, target.targetId],
     );
-    if (earlier && earlier.authorId !== caller.id) throw conflict("id_taken", "Use a new id.");
-    return earlier !== undefined;
+    const item = await this.find(sql, target);
+    if (!post || !item) throw notFound();
+    return { post, item };
+  }
+
+  find(sql: Sql, { targetType, targetId }: Target): Promise<DiscussionItem | undefined> {
+    return sql.firstRow(
+      `SELECT type AS "targetType", id AS "targetId", post_id AS "postId", author_id AS "authorId",
+         status, title, body, edited_at AS "editedAt", waiting_since IS NOT NULL AS "isWaiting"
+       FROM discussion_items WHERE type = $1 AND id = $2`,
+      [targetType, targetId],
+    );
+  }
+
+  /** Whether the caller has made this item already. Refuses an id that cannot be used again. */
+  async isRepeat(target: Target, caller: Caller): Promise<boolean> {
+    const earlier = await this.find(this.database, target);
+    if (!earlier) return false;
+    if (earlier.authorId !== caller.id) throw conflict("id_taken", "Use a new id.");
+    if (!mayRead(caller, earlier)) {
+      throw conflict("already_removed", "It arrived, and has since been removed or deleted.");
+    }
+    return true;
   }
 
   /** An item that is waiting already keeps its place in the queue. */

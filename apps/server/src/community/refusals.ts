@@ -21,3 +21,10 @@ export function requireAuthor(item: DiscussionItem, caller: Caller): void {
 export function requireVisible(item: Pick<DiscussionItem, "status">): void {
   if (item.status !== "visible") throw conflict("not_visible", "Others cannot see this now.");
 }
+
+/** `editedAt` is the item's as the caller last read it. Undefined skips the check. */
+export function requireUnchanged(item: DiscussionItem, editedAt: string | null | undefined): void {
+  if (editedAt !== undefined && editedAt !== item.editedAt) {
+    throw conflict("text_changed", "The text was edited. Read it again and send its editedAt.");
+  }
+}

@@ -76,22 +76,39 @@ function communityExamples({ ids }: Scene): Examples {
   const id = randomUUID();
   const body = "A reflection on the breath.";
   const post = { title: "A title", body, linkedItemId: ids.talk, linkedPositionSec: 310 };
+  const feedFilter = {
+    mine: "true",
+    following: "true",
+    answered: "true",
+    q: "breath",
+    order: "moment",
+  };
   const target = { targetType: "post", targetId: ids.othersPost };
   return {
-    "GET /posts": { query: { mine: "true", linkedItemId: ids.talk, limit: 5 } },
-    "GET /posts/count": { query: { linkedItemId: ids.talk } },
+    "GET /posts": { query: { ...feedFilter, linkedItemId: ids.talk, limit: 5 } },
+    "GET /posts/count": { query: { linkedItemId: ids.talk, after: at(0) } },
+    "POST /posts/states": { body: { ids: [ids.ownPost] } },
+    "GET /posts/:id/comments": { query: { at: "new", since: 0, limit: 5 } },
+    "GET /posts/:id/new-comments": { query: { since: 0 } },
+    "PUT /posts/:id/read": { body: { upTo: 1 } },
+    "PUT /posts/:id/subscription": { body: { subscription: "muted" } },
+    "GET /inbox": { query: { unreadAfter: 0, limit: 5 } },
     "POST /posts": { body: { id, ...post } },
-    "PATCH /posts/:id": { body: post },
+    "PATCH /posts/:id": { body: { ...post, editedAt: at(0) } },
     "GET /comments": { query: { postId: ids.ownPost, limit: 5 } },
     "POST /comments": { body: { id, postId: ids.ownPost, parentId: ids.comment, body } },
-    "PATCH /comments/:id": { body: { body } },
+    "PATCH /comments/:id": { body: { body, editedAt: at(0) } },
     "GET /reactions/:postId": { query: { type: "sadhu", limit: 5 } },
     "PUT /reactions/:postId": { body: { type: "sadhu" } },
     "POST /inbox/read": { body: { upToId: 1 } },
     "POST /reports": { body: { ...target, reason: "other", note: "A note" } },
     "GET /moderation/items": { query: { status: "hidden", limit: 5 } },
-    "POST /moderation/actions": { body: { ...target, action: "hide", editedAt: at(0) } },
-    "POST /moderation/suspensions": { body: { userId: ids.member, days: 7 } },
+    "POST /moderation/actions": {
+      body: { ...target, action: "hide", reason: "unkind", editedAt: at(0) },
+    },
+    "POST /moderation/suspensions": {
+      body: { userId: ids.member, days: 7, reason: "unkind", target },
+    },
   };
 }
 

@@ -66,6 +66,15 @@ describe("a block", () => {
     expect((await asker.put(`/blocks/${asker.id}`)).status).toBe(422);
   });
 
+  test("does not keep a comment from a moderator", async () => {
+    const blocker = await member("moderator");
+    const { id } = await writeComment(asker, post);
+    await blocker.put(`/blocks/${asker.id}`);
+    expect(await everyItem(blocker, `/posts/${post.id}/comments`)).toMatchObject([
+      { id, status: "visible" },
+    ]);
+  });
+
   test("does not keep a moderator from opening a post", async () => {
     const blocker = await member("moderator");
     await blocker.put(`/blocks/${author.id}`);

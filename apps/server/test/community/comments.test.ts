@@ -72,6 +72,19 @@ describe("comments", () => {
     ]);
   });
 
+  test("refuse an edit that was begun before another", async () => {
+    const { id } = await writeComment(asker, post);
+    await asker.patch(`/comments/${id}`, { body: "Newer", editedAt: null });
+    const reply = await asker.patch(`/comments/${id}`, { body: "Older", editedAt: null });
+    expect(reply.body.code).toBe("text_changed");
+  });
+
+  test("cannot answer one that was deleted", async () => {
+    const { id } = await writeComment(asker, post);
+    await asker.delete(`/comments/${id}`);
+    expect((await replier.post("/comments", newComment(post, { parentId: id }))).status).toBe(404);
+  });
+
   test("cannot be edited or deleted by the post's author", async () => {
     const { id } = await writeComment(asker, post);
     expect((await author.patch(`/comments/${id}`, { body: "Changed" })).status).toBe(403);

@@ -8,6 +8,7 @@ import {
   everyItem,
   idsAt,
   openPost,
+  writeComment,
   writePost,
   writePosts,
 } from "../support/community";
@@ -55,6 +56,34 @@ describe("the feed", () => {
     expect(mine.map((post) => post.status).sort()).toEqual(["hidden", "pending"]);
   });
 
+  test.each(["mine", "following"])("with %s=true is refused to a guest", async (filter) => {
+    expect((await guest.get(`/posts?${filter}=true`)).status).toBe(401);
+  });
+
+  test("of followed discussions leaves out the muted and the merely visited", async () => {
+    const reader = await member();
+    const [followed, muted, visited] = await writePosts(moderator, 3);
+    await writeComment(reader, followed);
+    await reader.put(`/posts/${muted.id}/subscription`, { subscription: "muted" });
+    await reader.put(`/posts/${visited.id}/read`, {});
+    expect(await idsAt(reader, "/posts?following=true")).toEqual([followed.id]);
+  });
+
+  test("of answered posts holds those with an editor's visible comment", async () => {
+    const editor = await member("editor");
+    const [answered, withdrawn, other] = await writePosts(moderator, 3);
+    await writeComment(editor, answered);
+    await editor.delete(`/comments/${(await writeComment(editor, withdrawn)).id}`);
+    await writeComment(moderator, other);
+    expect(await idsAt(guest, "/posts?answered=true")).toEqual([answered.id]);
+  });
+
+  test("counts the posts that came after a time", async () => {
+    const [older] = await writePosts(moderator, 3);
+    await database.run("UPDATE posts SET published_at = '2020-01-01Z' WHERE id = $1", [older.id]);
+    expect((await guest.get("/posts/count?after=2020-01-01T00:00:00.000Z")).body.count).toBe(2);
+  });
+
   test("refuses a cursor that it did not issue", async () => {
     expect((await guest.get("/posts?cursor=nonsense")).status).toBe(422);
   });
@@ -86,6 +115,17 @@ describe("a linked talk", () => {
     expect((await guest.get(`/posts/count?linkedItemId=${linkedItemId}`)).body.count).toBe(1);
   });
 
+  test("lists its reflections by moment, with those on the whole talk last", async () => {
+    const { linkedItemId } = await link();
+    for (const linkedPositionSec of [null, 900, 20])
+      await writePost(moderator, { linkedItemId, linkedPositionSec });
+    const posts = await everyItem(
+      guest,
+      `/posts?linkedItemId=${linkedItemId}&order=moment&limit=1`,
+    );
+    expect(posts.map((post) => post.linkedPositionSec)).toEqual([20, 310, 900, null]);
+  });
+
   test("leaves the post when it is unpublished", async () => {
     const post = await link();
     await unpublish(post);
@@ -100,5 +140,95 @@ describe("a linked talk", () => {
     const post = await link();
     await unpublish(post);
     expect((await editPost(moderator, post, { title: "New" })).status).toBe(200);
+  });
+});
+
+describe("a search", () => {
+  const search = (words) => idsAt(guest, `/posts?q=${encodeURIComponent(words)}`);
+
+  test.each(["මෛත්‍රී භාවනාව", "මෛත්රී", "maithree bhavana", "KETTLE"])(
+    "for %s finds its post",
+    async (words) => {
+      await writePost(moderator);
+      const { id } = await writePost(moderator, {
+        title: "By the kettle",
+        body: "අද මෛත්‍රී භාවනාව කළා.",
+      });
+      expect(await search(words)).toEqual([id]);
+    },
+  );
+
+  test("in Sinhala finds a post typed in Latin letters", async () => {
+    const { id } = await writePost(moderator, { body: "Ada maithri bhawanawa kala." });
+    expect(await search("භාවනාව")).toEqual([id]);
+  });
+
+  test("follows an edit", async () => {
+    const post = await writePost(moderator, { body: "While the kettle boiled." });
+    await editPost(moderator, post, { body: "While the rain fell." });
+    expect([await search("kettle"), await search("rain")]).toEqual([[], [post.id]]);
+  });
+
+  test("does not find a hidden post", async () => {
+    await decide(moderator, "hide", await writePost(moderator));
+    expect(await search("breath")).toEqual([]);
+  });
+
+  test("for a wildcard finds nothing", async () => {
+    await writePost(moderator);
+    expect(await search("%")).toEqual([]);
+  });
+});
+
+describe("a pinned post", () => {
+  const pin = (post) => moderator.put(`/posts/${post.id}/pin`);
+  const pinnedIn = (posts) => posts.filter((post) => post.isPinned);
+
+  test("comes first, and only once", async () => {
+    const oldest = await writePost(moderator);
+    await writePosts(moderator, 2);
+    await pin(oldest);
+    expect(await everyItem(guest, "/posts?limit=1")).toMatchObject([
+      { id: oldest.id, isPinned: true },
+      { isPinned: false },
+      { isPinned: false },
+    ]);
+  });
+
+  test("is the only one, even when three are pinned at once", async () => {
+    await Promise.all((await writePosts(moderator, 3)).map(pin));
+    expect(pinnedIn(await everyItem(guest, "/posts"))).toHaveLength(1);
+  });
+
+  test("can be unpinned", async () => {
+    const post = await writePost(moderator);
+    await pin(post);
+    await moderator.delete(`/posts/${post.id}/pin`);
+    expect(await everyItem(guest, "/posts")).toMatchObject([{ isPinned: false }]);
+  });
+
+  test("leaves the feed when it is hidden", async () => {
+    const post = await writePost(moderator);
+    await pin(post);
+    await decide(moderator, "hide", post);
+    expect(await idsAt(guest, "/posts")).toEqual([]);
+  });
+});
+
+describe("the states of posts that a phone holds", () => {
+  const statesOf = async (posts) =>
+    (await guest.post("/posts/states", { ids: posts.map(({ id }) => id) })).body.items;
+
+  test("leave out a post that was hidden", async () => {
+    const [kept, hidden] = await writePosts(moderator, 2);
+    await decide(moderator, "hide", hidden);
+    expect(await statesOf([kept, hidden])).toMatchObject([{ id: kept.id }]);
+  });
+
+  test("tell of a removed comment, even when another has come since", async () => {
+    const post = await writePost(moderator);
+    await decide(moderator, "remove", await writeComment(moderator, post));
+    await writeComment(moderator, post);
+    expect(await statesOf([post])).toMatchObject([{ commentCount: 1, withdrawnCommentCount: 1 }]);
   });
 });

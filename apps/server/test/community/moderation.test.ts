@@ -1,5 +1,6 @@
 import { historyPageSchema, PERMANENT_SUSPENSION } from "@savana/core";
 import { beforeEach, describe, expect, test } from "vitest";
+import { insertItem } from "../support/builders";
 import {
   decide,
   everyItem,
@@ -12,6 +13,7 @@ import {
 import { startModerationServer } from "../support/moderationServer";
 
 const {
+  database,
   member,
   moderator,
   publish,
@@ -71,6 +73,16 @@ describe("the queue", () => {
     await decide(moderator, "hide", comment);
     await author.patch(`/comments/${comment.id}`, { body: "Gentle" });
     expect(await queue()).toMatchObject([{ status: "hidden", body: "Gentle" }]);
+  });
+
+  test("shows the state and the talk of a comment's post", async () => {
+    const talk = await insertItem(database);
+    const linked = await writePost(moderator, { linkedItemId: talk.id, linkedPositionSec: 310 });
+    await report(reporters[0], await writeComment(author, linked));
+    await decide(moderator, "hide", linked);
+    expect(await queue()).toMatchObject([
+      { postStatus: "hidden", linkedTalk: { titleEn: "A talk", positionSec: 310 } },
+    ]);
   });
 
   test("shows the author's record", async () => {

@@ -64,6 +64,15 @@ describe("a new post", () => {
     expect(await idsAt(guest, "/posts")).toEqual([]);
   });
 
+  test("sent again after its removal is said to have been removed", async () => {
+    const author = await member();
+    const post = await writePost(author);
+    await decide(moderator, "remove", post);
+    expect((await author.post("/posts", newPost({ id: post.id }))).body.code).toBe(
+      "already_removed",
+    );
+  });
+
   test("cannot take the id of someone else's", async () => {
     const { id } = await writePost(moderator);
     expect((await (await member()).post("/posts", newPost({ id }))).body.code).toBe("id_taken");
@@ -121,6 +130,41 @@ describe("an edit", () => {
     expect(body).toMatchObject({ status: "visible", editedAt: null });
   });
 
+  test("begun before another edit is refused", async () => {
+    const post = await writePost(moderator);
+    await editPost(moderator, post, { body: "Rewritten on another phone.", editedAt: null });
+    const reply = await editPost(moderator, post, {
+      title: "New",
+      body: post.body,
+      editedAt: null,
+    });
+    expect(reply).toMatchObject({ status: 409, body: { code: "text_changed" } });
+  });
+
+  test("whose reply was lost can be sent again", async () => {
+    const post = await writePost(moderator);
+    const changes = { title: "New", editedAt: null };
+    await editPost(moderator, post, changes);
+    expect((await editPost(moderator, post, changes)).status).toBe(200);
+  });
+
+  test("made on two phones at once is accepted from one", async () => {
+    const post = await writePost(moderator);
+    const replies = await Promise.all(
+      ["One", "Two"].map((title) => editPost(moderator, post, { title, editedAt: null })),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  test.each([
+    [2, true],
+    [3, false],
+  ])("after %i approvals is known beforehand to be held: %s", async (count, isHeld) => {
+    const author = await member();
+    await Promise.all(Array.from({ length: count }, () => publish(author)));
+    expect((await author.get("/standing")).body.isHeldForReview).toBe(isHeld);
+  });
+
   test("is for the author alone", async () => {
     const post = await publish(await member());
     expect((await editPost(moderator, post, { title: "New" })).status).toBe(403);
@@ -156,6 +200,13 @@ test.each([
     other.get(`/reactions/${post.id}`),
     react(other, post, "sadhu"),
     react(other, post, null),
+    other.get(`/posts/${post.id}/comments`),
+    other.get(`/posts/${post.id}/new-comments?since=0`),
+    other.put(`/posts/${post.id}/read`, {}),
+    other.put(`/posts/${post.id}/subscription`, { subscription: "following" }),
+    other.get(`/comments/${authors.id}/sadhu`),
+    other.put(`/comments/${authors.id}/sadhu`),
+    other.delete(`/comments/${authors.id}/sadhu`),
     report(other, post),
     report(other, authors),
   ]);

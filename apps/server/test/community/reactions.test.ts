@@ -1,6 +1,6 @@
 import { REACTION_TYPES } from "@savana/core";
-import { describe, expect, test } from "vitest";
-import { everyItem, openPost, react, writePost } from "../support/community";
+import { beforeEach, describe, expect, test } from "vitest";
+import { decide, everyItem, openPost, react, writeComment, writePost } from "../support/community";
 import { startCommunityServer } from "../support/communityServer";
 
 const { guest, members, moderator } = await startCommunityServer();
@@ -56,5 +56,53 @@ describe("reactions", () => {
     expect(given.map((reaction) => reaction.member)).toEqual([
       { id: second.id, displayName: "A listener", isMonastery: false },
     ]);
+  });
+});
+
+describe("Sadhu on a comment", () => {
+  let reader, post, comment, path;
+  beforeEach(async () => {
+    [reader] = await members(1);
+    post = await writePost(moderator);
+    comment = await writeComment(moderator, post);
+    path = `/comments/${comment.id}/sadhu`;
+  });
+
+  const seenBy = async (client) => (await everyItem(client, `/posts/${post.id}/comments`))[0];
+
+  test("sets a state and never toggles", async () => {
+    await reader.put(path);
+    expect((await reader.put(path)).body).toEqual({ sadhuCount: 1, hasMySadhu: true });
+  });
+
+  test("can be taken back", async () => {
+    await reader.put(path);
+    expect((await reader.delete(path)).body).toEqual({ sadhuCount: 0, hasMySadhu: false });
+  });
+
+  test("sent twice by 20 members at once counts 20", async () => {
+    await Promise.all((await members(20)).flatMap((each) => [each.put(path), each.put(path)]));
+    expect(await seenBy(guest)).toMatchObject({ sadhuCount: 20, hasMySadhu: false });
+  });
+
+  test("is listed by name", async () => {
+    await reader.put(path);
+    expect(await everyItem(guest, path)).toMatchObject([{ member: { id: reader.id } }]);
+  });
+
+  test("goes with a deleted account", async () => {
+    await reader.put(path);
+    await reader.delete("/account");
+    expect((await seenBy(guest)).sadhuCount).toBe(0);
+  });
+
+  test("is refused from a suspended member", async () => {
+    await moderator.post("/moderation/suspensions", { userId: reader.id, days: 7 });
+    expect((await reader.put(path)).body.code).toBe("suspended");
+  });
+
+  test.each(["comment", "post"])("is refused while the %s is hidden", async (hidden) => {
+    await decide(moderator, "hide", { comment, post }[hidden]);
+    expect((await moderator.put(path)).body.code).toBe("not_visible");
   });
 });

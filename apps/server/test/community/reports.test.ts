@@ -1,6 +1,13 @@
 import { beforeEach, describe, expect, test } from "vitest";
 import { REPORT_LIMIT } from "../../src/community/limits";
-import { decide, everyItem, report, writeComment } from "../support/community";
+import {
+  decide,
+  everyItem,
+  report,
+  writeComment,
+  writePost,
+  writeReply,
+} from "../support/community";
 import { startModerationServer } from "../support/moderationServer";
 
 const {
@@ -88,11 +95,75 @@ describe("reports", () => {
     expect(await queue()).toMatchObject([{ openReportCount: 1 }]);
   });
 
-  test("on a post and its comments close when the author deletes it", async () => {
-    await report(reporters[0], await writeComment(moderator, post));
+  test("of a text that was reviewed and kept are told so", async () => {
+    await report(reporters[0], post);
+    await decide(moderator, "approve", post);
+    expect((await report(reporters[0], post)).body.code).toBe("already_reviewed");
+  });
+
+  test("sent again before a decision are accepted, and count once", async () => {
+    await report(reporters[0], post);
+    expect((await report(reporters[0], post)).status).toBe(204);
+    expect(await queue()).toMatchObject([{ openReportCount: 1 }]);
+  });
+});
+
+describe("a reported text", () => {
+  async function reportedAndDeleted() {
     await report(reporters[0], post);
     await author.delete(`/posts/${post.id}`);
-    expect(await queue()).toEqual([]);
-    expect(await database.rows("SELECT id FROM reports WHERE status = 'open'")).toEqual([]);
+  }
+
+  test("stays with its case when its writer deletes the post", async () => {
+    await reportedAndDeleted();
+    expect(await queue()).toMatchObject([
+      { status: "deleted", author: { id: author.id }, reports: [{ body: post.body }] },
+    ]);
   });
+
+  test("stays with its case when its writer deletes the comment", async () => {
+    const comment = await writeComment(author, post, "Harsh");
+    await report(reporters[0], comment);
+    await author.delete(`/comments/${comment.id}`);
+    expect(await queue()).toMatchObject([{ status: "deleted", reports: [{ body: "Harsh" }] }]);
+  });
+
+  test("stays with its case when the post above it is deleted", async () => {
+    const reply = await writeReply(await member(), await writeComment(author, post), "Harsh");
+    await report(reporters[0], reply);
+    await author.delete(`/posts/${post.id}`);
+    expect(await queue()).toMatchObject([
+      { targetId: reply.id, postStatus: "deleted", reports: [{ body: "Harsh" }] },
+    ]);
+  });
+
+  test("that was deleted cannot be approved", async () => {
+    await reportedAndDeleted();
+    expect((await decide(moderator, "approve", post)).body.code).toBe("status_changed");
+  });
+
+  test("that was deleted leaves the queue when the case is closed", async () => {
+    await reportedAndDeleted();
+    await decide(moderator, "close", post);
+    expect(await queue()).toEqual([]);
+  });
+
+  test("that was deleted is erased when the case is closed", async () => {
+    await reportedAndDeleted();
+    await decide(moderator, "close", post);
+    expect(await database.rows("SELECT body FROM reports")).toEqual([]);
+  });
+
+  test("has a case exactly when its report beat the deletion", async () => {
+    const [{ status }] = await Promise.all([
+      report(reporters[0], post),
+      author.delete(`/posts/${post.id}`),
+    ]);
+    expect(await queue()).toHaveLength({ 204: 1, 404: 0 }[status]);
+  });
+});
+
+test("a pending post that nobody reported leaves the queue when it is deleted", async () => {
+  await author.delete(`/posts/${(await writePost(author)).id}`);
+  expect(await queue()).toEqual([]);
 });

@@ -1,5 +1,13 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { decide, everyItem, newComment, newPost, react, writeComment } from "../support/community";
+import {
+  decide,
+  everyItem,
+  newComment,
+  newPost,
+  react,
+  targetOf,
+  writeComment,
+} from "../support/community";
 import { startModerationServer } from "../support/moderationServer";
 
 const { member, moderator, publish, history, suspend } = await startModerationServer();
@@ -35,6 +43,34 @@ describe("a suspension", () => {
   test("is listed with its end", async () => {
     const { body } = await suspend(author, 30);
     expect(await everyItem(moderator, "/moderation/suspensions?limit=1")).toContainEqual(body);
+  });
+
+  test("tells the member why, and over which words", async () => {
+    const target = targetOf(await writeComment(author, post, "Buy cushions"));
+    await moderator.post("/moderation/suspensions", {
+      userId: author.id,
+      days: 7,
+      reason: "advertising",
+      target,
+    });
+    expect((await everyItem(author, "/inbox"))[0]).toMatchObject({
+      kind: "suspend",
+      decision: { reason: "advertising", target: { excerpt: "Buy cushions" } },
+    });
+  });
+
+  test("has its reason in the member's standing", async () => {
+    await moderator.post("/moderation/suspensions", {
+      userId: author.id,
+      days: 7,
+      reason: "unkind",
+    });
+    expect((await author.get("/standing")).body.suspensionReason).toBe("unkind");
+  });
+
+  test("cannot name someone else's words", async () => {
+    const suspension = { userId: (await member()).id, days: 7, target: targetOf(post) };
+    expect((await moderator.post("/moderation/suspensions", suspension)).status).toBe(422);
   });
 
   test("can be lifted", async () => {

@@ -51,9 +51,14 @@ export function report(reporter: Client, item: Item, fields: Fields = {}): Promi
   return reporter.post("/reports", { ...targetOf(item), reason: "spam", ...fields });
 }
 
-export function decide(moderator: Client, action: ModerationAction, item: Item): Promise<Reply> {
+export function decide(
+  moderator: Client,
+  action: ModerationAction,
+  item: Item,
+  reason?: string,
+): Promise<Reply> {
   const { editedAt } = item;
-  return moderator.post("/moderation/actions", { ...targetOf(item), action, editedAt });
+  return moderator.post("/moderation/actions", { ...targetOf(item), action, editedAt, reason });
 }
 
 export function react(member: Client, post: Post, type: string | null): Promise<Reply> {

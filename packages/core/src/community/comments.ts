@@ -13,9 +13,11 @@ export const REPLIES_WITH_THREAD = 3;
 /** How many replies come before and after one that is asked for by its id. */
 export const REPLIES_EACH_SIDE = 2;
 
-/** The composer's form, and the body of `PATCH /comments/{id}`. */
 export const commentFormSchema = z.object({ body: textSchema(COMMENT_LIMITS) });
-export type CommentForm = z.infer<typeof commentFormSchema>;
+
+/** `PATCH /comments/{id}`. `editedAt` is as in `postChangesSchema`. */
+export const commentChangesSchema = commentFormSchema.extend({ editedAt: instantSchema.nullish() });
+export type CommentChanges = z.infer<typeof commentChangesSchema>;
 
 /** `POST /comments`. Sending the same id again gives back the first comment, unchanged. */
 export const newCommentSchema = commentFormSchema.extend({
@@ -26,8 +28,17 @@ export const newCommentSchema = commentFormSchema.extend({
 });
 export type NewComment = z.infer<typeof newCommentSchema>;
 
+/** Part of every comment, and the reply of `PUT` and `DELETE /comments/{id}/sadhu`. */
+export const sadhuStateSchema = z.object({
+  sadhuCount: z.int().default(0),
+  hasMySadhu: z.boolean().default(false),
+});
+export type SadhuState = z.infer<typeof sadhuStateSchema>;
+
 export const commentSchema = z.object({
   id: idSchema,
+  /** Within a post, a later comment has a higher number. */
+  number: z.int().default(0),
   postId: idSchema,
   /** The comment that starts the thread, also in a reply to a reply. */
   parentId: idSchema.nullable(),
@@ -39,6 +50,7 @@ export const commentSchema = z.object({
   status: discussionStatusSchema,
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
+  ...sadhuStateSchema.shape,
 });
 export type Comment = z.infer<typeof commentSchema>;
 
@@ -48,6 +60,8 @@ export const COMMENT_PLACEHOLDER = {
   author: FORMER_MEMBER,
   body: "",
   editedAt: null,
+  sadhuCount: 0,
+  hasMySadhu: false,
 } satisfies Partial<Comment>;
 
 /**

@@ -1,43 +1,43 @@
 import { z } from "zod";
-import { pageOf } from "../api/paging";
+import { pageOf, pageQuerySchema } from "../api/paging";
 import { idSchema, instantSchema } from "../api/values";
 import { authorSchema } from "./members";
-import { discussionStatusSchema, MODERATION_ACTIONS } from "./status";
+import { DECISION_REASONS } from "./moderation";
+import { targetSchema } from "./reports";
+import { discussionStatusSchema } from "./status";
 
-/** A comment on my post, a reply to me, or what was decided about my post. */
-const inboxKindSchema = z.enum(["comment", "reply", ...MODERATION_ACTIONS]);
-type InboxKind = z.infer<typeof inboxKindSchema>;
+/** Enough for a writer to know their own words. */
+export const EXCERPT_LENGTH = 80;
 
-export interface InboxNotice {
-  userId: string;
-  kind: InboxKind;
-}
+/** What a member is told about a decision on them or their words. */
+const inboxDecisionSchema = z.object({
+  /** "reported" means that reports hid it, and no moderator has looked yet. */
+  reason: z.enum([...DECISION_REASONS, "reported"]).nullable(),
+  /** Null in a suspension that names no post or comment. */
+  target: targetSchema.extend({ excerpt: z.string(), canOpen: z.boolean() }).nullable(),
+});
+export type InboxDecision = z.infer<typeof inboxDecisionSchema>;
 
-/** Each person hears of a new comment once, and its writer not at all. */
-export function whoHearsOfComment(
-  writerId: string,
-  postAuthorId: string | null,
-  answeredAuthorId?: string | null,
-): InboxNotice[] {
-  const notices: InboxNotice[] = [];
-  if (answeredAuthorId) notices.push({ userId: answeredAuthorId, kind: "reply" });
-  if (postAuthorId && postAuthorId !== answeredAuthorId) {
-    notices.push({ userId: postAuthorId, kind: "comment" });
-  }
-  return notices.filter(({ userId }) => userId !== writerId);
-}
+export const inboxQuerySchema = pageQuerySchema.extend({
+  /** Only the unread entries with a higher id. */
+  unreadAfter: z.coerce.number().int().min(0).optional(),
+});
+export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 
 /** A row of `GET /inbox`, newest first. */
 const inboxEntrySchema = z.object({
+  /** A "comment" entry takes a new id with each comment that joins it. */
   id: z.int(),
-  kind: inboxKindSchema,
-  postId: idSchema,
-  /** A removed post cannot be opened. */
-  postStatus: discussionStatusSchema,
+  /** "comment" groups the comments in a followed discussion. "reply" answers the member. */
+  kind: z.enum(["comment", "reply", "approve", "hide", "restore", "remove", "suspend"]),
+  postId: idSchema.nullable(),
+  postStatus: discussionStatusSchema.nullable(),
   /** The post's title, or else its body. Null while it is hidden or removed. */
   postText: z.string().nullable(),
-  /** Null in a decision. */
+  /** The latest of `commentCount` comments. Null in a decision. */
   comment: z.object({ id: idSchema, author: authorSchema, body: z.string() }).nullable(),
+  commentCount: z.int().default(1),
+  decision: inboxDecisionSchema.nullable().default(null),
   isRead: z.boolean(),
   createdAt: instantSchema,
 });

@@ -1,5 +1,5 @@
 export * from "./comments";
-export * from "./counts";
+export * from "./discussions";
 export * from "./inbox";
 export * from "./members";
 export * from "./moderation";
@@ -7,3 +7,4 @@ export * from "./posts";
 export * from "./reactions";
 export * from "./reports";
 export * from "./status";
+export * from "./textParts";

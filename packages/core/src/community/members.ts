@@ -2,6 +2,7 @@ import { z } from "zod";
 import { type Role, roleIncludes } from "../accounts/profile";
 import { pageOf } from "../api/paging";
 import { idSchema, instantSchema } from "../api/values";
+import type { Language } from "../text/language";
 import { DAY_MS } from "../time";
 
 /** All that one member ever learns about another. */
@@ -17,7 +18,16 @@ export type Member = z.infer<typeof memberSchema>;
 export const authorSchema = memberSchema.extend({ id: idSchema.nullable() });
 export type Author = z.infer<typeof authorSchema>;
 
-export const FORMER_MEMBER: Author = { id: null, displayName: "Former member", isMonastery: false };
+export const FORMER_MEMBER_NAMES: Record<Language, string> = {
+  si: "හිටපු සාමාජිකයෙක්",
+  en: "Former member",
+};
+
+export const FORMER_MEMBER: Author = {
+  id: null,
+  displayName: FORMER_MEMBER_NAMES.en,
+  isMonastery: false,
+};
 
 /** A row of `GET /blocks`. `PUT` and `DELETE /blocks/{userId}` change the list. */
 const blockedMemberSchema = memberSchema.extend({ blockedAt: instantSchema });

@@ -2,16 +2,27 @@ import { z } from "zod";
 import { roleSchema } from "../accounts/profile";
 import { pageOf, pageQuerySchema } from "../api/paging";
 import { idSchema, instantSchema } from "../api/values";
+import { contentSummarySchema } from "../content/schemas";
 import { authorSchema, memberSchema } from "./members";
 import { reportReasonSchema, targetSchema } from "./reports";
 import {
   type DiscussionStatus,
   discussionStatusSchema,
   MODERATION_ACTIONS,
+  type ModerationAction,
   statusAfter,
 } from "./status";
 
 export const REPORTS_WITH_ITEM = 10;
+
+/** The ways to break the guidelines. The writer is told which it was. */
+export const DECISION_REASONS = ["unkind", "off_topic", "advertising", "privacy"] as const;
+export const decisionReasonSchema = z.enum(DECISION_REASONS);
+export type DecisionReason = z.infer<typeof decisionReasonSchema>;
+
+export function takesReason(action: ModerationAction): action is "hide" | "remove" {
+  return action === "hide" || action === "remove";
+}
 
 const writing = { title: z.string().nullable(), body: z.string() };
 
@@ -49,6 +60,13 @@ const moderationItemSchema = targetSchema.extend({
   waitingSince: instantSchema.nullable(),
   /** For a comment: its post's title (or else body), and the comment that it answers. */
   context: z.object({ postText: z.string(), answeredText: z.string().nullable() }).nullable(),
+  postStatus: discussionStatusSchema.default("visible"),
+  /** The talk that the post links, even if it is unpublished. */
+  linkedTalk: contentSummarySchema
+    .pick({ titleSi: true, titleEn: true })
+    .extend({ positionSec: z.int().nullable() })
+    .nullable()
+    .default(null),
   openReportCount: z.int(),
   /** The latest few: the open ones, or the resolved ones if none is open. */
   reports: z.array(filedReportSchema),
@@ -64,6 +82,8 @@ export type ModerationItemsQuery = z.infer<typeof moderationItemsQuerySchema>;
 /** `POST /moderation/actions`. It is refused with 409 `text_changed` or `status_changed`. */
 export const decisionSchema = targetSchema.extend({
   action: z.enum(MODERATION_ACTIONS),
+  /** For hiding and removing. Optional, because the first release of the app sends none. */
+  reason: decisionReasonSchema.optional(),
   /** As the moderator saw it. Leaving it out says that the text had never been edited. */
   editedAt: instantSchema.nullish(),
   /** Also as seen. They keep a moderator from overturning a decision that they do not know of. */
@@ -91,8 +111,21 @@ export type DecisionResult = z.infer<typeof decisionResultSchema>;
 export const SUSPENSION_DAYS = [7, 30, null] as const;
 
 /** `POST /moderation/suspensions`. `DELETE /moderation/suspensions/{userId}` lifts one. */
-export const newSuspensionSchema = z.object({ userId: idSchema, days: z.literal(SUSPENSION_DAYS) });
+export const newSuspensionSchema = z.object({
+  userId: idSchema,
+  days: z.literal(SUSPENSION_DAYS),
+  reason: decisionReasonSchema.optional(),
+  /** The member's post or comment that led to it. */
+  target: targetSchema.optional(),
+});
 export type NewSuspension = z.infer<typeof newSuspensionSchema>;
+
+/** `GET /standing`: what the caller should know before they write. */
+export const standingSchema = z.object({
+  isHeldForReview: z.boolean(),
+  suspensionReason: decisionReasonSchema.nullable(),
+});
+export type Standing = z.infer<typeof standingSchema>;
 
 /** A row of `GET /moderation/suspensions`, soonest end first. */
 export const suspendedMemberSchema = memberSchema.extend({ suspendedUntil: instantSchema });
@@ -103,6 +136,7 @@ export const suspendedMemberPageSchema = pageOf(suspendedMemberSchema);
 const historyEntrySchema = z.object({
   id: z.int(),
   action: z.enum([...MODERATION_ACTIONS, "auto_hide", "suspend", "lift_suspension"]),
+  reason: decisionReasonSchema.nullable().default(null),
   /** Null when reports hid the item. */
   moderator: authorSchema.nullable(),
   /** The author, or the member suspended. */

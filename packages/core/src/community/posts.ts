@@ -1,14 +1,23 @@
 import { z } from "zod";
 import { pageOf, pageQuerySchema } from "../api/paging";
-import { idSchema, instantSchema, secondsSchema } from "../api/values";
+import { idSchema, instantSchema, listSchema, secondsSchema } from "../api/values";
 import { type ContentSummary, contentSummarySchema, isAudioKind } from "../content/schemas";
 import { type TextLimits, textSchema } from "../text/text";
+import { subscriptionSchema } from "./discussions";
 import { authorSchema } from "./members";
 import { reactionStateSchema } from "./reactions";
 import { discussionStatusSchema } from "./status";
 
 export const POST_TITLE_LIMITS: TextLimits = { min: 0, max: 120 };
 export const POST_BODY_LIMITS: TextLimits = { min: 10, max: 3000 };
+export const FEED_SEARCH_LIMITS: TextLimits = { min: 0, max: 100 };
+
+/** Unread entries, new comments and reflections are counted no further. */
+export const HIGHEST_COUNT = 100;
+
+export function cappedCount(count: number): string {
+  return count < HIGHEST_COUNT ? String(count) : `${HIGHEST_COUNT - 1}+`;
+}
 
 /** What an author writes and links. A blank title is stored as none. */
 export const postFormSchema = z.object({
@@ -23,7 +32,10 @@ export const newPostSchema = postFormSchema.extend({ id: idSchema });
 export type NewPost = z.infer<typeof newPostSchema>;
 
 /** `PATCH /posts/{id}`. A field left out stays as it is, and null clears it. */
-export const postChangesSchema = postFormSchema.partial();
+export const postChangesSchema = postFormSchema.partial().extend({
+  /** As it was when the edit began. If it has changed since, the reply is 409 `text_changed`. */
+  editedAt: instantSchema.nullish(),
+});
 export type PostChanges = z.infer<typeof postChangesSchema>;
 
 const postContentSchema = z.object({
@@ -70,21 +82,64 @@ export const postSchema = z.object({
   status: discussionStatusSchema,
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
-  /** When it first became visible, which is its place in the feed. */
+  /** When it first became visible, which orders the feed. */
   publishedAt: instantSchema.nullable(),
   ...reactionStateSchema.shape,
   commentCount: z.int(),
+  // A post that an earlier release saved on a phone has none of the fields below.
+  isPinned: z.boolean().default(false),
+  subscription: subscriptionSchema.nullable().default(null),
+  /** The number of the last comment that the reader has read. Null before their first visit. */
+  readUpTo: z.int().nullable().default(null),
+  newCommentCount: z.int().default(0),
+  /** Rises whenever one of its comments is hidden, removed or deleted. */
+  withdrawnCommentCount: z.int().default(0),
 });
 export type Post = z.infer<typeof postSchema>;
 export const postPageSchema = pageOf(postSchema);
 
-export const postsQuerySchema = pageQuerySchema.extend({
-  /** The caller's own posts, with the pending and hidden ones. */
-  mine: z.stringbool().optional(),
-  linkedItemId: idSchema.optional(),
-});
+export const postsQuerySchema = pageQuerySchema
+  .extend({
+    /** The caller's own posts, with the pending and hidden ones. */
+    mine: z.stringbool().optional(),
+    following: z.stringbool().optional(),
+    /** Those on which an editor has commented. */
+    answered: z.stringbool().optional(),
+    linkedItemId: idSchema.optional(),
+    q: textSchema(FEED_SEARCH_LIMITS).optional(),
+    /** "moment" orders by `linkedPositionSec`, with the posts that have none last. */
+    order: z.enum(["newest", "moment"]).optional(),
+  })
+  .refine(({ order, linkedItemId }) => order !== "moment" || linkedItemId, { path: ["order"] });
 export type PostsQuery = z.infer<typeof postsQuerySchema>;
 
-/** `GET /posts/count`: how many reflections a talk has. */
-export const postCountQuerySchema = z.object({ linkedItemId: idSchema });
+/** `GET /posts/count`: how many posts a talk has, or how many joined the feed `after` a time. */
+export const postCountQuerySchema = z
+  .object({ linkedItemId: idSchema, after: instantSchema })
+  .partial();
 export type PostCountQuery = z.infer<typeof postCountQuerySchema>;
+
+/** The reply of `GET /posts/count`, `GET /inbox/unread` and `GET /moderation/waiting`. */
+export const countReplySchema = z.object({ count: z.int() });
+export type CountReply = z.infer<typeof countReplySchema>;
+
+export const POST_STATES_AT_ONCE = 100;
+
+/** `POST /posts/states` brings posts that a phone holds up to date, without their text. */
+export const postStatesRequestSchema = z.object({
+  ids: listSchema(idSchema, POST_STATES_AT_ONCE),
+});
+export type PostStatesRequest = z.infer<typeof postStatesRequestSchema>;
+
+export const postStateSchema = postSchema.omit({
+  title: true,
+  body: true,
+  linkedItem: true,
+  linkedItemId: true,
+  linkedPositionSec: true,
+});
+export type PostState = z.infer<typeof postStateSchema>;
+
+/** It leaves out the posts that the caller can no longer open. */
+export const postStatesSchema = z.object({ items: z.array(postStateSchema) });
+export type PostStates = z.infer<typeof postStatesSchema>;

@@ -20,6 +20,6 @@ export const reportFormSchema = z.object({
 });
 export type ReportForm = z.infer<typeof reportFormSchema>;
 
-/** `POST /reports`. Reporting the same text again succeeds and changes nothing. */
+/** `POST /reports`. The same text again changes nothing, and gets 409 `already_reviewed` once decided. */
 export const newReportSchema = targetSchema.extend(reportFormSchema.shape);
 export type NewReport = z.infer<typeof newReportSchema>;

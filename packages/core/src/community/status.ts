@@ -6,7 +6,7 @@ export const DISCUSSION_STATUSES = ["pending", "visible", "hidden", "removed", "
 export const discussionStatusSchema = z.enum(DISCUSSION_STATUSES);
 export type DiscussionStatus = z.infer<typeof discussionStatusSchema>;
 
-export const MODERATION_ACTIONS = ["approve", "hide", "restore", "remove"] as const;
+export const MODERATION_ACTIONS = ["approve", "hide", "restore", "remove", "close"] as const;
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
 export type StatusEvent = ModerationAction | "auto_hide" | "edit_while_held";
@@ -16,11 +16,13 @@ export const REPORTERS_TO_HIDE = 3;
 
 // Approving what is visible, or hiding what is hidden, settles its reports and leaves it as it is.
 // An author may delete whatever they can read, and nothing leads back from "deleted".
+// Closing settles the reports on something that its author has deleted.
 const STATUS_CHANGES: Record<StatusEvent, Partial<Record<DiscussionStatus, DiscussionStatus>>> = {
   approve: { pending: "visible", visible: "visible", hidden: "visible" },
   hide: { pending: "hidden", visible: "hidden", hidden: "hidden" },
   restore: { hidden: "visible", removed: "visible" },
   remove: { pending: "removed", visible: "removed", hidden: "removed" },
+  close: { deleted: "deleted" },
   auto_hide: { visible: "hidden" },
   edit_while_held: { visible: "pending" },
 };

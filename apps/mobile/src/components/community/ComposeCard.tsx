@@ -13,7 +13,8 @@ import { Touchable } from "../common/Touchable";
 export function ComposeCard({ draft }: { draft?: PostDraft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canWrite = useCanRespond();
+  // A draft can be read and changed even when it cannot be sent.
+  const canWrite = useCanRespond() || draft !== undefined;
   return (
     <Card className="mx-gutter mb-3">
       <Touchable

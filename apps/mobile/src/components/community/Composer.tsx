@@ -1,4 +1,11 @@
-import { type Comment, COMMENT_LIMITS, countCharacters } from "@savana/core";
+import {
+  type Comment,
+  COMMENT_LIMITS,
+  type ContentSummary,
+  countCharacters,
+  formatClock,
+  type Post,
+} from "@savana/core";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, type TextInput, useWindowDimensions, View } from "react-native";
@@ -6,8 +13,10 @@ import { useColors } from "../../hooks/useTheme";
 import { MOST_PROMPT_GROWTH } from "../../constants/typography";
 import { useComposer } from "../../hooks/community/useComposer";
 import { useSuspendedUntil } from "../../hooks/community/useSuspendedUntil";
+import { usePosition } from "../../hooks/player/usePlayer";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
+import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 import { ComposerSubject } from "./ComposerSubject";
 import { GuidelinesSheet } from "./GuidelinesSheet";
@@ -16,16 +25,39 @@ const COUNTER_SHOWN_FROM = COMMENT_LIMITS.max * 0.8;
 const LINE_HEIGHT = 24;
 const PADDING = 12;
 
+/** Offers the position that the member has reached in the post's talk. */
+function AddMoment({
+  talk,
+  onAdd,
+}: {
+  talk: ContentSummary;
+  onAdd(time: string): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const positionSec = usePosition(talk);
+  if (positionSec < 1) return null;
+  const time = formatClock(positionSec);
+  return (
+    <Pill
+      role="button"
+      icon="clock-plus-outline"
+      label={t("comments.addMoment", { time })}
+      onPress={() => onAdd(time)}
+      className="-my-1 self-start"
+    />
+  );
+}
+
 interface ComposerProps {
-  postId: string;
+  post: Post;
   inputRef: Ref<TextInput>;
   onSent(comment: Comment): void;
 }
 
-export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode {
+export function Composer({ post, inputRef, onSent }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { draft, problem, isSending, guidelines, ...composer } = useComposer(postId, onSent);
+  const { draft, problem, isSending, guidelines, ...composer } = useComposer(post.id, onSent);
   const isSuspended = useSuspendedUntil() !== null;
   const body = draft?.body ?? "";
   const length = countCharacters(body);
@@ -40,6 +72,12 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
           {problem}
         </Text>
       )}
+      {post.linkedItem && !isSuspended && !isSending && (
+        <AddMoment
+          talk={post.linkedItem}
+          onAdd={(time) => composer.write(`${body.trimEnd()} ${time} `.trimStart())}
+        />
+      )}
       <View className="flex-row items-end gap-2.5">
         <Input
           ref={inputRef}
@@ -48,7 +86,7 @@ export function Composer({ postId, inputRef, onSent }: ComposerProps): ReactNode
           placeholder={t(isSuspended ? "community.suspended" : "comments.prompt")}
           maxFontSizeMultiplier={body ? undefined : MOST_PROMPT_GROWTH}
           value={body}
-          readOnly={isSending || isSuspended}
+          readOnly={isSending || (isSuspended && !draft)}
           onChangeText={composer.write}
           className="max-h-32 min-h-target min-w-0 flex-1 rounded-[24px] bg-control px-4"
           style={{ paddingVertical: PADDING, height: body ? undefined : oneLineHeight }}

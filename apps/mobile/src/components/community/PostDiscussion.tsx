@@ -1,31 +1,60 @@
-import type { Comment, Post } from "@savana/core";
-import { type ReactNode, useRef, useState } from "react";
+import { cappedCount, type Comment, type Post } from "@savana/core";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, type TextInput } from "react-native";
+import { Keyboard, type TextInput, View } from "react-native";
 import { useCanRespond } from "../../hooks/community/useCanRespond";
-import { useDiscussion } from "../../hooks/community/useDiscussion";
+import { useDiscussionVisit } from "../../hooks/community/useDiscussionVisit";
 import { useScrollToRow } from "../../hooks/community/useScrollToRow";
 import { useServices } from "../../hooks/useServices";
+import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
 import { PagedList } from "../common/PagedList";
 import { Text } from "../common/Text";
 import { CommentMenu } from "./CommentMenu";
 import { CommentRow } from "./CommentRow";
 import { Composer } from "./Composer";
-import { GapButton } from "./GapButton";
+import { FloatingPill } from "./FloatingPill";
 import { PostInFull } from "./PostInFull";
+import { SadhusSheet } from "./ReactionsSheet";
 import { WritingSkeleton } from "./WritingSkeleton";
 
-/** A post, its comments and the composer. `commentId` names a comment to land on. */
+function NewCommentsLine({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 px-gutter py-2">
+      <View className="h-px min-w-4 flex-1 bg-accentIcon" />
+      <Text
+        variant="caption"
+        strong
+        role="heading"
+        tone="accentText"
+        className="shrink text-center"
+      >
+        {t("comments.newSinceVisit", { number: cappedCount(count) })}
+      </Text>
+      <View className="h-px min-w-4 flex-1 bg-accentIcon" />
+    </View>
+  );
+}
+
+/** A post, its comments and the composer. `commentId` names a comment to open at. */
 export function PostDiscussion({ post, commentId }: { post: Post; commentId?: string }): ReactNode {
   const { t } = useTranslation();
   const { comments } = useServices().community;
-  const discussion = useDiscussion(post.id, commentId);
-  const { release, ...scrolling } = useScrollToRow(discussion.list.items, discussion.highlightedId);
+  const { discussion, newComments, target, shortcut, ...visit } = useDiscussionVisit(
+    post,
+    commentId,
+  );
+  const { list, earlier } = discussion;
+  const { release, ...scrolling } = useScrollToRow(list.items, target);
   const input = useRef<TextInput>(null);
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
+  const [sadhusCommentId, setSadhusCommentId] = useState<string | null>(null);
   const isOpen = post.status === "visible";
-  const canReply = useCanRespond() && isOpen;
+  const canRespond = useCanRespond() && isOpen;
+
+  // The list reports what is on the screen only when the indexes change, and not the comments.
+  useEffect(() => scrolling.ref.current?.recomputeViewableItems(), [scrolling.ref, list.items]);
 
   function reply(comment: Comment): void {
     comments.answer(post.id, comment);
@@ -39,12 +68,35 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
 
   function showSent(comment: Comment): void {
     Keyboard.dismiss();
-    discussion.showSent(comment);
+    visit.goTo(comment.id);
+  }
+
+  function showEarlier(): void {
+    // A screen reader presses without touching, so the list has not been released yet.
+    release();
+    earlier?.load();
+  }
+
+  function drawComment({ item: comment }: { item: Comment }): ReactElement {
+    return (
+      <View>
+        {comment.id === newComments.firstId && <NewCommentsLine count={newComments.count} />}
+        <CommentRow
+          comment={comment}
+          talk={post.linkedItem}
+          isNew={newComments.isNew(comment)}
+          isHighlighted={comment.id === target?.id && target.isHighlighted}
+          canRespond={canRespond}
+          onReply={() => reply(comment)}
+          onOpenMenu={() => setMenuComment(comment)}
+        />
+      </View>
+    );
   }
 
   return (
     <>
-      {discussion.isLandingGone && (
+      {visit.isTargetGone && (
         <Notice
           icon="comment-off-outline"
           variant="neutral"
@@ -52,42 +104,63 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
           className="mx-gutter mb-2"
         />
       )}
-      <PagedList
-        {...scrolling}
-        onTouchStart={release}
-        list={discussion.list}
-        // Rows that a landing skipped are measured on the way back up, and must not jolt the text.
-        maintainVisibleContentPosition={{ disabled: false }}
-        ListHeaderComponent={<PostInFull post={post} />}
-        skeleton={<WritingSkeleton count={2} />}
-        empty={
-          <Text tone="muted" className="px-gutter">
-            {t(isOpen ? "comments.none" : "community.closed")}
-          </Text>
-        }
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
-        renderItem={({ item: row }) =>
-          row.kind === "comment" ? (
-            <CommentRow
-              comment={row.comment}
-              isHighlighted={row.key === discussion.highlightedId}
-              canReply={canReply}
-              onReply={() => reply(row.comment)}
-              onOpenMenu={() => setMenuComment(row.comment)}
-            />
-          ) : (
-            <GapButton row={row} discussion={discussion} onOpen={release} />
-          )
-        }
-      />
-      {isOpen && <Composer postId={post.id} inputRef={input} onSent={showSent} />}
+      <View className="flex-1">
+        <PagedList
+          {...scrolling}
+          onTouchStart={release}
+          list={list}
+          // Earlier comments arrive above the reader, and must not move the text.
+          maintainVisibleContentPosition={{ disabled: false }}
+          onViewableItemsChanged={({ viewableItems }) =>
+            visit.setOnScreen(viewableItems.map(({ item }) => item))
+          }
+          ListHeaderComponent={
+            <PostInFull post={post}>
+              {earlier && (
+                <Button
+                  variant="plain"
+                  size="small"
+                  label={
+                    earlier.hasFailed
+                      ? t("common.retry")
+                      : t("comments.showEarlier", { count: earlier.count })
+                  }
+                  isBusy={earlier.isLoading}
+                  onPress={showEarlier}
+                />
+              )}
+            </PostInFull>
+          }
+          skeleton={<WritingSkeleton count={2} />}
+          empty={
+            <Text tone="muted" className="px-gutter">
+              {t(isOpen ? "comments.none" : "community.closed")}
+            </Text>
+          }
+          keyExtractor={(comment) => comment.id}
+          renderItem={drawComment}
+        />
+        {shortcut && (
+          <FloatingPill
+            icon={shortcut.name === "latest" ? "arrow-down" : "comment-outline"}
+            label={t(`comments.${shortcut.name}`)}
+            isBusy={discussion.isJumping}
+            onPress={shortcut.go}
+            className="bottom-3 right-4"
+          />
+        )}
+      </View>
+      {isOpen && <Composer post={post} inputRef={input} onSent={showSent} />}
       {menuComment && (
         <CommentMenu
           comment={menuComment}
           onEdit={isOpen ? () => edit(menuComment) : undefined}
+          onShowSadhus={() => setSadhusCommentId(menuComment.id)}
           onClose={() => setMenuComment(null)}
         />
+      )}
+      {sadhusCommentId !== null && (
+        <SadhusSheet commentId={sadhusCommentId} onClose={() => setSadhusCommentId(null)} />
       )}
     </>
   );

@@ -2,7 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { Post } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Action } from "../../hooks/action";
 import { useMenuActions } from "../../hooks/community/useMenuActions";
+import { useAttempt } from "../../hooks/moderation/useAttempt";
+import { useIsModerator } from "../../hooks/moderation/useIsModerator";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useServices } from "../../hooks/useServices";
 import { ActionSheet } from "../common/ActionSheet";
@@ -24,7 +27,20 @@ function PostMenu({ post, onGone, onClose }: PostHeadingProps & { onClose(): voi
     edit: () => navigation.navigate("PostEditor", { post }),
     delete: () => posts.delete(post.id).then(onGone),
   };
-  const actions = useMenuActions("post", post, own, onGone);
+  const attempt = useAttempt();
+  const mayPin = useIsModerator() && post.status === "visible";
+  const pin: Action = {
+    label: t(post.isPinned ? "moderation.unpin" : "moderation.pin"),
+    hint: post.isPinned ? undefined : t("moderation.pinHint"),
+    icon: post.isPinned ? "pin-off-outline" : "pin-outline",
+    onPress: () =>
+      void attempt({
+        work: () => posts.setPinned(post.id, !post.isPinned),
+        doneMessage: t(post.isPinned ? "moderation.unpinned" : "moderation.pinned"),
+      }),
+  };
+  const usual = useMenuActions("post", post, own, onGone);
+  const actions = mayPin ? [pin, ...usual] : usual;
   return <ActionSheet title={t("community.reflection")} actions={actions} onClose={onClose} />;
 }
 

@@ -6,13 +6,14 @@ import { View } from "react-native";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 import { LinkedTalk } from "./LinkedTalk";
+import { MemberText } from "./MemberText";
 import { PostHeading } from "./PostHeading";
 import { ReactionBar } from "./ReactionBar";
 import { ReactionsSheet } from "./ReactionsSheet";
 import { SuspensionNotice } from "./SuspensionNotice";
 
-/** All that stands above a post's comments. */
-export function PostInFull({ post }: { post: Post }): ReactNode {
+/** All that stands above a post's comments. `children` stand beside their count. */
+export function PostInFull({ post, children }: { post: Post; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isShowingReactions, setIsShowingReactions] = useState(false);
@@ -28,10 +29,19 @@ export function PostInFull({ post }: { post: Post }): ReactNode {
               {post.title}
             </Text>
           )}
-          <Text selectable>{post.body}</Text>
+          <MemberText selectable text={post.body} talk={post.linkedItem} />
         </View>
         <LinkedTalk post={post} />
-        <ReactionBar post={post} />
+        <ReactionBar post={post}>
+          {hasReactions && (
+            <Button
+              variant="plain"
+              size="small"
+              label={t("reactions.seeWho")}
+              onPress={() => setIsShowingReactions(true)}
+            />
+          )}
+        </ReactionBar>
       </View>
       <View className="min-h-target flex-row flex-wrap content-center items-center justify-between pl-gutter pr-2">
         <Text strong role="heading">
@@ -39,14 +49,7 @@ export function PostInFull({ post }: { post: Post }): ReactNode {
             ? t("comments.count", { count: post.commentCount })
             : t("comments.title")}
         </Text>
-        {hasReactions && (
-          <Button
-            variant="plain"
-            size="small"
-            label={t("reactions.seeWho")}
-            onPress={() => setIsShowingReactions(true)}
-          />
-        )}
+        {children}
       </View>
       {isShowingReactions && (
         <ReactionsSheet post={post} onClose={() => setIsShowingReactions(false)} />

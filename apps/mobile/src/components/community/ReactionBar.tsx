@@ -1,11 +1,17 @@
-import { type Post, REACTION_TYPES } from "@savana/core";
+import { type Post, REACTION_TYPES, type ReactionType } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useCanRespond } from "../../hooks/community/useCanRespond";
 import { useReactions } from "../../hooks/community/useReactions";
+import type { IconName } from "../common/Icon";
 import { Pill } from "../common/Pill";
-import { REACTION_ICONS } from "./reactionIcons";
+
+export const REACTION_ICONS: Record<ReactionType, IconName> = {
+  sadhu: "hands-pray",
+  grateful: "heart",
+  inspired: "white-balance-sunny",
+};
 
 const LEAST_WIDTH_TO_NAME_SADHU = 360;
 

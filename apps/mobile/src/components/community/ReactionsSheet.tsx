@@ -1,8 +1,11 @@
-import { type Post, REACTION_TYPES, type ReactionType } from "@savana/core";
-import { type ReactNode, useState } from "react";
+import { type Post, REACTION_TYPES, type Reaction, type ReactionType } from "@savana/core";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useReactionList } from "../../hooks/community/useReactionList";
+import { type PagedItems, usePagedQuery } from "../../hooks/usePagedQuery";
+import { useServices } from "../../hooks/useServices";
+import { fetchReactions, fetchSadhus } from "../../services/api/communityApi";
+import { communityKeys } from "../../services/community/queryKeys";
 import { Icon } from "../common/Icon";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
@@ -10,13 +13,47 @@ import { UnderlineTabs } from "../common/UnderlineTabs";
 import { AuthorName } from "./AuthorName";
 import { Avatar } from "./Avatar";
 import { MoreOfList } from "./MoreOfList";
-import { REACTION_ICONS } from "./reactionIcons";
+import { REACTION_ICONS } from "./ReactionBar";
 
-/** Who gave which reaction. */
+function ReactionList({ list }: { list: PagedItems<Reaction> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[45vh] pt-2">
+      {list.items?.map(({ member, type }) => (
+        <View key={member.id} accessible className="flex-row items-center gap-3 px-gutter py-2">
+          <Avatar author={member} />
+          <View className="flex-1">
+            <AuthorName author={member} />
+          </View>
+          <Icon
+            name={REACTION_ICONS[type]}
+            tone="accentIcon"
+            label={t(`reactions.types.${type}`)}
+          />
+        </View>
+      ))}
+      {list.items?.length === 0 && (
+        <Text tone="muted" className="p-8 text-center">
+          {t("reactions.none")}
+        </Text>
+      )}
+      <MoreOfList list={list} />
+    </View>
+  );
+}
+
+/** Who gave which reaction to a post. The counts are fetched with each list, so the two agree. */
 export function ReactionsSheet({ post, onClose }: { post: Post; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const { api, community } = useServices();
   const [selected, setSelected] = useState<ReactionType | "all">("all");
-  const list = useReactionList(post.id, selected === "all" ? undefined : selected);
+  const list = usePagedQuery({
+    queryKey: [...communityKeys.reactions(post.id), selected],
+    fetchPage: (cursor) =>
+      fetchReactions(api, post.id, { type: selected === "all" ? undefined : selected, cursor }),
+    gcTime: 0,
+  });
+  useEffect(() => community.cache.refreshPost(post.id), [community, post.id, selected]);
   const typeTabs = REACTION_TYPES.map((type) => ({
     key: type,
     label: `${t(`reactions.types.${type}`)} ${post.reactions[type]}`,
@@ -29,27 +66,29 @@ export function ReactionsSheet({ post, onClose }: { post: Post; onClose(): void 
         selected={selected}
         onSelect={(key) => setSelected(key)}
       />
-      <View className="min-h-[45vh] pt-2">
-        {list.items?.map(({ member, type }) => (
-          <View key={member.id} accessible className="flex-row items-center gap-3 px-gutter py-2">
-            <Avatar author={member} />
-            <View className="flex-1">
-              <AuthorName author={member} />
-            </View>
-            <Icon
-              name={REACTION_ICONS[type]}
-              tone="accentIcon"
-              label={t(`reactions.types.${type}`)}
-            />
-          </View>
-        ))}
-        {list.items?.length === 0 && (
-          <Text tone="muted" className="p-8 text-center">
-            {t("reactions.none")}
-          </Text>
-        )}
-        <MoreOfList list={list} />
-      </View>
+      <ReactionList list={list} />
+    </Sheet>
+  );
+}
+
+/** Who said Sadhu to a comment. */
+export function SadhusSheet({
+  commentId,
+  onClose,
+}: {
+  commentId: string;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const list = usePagedQuery({
+    queryKey: communityKeys.reactions(commentId),
+    fetchPage: (cursor) => fetchSadhus(api, commentId, cursor),
+    gcTime: 0,
+  });
+  return (
+    <Sheet title={t("reactions.types.sadhu")} onClose={onClose}>
+      <ReactionList list={list} />
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import type { InboxEntry } from "@savana/core";
+import type { InboxDecision, InboxEntry, Target } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ACTION_ICONS } from "../../constants/moderationIcons";
-import { authorName } from "../../services/community/authorName";
+import { useOpenTarget } from "../../hooks/moderation/useOpenTarget";
+import { inboxHeadline } from "../../services/inbox/inboxWording";
 import { Badge } from "../common/Badge";
 import { RoundIcon } from "../common/RoundIcon";
 import { Text } from "../common/Text";
@@ -15,25 +15,46 @@ function EntryPicture({ entry: { kind, comment } }: { entry: InboxEntry }): Reac
   return <RoundIcon name={ACTION_ICONS[kind]} />;
 }
 
+function DecisionLines({ decision: { reason, target } }: { decision: InboxDecision }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {reason && (
+        <Text>{t("moderation.because", { reason: t(`moderation.reasons.${reason}`) })}</Text>
+      )}
+      {target && (
+        <Text variant="secondary" tone="muted" numberOfLines={3}>{`“${target.excerpt}”`}</Text>
+      )}
+    </>
+  );
+}
+
+function targetOf({ comment, decision }: InboxEntry): Target | null {
+  if (comment) return { targetType: "comment", targetId: comment.id };
+  return decision?.target?.canOpen ? decision.target : null;
+}
+
 export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { kind, comment, postId, postStatus, postText } = entry;
-  const open = (): void => navigation.navigate("Post", { postId, commentId: comment?.id });
-  const isWithheld = postStatus === "hidden" || postStatus === "removed";
+  const openTarget = useOpenTarget();
+  const { comment, decision, postId, postText } = entry;
+  const target = targetOf(entry);
   return (
     <EventRow
       picture={<EntryPicture entry={entry} />}
-      headline={t(`inbox.kinds.${kind}`, { name: comment ? authorName(comment.author, t) : "" })}
+      headline={inboxHeadline(entry, t)}
       badge={comment?.author.isMonastery && <Badge label={t("community.monastery")} />}
       createdAt={entry.createdAt}
       isNew={!entry.isRead}
-      onPress={postStatus === "removed" ? undefined : open}
+      onPress={target && postId ? () => openTarget({ ...target, postId }) : undefined}
     >
-      {comment && <Text numberOfLines={3}>{comment.body}</Text>}
-      <Text variant="secondary" tone="muted" numberOfLines={comment ? 1 : 2}>
-        {isWithheld ? t(`inbox.withheld.${postStatus}`) : `“${postText}”`}
-      </Text>
+      {comment && (
+        <>
+          <Text numberOfLines={3}>{comment.body}</Text>
+          <Text variant="secondary" tone="muted" numberOfLines={1}>{`“${postText}”`}</Text>
+        </>
+      )}
+      {decision && <DecisionLines decision={decision} />}
     </EventRow>
   );
 }

@@ -14,11 +14,13 @@ import { ItemText } from "./ItemText";
 import { Reports } from "./Reports";
 
 /** Null if it is not waiting. */
-function whyWaiting(item: ModerationItem): "pending" | "reported" | "hidden" | "mended" | null {
+function whyWaiting(
+  item: ModerationItem,
+): "pending" | "reported" | "hidden" | "edited" | "deleted" | null {
   if (item.waitingSince === null) return null;
-  if (item.status === "pending") return "pending";
+  if (item.status === "pending" || item.status === "deleted") return item.status;
   if (item.status === "visible") return "reported";
-  return item.openReportCount > 0 ? "hidden" : "mended";
+  return item.openReportCount > 0 ? "hidden" : "edited";
 }
 
 function Badges({ item }: { item: ModerationItem }): ReactNode {
@@ -35,6 +37,9 @@ function Badges({ item }: { item: ModerationItem }): ReactNode {
           variant={item.openReportCount > 0 ? "danger" : "accent"}
           label={t(`moderation.whyWaiting.${reason}`)}
         />
+      )}
+      {item.targetType === "comment" && item.postStatus !== "visible" && (
+        <Badge variant="neutral" label={t(`moderation.postStatus.${item.postStatus}`)} />
       )}
     </View>
   );
@@ -68,7 +73,7 @@ export function ItemCard({ item, isJustDecided }: ItemCardProps): ReactNode {
       </View>
       <ItemText item={item} />
       <Reports item={item} />
-      {isJustDecided && item.status !== "pending" && item.status !== "deleted" ? (
+      {isJustDecided && item.status !== "pending" ? (
         <Notice icon="check" variant="neutral" title={t(`moderation.outcome.${item.status}`)} />
       ) : (
         <DecisionButtons item={item} />

@@ -10,9 +10,12 @@ import { ActionSheet } from "../common/ActionSheet";
 export function ItemMenu({ item, onClose }: { item: ModerationItem; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
-  const actions: Action[] = [
-    { label: t("moderation.open"), icon: "forum-outline", onPress: () => openTarget(item) },
-    ...useModeratorActions(item),
-  ];
+  const open: Action = {
+    label: t("moderation.open"),
+    icon: "forum-outline",
+    onPress: () => openTarget(item),
+  };
+  const decisions = useModeratorActions(item);
+  const actions = item.status === "deleted" ? decisions : [open, ...decisions];
   return <ActionSheet title={authorName(item.author, t)} actions={actions} onClose={onClose} />;
 }

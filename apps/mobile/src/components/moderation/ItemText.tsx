@@ -1,7 +1,8 @@
-import { hasSinhalaLetters, type ModerationItem } from "@savana/core";
+import { formatClock, hasSinhalaLetters, inLanguage, type ModerationItem } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenTarget } from "../../hooks/moderation/useOpenTarget";
+import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { Quotation } from "./Quotation";
@@ -10,7 +11,9 @@ import { Quotation } from "./Quotation";
 export function ItemText({ item }: { item: ModerationItem }): ReactNode {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
-  const { context, title, body } = item;
+  const language = useLanguage();
+  const { context, title, body, linkedTalk } = item;
+  if (item.status === "deleted") return <Text tone="muted">{t("moderation.deletedCase")}</Text>;
   return (
     <Touchable
       accessibilityHint={t("moderation.open")}
@@ -25,6 +28,16 @@ export function ItemText({ item }: { item: ModerationItem }): ReactNode {
         <Text variant={hasSinhalaLetters(title) ? "heading" : "title"}>{title}</Text>
       )}
       <Text>{body}</Text>
+      {linkedTalk && (
+        <Quotation
+          label={
+            linkedTalk.positionSec === null
+              ? t("moderation.linkedTalk")
+              : t("moderation.linkedMoment", { time: formatClock(linkedTalk.positionSec) })
+          }
+          text={inLanguage(linkedTalk, "title", language)}
+        />
+      )}
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import type { i18n as I18n } from "i18next";
 import { useTranslation } from "react-i18next";
 import { hasStatus } from "../../services/api/apiError";
 import type { CommentDraft } from "../../services/community/comments";
-import { refusalMessage } from "../../services/community/refusalMessage";
+import { notSentMessage } from "../../services/community/refusalMessage";
 import { useServices } from "../useServices";
 import { useCanRespond } from "./useCanRespond";
 import { useCommentDraft } from "./useDrafts";
@@ -25,7 +25,7 @@ function problemOf(draft: CommentDraft, error: Error | null, i18n: I18n): string
   if (fault) return i18n.t(`fields.${toFieldProblem(fault)}`, { ...COMMENT_LIMITS });
   if (!error) return undefined;
   if (draft.answering && hasStatus(error, 404)) return i18n.t("comments.answeredGone");
-  return `${i18n.t("community.notSent")} ${refusalMessage(error, i18n)}`;
+  return `${i18n.t("community.notSent")} ${notSentMessage(error, i18n)}`;
 }
 
 export function useComposer(postId: string, onSent: (comment: Comment) => void): Composer {

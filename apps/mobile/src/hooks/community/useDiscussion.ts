@@ -1,90 +1,87 @@
-import { type Comment, type Thread, threadPageSchema } from "@savana/core";
-import { useQueries } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
-import { hasStatus } from "../../services/api/apiError";
-import { fetchThreadAround, fetchThreads } from "../../services/api/communityApi";
-import { type DiscussionRow, discussionRows } from "../../services/community/discussionRows";
+import {
+  type Comment,
+  type DiscussionPage,
+  discussionPageSchema,
+  type DiscussionQuery,
+} from "@savana/core";
+import { type InfiniteData, useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { z } from "zod";
+import { errorMessage } from "../../i18n/errorMessage";
 import { communityKeys } from "../../services/community/queryKeys";
-import { type PagedItems, usePagedQuery } from "../usePagedQuery";
+import type { PagedItems } from "../usePagedQuery";
 import { useServices } from "../useServices";
-import { type ReplyPages, useReplyPages } from "./useReplyPages";
+
+/** Null is the page at which this visit opens. */
+type PageParam = Partial<DiscussionQuery> | null;
+type Pages = InfiniteData<DiscussionPage, PageParam>;
+
+const savedPagesSchema: z.ZodType<Pages> = z
+  .object({ pages: z.tuple([discussionPageSchema]) })
+  .transform(({ pages }) => ({ pages, pageParams: [null] }));
 
 export interface Discussion {
-  list: PagedItems<DiscussionRow>;
-  /** The comment landed on, or the one last written. */
-  highlightedId: string | undefined;
-  isLandingGone: boolean;
-  showSent(comment: Comment): void;
-  loadThreads(): void;
-  replies: ReplyPages;
+  /** An unbroken run of comments, which grows at either end. */
+  list: PagedItems<Comment>;
+  /** False while the list is the one that was saved at the last visit. */
+  isFresh: boolean;
+  /** Null when the list starts at the first comment. */
+  earlier: { count: number; isLoading: boolean; hasFailed: boolean; load(): void } | null;
+  /** Replaces the list with the page around a comment, or the "latest" one. */
+  jump(at: string, onShown: (comments: Comment[]) => void): void;
+  isJumping: boolean;
 }
 
-/** What the server would give as this comment's thread, as far as the phone can tell. */
-function threadOf(comment: Comment, known: Thread[]): Thread | undefined {
-  const alone = { replies: [], replyCount: 0, repliesCursor: null, hasEarlierReplies: false };
-  if (!comment.parentId)
-    return { ...alone, ...known.find(({ id }) => id === comment.id), ...comment };
-  const thread = known.find(({ id }) => id === comment.parentId);
-  return thread && { ...thread, replies: [comment], hasEarlierReplies: true };
-}
-
-export function useDiscussion(postId: string, landingId?: string): Discussion {
-  const { api, community, queryClient } = useServices();
-  const [soughtIds, setSoughtIds] = useState(landingId ? [landingId] : []);
-  const replies = useReplyPages(postId);
-  const threads = usePagedQuery({
-    queryKey: communityKeys.threads(postId),
-    fetchPage: (cursor) => fetchThreads(api, { postId, cursor }),
-    savedAs: threadPageSchema,
+export function useDiscussion(postId: string, opening: Partial<DiscussionQuery> = {}): Discussion {
+  const { community, i18n, overlays, queryClient, savedQueries } = useServices();
+  const queryKey = communityKeys.discussion(postId);
+  const query = useInfiniteQuery({
+    ...savedQueries.options(queryKey, savedPagesSchema),
+    queryFn: ({ pageParam }) => community.comments.fetchPage(postId, pageParam ?? opening),
+    initialPageParam: null as PageParam,
+    getNextPageParam: ({ nextCursor: cursor }) => (cursor ? { cursor } : undefined),
+    getPreviousPageParam: ({ previousCursor: cursor }) => (cursor ? { cursor } : undefined),
+    refetchOnMount: "always",
+    gcTime: 0,
   });
-  const soughtQueries = useQueries({
-    queries: soughtIds.map((commentId) => ({
-      queryKey: communityKeys.threadAround(postId, commentId),
-      queryFn: () => fetchThreadAround(api, commentId),
-    })),
+  const jumping = useMutation({
+    mutationFn: (at: string) => community.comments.fetchPage(postId, { at }),
+    onError: (error) => overlays.toast(errorMessage(error, i18n)),
   });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
 
-  // A discussion moves on, so the next visit asks for it again.
-  useEffect(
-    () => () => community.cache.refreshWhenNextShown(communityKeys.discussion(postId)),
-    [community, postId],
-  );
-
-  const sought = soughtQueries.flatMap(({ data, error }) =>
-    data && !hasStatus(error, 404) ? [data] : [],
-  );
-  const rows =
-    threads.items &&
-    discussionRows({
-      threads: threads.items,
-      hasMoreThreads: threads.hasMore,
-      sought,
-      replyPage: replies.pageOf,
+  function jump(at: string, onShown: (comments: Comment[]) => void): void {
+    jumping.mutate(at, {
+      async onSuccess(page) {
+        await queryClient.cancelQueries({ queryKey });
+        queryClient.setQueryData<Pages>(queryKey, { pages: [page], pageParams: [{ at }] });
+        onShown(page.items);
+      },
     });
-  // Filling a gap unasked would push the highlighted comment off the screen.
-  const hasGap = rows?.some(({ kind }) => kind === "moreThreads");
+  }
 
+  const earlier = {
+    count: query.data?.pages[0]?.earlierCount ?? 0,
+    isLoading: query.isFetchingPreviousPage,
+    hasFailed: query.isFetchPreviousPageError,
+    load: () => void query.fetchPreviousPage(),
+  };
   return {
     list: {
-      ...threads,
-      items: rows,
-      hasMore: threads.hasMore && !hasGap,
-      loadMore: () => !hasGap && threads.loadMore(),
-      refresh: () =>
-        Promise.all(
-          [communityKeys.post(postId), communityKeys.discussion(postId)].map((queryKey) =>
-            queryClient.invalidateQueries({ queryKey }),
-          ),
-        ),
+      items,
+      error: query.error,
+      hasMore: query.hasNextPage,
+      loadMore() {
+        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      },
+      refresh() {
+        community.cache.refreshPost(postId);
+        return query.refetch();
+      },
     },
-    highlightedId: soughtIds.at(-1),
-    isLandingGone: soughtIds[0] === landingId && hasStatus(soughtQueries[0]?.error, 404),
-    replies,
-    loadThreads: threads.loadMore,
-    showSent(comment) {
-      const thread = threadOf(comment, [...(threads.items ?? []), ...sought]);
-      queryClient.setQueryData(communityKeys.threadAround(postId, comment.id), thread);
-      setSoughtIds((ids) => [...ids.filter((id) => id !== comment.id), comment.id]);
-    },
+    isFresh: query.dataUpdatedAt > 0,
+    earlier: query.hasPreviousPage ? earlier : null,
+    jump,
+    isJumping: jumping.isPending,
   };
 }

@@ -4,7 +4,8 @@ import type { Post } from "@savana/core";
 import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { hasStatus } from "../../services/api/apiError";
+import { hasCode, hasStatus } from "../../services/api/apiError";
+import { EarlierTryError } from "../../services/community/drafts";
 import { finishedPostSchema, type PostDraft } from "../../services/community/postDraft";
 import { useServices } from "../useServices";
 import { type Sending, useSending } from "./useSending";
@@ -13,6 +14,8 @@ interface PostForm {
   form: UseFormReturn<PostDraft>;
   sending: Sending<PostDraft>;
   discard(): Promise<void>;
+  /** Given when an earlier try turns out to have arrived. It sends the draft as an edit of that. */
+  replaceEarlier: (() => void) | undefined;
 }
 
 /** The post editor's form. Every change is kept as a draft, so leaving it asks no question. */
@@ -43,6 +46,8 @@ export function usePostForm(initial: PostDraft): PostForm {
   }
 
   function onError(error: Error): void {
+    if (error instanceof EarlierTryError) form.setValue("id", error.newId);
+    if (hasCode(error, "text_changed")) community.cache.refreshPost(initial.id);
     const fields = (hasStatus(error, 422) && error.fields) || {};
     for (const name of ["title", "body"] as const) {
       if (fields[name]) form.setError(name, { message: fields[name] });
@@ -62,5 +67,16 @@ export function usePostForm(initial: PostDraft): PostForm {
   }
 
   const deliver = (draft: PostDraft): Promise<Post> => community.posts.send(draft);
-  return { form, discard, sending: useSending({ deliver, onSuccess, onError }) };
+  const sending = useSending({ deliver, onSuccess, onError });
+
+  const earlier = sending.error instanceof EarlierTryError ? sending.error.earlier : null;
+  const replaceEarlier = earlier
+    ? form.handleSubmit((draft) => {
+        const edit = { ...draft, id: earlier.id, editedAt: earlier.editedAt, isEdit: true };
+        form.reset(edit);
+        community.posts.drafts.discard(draft.id);
+        sending.send(edit);
+      })
+    : undefined;
+  return { form, discard, sending, replaceEarlier };
 }

@@ -1,4 +1,11 @@
-import { type Post, type ReactionState, type ReactionType, withReaction } from "@savana/core";
+import {
+  type Comment,
+  type Post,
+  type ReactionState,
+  type ReactionType,
+  type SadhuState,
+  withReaction,
+} from "@savana/core";
 import { useStore } from "zustand";
 import { useRequireAccount } from "../account/useRequireAccount";
 import { useServices } from "../useServices";
@@ -13,5 +20,17 @@ export function useReactions(post: Post): ReactionState & { tap(type: ReactionTy
     myReaction,
     tap: (type) =>
       requireAccount(() => community.reactions.set(post.id, type === myReaction ? null : type)),
+  };
+}
+
+export function useCommentSadhu(comment: Comment): SadhuState & { tap(): void } {
+  const { reactions } = useServices().community;
+  const requireAccount = useRequireAccount();
+  const wish = useStore(reactions.wishes, (wishes) => wishes[comment.id]);
+  const hasMySadhu = wish === undefined ? comment.hasMySadhu : wish !== null;
+  return {
+    hasMySadhu,
+    sadhuCount: comment.sadhuCount - Number(comment.hasMySadhu) + Number(hasMySadhu),
+    tap: () => requireAccount(() => reactions.setOnComment(comment, !hasMySadhu)),
   };
 }

@@ -1,7 +1,7 @@
-import { HIGHEST_COUNT } from "@savana/core";
+import { cappedCount } from "@savana/core";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { fetchReflectionCount } from "../../services/api/communityApi";
+import { fetchPostCount } from "../../services/api/communityApi";
 import { communityKeys } from "../../services/community/queryKeys";
 import { useServices } from "../useServices";
 
@@ -10,9 +10,8 @@ export function useReflectionsTabLabel(itemId: string): string {
   const { api } = useServices();
   const { data: count } = useQuery({
     queryKey: communityKeys.reflectionCount(itemId),
-    queryFn: () => fetchReflectionCount(api, itemId),
+    queryFn: () => fetchPostCount(api, { linkedItemId: itemId }),
   });
   const label = t("community.talkTab");
-  if (!count) return label;
-  return count < HIGHEST_COUNT ? `${label} ${count}` : `${label} ${HIGHEST_COUNT - 1}+`;
+  return count ? `${label} ${cappedCount(count)}` : label;
 }

@@ -9,10 +9,10 @@ import { useServices } from "../useServices";
 
 /** An entry that arrived unread keeps its mark for the whole visit, through any refetch. */
 function useLastingMarks(entries: InboxEntry[] | undefined): InboxEntry[] | undefined {
-  const [oldestNewId, setOldestNewId] = useState(Infinity);
-  const oldestUnread = entries?.filter((entry) => !entry.isRead).at(-1);
-  if (oldestUnread && oldestUnread.id < oldestNewId) setOldestNewId(oldestUnread.id);
-  return entries?.map((entry) => ({ ...entry, isRead: entry.id < oldestNewId }));
+  const [newIds, setNewIds] = useState<number[]>([]);
+  const arrived = entries?.filter(({ id, isRead }) => !isRead && !newIds.includes(id)) ?? [];
+  if (arrived.length > 0) setNewIds([...newIds, ...arrived.map(({ id }) => id)]);
+  return entries?.map((entry) => ({ ...entry, isRead: !newIds.includes(entry.id) }));
 }
 
 /** The member's entries. They count as read once this screen has shown them. */

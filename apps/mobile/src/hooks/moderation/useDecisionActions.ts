@@ -1,4 +1,5 @@
-import type { ModerationAction } from "@savana/core";
+import { useNavigation } from "@react-navigation/native";
+import { type ModerationAction, takesReason } from "@savana/core";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { ACTION_ICONS } from "../../constants/moderationIcons";
@@ -24,12 +25,15 @@ export function useDecisionActions(item: SeenItem): DecisionAction[] {
   const { t } = useTranslation();
   const { decisions } = useServices().community.moderation;
   const attempt = useAttempt();
-  const removalQuestion = {
-    title: t(`moderation.removeQuestion.${item.targetType}`),
-    message: t("moderation.removeHint"),
-    confirmLabel: t("moderation.actions.remove"),
-    isDestructive: true,
-  };
+  const navigation = useNavigation();
+
+  function decide(action: ModerationAction): void {
+    if (takesReason(action)) return navigation.navigate("Withhold", { action, item });
+    void attempt({
+      work: () => decisions.make(action, item),
+      doneMessage: t(`moderation.done.${action}`),
+    });
+  }
 
   return offeredActions(item).map((action) => ({
     action,
@@ -37,11 +41,6 @@ export function useDecisionActions(item: SeenItem): DecisionAction[] {
     hint: t(`moderation.actionHints.${action}`),
     icon: ACTION_ICONS[action],
     isDestructive: action === "remove",
-    onPress: () =>
-      void attempt({
-        question: action === "remove" ? removalQuestion : undefined,
-        work: () => decisions.make(action, item),
-        doneMessage: t(`moderation.done.${action}`),
-      }),
+    onPress: () => decide(action),
   }));
 }

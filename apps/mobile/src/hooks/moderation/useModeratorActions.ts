@@ -33,7 +33,11 @@ export function useModeratorActions(item: SeenItem): Action[] {
     actions.push({
       label: t("suspensions.suspendMember", { name: member.displayName }),
       icon: ACTION_ICONS.suspend,
-      onPress: () => navigation.navigate("Suspend", { member }),
+      onPress: () =>
+        navigation.navigate("Suspend", {
+          member,
+          target: { targetType: item.targetType, targetId: item.targetId },
+        }),
     });
   }
   if (member && item.authorRecord?.suspendedUntil) {

@@ -28,6 +28,7 @@ export const errors = {
   forbidden: "Your account cannot do this.",
   not_found: "This is no longer available.",
   invalid_input: "Please check what you entered.",
+  name_taken: "This name is reserved. Please choose another.",
   too_large: "This is too large to send.",
   wait_one: "Please wait {{count}} minute and try again.",
   wait_other: "Please wait {{count}} minutes and try again.",

@@ -10,6 +10,7 @@ import { OfflineBanner } from "../../components/common/OfflineBanner";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { TextField } from "../../components/common/TextField";
+import { EditNotices } from "../../components/community/EditNotices";
 import { GuidelinesSheet } from "../../components/community/GuidelinesSheet";
 import { SuspensionNotice } from "../../components/community/SuspensionNotice";
 import { TalkLinkField } from "../../components/community/TalkLinkField";
@@ -19,7 +20,7 @@ import { usePostForm } from "../../hooks/community/usePostForm";
 import { useServices } from "../../hooks/useServices";
 import type { PostDraft, Prefill, TalkLink } from "../../services/community/postDraft";
 import type { Posts } from "../../services/community/posts";
-import { refusalMessage } from "../../services/community/refusalMessage";
+import { notSentMessage } from "../../services/community/refusalMessage";
 
 type PostEditorParams = Prefill & {
   /** The member's own post, to edit. */
@@ -41,7 +42,7 @@ export function PostEditorScreen({
   const { t, i18n } = useTranslation();
   const { posts } = useServices().community;
   const [initial] = useState(() => startingDraft(posts, params));
-  const { form, sending, discard } = usePostForm(initial);
+  const { form, sending, discard, replaceEarlier } = usePostForm(initial);
   const { control, setValue, handleSubmit } = form;
   const isKept = useIsPostDraftKept(initial.id);
   const canSend = useCanRespond();
@@ -74,6 +75,7 @@ export function PostEditorScreen({
         contentContainerClassName="gap-2 px-gutter py-2"
       >
         <SuspensionNotice />
+        {initial.isEdit && <EditNotices form={form} />}
         <TextField
           control={control}
           name="title"
@@ -102,8 +104,17 @@ export function PostEditorScreen({
             variant="danger"
             icon="alert-circle-outline"
             title={t("community.notSent")}
-            message={refusalMessage(sending.error, i18n)}
-          />
+            message={notSentMessage(sending.error, i18n)}
+          >
+            {replaceEarlier && (
+              <Button
+                size="small"
+                variant="neutral"
+                label={t("postEditor.replaceEarlier")}
+                onPress={replaceEarlier}
+              />
+            )}
+          </Notice>
         )}
         <Button
           label={t(initial.isEdit ? "common.save" : "postEditor.publish")}

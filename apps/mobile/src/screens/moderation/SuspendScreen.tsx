@@ -1,5 +1,11 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { type Member, type NewSuspension, SUSPENSION_DAYS } from "@savana/core";
+import {
+  type DecisionReason,
+  type Member,
+  type NewSuspension,
+  SUSPENSION_DAYS,
+  type Target,
+} from "@savana/core";
 import { useMutation } from "@tanstack/react-query";
 import type { i18n as I18n } from "i18next";
 import { type ReactNode, useState } from "react";
@@ -11,6 +17,7 @@ import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { Text } from "../../components/common/Text";
 import { Avatar } from "../../components/community/Avatar";
+import { DecisionReasons } from "../../components/moderation/DecisionReasons";
 import { FormFooter } from "../../components/moderation/FormFooter";
 import { useServices } from "../../hooks/useServices";
 import { hasStatus } from "../../services/api/apiError";
@@ -21,16 +28,24 @@ function problemOf(error: Error, i18n: I18n): string {
   return isOutranked ? i18n.t("suspensions.outranked") : refusalMessage(error, i18n);
 }
 
-export function SuspendScreen({ route }: StaticScreenProps<{ member: Member }>): ReactNode {
-  const { member } = route.params;
+export function SuspendScreen({
+  route,
+}: StaticScreenProps<{ member: Member; target: Target }>): ReactNode {
+  const { member, target } = route.params;
   const { t, i18n } = useTranslation();
   const { community, overlays } = useServices();
   const navigation = useNavigation();
   const [days, setDays] = useState<NewSuspension["days"]>(SUSPENSION_DAYS[0]);
+  const [reason, setReason] = useState<DecisionReason>();
   const { mutate, isPending, error } = useMutation({
     mutationFn: (suspension: NewSuspension) => community.moderation.suspensions.begin(suspension),
     onSuccess: () => overlays.toast(t("suspensions.begun", { name: member.displayName })),
   });
+
+  function suspend(): void {
+    if (!reason) return overlays.toast(t("report.chooseReason"));
+    mutate({ userId: member.id, days, reason, target }, { onSuccess: () => navigation.goBack() });
+  }
 
   return (
     <Screen>
@@ -43,7 +58,9 @@ export function SuspendScreen({ route }: StaticScreenProps<{ member: Member }>):
             {member.displayName}
           </Text>
         </View>
+        <DecisionReasons selected={reason} onSelect={setReason} />
         <View role="radiogroup" aria-label={t("suspensions.length")} className="gap-2">
+          <Text strong>{t("suspensions.length")}</Text>
           {SUSPENSION_DAYS.map((count) => (
             <Choice
               key={String(count)}
@@ -60,9 +77,7 @@ export function SuspendScreen({ route }: StaticScreenProps<{ member: Member }>):
         variant="danger"
         problem={error && problemOf(error, i18n)}
         isBusy={isPending}
-        onPress={() =>
-          mutate({ userId: member.id, days }, { onSuccess: () => navigation.goBack() })
-        }
+        onPress={suspend}
       />
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { type ErrorBody, errorBodySchema } from "@savana/core";
 import { type AxiosError } from "axios";
 
+const SERVER_FAULTS = [500, 502, 503, 504];
+
 export class ApiError extends Error {
   readonly code: string;
   readonly fields: ErrorBody["fields"];
@@ -38,10 +40,22 @@ export function requireSameOwner(abortSignal: AbortSignal): void {
 export function toApiError(error: AxiosError): ApiError {
   const { data: body } = errorBodySchema.safeParse(error.response?.data);
   if (error.response && body) return new ApiError(error.response.status, body);
+  if (SERVER_FAULTS.includes(error.response?.status ?? 0)) {
+    return new ApiError(null, { code: "unavailable", message: "Our server could not answer." });
+  }
   if (error.code !== "ETIMEDOUT") return unreachable();
   return new ApiError(null, { code: "timeout", message: "Our server took too long." });
 }
 
 export function hasStatus(error: unknown, status: number | null): error is ApiError {
   return error instanceof ApiError && error.status === status;
+}
+
+export function hasCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** For a deletion's `catch`: an earlier try may have done the work, and its reply been lost. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasStatus(error, 404)) throw error;
 }

@@ -5,6 +5,11 @@ export function fetchInbox(api: ApiClient, cursor?: string): Promise<Page<InboxE
   return api.get("/inbox", inboxPageSchema, { cursor });
 }
 
+/** The newest few unread entries whose id is above `entryId`. */
+export function fetchUnreadAfter(api: ApiClient, entryId: number): Promise<Page<InboxEntry>> {
+  return api.get("/inbox", inboxPageSchema, { unreadAfter: entryId, limit: 5 });
+}
+
 export async function fetchUnreadCount(api: ApiClient): Promise<number> {
   return (await api.get("/inbox/unread", countReplySchema)).count;
 }

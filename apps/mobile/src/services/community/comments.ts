@@ -1,11 +1,18 @@
-import { authorSchema, type Comment, COMMENT_PLACEHOLDER, normaliseText } from "@savana/core";
+import {
+  authorSchema,
+  type Comment,
+  COMMENT_PLACEHOLDER,
+  type DiscussionPage,
+  type DiscussionQuery,
+  normaliseText,
+} from "@savana/core";
 import { z } from "zod";
 import type { ApiClient } from "../api/apiClient";
-import { createComment, deleteComment, editComment } from "../api/communityApi";
+import { hasCode, ignoreNotFound } from "../api/apiError";
+import { createComment, deleteComment, editComment, fetchDiscussion } from "../api/communityApi";
 import type { CommunityCache } from "./communityCache";
-import { type DraftDependencies, Drafts, draftSchema } from "./drafts";
+import { type DraftDependencies, Drafts, draftSchema, EarlierTryError } from "./drafts";
 import { communityKeys } from "./queryKeys";
-import { unlessGone } from "./unlessGone";
 
 const commentDraftSchema = draftSchema.extend({
   postId: z.string(),
@@ -43,34 +50,51 @@ export class Comments {
     this.keep({ ...(unsent ?? this.blankOn(postId)), answering });
   }
 
-  beginEdit({ id, postId, body }: Comment): void {
+  beginEdit({ id, postId, body, editedAt }: Comment): void {
     const begun = this.drafts.kept.get(id);
-    this.keep({ ...this.blankOn(postId), id, body: begun?.body ?? body, isEdit: true });
+    this.keep({
+      ...this.blankOn(postId),
+      id,
+      body,
+      editedAt,
+      ...begun,
+      answering: null,
+      isEdit: true,
+    });
   }
 
   async send(draft: CommentDraft): Promise<Comment> {
-    const comment = await this.deliver(draft);
-    this.settle(comment, comment);
-    return comment;
+    try {
+      const comment = await (draft.isEdit ? this.edit(draft) : this.create(draft));
+      this.showChange(comment, comment);
+      return comment;
+    } catch (error) {
+      const isOutOfDate = error instanceof EarlierTryError || hasCode(error, "text_changed");
+      if (isOutOfDate) this.cache.refresh(communityKeys.discussion(draft.postId));
+      throw error;
+    }
   }
 
   async delete(comment: Comment): Promise<void> {
-    await deleteComment(this.deps.api, comment.id).catch(unlessGone);
-    this.settle(comment, COMMENT_PLACEHOLDER);
+    await deleteComment(this.deps.api, comment.id).catch(ignoreNotFound);
+    this.showChange(comment, COMMENT_PLACEHOLDER);
+    this.cache.refresh(communityKeys.discussion(comment.postId));
   }
 
-  /** Lets go of a draft that turns out to have arrived, although its reply never did. */
-  noticeArrived({ id, body }: Comment): void {
-    const draft = this.drafts.kept.get(id);
-    if (draft && !draft.isEdit && normaliseText(draft.body) === body) this.drafts.discard(id);
+  /** Also discards a draft that turns out to have arrived, although its reply never did. */
+  async fetchPage(postId: string, query: Partial<DiscussionQuery>): Promise<DiscussionPage> {
+    const page = await fetchDiscussion(this.deps.api, postId, query);
+    for (const { id, body } of page.items) {
+      const draft = this.drafts.kept.get(id);
+      if (draft && !draft.isEdit && normaliseText(draft.body) === body) this.drafts.discard(id);
+    }
+    return page;
   }
 
-  private settle(comment: Comment, fields: Partial<Comment>): void {
-    const { id, postId } = comment;
-    this.drafts.discard(id);
+  private showChange(comment: Comment, fields: Partial<Comment>): void {
+    this.drafts.discard(comment.id);
     this.cache.changeComment(comment, fields);
-    this.cache.refreshPost(postId);
-    this.cache.refresh(communityKeys.threads(postId));
+    this.cache.refreshPost(comment.postId);
   }
 
   private blankOn(postId: string): CommentDraft {
@@ -82,13 +106,24 @@ export class Comments {
     else this.drafts.discard(draft.id);
   }
 
-  private async deliver({ id, postId, answering, ...draft }: CommentDraft): Promise<Comment> {
-    const { api } = this.deps;
+  private create(draft: CommentDraft): Promise<Comment> {
+    const { id, postId, answering } = draft;
     const body = normaliseText(draft.body);
-    if (draft.isEdit) return editComment(api, id, { body });
+    const request = createComment(this.deps.api, { id, postId, parentId: answering?.id, body });
+    return this.drafts.confirmCreated(draft, request, (comment) => comment.body === body);
+  }
 
-    // As with a post, the server may answer with the words of an earlier try.
-    const comment = await createComment(api, { id, postId, parentId: answering?.id, body });
-    return comment.body === body ? comment : editComment(api, id, { body });
+  private async edit(draft: CommentDraft): Promise<Comment> {
+    const { api } = this.deps;
+    const { id, postId, body, editedAt } = draft;
+    try {
+      return await editComment(api, id, { body, editedAt });
+    } catch (error) {
+      if (!hasCode(error, "text_changed")) throw error;
+      // The writer is now shown the newer text, so saving again may replace it.
+      const { items } = await fetchDiscussion(api, postId, { at: id, limit: 1 });
+      this.keep({ ...draft, editedAt: items[0]?.editedAt ?? null });
+      throw error;
+    }
   }
 }

@@ -1,4 +1,4 @@
-import type { Comment, Page, Post, Thread } from "@savana/core";
+import type { Comment, Page, Post } from "@savana/core";
 import {
   type InfiniteData,
   matchQuery,
@@ -9,7 +9,6 @@ import {
 import { communityKeys } from "./queryKeys";
 
 type Pages<Item> = InfiniteData<Page<Item>>;
-type DiscussionPart = Pages<Thread> | Page<Comment> | Thread;
 
 function withItems<Item>(data: Pages<Item>, change: (items: Item[]) => Item[]): Pages<Item> {
   return { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) };
@@ -32,12 +31,15 @@ export class CommunityCache {
     });
   }
 
-  findInFeeds(postId: string): Post | undefined {
+  postsInFeeds(): Post[] {
     return this.queryClient
       .getQueriesData<Pages<Post>>({ queryKey: communityKeys.feeds })
       .flatMap(([, feed]) => feed?.pages ?? [])
-      .flatMap((page) => page.items)
-      .find((post) => post.id === postId);
+      .flatMap((page) => page.items);
+  }
+
+  findInFeeds(postId: string): Post | undefined {
+    return this.postsInFeeds().find((post) => post.id === postId);
   }
 
   removeFromFeeds(postId: string): void {
@@ -58,15 +60,9 @@ export class CommunityCache {
   }
 
   changeComment({ id, postId }: Pick<Comment, "id" | "postId">, fields: Partial<Comment>): void {
-    const change = <Item extends Comment>(comment: Item): Item =>
-      comment.id === id ? { ...comment, ...fields } : comment;
-    const changeThread = (thread: Thread): Thread =>
-      change({ ...thread, replies: thread.replies.map(change) });
-
-    this.change<DiscussionPart>(communityKeys.discussion(postId), (part) => {
-      if ("pages" in part) return withItems(part, (threads) => threads.map(changeThread));
-      return "items" in part ? { ...part, items: part.items.map(change) } : changeThread(part);
-    });
+    this.changeLists<Comment>(communityKeys.discussion(postId), (comments) =>
+      comments.map((comment) => (comment.id === id ? { ...comment, ...fields } : comment)),
+    );
   }
 
   refresh(...queryKeys: QueryKey[]): void {

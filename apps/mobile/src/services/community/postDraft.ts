@@ -23,6 +23,7 @@ export type PostDraft = z.infer<typeof postDraftSchema>;
 
 /** A draft that is ready to send. */
 export const finishedPostSchema = postDraftSchema.extend({
+  editedAt: draftSchema.shape.editedAt.unwrap(),
   title: postFormSchema.shape.title.unwrap().unwrap(),
   body: postFormSchema.shape.body,
   // A link is picked and not typed, so the form has nothing to check.
@@ -54,7 +55,16 @@ export function contentOf({ title, body, link }: PostDraft): PostContent {
 
 export function changesOf(draft: PostDraft): PostChanges {
   const content = contentOf(draft);
-  return draft.link === undefined ? { title: content.title, body: content.body } : content;
+  const { title, body } = content;
+  return { ...(draft.link === undefined ? { title, body } : content), editedAt: draft.editedAt };
+}
+
+/** The fields of a draft that begins an edit of this post. */
+export function editOf(post: Post): Omit<PostDraft, "savedAt"> {
+  const { id, title, body, editedAt } = post;
+  // A post that shows no link may still have one, to a talk that is unpublished for now.
+  const link = linkOf(post) ?? undefined;
+  return { id, title: title ?? "", body, link, editedAt, isEdit: true };
 }
 
 export function matchesPost(draft: PostDraft, post: Post): boolean {

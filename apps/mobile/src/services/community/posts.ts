@@ -1,16 +1,35 @@
-import type { Page, Post, PostsQuery } from "@savana/core";
+import {
+  type Page,
+  type Post,
+  postSchema,
+  type PostsQuery,
+  type PostState,
+  type Subscription,
+  withReaction,
+} from "@savana/core";
 import type { ApiClient } from "../api/apiClient";
-import { hasStatus } from "../api/apiError";
-import { createPost, deletePost, editPost, fetchPost, fetchPosts } from "../api/communityApi";
+import { hasStatus, ignoreNotFound } from "../api/apiError";
+import {
+  createPost,
+  deletePost,
+  editPost,
+  fetchPost,
+  fetchPosts,
+  fetchPostStates,
+  markCommentsRead,
+  setPinned,
+  setSubscription,
+} from "../api/communityApi";
+import { inboxKeys } from "../inbox/queryKeys";
 import type { SavedQueries } from "../queries/savedQueries";
 import type { CommunityCache } from "./communityCache";
-import { type DraftDependencies, Drafts } from "./drafts";
+import { type DraftDependencies, Drafts, EarlierTryError } from "./drafts";
 import {
   changesOf,
   contentOf,
+  editOf,
   hasWords,
   holdsPrefill,
-  linkOf,
   linkTo,
   matchesPost,
   type PostDraft,
@@ -18,11 +37,16 @@ import {
   type Prefill,
 } from "./postDraft";
 import { communityKeys } from "./queryKeys";
-import { unlessGone } from "./unlessGone";
 
 interface Dependencies extends DraftDependencies {
   api: ApiClient;
   savedQueries: SavedQueries;
+}
+
+/** The state may be older than the reader's last reaction or visit, and must undo neither. */
+function withState(post: Post, state: PostState | undefined): Post {
+  if (!state || (state.readUpTo ?? -1) < (post.readUpTo ?? -1)) return post;
+  return withReaction({ ...post, ...state, editedAt: post.editedAt }, post.myReaction);
 }
 
 export class Posts {
@@ -50,11 +74,8 @@ export class Posts {
   }
 
   draftOfEdit(post: Post): PostDraft {
-    const { id, title, body } = post;
-    // A post that shows no link may still have one, to a talk that is unpublished for now.
-    const link = linkOf(post) ?? undefined;
-    const asPosted = { id, title: title ?? "", body, link, isEdit: true };
-    return this.drafts.kept.get(id) ?? { ...this.drafts.blank(), ...asPosted };
+    const begun = this.drafts.kept.get(post.id);
+    return { ...this.drafts.blank(), ...editOf(post), ...begun, isEdit: true };
   }
 
   keep(draft: PostDraft): void {
@@ -64,14 +85,17 @@ export class Posts {
 
   async send(draft: PostDraft): Promise<Post> {
     this.keep(draft);
-    const post = await this.deliver(draft);
+    const post = await this.deliver(draft).catch((error: unknown) => {
+      if (error instanceof EarlierTryError) this.cache.refresh(communityKeys.feeds);
+      throw error;
+    });
     this.drafts.discard(draft.id);
     this.cache.changePost(post.id, post);
     this.cache.refresh(communityKeys.feeds, communityKeys.reflectionCounts);
     return post;
   }
 
-  /** Also lets go of a draft that turns out to have arrived, although its reply never did. */
+  /** Also discards a draft that turns out to have arrived, although its reply never did. */
   async fetchPage(query: Partial<PostsQuery>): Promise<Page<Post>> {
     const page = await fetchPosts(this.deps.api, query);
     for (const post of page.items) {
@@ -91,25 +115,66 @@ export class Posts {
   }
 
   async delete(postId: string): Promise<void> {
-    await deletePost(this.deps.api, postId).catch(unlessGone);
+    await deletePost(this.deps.api, postId).catch(ignoreNotFound);
     this.drafts.discard(postId);
     this.forget(postId);
     this.cache.refresh(communityKeys.post(postId), communityKeys.reflectionCounts);
   }
 
+  async setPinned(postId: string, isPinned: boolean): Promise<void> {
+    await setPinned(this.deps.api, postId, isPinned);
+    this.cache.refresh(communityKeys.feeds, communityKeys.post(postId));
+  }
+
+  async subscribe(postId: string, to: Subscription): Promise<void> {
+    const { subscription } = await setSubscription(this.deps.api, postId, to);
+    this.cache.changePost(postId, { subscription });
+    this.cache.refresh(communityKeys.feed({ following: true }));
+  }
+
+  /** With no `upTo`, all its comments are read. */
+  async markRead(postId: string, upTo?: number): Promise<void> {
+    try {
+      const { readUpTo, newCommentCount } = await markCommentsRead(this.deps.api, postId, upTo);
+      this.cache.changePost(postId, { readUpTo, newCommentCount });
+      this.cache.refreshWhenNextShown(inboxKeys.unreadCount);
+    } catch {
+      // The comments stay new until the next visit.
+    }
+  }
+
+  /** Brings the loaded feeds and the saved discussions up to date, and adds no post to a feed. */
+  async checkLoaded(): Promise<void> {
+    const { api, savedQueries } = this.deps;
+    const inFeeds = this.cache.postsInFeeds();
+    const saved = savedQueries.savedUnder(communityKeys.posts, postSchema);
+    const ids = Array.from(new Set([...inFeeds, ...saved].map(({ id }) => id)));
+    const states = new Map((await fetchPostStates(api, ids)).map((state) => [state.id, state]));
+
+    for (const id of ids) if (!states.has(id)) this.forget(id);
+    for (const { id, withdrawnCommentCount } of saved) {
+      if (states.get(id)?.withdrawnCommentCount === withdrawnCommentCount) continue;
+      savedQueries.forget(communityKeys.discussion(id));
+    }
+    this.cache.changeLists<Post>(communityKeys.feeds, (posts) =>
+      posts.map((post) => withState(post, states.get(post.id))),
+    );
+    for (const { id, editedAt } of inFeeds) {
+      const isEdited = states.has(id) && states.get(id)?.editedAt !== editedAt;
+      if (isEdited) this.cache.changePost(id, await this.fetch(id));
+    }
+  }
+
   private forget(postId: string): void {
     this.cache.removeFromFeeds(postId);
     this.deps.savedQueries.forget(communityKeys.post(postId));
-    this.deps.savedQueries.forget(communityKeys.threads(postId));
+    this.deps.savedQueries.forget(communityKeys.discussion(postId));
   }
 
-  private async deliver(draft: PostDraft): Promise<Post> {
+  private deliver(draft: PostDraft): Promise<Post> {
     const { api } = this.deps;
     if (draft.isEdit) return editPost(api, draft.id, changesOf(draft));
-
-    const content = contentOf(draft);
-    // If an earlier try arrived and its reply was lost, the server answers with that try's words.
-    const post = await createPost(api, { id: draft.id, ...content });
-    return matchesPost(draft, post) ? post : editPost(api, draft.id, content);
+    const request = createPost(api, { id: draft.id, ...contentOf(draft) });
+    return this.drafts.confirmCreated(draft, request, (post) => matchesPost(draft, post));
   }
 }

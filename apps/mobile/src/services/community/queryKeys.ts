@@ -1,27 +1,25 @@
-import type { PostsQuery, ReactionType } from "@savana/core";
-import type { ReplyRange } from "./discussionRows";
+import type { PostsQuery } from "@savana/core";
 
-export type FeedFilter = Pick<PostsQuery, "mine" | "linkedItemId">;
-
-const discussion = (postId: string): string[] => ["community", "discussion", postId];
+export type FeedFilter = Omit<PostsQuery, "cursor" | "limit">;
 
 export const communityKeys = {
   all: ["community"],
   feeds: ["community", "feed"],
   feed: (filter: FeedFilter) => ["community", "feed", filter],
+  feedCheck: ["community", "feedCheck"],
+  newerPosts: (after: string | undefined) => ["community", "newerPosts", after],
   reflectionCounts: ["community", "reflectionCount"],
   reflectionCount: (itemId: string) => ["community", "reflectionCount", itemId],
   posts: ["community", "post"],
   post: (postId: string) => ["community", "post", postId],
-  discussion,
-  threads: (postId: string) => [...discussion(postId), "threads"],
-  threadAround: (postId: string, commentId: string) => [...discussion(postId), "around", commentId],
-  replies: (postId: string, range: ReplyRange) => [...discussion(postId), "replies", range],
-  reactions: (postId: string) => ["community", "reactions", postId],
-  reactionsOfType: (postId: string, type?: ReactionType) => [
+  discussion: (postId: string) => ["community", "discussion", postId],
+  newComments: (postId: string, since: number | null) => [
     "community",
-    "reactions",
+    "newComments",
     postId,
-    type,
+    since,
   ],
+  /** Of a post or a comment. */
+  reactions: (itemId: string) => ["community", "reactions", itemId],
+  standing: ["community", "standing"],
 };

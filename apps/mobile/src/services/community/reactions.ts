@@ -6,13 +6,19 @@ import type { Device } from "../../device/device";
 import type { Overlays } from "../../stores/overlays";
 import type { Owner } from "../../stores/owner";
 import type { ApiClient } from "../api/apiClient";
-import { setReaction } from "../api/communityApi";
+import { setReaction, setSadhu } from "../api/communityApi";
 import type { CommunityCache } from "./communityCache";
 import { communityKeys } from "./queryKeys";
 import { refusalMessage } from "./refusalMessage";
 
 /** The reaction that the reader last asked for. Null asks for none. */
 type Wish = ReactionType | null;
+
+/** A comment, or a post, which is its own `postId`. */
+interface Item {
+  id: string;
+  postId: string;
+}
 
 interface Dependencies {
   api: ApiClient;
@@ -23,7 +29,7 @@ interface Dependencies {
 }
 
 /**
- * Screens draw a wish over whatever the server last said, so a refetch cannot undo a tap. Each post
+ * Screens draw a wish over whatever the server last said, so a refetch cannot undo a tap. Each item
  * has one request in flight, and taps made meanwhile only replace the wish that is sent next.
  */
 export class Reactions {
@@ -41,38 +47,53 @@ export class Reactions {
   }
 
   set(postId: string, wish: Wish): void {
-    this.deps.device.tapLightly();
-    this.wishes.setState({ [postId]: wish });
-    if (!this.sending.has(postId)) void this.send(postId, wish);
+    this.want({ id: postId, postId }, wish);
   }
 
-  private async send(postId: string, wish: Wish): Promise<void> {
+  setOnComment(comment: Item, isGiven: boolean): void {
+    this.want(comment, isGiven ? "sadhu" : null);
+  }
+
+  private want(item: Item, wish: Wish): void {
+    this.deps.device.tapLightly();
+    this.wishes.setState({ [item.id]: wish });
+    if (!this.sending.has(item.id)) void this.send(item, wish);
+  }
+
+  private async send(item: Item, wish: Wish): Promise<void> {
     const { abortSignal } = this.deps.owner;
-    this.sending.add(postId);
-    const [outcome] = await Promise.allSettled([setReaction(this.deps.api, postId, wish)]);
+    this.sending.add(item.id);
+    const [outcome] = await Promise.allSettled([this.save(item, wish)]);
     if (abortSignal.aborted) return;
 
-    if (outcome.status === "fulfilled") this.cache.changePost(postId, outcome.value);
-    const latest = this.wishes.getState()[postId] ?? null;
-    if (latest !== wish) return this.send(postId, latest);
-    if (outcome.status === "rejected") this.explain(postId, outcome.reason);
-    this.finish(postId);
+    const latest = this.wishes.getState()[item.id] ?? null;
+    if (latest !== wish) return this.send(item, latest);
+    if (outcome.status === "rejected") this.explain(item, outcome.reason);
+    this.finish(item.id);
   }
 
-  private explain(postId: string, error: unknown): void {
+  private async save(item: Item, wish: Wish): Promise<void> {
+    const { api } = this.deps;
+    if (item.id === item.postId)
+      this.cache.changePost(item.id, await setReaction(api, item.id, wish));
+    else this.cache.changeComment(item, await setSadhu(api, item.id, wish !== null));
+  }
+
+  private explain({ postId }: Item, error: unknown): void {
     const { i18n, overlays } = this.deps;
     overlays.toast(i18n.t("reactions.notSaved", { reason: refusalMessage(error, i18n) }));
-    // The post may be gone, or the request may have arrived and only its reply been lost.
-    this.cache.refresh(communityKeys.feeds, communityKeys.post(postId));
+    // The item may be gone, or the request may have arrived and only its reply been lost.
+    const { feeds, post, discussion } = communityKeys;
+    this.cache.refresh(feeds, post(postId), discussion(postId));
   }
 
-  private finish(postId: string): void {
-    this.sending.delete(postId);
-    this.cache.refresh(communityKeys.reactions(postId));
+  private finish(id: string): void {
+    this.sending.delete(id);
+    this.cache.refresh(communityKeys.reactions(id));
     // Screens hear of the cache's change a moment later, and would show the old count until then.
     notifyManager.schedule(() => {
-      if (this.sending.has(postId)) return;
-      this.wishes.setState(({ [postId]: _finished, ...others }) => others, true);
+      if (this.sending.has(id)) return;
+      this.wishes.setState(({ [id]: _finished, ...others }) => others, true);
     });
   }
 }

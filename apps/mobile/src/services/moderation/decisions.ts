@@ -1,4 +1,9 @@
-import type { DiscussionStatus, ModerationAction, ModerationItem } from "@savana/core";
+import type {
+  DecisionReason,
+  DiscussionStatus,
+  ModerationAction,
+  ModerationItem,
+} from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
@@ -25,12 +30,18 @@ export class Decisions {
   ) {}
 
   /** If the item is no longer as it was seen, this rejects and every screen fetches it again. */
-  async make(action: ModerationAction, item: SeenItem): Promise<void> {
+  async make(action: ModerationAction, item: SeenItem, reason?: DecisionReason): Promise<void> {
     const { targetType, targetId, editedAt } = item;
     const seen = { editedAt, seenStatus: item.status, wasWaiting: Boolean(item.waitingSince) };
     this.underWay.setState({ [targetId]: action });
     try {
-      const { status } = await sendDecision(this.api, { targetType, targetId, action, ...seen });
+      const { status } = await sendDecision(this.api, {
+        targetType,
+        targetId,
+        action,
+        reason,
+        ...seen,
+      });
       this.showInCommunity(item, status);
       this.showInModeration(item, status);
     } catch (error) {

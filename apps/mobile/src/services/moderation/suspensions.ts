@@ -1,8 +1,8 @@
 import type { NewSuspension } from "@savana/core";
 import type { ApiClient } from "../api/apiClient";
+import { ignoreNotFound } from "../api/apiError";
 import { liftSuspension, suspendMember } from "../api/moderationApi";
 import type { CommunityCache } from "../community/communityCache";
-import { unlessGone } from "../community/unlessGone";
 import { moderationKeys } from "./queryKeys";
 
 export class Suspensions {
@@ -17,7 +17,7 @@ export class Suspensions {
   }
 
   async lift(memberId: string): Promise<void> {
-    await liftSuspension(this.api, memberId).catch(unlessGone);
+    await liftSuspension(this.api, memberId).catch(ignoreNotFound);
     this.cache.removeFromLists(moderationKeys.suspended, memberId);
     this.cache.refresh(moderationKeys.all);
   }

@@ -1,4 +1,10 @@
-import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import {
+  hashKey,
+  partialMatchKey,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { z } from "zod";
 import { parseJson } from "../../stores/storage/cachedStorage";
 import type { StorageArea } from "../../stores/storage/storageArea";
@@ -83,6 +89,14 @@ export class SavedQueries {
         return saved && readBack(saved.json, schema);
       },
     };
+  }
+
+  /** The saved replies of the queries whose keys begin with `prefix`. */
+  savedUnder<Data>(prefix: QueryKey, schema: z.ZodType<Data>): Data[] {
+    return this.saved
+      .all()
+      .filter(({ hash }) => partialMatchKey(readBack(hash, z.array(z.unknown())) ?? [], prefix))
+      .flatMap(({ json }) => readBack(json, schema) ?? []);
   }
 
   forget(queryKey: QueryKey): void {

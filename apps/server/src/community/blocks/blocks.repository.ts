@@ -4,7 +4,7 @@ import { Database } from "../../database/database";
 import { SqlValues } from "../../database/sql";
 import { toPage } from "../../http/paging";
 import { MEMBER_COLUMNS } from "../communitySql";
-import { pageByMoment } from "../paging";
+import { pageBy } from "../paging";
 
 @Injectable()
 export class BlocksRepository {
@@ -16,7 +16,7 @@ export class BlocksRepository {
       `SELECT ${MEMBER_COLUMNS}, block.created_at AS "blockedAt"
        FROM blocks block JOIN users member ON member.id = block.blocked_id
        WHERE block.blocker_id = ${values.add(blockerId)}
-       ${pageByMoment(["block.created_at", "block.blocked_id", "DESC"], query, values)}`,
+       ${pageBy(["block.created_at", "block.blocked_id", "DESC"], query, values)}`,
       values.list,
     );
     return toPage(rows, query.limit, ({ blockedAt, id }) => [blockedAt, id]);

@@ -1,8 +1,8 @@
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
 import {
   type Comment,
-  type CommentForm,
-  commentFormSchema,
+  type CommentChanges,
+  commentChangesSchema,
   commentPageSchema,
   commentSchema,
   type CommentsQuery,
@@ -71,10 +71,10 @@ export class CommentsController {
   @Replies(commentSchema)
   edit(
     @IdParam() id: string,
-    @Body({ schema: commentFormSchema }) { body }: CommentForm,
+    @Body({ schema: commentChangesSchema }) changes: CommentChanges,
     @CurrentCaller() caller: Caller,
   ): Promise<Comment> {
-    return this.comments.edit(id, body, caller);
+    return this.comments.edit(id, changes, caller);
   }
 
   @Delete(":id")

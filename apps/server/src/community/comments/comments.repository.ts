@@ -3,32 +3,18 @@ import type { Comment, CommentsQuery, NewComment, Page } from "@savana/core";
 import type { Caller } from "../../access/access";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
-import { authorOf, countOfBlocked, isNotBlocked, isReadable } from "../communitySql";
-import { type Placed, readNumberCursor, toPageByPlace } from "../paging";
+import { toPage } from "../../http/paging";
+import { countOfBlocked, isReadable, isShown, waitingWhileReported } from "../communitySql";
+import { readNumberCursor } from "../paging";
+import { commentColumns, isListed, type ListedComment } from "./commentSql";
 
-/** A thread's first comment. Unless `isShown`, its author and text must not reach the reader. */
-export type ThreadStart = Comment & { isShown: boolean; replyCount: number };
-
-function isShown(comment: string, reader: Caller | undefined): string {
-  return `(${isReadable(comment, reader)} AND ${isNotBlocked(`${comment}.author_id`)})`;
-}
-
-function commentColumns(reader: Caller | undefined): string {
-  return `
-    comment.id, comment.place, comment.post_id AS "postId", comment.parent_id AS "parentId",
-    ${authorOf("comment.author_id")} AS author,
-    (SELECT ${authorOf("answered.author_id")} FROM comments answered
-     WHERE answered.id = comment.answered_id AND ${isShown("answered", reader)}) AS "replyTo",
-    comment.body, comment.status, comment.created_at AS "createdAt", comment.edited_at AS "editedAt"`;
-}
-
-const REPLY_COUNT = `comment.reply_count
-  - ${countOfBlocked("blocked.post_id = comment.post_id AND blocked.parent_id = comment.id")}`;
+/** A thread's first comment. */
+export type ThreadStart = ListedComment & { replyCount: number };
 
 function selectThreadStarts(reader: Caller | undefined): string {
   return `
     SELECT ${commentColumns(reader)}, ${isShown("comment", reader)} IS TRUE AS "isShown",
-      ${REPLY_COUNT} AS "replyCount"
+      comment.reply_count - ${countOfBlocked("blocked.parent_id = comment.id", reader)} AS "replyCount"
     FROM comments comment WHERE comment.parent_id IS NULL`;
 }
 
@@ -36,7 +22,7 @@ function selectThreadStarts(reader: Caller | undefined): string {
 export class CommentsRepository {
   constructor(private readonly database: Database) {}
 
-  find(sql: Sql, id: string, reader: Caller | undefined): Promise<Placed<Comment> | undefined> {
+  find(sql: Sql, id: string, reader: Caller | undefined): Promise<Comment | undefined> {
     return sql.firstRow(
       `SELECT ${commentColumns(reader)} FROM comments comment JOIN posts post ON post.id = comment.post_id
        WHERE comment.id = $2 AND ${isShown("comment", reader)} AND ${isReadable("post", reader)}`,
@@ -44,19 +30,19 @@ export class CommentsRepository {
     );
   }
 
-  threadStart(id: string, reader: Caller | undefined): Promise<Placed<ThreadStart> | undefined> {
+  threadStart(id: string, reader: Caller | undefined): Promise<ThreadStart | undefined> {
     const query = `${selectThreadStarts(reader)} AND comment.id = $2`;
     return this.database.firstRow(query, [reader?.id, id]);
   }
 
   async threadStarts(query: CommentsQuery, reader: Caller | undefined): Promise<Page<ThreadStart>> {
-    const rows = await this.database.rows<Placed<ThreadStart>>(
-      `${selectThreadStarts(reader)} AND comment.post_id = $2 AND comment.place > $3
-         AND (${isShown("comment", reader)} OR ${REPLY_COUNT} > 0)
-       ORDER BY comment.place LIMIT $4`,
+    const rows = await this.database.rows<ThreadStart>(
+      `${selectThreadStarts(reader)} AND comment.post_id = $2 AND comment.number > $3
+         AND ${isListed(reader)}
+       ORDER BY comment.number LIMIT $4`,
       [reader?.id, query.postId, readNumberCursor(query) ?? 0, query.limit + 1],
     );
-    return toPageByPlace<ThreadStart>(rows, query.limit);
+    return toPage(rows, query.limit, (start) => start.number);
   }
 
   /** Up to `limit + 1` replies of each thread, oldest first. */
@@ -64,31 +50,31 @@ export class CommentsRepository {
     threadIds: string[],
     { after = 0, limit }: { after?: number; limit: number },
     reader: Caller | undefined,
-  ): Promise<Placed<Comment>[]> {
+  ): Promise<Comment[]> {
     return this.database.rows(
       `SELECT reply.* FROM unnest($2::uuid[]) AS thread (id), LATERAL (
          SELECT ${commentColumns(reader)} FROM comments comment
-         WHERE comment.parent_id = thread.id AND comment.place > $3 AND ${isShown("comment", reader)}
-         ORDER BY comment.place LIMIT $4
+         WHERE comment.parent_id = thread.id AND comment.number > $3 AND ${isShown("comment", reader)}
+         ORDER BY comment.number LIMIT $4
        ) reply
-       ORDER BY reply.place`,
+       ORDER BY reply.number`,
       [reader?.id, threadIds, after, limit + 1],
     );
   }
 
-  /** The place of the reply that comes before this one, with `between` others between them. */
-  async placeBefore(
-    reply: Placed<Comment>,
+  /** The number of the reply that comes before this one, with `between` others between them. */
+  async numberBefore(
+    reply: Comment,
     between: number,
     reader: Caller | undefined,
   ): Promise<number | undefined> {
-    const earlier = await this.database.firstRow<{ place: number }>(
-      `SELECT place FROM comments comment
-       WHERE parent_id = $2 AND place < $3 AND ${isShown("comment", reader)}
-       ORDER BY place DESC OFFSET $4 LIMIT 1`,
-      [reader?.id, reply.parentId, reply.place, between],
+    const earlier = await this.database.firstRow<{ number: number }>(
+      `SELECT number FROM comments comment
+       WHERE parent_id = $2 AND number < $3 AND ${isShown("comment", reader)}
+       ORDER BY number DESC OFFSET $4 LIMIT 1`,
+      [reader?.id, reply.parentId, reply.number, between],
     );
-    return earlier?.place;
+    return earlier?.number;
   }
 
   /** False if a copy of the same request got there first. A reply to a reply joins its thread. */
@@ -108,7 +94,9 @@ export class CommentsRepository {
 
   async erase(sql: Sql, id: string): Promise<void> {
     await sql.run(
-      "UPDATE comments SET status = 'deleted', body = '', waiting_since = NULL WHERE id = $1",
+      `UPDATE comments item
+       SET status = 'deleted', body = '', waiting_since = ${waitingWhileReported("comment")}
+       WHERE id = $1`,
       [id],
     );
   }

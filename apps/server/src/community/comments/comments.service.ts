@@ -1,26 +1,33 @@
 import { Injectable } from "@nestjs/common";
-import { type Comment, type NewComment, whoHearsOfComment } from "@savana/core";
+import type { Comment, CommentChanges, NewComment } from "@savana/core";
 import type { Caller } from "../../access/access";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { invalidInput } from "../../http/refusal";
 import { RateLimits } from "../../platform/rateLimits";
-import { InboxRepository } from "../inbox/inbox.repository";
+import { VisitsRepository } from "../discussions/visits.repository";
+import { NoticesRepository } from "../inbox/notices.repository";
 import { commentTarget, ItemsRepository, postTarget } from "../items.repository";
 import { COMMENT_LIMIT } from "../limits";
-import { withoutPlace } from "../paging";
-import { found, requireAuthor, requireNotSuspended, requireVisible } from "../refusals";
+import {
+  found,
+  requireAuthor,
+  requireNotSuspended,
+  requireUnchanged,
+  requireVisible,
+} from "../refusals";
 import { ReportsRepository } from "../reports/reports.repository";
 import { CommentsRepository } from "./comments.repository";
 
-/** Writes comments. `ThreadsService` reads them. */
+/** Writes comments. `DiscussionsService` reads them. */
 @Injectable()
 export class CommentsService {
   constructor(
     private readonly database: Database,
     private readonly comments: CommentsRepository,
     private readonly items: ItemsRepository,
-    private readonly inbox: InboxRepository,
+    private readonly visits: VisitsRepository,
+    private readonly notices: NoticesRepository,
     private readonly reports: ReportsRepository,
     private readonly rateLimits: RateLimits,
   ) {}
@@ -35,19 +42,19 @@ export class CommentsService {
       requireVisible(post);
       const answered = await this.answeredBy(sql, comment, caller);
       if (await this.comments.insert(sql, comment, caller.id)) {
-        for (const notice of whoHearsOfComment(caller.id, post.authorId, answered?.author.id)) {
-          await this.inbox.add(sql, { ...notice, postId: post.postId, commentId: comment.id });
-        }
+        await this.visits.subscribe(sql, caller.id, post.postId, "following");
+        await this.notices.addComment(sql, comment.id, answered?.author.id);
       }
       return this.read(sql, comment.id, caller);
     });
   }
 
-  edit(id: string, body: string, caller: Caller): Promise<Comment> {
+  edit(id: string, { body, editedAt }: CommentChanges, caller: Caller): Promise<Comment> {
     requireNotSuspended(caller);
     return this.items.change(commentTarget(id), caller, async (sql, comment) => {
       requireAuthor(comment, caller);
       if (body !== comment.body) {
+        requireUnchanged(comment, editedAt);
         await this.comments.setBody(sql, id, body);
         await this.items.markEdited(sql, comment);
       }
@@ -59,12 +66,12 @@ export class CommentsService {
     return this.items.change(commentTarget(id), caller, async (sql, comment) => {
       requireAuthor(comment, caller);
       await this.comments.erase(sql, id);
-      await this.reports.resolve(sql, comment);
+      await this.reports.eraseClosedCases(sql, comment.postId);
     });
   }
 
   private async read(sql: Sql, id: string, caller: Caller): Promise<Comment> {
-    return withoutPlace<Comment>(found(await this.comments.find(sql, id, caller)));
+    return found(await this.comments.find(sql, id, caller));
   }
 
   private async answeredBy(

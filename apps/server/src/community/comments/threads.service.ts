@@ -11,38 +11,45 @@ import {
 } from "@savana/core";
 import type { Caller } from "../../access/access";
 import { Database } from "../../database/database";
-import { readNumberCursor, toPageByPlace, withoutPlace } from "../paging";
-import { PostsService } from "../posts/posts.service";
+import { toPage } from "../../http/paging";
+import { readNumberCursor } from "../paging";
+import { FeedRepository } from "../posts/feed.repository";
 import { found } from "../refusals";
 import { CommentsRepository, type ThreadStart } from "./comments.repository";
+import { orPlaceholder } from "./commentSql";
 
-function toThread({ isShown, ...start }: ThreadStart, replies: Page<Comment>): Thread {
+function pageOfReplies(rows: Comment[], limit: number): Page<Comment> {
+  return toPage(rows, limit, (reply) => reply.number);
+}
+
+function toThread(start: ThreadStart, replies: Page<Comment>): Thread {
   return {
-    ...start,
-    ...(isShown ? {} : COMMENT_PLACEHOLDER),
+    ...orPlaceholder(start),
+    replyCount: start.replyCount,
     replies: replies.items,
     repliesCursor: replies.nextCursor,
     hasEarlierReplies: false,
   };
 }
 
+/** Reads comments a thread at a time, as the first release of the app does. */
 @Injectable()
 export class ThreadsService {
   constructor(
     private readonly database: Database,
     private readonly comments: CommentsRepository,
-    private readonly posts: PostsService,
+    private readonly feed: FeedRepository,
   ) {}
 
   async list(query: CommentsQuery, reader: Caller | undefined): Promise<Page<Thread>> {
-    await this.posts.open(query.postId, reader);
+    await this.feed.state(query.postId, reader);
     const { items: starts, nextCursor } = await this.comments.threadStarts(query, reader);
     const limit = REPLIES_WITH_THREAD;
     const threadIds = starts.map((start) => start.id);
     const replies = await this.comments.replies(threadIds, { limit }, reader);
     const items = starts.map((start) => {
       const ownReplies = replies.filter((reply) => reply.parentId === start.id);
-      return toThread(start, toPageByPlace<Comment>(ownReplies, limit));
+      return toThread(start, pageOfReplies(ownReplies, limit));
     });
     return { items, nextCursor };
   }
@@ -51,10 +58,10 @@ export class ThreadsService {
   async around(commentId: string, reader: Caller | undefined): Promise<Thread> {
     const comment = found(await this.comments.find(this.database, commentId, reader));
     const start = await this.openThread(comment.parentId ?? comment.id, reader);
-    const after = await this.comments.placeBefore(comment, REPLIES_EACH_SIDE, reader);
+    const after = await this.comments.numberBefore(comment, REPLIES_EACH_SIDE, reader);
     const limit = 2 * REPLIES_EACH_SIDE + 1;
     const replies = await this.comments.replies([start.id], { after, limit }, reader);
-    const thread = toThread(start, toPageByPlace<Comment>(replies, limit));
+    const thread = toThread(start, pageOfReplies(replies, limit));
     return { ...thread, hasEarlierReplies: after !== undefined };
   }
 
@@ -66,12 +73,12 @@ export class ThreadsService {
     await this.openThread(threadId, reader);
     const range = { after: readNumberCursor(query), limit: query.limit };
     const replies = await this.comments.replies([threadId], range, reader);
-    return toPageByPlace<Comment>(replies, query.limit);
+    return pageOfReplies(replies, query.limit);
   }
 
   private async openThread(id: string, reader: Caller | undefined): Promise<ThreadStart> {
     const start = found(await this.comments.threadStart(id, reader));
-    await this.posts.open(start.postId, reader);
-    return withoutPlace<ThreadStart>(start);
+    await this.feed.state(start.postId, reader);
+    return start;
   }
 }

@@ -4,11 +4,11 @@ import {
   countReplySchema,
   type InboxEntry,
   inboxPageSchema,
+  type InboxQuery,
+  inboxQuerySchema,
   type MarkRead,
   markReadSchema,
   type Page,
-  type PageQuery,
-  pageQuerySchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
 import { Replies } from "../../http/openApi";
@@ -22,7 +22,7 @@ export class InboxController {
   @Get()
   @Replies(inboxPageSchema)
   list(
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: inboxQuerySchema }) query: InboxQuery,
     @CurrentCaller() caller: Caller,
   ): Promise<Page<InboxEntry>> {
     return this.inbox.page(caller.id, query);

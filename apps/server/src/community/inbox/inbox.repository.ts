@@ -1,43 +1,70 @@
 import { Injectable } from "@nestjs/common";
 import {
   type CountReply,
+  EXCERPT_LENGTH,
   HIGHEST_COUNT,
   type InboxEntry,
-  type InboxNotice,
+  type InboxQuery,
   type Page,
-  type PageQuery,
 } from "@savana/core";
 import { Database } from "../../database/database";
-import type { Sql } from "../../database/sql";
 import { toPage } from "../../http/paging";
 import { authorOf, isNotBlocked } from "../communitySql";
 import { readNumberCursor } from "../paging";
 
-// A decision stays until its post is deleted. A comment stays while everyone can see it.
+/** Those of an entry's comments that everyone can see now. */
+const COMMENTS_OF_ENTRY = `
+  comments comment
+  WHERE comment.post_id = entry.post_id AND comment.number BETWEEN entry.first_number AND entry.last_number
+    AND comment.status = 'visible' AND comment.author_id IS DISTINCT FROM $1
+    AND ${isNotBlocked("comment.author_id")}`;
+
+// A decision stays until its post or comment is deleted.
 const SHOWN_ENTRIES = `
   inbox_entries entry
-  JOIN posts post ON post.id = entry.post_id
-  LEFT JOIN comments comment ON comment.id = entry.comment_id
+  LEFT JOIN posts post ON post.id = entry.post_id
+  LEFT JOIN comments decided ON decided.id = entry.comment_id
   WHERE entry.user_id = $1 AND CASE
-    WHEN entry.comment_id IS NULL THEN post.status <> 'deleted'
-    ELSE post.status = 'visible' AND ${isNotBlocked("post.author_id")}
-      AND comment.status = 'visible' AND ${isNotBlocked("comment.author_id")}
+    WHEN entry.kind IN ('comment', 'reply') THEN post.status = 'visible'
+      AND ${isNotBlocked("post.author_id")} AND EXISTS (SELECT FROM ${COMMENTS_OF_ENTRY})
+    ELSE entry.kind = 'suspend' OR coalesce(decided.status, post.status) <> 'deleted'
   END`;
+
+const POST_TEXT = `
+  CASE WHEN post.status = 'visible' OR post.status = 'pending' AND post.author_id = $1
+    THEN coalesce(post.title, post.body) END`;
+
+const LATEST_COMMENT = `
+  SELECT json_build_object('id', comment.id, 'author', ${authorOf("comment.author_id")}, 'body', comment.body)
+  FROM ${COMMENTS_OF_ENTRY} ORDER BY comment.number DESC LIMIT 1`;
+
+const DECISION = `
+  CASE WHEN entry.kind NOT IN ('comment', 'reply') THEN json_build_object(
+    'reason', entry.reason,
+    'target', CASE WHEN coalesce(decided.status, post.status) <> 'deleted' THEN json_build_object(
+      'targetType', CASE WHEN decided.id IS NULL THEN 'post' ELSE 'comment' END,
+      'targetId', coalesce(decided.id, post.id),
+      'excerpt', left(coalesce(decided.body, post.title, post.body), ${EXCERPT_LENGTH}),
+      'canOpen', decided.status IS DISTINCT FROM 'removed'
+        AND (post.status = 'visible' OR post.author_id = $1 AND post.status <> 'removed')
+    ) END
+  ) END`;
 
 @Injectable()
 export class InboxRepository {
   constructor(private readonly database: Database) {}
 
-  async page(userId: string, query: PageQuery): Promise<Page<InboxEntry>> {
+  async page(userId: string, query: InboxQuery): Promise<Page<InboxEntry>> {
     const rows = await this.database.rows<InboxEntry>(
       `SELECT entry.id, entry.kind, post.id AS "postId", post.status AS "postStatus",
-         CASE WHEN post.status IN ('visible', 'pending') THEN coalesce(post.title, post.body) END AS "postText",
-         CASE WHEN comment.id IS NOT NULL THEN json_build_object(
-           'id', comment.id, 'author', ${authorOf("comment.author_id")}, 'body', comment.body
-         ) END AS comment,
+         ${POST_TEXT} AS "postText", (${LATEST_COMMENT}) AS comment, ${DECISION} AS decision,
+         (SELECT count(*) FROM (SELECT FROM ${COMMENTS_OF_ENTRY} LIMIT ${HIGHEST_COUNT}) counted)
+           AS "commentCount",
          entry.is_read AS "isRead", entry.created_at AS "createdAt"
-       FROM ${SHOWN_ENTRIES} AND entry.id < $2 ORDER BY entry.id DESC LIMIT $3`,
-      [userId, readNumberCursor(query) ?? Number.MAX_SAFE_INTEGER, query.limit + 1],
+       FROM ${SHOWN_ENTRIES} AND ($2::bigint IS NULL OR entry.id < $2)
+         AND ($3::bigint IS NULL OR entry.id > $3 AND NOT entry.is_read)
+       ORDER BY entry.id DESC LIMIT $4`,
+      [userId, readNumberCursor(query), query.unreadAfter, query.limit + 1],
     );
     return toPage(rows, query.limit, (entry) => entry.id);
   }
@@ -58,10 +85,13 @@ export class InboxRepository {
     );
   }
 
-  async add(sql: Sql, entry: InboxNotice & { postId: string; commentId?: string }): Promise<void> {
-    await sql.run(
-      "INSERT INTO inbox_entries (user_id, kind, post_id, comment_id) VALUES ($1, $2, $3, $4)",
-      [entry.userId, entry.kind, entry.postId, entry.commentId],
+  /** Comments that were read in their discussion are no longer news. */
+  async markCommentsRead(userId: string, postId: string): Promise<void> {
+    await this.database.run(
+      `UPDATE inbox_entries SET is_read = true
+       WHERE user_id = $1 AND post_id = $2 AND NOT is_read
+         AND last_number <= (SELECT read_up_to FROM post_visits WHERE user_id = $1 AND post_id = $2)`,
+      [userId, postId],
     );
   }
 }

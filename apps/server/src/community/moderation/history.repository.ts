@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import type { HistoryEntry, ModerationAction, Page, PageQuery } from "@savana/core";
+import type { DecisionReason, HistoryEntry, Page, PageQuery } from "@savana/core";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { toPage } from "../../http/paging";
@@ -7,13 +7,20 @@ import { authorOf } from "../communitySql";
 import type { DiscussionItem } from "../items.repository";
 import { readNumberCursor } from "../paging";
 
+interface Act {
+  action: HistoryEntry["action"];
+  reason?: DecisionReason;
+  /** Left out when reports hid the item. */
+  moderatorId?: string;
+}
+
 @Injectable()
 export class HistoryRepository {
   constructor(private readonly database: Database) {}
 
   async page(query: PageQuery): Promise<Page<HistoryEntry>> {
     const rows = await this.database.rows<HistoryEntry>(
-      `SELECT entry.id, entry.action,
+      `SELECT entry.id, entry.action, entry.reason,
          CASE WHEN entry.action <> 'auto_hide' THEN ${authorOf("entry.moderator_id")} END AS moderator,
          ${authorOf("entry.member_id")} AS member,
          CASE WHEN entry.target_id IS NOT NULL THEN json_build_object(
@@ -31,27 +38,34 @@ export class HistoryRepository {
   async addDecision(
     sql: Sql,
     item: DiscussionItem,
-    action: ModerationAction | "auto_hide",
-    moderatorId: string | null,
+    { action, reason, moderatorId }: Act,
   ): Promise<void> {
     await sql.run(
-      `INSERT INTO moderation_history (action, moderator_id, member_id, target_type, target_id, post_id)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
-      [action, moderatorId, item.authorId, item.targetType, item.targetId, item.postId],
+      `INSERT INTO moderation_history (action, reason, moderator_id, member_id, target_type, target_id, post_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+      [action, reason, moderatorId, item.authorId, item.targetType, item.targetId, item.postId],
     );
   }
 
-  /** A null `until` records that a suspension was lifted. */
   async addSuspension(
     sql: Sql,
     memberId: string,
     until: string | null,
-    moderatorId: string,
+    { action, reason, moderatorId }: Act,
   ): Promise<void> {
     await sql.run(
-      `INSERT INTO moderation_history (action, moderator_id, member_id, suspended_until)
-       VALUES ($1, $2, $3, $4)`,
-      [until ? "suspend" : "lift_suspension", moderatorId, memberId, until],
+      `INSERT INTO moderation_history (action, reason, moderator_id, member_id, suspended_until)
+       VALUES ($1, $2, $3, $4, $5)`,
+      [action, reason, moderatorId, memberId, until],
     );
+  }
+
+  async lastSuspensionReason(memberId: string): Promise<DecisionReason | null> {
+    const entry = await this.database.firstRow<Pick<HistoryEntry, "reason">>(
+      `SELECT reason FROM moderation_history WHERE member_id = $1 AND action = 'suspend'
+       ORDER BY id DESC LIMIT 1`,
+      [memberId],
+    );
+    return entry?.reason ?? null;
   }
 }

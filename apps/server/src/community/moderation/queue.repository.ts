@@ -10,8 +10,9 @@ import {
 } from "@savana/core";
 import { Database } from "../../database/database";
 import { SqlValues } from "../../database/sql";
+import { toPage } from "../../http/paging";
 import { authorOf } from "../communitySql";
-import { pageByMoment, type Placed, toPageByPlace } from "../paging";
+import { pageBy } from "../paging";
 
 const AUTHOR_RECORD = `
   SELECT json_build_object(
@@ -30,6 +31,12 @@ const COMMENT_CONTEXT = `
     'answeredText', (SELECT body FROM comments WHERE id = item.answered_id AND status <> 'deleted')
   ) FROM posts post WHERE post.id = item.post_id AND item.type = 'comment'`;
 
+const LINKED_TALK = `
+  SELECT json_build_object(
+    'titleSi', talk.title_si, 'titleEn', talk.title_en, 'positionSec', post.linked_position_sec
+  ) FROM posts post JOIN content_items talk ON talk.id = post.linked_item_id
+  WHERE post.id = item.post_id`;
+
 const REPORTS_ON_ITEM = "reports WHERE target_type = item.type AND target_id = item.id";
 const OPEN_REPORTS = `${REPORTS_ON_ITEM} AND status = 'open'`;
 
@@ -45,6 +52,7 @@ const ITEM_COLUMNS = `
   ${authorOf("item.author_id")} AS author, (${AUTHOR_RECORD}) AS "authorRecord",
   item.title, item.body, item.created_at AS "createdAt", item.edited_at AS "editedAt",
   item.waiting_since AS "waitingSince", (${COMMENT_CONTEXT}) AS context,
+  (SELECT status FROM posts WHERE id = item.post_id) AS "postStatus", (${LINKED_TALK}) AS "linkedTalk",
   (SELECT count(*) FROM ${OPEN_REPORTS}) AS "openReportCount",
   (${LATEST_REPORTS}) AS reports`;
 
@@ -66,21 +74,22 @@ export class QueueRepository {
     );
   }
 
-  /** The items whose `moment` column is set, sorted by it. */
+  /** The items whose `timeColumn` is set, sorted by it. */
   private async page(
-    moment: string,
+    timeColumn: string,
     direction: "ASC" | "DESC",
     query: PageQuery & Partial<ModerationItemsQuery>,
   ): Promise<Page<ModerationItem>> {
     const values = new SqlValues();
-    const rows = await this.database.rows<Placed<ModerationItem, unknown>>(
-      `SELECT ${ITEM_COLUMNS}, json_build_array(${moment}, item.id) AS place
+    const rows = await this.database.rows<ModerationItem & { listedAt: string }>(
+      `SELECT ${ITEM_COLUMNS}, ${timeColumn} AS "listedAt"
        FROM discussion_items item
-       WHERE ${moment} IS NOT NULL ${query.status ? `AND item.status = ${values.add(query.status)}` : ""}
-       ${pageByMoment([moment, "item.id", direction], query, values)}`,
+       WHERE ${timeColumn} IS NOT NULL ${query.status ? `AND item.status = ${values.add(query.status)}` : ""}
+       ${pageBy([timeColumn, "item.id", direction], query, values)}`,
       values.list,
     );
-    // Parsing puts the moments that came inside JSON into the API's form.
-    return moderationPageSchema.parse(toPageByPlace<ModerationItem>(rows, query.limit));
+    const page = toPage(rows, query.limit, (item) => [item.listedAt, item.targetId]);
+    // Parsing puts the times that came inside JSON into the API's form.
+    return moderationPageSchema.parse(page);
   }
 }

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from "@nestjs/common";
+import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Put, Query } from "@nestjs/common";
 import {
   type CountReply,
   countReplySchema,
@@ -14,16 +14,25 @@ import {
   postSchema,
   type PostsQuery,
   postsQuerySchema,
+  type PostStates,
+  type PostStatesRequest,
+  postStatesRequestSchema,
+  postStatesSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
 import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { unauthorized } from "../../http/refusal";
+import { FeedRepository } from "./feed.repository";
 import { PostsService } from "./posts.service";
 
 @Controller("posts")
 @Access("listener")
 export class PostsController {
-  constructor(private readonly posts: PostsService) {}
+  constructor(
+    private readonly feed: FeedRepository,
+    private readonly posts: PostsService,
+  ) {}
 
   @Get()
   @Access("guest")
@@ -32,7 +41,8 @@ export class PostsController {
     @Query({ schema: postsQuerySchema }) query: PostsQuery,
     @CurrentCaller() reader?: Caller,
   ): Promise<Page<CommunityPost>> {
-    return this.posts.list(query, reader);
+    if ((query.mine || query.following) && !reader) throw unauthorized();
+    return this.feed.page(query, reader);
   }
 
   @Get("count")
@@ -42,14 +52,25 @@ export class PostsController {
     @Query({ schema: postCountQuerySchema }) query: PostCountQuery,
     @CurrentCaller() reader?: Caller,
   ): Promise<CountReply> {
-    return this.posts.countLinkedTo(query.linkedItemId, reader);
+    return this.feed.count(query, reader);
+  }
+
+  @Post("states")
+  @Access("guest")
+  @HttpCode(200)
+  @Replies(postStatesSchema)
+  async states(
+    @Body({ schema: postStatesRequestSchema }) { ids }: PostStatesRequest,
+    @CurrentCaller() reader?: Caller,
+  ): Promise<PostStates> {
+    return { items: await this.feed.states(ids, reader) };
   }
 
   @Get(":id")
   @Access("guest")
   @Replies(postSchema)
   open(@IdParam() id: string, @CurrentCaller() reader?: Caller): Promise<CommunityPost> {
-    return this.posts.open(id, reader);
+    return this.feed.open(id, reader);
   }
 
   @Post()
@@ -75,5 +96,19 @@ export class PostsController {
   @HttpCode(204)
   delete(@IdParam() id: string, @CurrentCaller() caller: Caller): Promise<void> {
     return this.posts.delete(id, caller);
+  }
+
+  @Put(":id/pin")
+  @Access("moderator")
+  @HttpCode(204)
+  pin(@IdParam() id: string, @CurrentCaller() moderator: Caller): Promise<void> {
+    return this.posts.pin(id, moderator);
+  }
+
+  @Delete(":id/pin")
+  @Access("moderator")
+  @HttpCode(204)
+  unpin(@IdParam() id: string, @CurrentCaller() moderator: Caller): Promise<void> {
+    return this.posts.unpin(id, moderator);
   }
 }

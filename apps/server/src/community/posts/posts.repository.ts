@@ -1,41 +1,31 @@
-import { Injectable } from "@nestjs/common";
+import { Injectable, type OnApplicationBootstrap } from "@nestjs/common";
 import {
   type CountReply,
   type DiscussionStatus,
-  HIGHEST_COUNT,
+  isHeldForReview,
   type LinkableItem,
-  type Page,
   type Post,
   type PostContent,
-  type PostsQuery,
+  searchKey,
+  wordsKey,
 } from "@savana/core";
 import type { Caller } from "../../access/access";
-import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "../../content/contentSql";
+import { refreshStaleSearchKeys } from "../../content/staleSearchKeys";
 import { Database } from "../../database/database";
-import { type Sql, SqlValues } from "../../database/sql";
-import { toPage } from "../../http/paging";
-import { authorOf, countOfBlocked, isNotBlocked, isReadable } from "../communitySql";
-import { pageByMoment } from "../paging";
-import { REACTION_STATE_COLUMNS } from "../reactions/reactions.repository";
+import type { Sql } from "../../database/sql";
+import { waitingWhileReported } from "../communitySql";
 
-const POST_COLUMNS = `
-  post.id, ${authorOf("post.author_id")} AS author, post.title, post.body, post.status,
-  post.linked_item_id AS "linkedItemId", post.linked_position_sec AS "linkedPositionSec",
-  (SELECT to_json(summary) FROM (
-     SELECT ${SUMMARY_COLUMNS} FROM ${SUMMARY_TABLES}
-     WHERE item.id = post.linked_item_id AND item.status = 'published'
-   ) summary) AS "linkedItem",
-  post.created_at AS "createdAt", post.edited_at AS "editedAt", post.published_at AS "publishedAt",
-  ${REACTION_STATE_COLUMNS},
-  post.comment_count - ${countOfBlocked("blocked.post_id = post.id")} AS "commentCount"`;
-
-const IS_IN_FEED = `post.status = 'visible' AND ${isNotBlocked("post.author_id")}`;
-
-function toPost(row: Post): Post {
-  if (!row.linkedItem) return { ...row, linkedItemId: null, linkedPositionSec: null };
-  // Inside JSON, PostgreSQL writes a moment in its own time zone.
-  const publishedAt = new Date(row.linkedItem.publishedAt).toISOString();
-  return { ...row, linkedItem: { ...row.linkedItem, publishedAt } };
+export async function writePostSearchKeys(sql: Sql, ids: string[]): Promise<void> {
+  const posts = await sql.rows<Pick<Post, "id" | "title" | "body">>(
+    "SELECT id, title, body FROM posts WHERE id = ANY ($1)",
+    [ids],
+  );
+  const keys = posts.map(({ title, body }) => `${searchKey([title])} ${wordsKey([body])}`);
+  await sql.run(
+    `INSERT INTO post_search_keys (post_id, key) SELECT * FROM unnest($1::uuid[], $2::text[])
+     ON CONFLICT (post_id) DO UPDATE SET key = excluded.key`,
+    [posts.map(({ id }) => id), keys],
+  );
 }
 
 function contentValues({ title, body, linkedItemId, linkedPositionSec }: PostContent): unknown[] {
@@ -43,44 +33,11 @@ function contentValues({ title, body, linkedItemId, linkedPositionSec }: PostCon
 }
 
 @Injectable()
-export class PostsRepository {
+export class PostsRepository implements OnApplicationBootstrap {
   constructor(private readonly database: Database) {}
 
-  async page(query: PostsQuery, reader: Caller | undefined): Promise<Page<Post>> {
-    const values = new SqlValues();
-    values.add(reader?.id);
-    const { mine, linkedItemId, limit } = query;
-    // A member's own list goes by when they wrote each post, as some were never published.
-    const moment = mine ? "post.created_at" : "post.published_at";
-    const rows = await this.database.rows<Post>(
-      `SELECT ${POST_COLUMNS} FROM posts post
-       WHERE ${mine ? `post.author_id = $1 AND ${isReadable("post", reader)}` : IS_IN_FEED}
-         ${linkedItemId ? `AND post.linked_item_id = ${values.add(linkedItemId)}` : ""}
-       ${pageByMoment([moment, "post.id", "DESC"], query, values)}`,
-      values.list,
-    );
-    const posts = rows.map(toPost);
-    return toPage(posts, limit, (post) => [mine ? post.createdAt : post.publishedAt, post.id]);
-  }
-
-  countLinkedTo(itemId: string, reader: Caller | undefined): Promise<CountReply> {
-    return this.database.oneRow(
-      `SELECT count(*) FROM (
-         SELECT FROM posts post WHERE linked_item_id = $2 AND ${IS_IN_FEED}
-         ORDER BY published_at DESC LIMIT ${HIGHEST_COUNT}
-       ) linked`,
-      [reader?.id, itemId],
-    );
-  }
-
-  /** A moderator's own blocks do not stop them opening a post from the queue. */
-  async find(id: string, reader: Caller | undefined): Promise<Post | undefined> {
-    const row = await this.database.firstRow<Post>(
-      `SELECT ${POST_COLUMNS} FROM posts post WHERE post.id = $2 AND ${isReadable("post", reader)}
-         ${reader?.role === "listener" ? `AND ${isNotBlocked("post.author_id")}` : ""}`,
-      [reader?.id, id],
-    );
-    return row && toPost(row);
+  onApplicationBootstrap(): Promise<void> {
+    return refreshStaleSearchKeys(this.database, "posts", writePostSearchKeys);
   }
 
   content(sql: Sql, id: string): Promise<PostContent> {
@@ -99,19 +56,20 @@ export class PostsRepository {
     );
   }
 
-  async countApproved(sql: Sql, authorId: string): Promise<number> {
+  async isAuthorHeld(sql: Sql, author: Caller): Promise<boolean> {
     const { count } = await sql.oneRow<CountReply>(
       "SELECT count(*) FROM posts WHERE author_id = $1 AND was_approved",
-      [authorId],
+      [author.id],
     );
-    return count;
+    return isHeldForReview(author.role, count);
   }
 
   async insert(
+    sql: Sql,
     { id, authorId, status }: { id: string; authorId: string; status: DiscussionStatus },
     content: PostContent,
   ): Promise<void> {
-    await this.database.run(
+    await sql.run(
       `INSERT INTO posts (id, author_id, status, title, body, linked_item_id, linked_position_sec,
          published_at, waiting_since)
        VALUES ($1, $2, $3, $4, $5, $6, $7,
@@ -119,6 +77,7 @@ export class PostsRepository {
        ON CONFLICT (id) DO NOTHING`,
       [id, authorId, status, ...contentValues(content)],
     );
+    await writePostSearchKeys(sql, [id]);
   }
 
   async setContent(sql: Sql, id: string, content: PostContent): Promise<void> {
@@ -127,6 +86,7 @@ export class PostsRepository {
        WHERE id = $1`,
       [id, ...contentValues(content)],
     );
+    await writePostSearchKeys(sql, [id]);
   }
 
   /** A post that has been in the feed before returns to the place it had. */
@@ -138,14 +98,39 @@ export class PostsRepository {
     );
   }
 
-  /** Its discussion goes with it: replies follow their thread's first comment by cascade. */
+  /** Erases its comments too. Whatever has an open report goes on waiting for a moderator. */
   async erase(sql: Sql, id: string): Promise<void> {
     await sql.run(
-      `UPDATE posts SET status = 'deleted', title = NULL, body = '', linked_item_id = NULL,
-         linked_position_sec = NULL, waiting_since = NULL
+      `UPDATE posts item SET status = 'deleted', title = NULL, body = '', linked_item_id = NULL,
+         linked_position_sec = NULL, waiting_since = ${waitingWhileReported("post")}
        WHERE id = $1`,
       [id],
     );
-    await sql.run("DELETE FROM comments WHERE post_id = $1 AND parent_id IS NULL", [id]);
+    // Replies follow their thread's first comment by cascade.
+    await sql.run(
+      `DELETE FROM comments WHERE post_id = $1 AND parent_id IS NULL AND thread_number NOT IN (
+         SELECT thread_number FROM comments WHERE post_id = $1 AND waiting_since IS NOT NULL)`,
+      [id],
+    );
+    await sql.run(
+      `UPDATE comments item
+       SET status = 'deleted', body = '', waiting_since = ${waitingWhileReported("comment")}
+       WHERE post_id = $1`,
+      [id],
+    );
+    await writePostSearchKeys(sql, [id]);
+  }
+
+  /** It takes the place of the post that was pinned. */
+  async pin(sql: Sql, id: string): Promise<void> {
+    await sql.run(
+      `INSERT INTO pinned_post (post_id) VALUES ($1)
+       ON CONFLICT (is_only_row) DO UPDATE SET post_id = $1`,
+      [id],
+    );
+  }
+
+  async unpin(id: string): Promise<void> {
+    await this.database.run("DELETE FROM pinned_post WHERE post_id = $1", [id]);
   }
 }

@@ -1,27 +1,25 @@
 import { isDeepStrictEqual } from "node:util";
 import { Injectable } from "@nestjs/common";
 import {
-  type CountReply,
-  isHeldForReview,
   linkProblem,
   type NewPost,
-  type Page,
   type Post,
   type PostChanges,
   type PostContent,
   postContentAfter,
-  type PostsQuery,
   statusAfter,
 } from "@savana/core";
 import type { Caller } from "../../access/access";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
-import { invalidInput, unauthorized } from "../../http/refusal";
+import { invalidInput } from "../../http/refusal";
 import { RateLimits } from "../../platform/rateLimits";
+import { VisitsRepository } from "../discussions/visits.repository";
 import { ItemsRepository, postTarget } from "../items.repository";
 import { POST_LIMIT } from "../limits";
-import { found, requireAuthor, requireNotSuspended } from "../refusals";
+import { requireAuthor, requireNotSuspended, requireUnchanged, requireVisible } from "../refusals";
 import { ReportsRepository } from "../reports/reports.repository";
+import { FeedRepository } from "./feed.repository";
 import { PostsRepository } from "./posts.repository";
 
 @Injectable()
@@ -29,23 +27,12 @@ export class PostsService {
   constructor(
     private readonly database: Database,
     private readonly posts: PostsRepository,
+    private readonly feed: FeedRepository,
+    private readonly visits: VisitsRepository,
     private readonly items: ItemsRepository,
     private readonly reports: ReportsRepository,
     private readonly rateLimits: RateLimits,
   ) {}
-
-  list(query: PostsQuery, reader: Caller | undefined): Promise<Page<Post>> {
-    if (query.mine && !reader) throw unauthorized();
-    return this.posts.page(query, reader);
-  }
-
-  countLinkedTo(itemId: string, reader: Caller | undefined): Promise<CountReply> {
-    return this.posts.countLinkedTo(itemId, reader);
-  }
-
-  async open(id: string, reader: Caller | undefined): Promise<Post> {
-    return found(await this.posts.find(id, reader));
-  }
 
   async create({ id, ...form }: NewPost, caller: Caller): Promise<Post> {
     requireNotSuspended(caller);
@@ -53,10 +40,13 @@ export class PostsService {
       const content = postContentAfter(form);
       await this.checkLink(this.database, content);
       await this.rateLimits.spend(POST_LIMIT, caller.id);
-      const status = (await this.isHeld(this.database, caller)) ? "pending" : "visible";
-      await this.posts.insert({ id, authorId: caller.id, status }, content);
+      await this.database.transaction(async (sql) => {
+        const status = (await this.posts.isAuthorHeld(sql, caller)) ? "pending" : "visible";
+        await this.posts.insert(sql, { id, authorId: caller.id, status }, content);
+        await this.visits.subscribe(sql, caller.id, id, "following");
+      });
     }
-    return this.open(id, caller);
+    return this.feed.open(id, caller);
   }
 
   async edit(id: string, changes: PostChanges, caller: Caller): Promise<Post> {
@@ -67,27 +57,37 @@ export class PostsService {
       const after = postContentAfter(changes, before);
       if (isDeepStrictEqual(after, before)) return;
 
+      requireUnchanged(post, changes.editedAt);
       await this.checkLink(sql, after, before);
       await this.posts.setContent(sql, id, after);
       await this.items.markEdited(sql, post);
       const status = statusAfter("edit_while_held", post.status);
-      if (status && (await this.isHeld(sql, caller))) {
+      if (status && (await this.posts.isAuthorHeld(sql, caller))) {
         await this.items.setStatus(sql, post, { status, isWaiting: true });
       }
     });
-    return this.open(id, caller);
+    return this.feed.open(id, caller);
   }
 
   delete(id: string, caller: Caller): Promise<void> {
     return this.items.change(postTarget(id), caller, async (sql, post) => {
       requireAuthor(post, caller);
       await this.posts.erase(sql, id);
-      await this.reports.resolveAllUnder(sql, id);
+      await this.reports.eraseClosedCases(sql, id);
     });
   }
 
-  private async isHeld(sql: Sql, author: Caller): Promise<boolean> {
-    return isHeldForReview(author.role, await this.posts.countApproved(sql, author.id));
+  pin(id: string, moderator: Caller): Promise<void> {
+    requireNotSuspended(moderator);
+    return this.items.change(postTarget(id), moderator, async (sql, post) => {
+      requireVisible(post);
+      await this.posts.pin(sql, id);
+    });
+  }
+
+  unpin(id: string, moderator: Caller): Promise<void> {
+    requireNotSuspended(moderator);
+    return this.posts.unpin(id);
   }
 
   /** A link that an edit leaves alone stays, even if its talk has been unpublished since. */

@@ -1,11 +1,18 @@
 import { Injectable } from "@nestjs/common";
-import type { Page, Reaction, ReactionsQuery, ReactionState, ReactionType } from "@savana/core";
+import type {
+  Page,
+  PageQuery,
+  Reaction,
+  ReactionsQuery,
+  ReactionState,
+  ReactionType,
+} from "@savana/core";
 import type { Caller } from "../../access/access";
 import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
 import { toPage } from "../../http/paging";
 import { authorOf, isNotBlocked } from "../communitySql";
-import { pageByMoment } from "../paging";
+import { pageBy } from "../paging";
 
 /** The columns of a `ReactionState`, read from `posts post` for the reader in $1. */
 export const REACTION_STATE_COLUMNS = `
@@ -29,7 +36,7 @@ export class ReactionsRepository {
       `SELECT ${authorOf("user_id")} AS member, type, created_at AS "createdAt" FROM reactions
        WHERE post_id = ${values.add(postId)} AND ${isNotBlocked("user_id")}
          ${query.type ? `AND type = ${values.add(query.type)}` : ""}
-       ${pageByMoment(["created_at", "user_id", "DESC"], query, values)}`,
+       ${pageBy(["created_at", "user_id", "DESC"], query, values)}`,
       values.list,
     );
     return toPage(rows, query.limit, ({ createdAt, member }) => [createdAt, member.id]);
@@ -50,5 +57,33 @@ export class ReactionsRepository {
 
   async clear(sql: Sql, userId: string, postId: string): Promise<void> {
     await sql.run("DELETE FROM reactions WHERE user_id = $1 AND post_id = $2", [userId, postId]);
+  }
+
+  async pageOfSadhus(
+    commentId: string,
+    query: PageQuery,
+    reader: Caller | undefined,
+  ): Promise<Page<Reaction>> {
+    const values = new SqlValues();
+    values.add(reader?.id);
+    const rows = await this.database.rows<Reaction>(
+      `SELECT ${authorOf("user_id")} AS member, 'sadhu' AS type, created_at AS "createdAt"
+       FROM comment_sadhus WHERE comment_id = ${values.add(commentId)} AND ${isNotBlocked("user_id")}
+       ${pageBy(["created_at", "user_id", "DESC"], query, values)}`,
+      values.list,
+    );
+    return toPage(rows, query.limit, ({ createdAt, member }) => [createdAt, member.id]);
+  }
+
+  async addSadhu(sql: Sql, userId: string, commentId: string): Promise<void> {
+    await sql.run(
+      "INSERT INTO comment_sadhus (user_id, comment_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
+      [userId, commentId],
+    );
+  }
+
+  async removeSadhu(sql: Sql, userId: string, commentId: string): Promise<void> {
+    const statement = "DELETE FROM comment_sadhus WHERE user_id = $1 AND comment_id = $2";
+    await sql.run(statement, [userId, commentId]);
   }
 }

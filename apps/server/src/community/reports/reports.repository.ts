@@ -36,8 +36,14 @@ export class ReportsRepository {
     await sql.run(statement, [targetType, targetId]);
   }
 
-  /** Resolves the reports on a post and on all its comments. */
-  async resolveAllUnder(sql: Sql, postId: string): Promise<void> {
-    await sql.run("UPDATE reports SET status = 'resolved' WHERE post_id = $1", [postId]);
+  /** Erases the reports' copies of deleted text under a post, except where a case is still open. */
+  async eraseClosedCases(sql: Sql, postId: string): Promise<void> {
+    await sql.run(
+      `DELETE FROM reports WHERE post_id = $1 AND NOT EXISTS (
+         SELECT FROM discussion_items item
+         WHERE item.type = target_type AND item.id = target_id
+           AND (item.status <> 'deleted' OR item.waiting_since IS NOT NULL))`,
+      [postId],
+    );
   }
 }

@@ -1,7 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import { type NewReport, REPORTERS_TO_HIDE } from "@savana/core";
 import type { Caller } from "../../access/access";
-import { forbidden } from "../../http/refusal";
+import { conflict, forbidden } from "../../http/refusal";
 import { RateLimits } from "../../platform/rateLimits";
 import { ItemsRepository } from "../items.repository";
 import { REPORT_LIMIT } from "../limits";
@@ -25,7 +25,10 @@ export class ReportsService {
         throw forbidden("own_content", "Nobody reports their own words.");
       }
       requireVisible(item);
-      if (!(await this.reports.insert(sql, item, report, caller.id))) return;
+      if (!(await this.reports.insert(sql, item, report, caller.id))) {
+        if (item.isWaiting) return;
+        throw conflict("already_reviewed", "A moderator has reviewed this text and kept it.");
+      }
 
       if ((await this.reports.countReporters(sql, item)) >= REPORTERS_TO_HIDE) {
         await this.decisions.hideUntilReviewed(sql, item);

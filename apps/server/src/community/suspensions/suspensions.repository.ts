@@ -4,9 +4,9 @@ import { Database } from "../../database/database";
 import { type Sql, SqlValues } from "../../database/sql";
 import { toPage } from "../../http/paging";
 import { MEMBER_COLUMNS } from "../communitySql";
-import { pageByMoment } from "../paging";
+import { pageBy } from "../paging";
 
-type MemberStanding = Member & { role: Role; isSuspended: boolean };
+export type LockedMember = Member & { role: Role; isSuspended: boolean };
 
 @Injectable()
 export class SuspensionsRepository {
@@ -17,13 +17,13 @@ export class SuspensionsRepository {
     const rows = await this.database.rows<SuspendedMember>(
       `SELECT ${MEMBER_COLUMNS}, suspended_until AS "suspendedUntil"
        FROM users member WHERE suspended_until > now()
-       ${pageByMoment(["suspended_until", "id", "ASC"], query, values)}`,
+       ${pageBy(["suspended_until", "id", "ASC"], query, values)}`,
       values.list,
     );
     return toPage(rows, query.limit, ({ suspendedUntil, id }) => [suspendedUntil, id]);
   }
 
-  lock(sql: Sql, userId: string): Promise<MemberStanding | undefined> {
+  lock(sql: Sql, userId: string): Promise<LockedMember | undefined> {
     return sql.firstRow(
       `SELECT ${MEMBER_COLUMNS}, role, (suspended_until > now()) IS TRUE AS "isSuspended"
        FROM users member WHERE id = $1 FOR NO KEY UPDATE`,

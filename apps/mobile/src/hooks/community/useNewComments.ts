@@ -1,0 +1,66 @@
+import type { Comment, Post } from "@savana/core";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useState } from "react";
+import { fetchNewComments } from "../../services/api/communityApi";
+import { communityKeys } from "../../services/community/queryKeys";
+import { useProfile } from "../account/useProfile";
+import { useServices } from "../useServices";
+
+const SAVE_DELAY_MS = 2000;
+
+export interface NewComments {
+  count: number;
+  firstId: string | undefined;
+  /** The oldest that has not been on the screen yet. */
+  nextUnseenId: string | undefined;
+  isNew(comment: Comment): boolean;
+  markSeen(comments: Comment[]): void;
+  markAllRead(): void;
+}
+
+/**
+ * Tracks which of the comments that came after `since` have been on the screen. The post is read up
+ * to the oldest that has not, so a new reply in an early thread is not passed over.
+ */
+export function useNewComments(post: Post, since: number | null): NewComments {
+  const { api, community } = useServices();
+  const readerId = useProfile()?.id;
+  const [seenNumbers, setSeenNumbers] = useState<ReadonlySet<number>>(new Set());
+  const { data } = useQuery({
+    queryKey: communityKeys.newComments(post.id, since),
+    queryFn: since === null ? skipToken : () => fetchNewComments(api, post.id, since),
+    gcTime: 0,
+  });
+  const listed = data?.items ?? [];
+  const nextUnseen = listed.find(({ number }) => !seenNumbers.has(number));
+  const isKnown = since === null || data !== undefined;
+  const readUpTo = nextUnseen ? nextUnseen.number - 1 : Math.max(0, ...seenNumbers);
+
+  const save = useEffectEvent(() => {
+    if (!readerId || !isKnown) return;
+    // At a first visit nothing is new, however little of it is read.
+    if (post.readUpTo === null) void community.posts.markRead(post.id);
+    else if (readUpTo > post.readUpTo) void community.posts.markRead(post.id, readUpTo);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => save(), SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [readUpTo, isKnown]);
+  useEffect(() => () => save(), []);
+
+  function markSeen(comments: Pick<Comment, "number">[]): void {
+    setSeenNumbers((seen) => new Set([...seen, ...comments.map(({ number }) => number)]));
+  }
+
+  return {
+    count: listed.length,
+    firstId: listed[0]?.id,
+    nextUnseenId: nextUnseen?.id,
+    isNew: ({ number, author }) => since !== null && number > since && author.id !== readerId,
+    markSeen,
+    markAllRead() {
+      markSeen(listed);
+      if (readerId) void community.posts.markRead(post.id);
+    },
+  };
+}
