@@ -101,7 +101,7 @@ export function mergePushed<Kind extends RecordKind>(
     const sent = cutFutureStamps(record, now);
     const key = recordKey(kind, sent);
     const held = merged.get(key) ?? storedByKey.get(key);
-    if (isRepeat(held, sent)) continue;
+    if (isRepeat(held, record)) continue;
     merged.set(key, mergeRecords(kind, held, sent));
     const copy = conflictCopy(kind, held, sent);
     if (copy) copies.push(copy);

@@ -122,17 +122,13 @@ export class Sync {
   }
 
   private async run(round: Round): Promise<void> {
-    const { owner, records, recordSync } = this.deps;
+    const { owner, recordSync } = this.deps;
     const { abortSignal } = owner;
     const hasWaiting = this.countRecords("queued") + this.profile.unsentCount > 0;
     if (!round.records && !hasWaiting) return;
 
     this.status.setState("syncing");
     try {
-      // A queued position may replace another phone's. Pulling first lets the player offer that one.
-      if (round.profile && records.playbackStates.withStatus("queued").length > 0) {
-        await recordSync.pull(abortSignal).catch(() => undefined);
-      }
       await recordSync.push(abortSignal);
       if (round.records) {
         const { wasRestored } = await recordSync.pull(abortSignal);
