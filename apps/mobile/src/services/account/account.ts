@@ -129,10 +129,10 @@ export class Account {
     }
   }
 
-  /** They belong to the account that has left, and come back with it. The language stays. */
+  /** They were the choice of the person who has left. The app's language stays. */
   private resetAccountSettings(): void {
-    const { reminderTime, wifiOnly } = DEFAULT_SETTINGS;
-    this.deps.settings.setState({ reminderTime, wifiOnly });
+    const { reminderTime, spokenLanguage, wifiOnly } = DEFAULT_SETTINGS;
+    this.deps.settings.setState({ reminderTime, spokenLanguage, wifiOnly });
   }
 
   private async leave(): Promise<void> {
