@@ -3,6 +3,7 @@ import { Sql } from "../../apps/server/src/database/sql";
 import { insertRow } from "../../apps/server/test/support/builders";
 import { LOGINS } from "../logins";
 import { seedCommunity } from "./community/seedCommunity";
+import { seedSadhuMarks } from "./community/seedSadhuMarks";
 import { seedLibrary } from "./library/seedLibrary";
 
 /** Fills a migrated database with the test logins and sample content, unless it has accounts. */
@@ -19,6 +20,7 @@ export async function seedOnce(databaseUrl: string, mediaDirectory: string): Pro
     }
     await seedLibrary(sql, mediaDirectory);
     await seedCommunity(sql);
+    await seedSadhuMarks(sql);
     await client.query("COMMIT");
   } finally {
     client.release();

@@ -1,5 +1,5 @@
 import { createClient } from "../../apps/server/test/support/client";
-import { aNote } from "../../apps/server/test/support/records";
+import { aNote, aSadhuMark } from "../../apps/server/test/support/records";
 import { LOGINS } from "../../dev/logins";
 import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
 import { setAirplaneMode } from "../support/airplaneMode";
@@ -48,7 +48,10 @@ for (const options of PHONES_PHOTOGRAPHED) {
 
     const { accessToken } = await (await verified).json();
     const otherPhone = createClient(stack.apiUrl, accessToken);
-    await otherPhone.post("/sync/push", { notes: sampleNotes(options.language) });
+    await otherPhone.post("/sync/push", {
+      notes: sampleNotes(options.language),
+      sadhuMarks: [aSadhuMark(mindfulnessOfBreathing.id, { positionSec: 420 })],
+    });
     await page.reload();
     await phone.openTab("Me");
     await phone.press(t("notes.title"));
@@ -68,7 +71,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("notes-unpublished");
 
     await phone.press(firstNote);
-    await phone.control("tab", t("notes.titleWithCount", { count: 3 })).click();
+    await phone.control("tab", t("notes.titleWithCount", { count: 4 })).click();
     await phone.control("button", firstNote).scrollIntoViewIfNeeded();
     await phone.photograph("notes-player");
     await phone.press(t("notes.add"));

@@ -25,6 +25,7 @@ import { Favourites } from "./favourites";
 import { RecentSearches } from "./library/recentSearches";
 import { Notes } from "./notes/notes";
 import { NotesExport } from "./notes/notesExport";
+import { SadhuMarks } from "./notes/sadhuMarks";
 import { Playback } from "./playback/playback";
 import { ManualSittings } from "./practice/manualSittings";
 import { Practice } from "./practice/practice";
@@ -119,10 +120,11 @@ export function startServices(
   });
   const reading = new Reading({ api, clock, downloads, lifecycle, phoneStorage, records });
   const recentSearches = new RecentSearches(ownerStorage);
-  const notes = new Notes(records.notes, ownerStorage, clock, newId);
   const notesExport = new NotesExport({ api, device, i18n, settings });
   const favourites = new Favourites(records.favourites, clock);
   const manualSittings = new ManualSittings(records.meditationSessions, clock, newId);
+  const sadhuMarks = new SadhuMarks(records.sadhuMarks, clock);
+  const notes = new Notes(records.notes, sadhuMarks, ownerStorage, clock, newId);
   const community = createCommunity({
     api,
     clock,

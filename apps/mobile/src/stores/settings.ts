@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   wifiOnly: z.boolean().catch(true),
   /** Streams the 32 kbit/s copy on a metered network. */
   saveData: z.boolean().catch(true),
+  /** The Player shows where others said Sadhu, and their reflections on the passage. */
+  showOthers: z.boolean().catch(true),
   /** Null while the reminder is off. */
   reminderTime: reminderTimeSchema.nullable().catch(null),
 });

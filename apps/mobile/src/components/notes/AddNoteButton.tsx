@@ -20,7 +20,7 @@ export function AddNoteButton({ item }: { item: ContentSummary }): ReactNode {
 
   return (
     <Button
-      variant="soft"
+      variant="neutral"
       size="small"
       icon="pencil-plus-outline"
       label={t("notes.add")}

@@ -19,6 +19,13 @@ export function NoteGroupHeading({ group }: { group: NoteGroup }): ReactNode {
   const { itemId, createdAt } = group.newest;
   const { talk, isUnpublished } = useNotedTalk(itemId);
   const title = talkTitleOf(group.newest, language);
+  const noteCount = group.notes.length;
+  const markCount = group.moments.length - noteCount;
+  const facts = [
+    noteCount > 0 && t("notes.count", { count: noteCount }),
+    markCount > 0 && t("sadhu.count", { count: markCount }),
+    formatDate(createdAt, language),
+  ];
 
   return (
     <View className="mx-2 mb-1 mt-3 gap-2 rounded-card bg-grouped py-3 pl-3">
@@ -32,16 +39,18 @@ export function NoteGroupHeading({ group }: { group: NoteGroup }): ReactNode {
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {`${t("notes.count", { count: group.notes.length })} · ${formatDate(createdAt, language)}`}
+            {facts.filter(Boolean).join(" · ")}
           </Text>
         </View>
-        <IconButton
-          icon="share-variant-outline"
-          tone="muted"
-          iconSize={22}
-          label={t("notes.shareAll", { title })}
-          onPress={() => void device.shareText(notesAsText(group, language))}
-        />
+        {noteCount > 0 && (
+          <IconButton
+            icon="share-variant-outline"
+            tone="muted"
+            iconSize={22}
+            label={t("notes.shareAll", { title })}
+            onPress={() => void device.shareText(notesAsText(group, language))}
+          />
+        )}
       </View>
       {isUnpublished && !downloads.isDownloaded(itemId) && (
         <Text variant="secondary" tone="muted" className="pr-3">

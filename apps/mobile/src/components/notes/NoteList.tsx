@@ -1,13 +1,12 @@
-import type { Note } from "@savana/core";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlayNote } from "../../hooks/notes/usePlayNote";
 import { useServices } from "../../hooks/useServices";
-import type { NoteGroup } from "../../services/notes/noteGroups";
+import type { Moment, NoteGroup } from "../../services/notes/noteGroups";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { PagedList } from "../common/PagedList";
+import { MomentRow } from "./MomentRow";
 import { NoteGroupHeading } from "./NoteGroupHeading";
-import { NoteRow } from "./NoteRow";
 import { UnfinishedNote } from "./UnfinishedNote";
 
 interface NoteListProps {
@@ -15,7 +14,7 @@ interface NoteListProps {
   empty: ReactElement;
 }
 
-function isHeading(row: NoteGroup | Note): row is NoteGroup {
+function isHeading(row: NoteGroup | Moment): row is NoteGroup {
   return "notes" in row;
 }
 
@@ -24,7 +23,7 @@ export function NoteList({ groups, empty }: NoteListProps): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();
   const { play, waitingNoteId } = usePlayNote();
-  const rows = useMemo(() => groups?.flatMap((group) => [group, ...group.notes]), [groups]);
+  const rows = useMemo(() => groups?.flatMap((group) => [group, ...group.moments]), [groups]);
 
   return (
     <PagedList
@@ -48,7 +47,7 @@ export function NoteList({ groups, empty }: NoteListProps): ReactNode {
         isHeading(row) ? (
           <NoteGroupHeading group={row} />
         ) : (
-          <NoteRow note={row} isBusy={row.id === waitingNoteId} onPlay={() => play(row)} />
+          <MomentRow moment={row} isBusy={row.id === waitingNoteId} onPlay={() => play(row)} />
         )
       }
     />

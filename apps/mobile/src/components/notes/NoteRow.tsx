@@ -1,10 +1,9 @@
 import { type ContentSummary, formatClock, type Note } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { useDeleteNote } from "../../hooks/notes/useDeleteNote";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
-import { useColors } from "../../hooks/useTheme";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
@@ -27,7 +26,6 @@ interface NoteRowProps {
 
 export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const deleteNote = useDeleteNote();
   const isTextLarge = useIsTextLarge();
   // These two name their note, because a list may hand this row another one.
@@ -49,15 +47,7 @@ export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode
             onPress={() => !isMoving && onPlay()}
             className={`min-h-target flex-1 items-start gap-x-3 pl-gutter pt-2.5 ${isTextLarge ? "" : "flex-row"}`}
           >
-            <View>
-              <TimePill positionSec={note.positionSec} />
-              {isBusy && (
-                <ActivityIndicator
-                  color={colors.accentText}
-                  className="absolute inset-0 rounded-full bg-selected"
-                />
-              )}
-            </View>
+            <TimePill positionSec={note.positionSec} isBusy={isBusy} />
             <Text
               numberOfLines={isFolded ? FOLDED_LINES : undefined}
               className="min-w-0 max-w-full shrink pt-0.5"

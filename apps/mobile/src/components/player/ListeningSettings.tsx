@@ -17,6 +17,13 @@ export function ListeningSettings(): ReactNode {
         isOn={useSettings((state) => state.saveData)}
         onChange={(saveData) => settings.setState({ saveData })}
       />
+      <ToggleRow
+        icon="hands-pray"
+        label={t("sadhu.showOthers")}
+        hint={t("sadhu.showOthersHint")}
+        isOn={useSettings((state) => state.showOthers)}
+        onChange={(showOthers) => settings.setState({ showOthers })}
+      />
     </RowGroup>
   );
 }

@@ -4,11 +4,14 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCENES } from "../../constants/scenes";
 import { useSceneScroll } from "../../hooks/useSceneScroll";
+import { useSettings } from "../../hooks/useStored";
 import { Screen } from "../common/Screen";
 import { DownloadButton } from "../downloads/DownloadButton";
 import { UpNextButton } from "../listening/UpNextButton";
 import { AddNoteButton } from "../notes/AddNoteButton";
 import { NoteMarks } from "../notes/NoteMarks";
+import { SadhuBars } from "../sadhu/SadhuBars";
+import { SadhuButton } from "../sadhu/SadhuButton";
 import { NextTalkOffer } from "./NextTalkOffer";
 import { PlaybackFailure } from "./PlaybackFailure";
 import { ReturnOffer } from "./ReturnOffer";
@@ -31,6 +34,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
   const { isScrolled, scrollProps } = useSceneScroll();
   const panelBottom = useRef(Infinity);
   const [isPauseHidden, setIsPauseHidden] = useState(false);
+  const showsOthers = useSettings((state) => state.showOthers) && item.kind !== "meditation";
   const { coverKey, scene } = pictureOf(item);
   const hasDarkTop = coverKey !== null || SCENES[scene].isDark;
 
@@ -57,6 +61,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
           </TalkScene>
           <View className="-mt-5 rounded-t-sheet bg-surface px-gutter pb-1">
             <TalkHeading item={item} />
+            {showsOthers && <SadhuBars item={item} />}
             <View>
               <View
                 aria-hidden
@@ -69,6 +74,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
             </View>
             <Transport item={item} />
             <View className="flex-row flex-wrap gap-2">
+              <SadhuButton item={item} />
               <AddNoteButton item={item} />
               {/* These two wrap together, so that the small one is never alone on a line. */}
               <View className="max-w-full grow flex-row gap-2">

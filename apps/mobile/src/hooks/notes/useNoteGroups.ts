@@ -1,10 +1,14 @@
 import type { Note } from "@savana/core";
 import { useEffect, useMemo, useState } from "react";
-import { groupByTalk, type NoteGroup } from "../../services/notes/noteGroups";
+import { groupByTalk, type Moment, type NoteGroup } from "../../services/notes/noteGroups";
 import { useServices } from "../useServices";
 
-/** The notes that match, or all of them for an empty query. Undefined until they are ready. */
-export function useNoteGroups(notes: Note[], query: string): NoteGroup[] | undefined {
+/** The notes that match, or every note and mark for an empty query. Undefined until ready. */
+export function useNoteGroups(
+  notes: Note[],
+  marks: Moment[],
+  query: string,
+): NoteGroup[] | undefined {
   const { search } = useServices().notes;
   const [canSearch, setCanSearch] = useState(false);
   useEffect(() => search.prepare(notes, () => setCanSearch(true)), [search, notes]);
@@ -12,6 +16,6 @@ export function useNoteGroups(notes: Note[], query: string): NoteGroup[] | undef
   const isWaiting = query !== "" && !canSearch;
   return useMemo(() => {
     if (isWaiting) return undefined;
-    return groupByTalk(query === "" ? notes : search.find(notes, query));
-  }, [search, notes, query, isWaiting]);
+    return groupByTalk(query === "" ? [...notes, ...marks] : search.find(notes, query));
+  }, [search, notes, marks, query, isWaiting]);
 }

@@ -1,6 +1,6 @@
-import type { Note } from "@savana/core";
+import { type Note, sadhuMarkKey } from "@savana/core";
 import { useMemo } from "react";
-import { inTalkOrder } from "../../services/notes/noteGroups";
+import { inTalkOrder, type Moment } from "../../services/notes/noteGroups";
 import { useServices } from "../useServices";
 import { useRecords } from "../useStored";
 
@@ -10,10 +10,23 @@ export function useNotes(): Note[] {
   return useMemo(() => notes.filter((note) => note.deletedAt === null), [notes]);
 }
 
-export function useTalkNotes(itemId: string): Note[] {
-  const notes = useNotes();
+export function useSadhuMarks(): Moment[] {
+  const marks = useRecords(useServices().records.sadhuMarks);
   return useMemo(
-    () => notes.filter((note) => note.itemId === itemId).sort(inTalkOrder),
-    [notes, itemId],
+    () =>
+      marks
+        .filter((mark) => mark.isMarked)
+        .map((mark) => ({ ...mark, id: sadhuMarkKey(mark), createdAt: mark.updatedAt })),
+    [marks],
+  );
+}
+
+/** A talk's notes and Sadhu marks, from its start to its end. */
+export function useTalkMoments(itemId: string): Moment[] {
+  const notes = useNotes();
+  const marks = useSadhuMarks();
+  return useMemo(
+    () => [...notes, ...marks].filter((moment) => moment.itemId === itemId).sort(inTalkOrder),
+    [notes, marks, itemId],
   );
 }

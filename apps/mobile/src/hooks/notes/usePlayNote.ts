@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Note } from "@savana/core";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { errorMessage } from "../../i18n/errorMessage";
 import { hasStatus } from "../../services/api/apiError";
 import { findPlayableTalk } from "../../services/notes/notedTalk";
+import type { Moment } from "../../services/notes/noteGroups";
 import { useOpenItem } from "../library/useOpenItem";
 import { useServices } from "../useServices";
 
 interface NotePlaying {
-  play(note: Note): void;
+  play(note: Moment): void;
   /** The note whose talk is still being fetched. */
   waitingNoteId: string | undefined;
 }
@@ -21,7 +21,7 @@ export function usePlayNote(): NotePlaying {
   const navigation = useNavigation();
   const openItem = useOpenItem();
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: (note: Note) => findPlayableTalk(services, note.itemId),
+    mutationFn: (note: Moment) => findPlayableTalk(services, note.itemId),
   });
 
   function explain(error: Error): string {

@@ -12,3 +12,4 @@ export * from "./notes";
 export * from "./player";
 export * from "./practice";
 export * from "./reader";
+export * from "./sadhu";

@@ -12,7 +12,7 @@ import { NotesNotLoaded } from "../../components/notes/NotesNotLoaded";
 import { SignInForNotes } from "../../components/notes/SignInForNotes";
 import { useProfile } from "../../hooks/account/useProfile";
 import { useNoteGroups } from "../../hooks/notes/useNoteGroups";
-import { useNotes } from "../../hooks/notes/useNotes";
+import { useNotes, useSadhuMarks } from "../../hooks/notes/useNotes";
 import { useServices } from "../../hooks/useServices";
 import { useSettledValue } from "../../hooks/useSettledValue";
 import { useStoredValue } from "../../hooks/useStored";
@@ -26,7 +26,7 @@ export function MyNotesScreen(): ReactNode {
   const notes = useNotes();
   const [search, setSearch] = useState("");
   const query = useSettledValue(search.trim());
-  const groups = useNoteGroups(notes, query);
+  const groups = useNoteGroups(notes, useSadhuMarks(), query);
 
   // Another phone may have added notes while this one stayed open.
   useFocusEffect(useCallback(() => void sync.now(), [sync]));

@@ -1,36 +1,45 @@
-import type { Note } from "@savana/core";
+import type { Note, SadhuMark } from "@savana/core";
 
-/** One talk's notes. */
+/** A row of My notes: a note, or a Sadhu mark with the two fields that list it like one. */
+export type Moment = Note | (SadhuMark & Pick<Note, "id" | "createdAt">);
+
+export function isNote(moment: Moment): moment is Note {
+  return "text" in moment;
+}
+
+/** One talk's notes and marks. */
 export interface NoteGroup {
-  /** The note written last, whose copy of the talk's title is the freshest. */
-  newest: Note;
+  /** The one made last, whose copy of the talk's title is the freshest. */
+  newest: Moment;
+  moments: Moment[];
+  /** The moments that are notes. */
   notes: Note[];
 }
 
-export function inTalkOrder(first: Note, second: Note): number {
+export function inTalkOrder(first: Moment, second: Moment): number {
   return (
     first.positionSec - second.positionSec ||
     Date.parse(first.createdAt) - Date.parse(second.createdAt)
   );
 }
 
-/** The talk with the newest note comes first. Editing a note moves nothing. */
-export function groupByTalk(notes: readonly Note[]): NoteGroup[] {
+/** The talk with the newest note or mark comes first. Editing a note moves nothing. */
+export function groupByTalk(moments: readonly Moment[]): NoteGroup[] {
   const groups = new Map<string, NoteGroup>();
-  for (const note of notes) {
-    const group = groups.get(note.itemId) ?? { newest: note, notes: [] };
-    if (note.createdAt > group.newest.createdAt) group.newest = note;
-    group.notes.push(note);
-    groups.set(note.itemId, group);
+  for (const moment of [...moments].sort(inTalkOrder)) {
+    const group = groups.get(moment.itemId) ?? { newest: moment, moments: [], notes: [] };
+    if (moment.createdAt > group.newest.createdAt) group.newest = moment;
+    group.moments.push(moment);
+    if (isNote(moment)) group.notes.push(moment);
+    groups.set(moment.itemId, group);
   }
-  for (const group of groups.values()) group.notes.sort(inTalkOrder);
   return Array.from(groups.values()).sort(
     (first, second) => Date.parse(second.newest.createdAt) - Date.parse(first.newest.createdAt),
   );
 }
 
 /** Where a talk's notes fall, in whole percents of its length. Notes close together share a mark. */
-export function markPercents(notes: readonly Note[], durationSec: number | null): number[] {
+export function markPercents(notes: readonly Moment[], durationSec: number | null): number[] {
   if (!durationSec) return [];
   const percents = notes.map((note) =>
     Math.round(Math.min(note.positionSec / durationSec, 1) * 100),

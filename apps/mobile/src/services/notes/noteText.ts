@@ -8,7 +8,10 @@ export function talkTitleOf(note: NoteAnchor, language: Language): string {
 }
 
 /** What is shared with another app: the talk's title, then each note under its time. */
-export function notesAsText({ newest, notes }: NoteGroup, language: Language): string {
+export function notesAsText(
+  { newest, notes }: Omit<NoteGroup, "moments">,
+  language: Language,
+): string {
   const paragraphs = notes.map((note) => `${formatClock(note.positionSec)}\n${note.text}`);
   return [talkTitleOf(newest, language), ...paragraphs].join("\n\n");
 }

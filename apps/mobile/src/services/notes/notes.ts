@@ -3,6 +3,7 @@ import {
   normaliseText,
   type Note,
   NOTE_LIMITS,
+  type SadhuMark,
   textSchema,
   textsSeenIn,
 } from "@savana/core";
@@ -12,6 +13,7 @@ import type { StoredCollection } from "../../stores/storage/storedCollection";
 import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { Clock } from "../clock";
 import { NoteSearch } from "./noteSearch";
+import type { SadhuMarks } from "./sadhuMarks";
 
 export const noteFormSchema = z.object({ text: textSchema(NOTE_LIMITS) });
 export type NoteForm = z.infer<typeof noteFormSchema>;
@@ -26,6 +28,8 @@ const draftSchema = z.object({
   text: z.string(),
   /** As of when the editor opened, so that an edit which arrives meanwhile counts as unseen. */
   seenTexts: z.array(z.string()).nullish(),
+  /** Saving the note removes the Sadhu mark at its moment. */
+  replacesSadhu: z.boolean().optional(),
 });
 type NoteDraft = z.infer<typeof draftSchema>;
 
@@ -39,6 +43,7 @@ export class Notes {
 
   constructor(
     private readonly notes: SyncedRecords<"notes">,
+    readonly sadhuMarks: SadhuMarks,
     ownerStorage: StorageArea,
     private readonly clock: Clock,
     private readonly newId: () => string,
@@ -57,6 +62,10 @@ export class Notes {
     };
   }
 
+  beginInPlaceOf({ itemId, itemTitleSi, itemTitleEn, positionSec }: SadhuMark): NoteAnchor {
+    return { id: this.newId(), itemId, itemTitleSi, itemTitleEn, positionSec, replacesSadhu: true };
+  }
+
   edit(note: Note): NoteAnchor {
     return this.drafts.get(note.id) ?? draftSchema.parse({ ...note, seenTexts: textsSeenIn(note) });
   }
@@ -68,7 +77,7 @@ export class Notes {
   }
 
   /** This also brings back a note that another phone deleted while it was being edited here. */
-  save(draft: NoteDraft): void {
+  save({ replacesSadhu, ...draft }: NoteDraft): void {
     const previous = this.notes.get(draft.id);
     const now = this.clock.stamp(previous?.updatedAt);
     this.notes.save({
@@ -79,6 +88,7 @@ export class Notes {
       updatedAt: now,
       deletedAt: null,
     });
+    if (replacesSadhu) this.sadhuMarks.remove(draft);
     this.drafts.remove([draft.id]);
   }
 

@@ -1,0 +1,17 @@
+export const sadhu = {
+  say: "Sadhu",
+  sayHere: "Say Sadhu at this moment",
+  saidAt: "You said Sadhu at {{time}}",
+  count_one: "{{count}} Sadhu",
+  count_other: "{{count}} Sadhus",
+  options: "Options for the Sadhu at {{time}}",
+  turnIntoNote: "Turn into a note",
+  remove: "Remove this Sadhu",
+  removed: "Sadhu removed",
+  bars: "Listeners said Sadhu most often near {{time}}",
+  reflectionAt: "A reflection on {{time}}: {{text}}",
+  newestFirst: "Newest",
+  byMoment: "By moment",
+  showOthers: "Listen together",
+  showOthersHint: "Show where others said Sadhu, and their reflections as a talk plays.",
+};
