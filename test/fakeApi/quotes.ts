@@ -4,7 +4,7 @@ import {
   type Quote,
   QUOTE_DAYS_AHEAD,
   quoteFor,
-  quoteQuerySchema,
+  dateQuerySchema,
 } from "@savana/core";
 import { type FakeArea, parse, refuse, route } from "./routing";
 import type { FakeState } from "./state";
@@ -22,7 +22,7 @@ export function quotesArea(state: FakeState): FakeArea<QuoteHelpers> {
     [...byDay.values()].sort((first, second) => first.showOn.localeCompare(second.showOn));
 
   const dayOf = (query: unknown): string =>
-    parse(quoteQuerySchema, query).date ?? localDay(Date.parse(state.now()));
+    parse(dateQuerySchema, query).date ?? localDay(Date.parse(state.now()));
 
   function upcoming(day: string): Quote[] {
     const daysAhead = (quote: Quote): number =>

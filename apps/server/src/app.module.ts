@@ -5,6 +5,7 @@ import { AccountsModule } from "./accounts/accounts.module";
 import { CommunityModule } from "./community/community.module";
 import { ContentModule } from "./content/content.module";
 import { CrashesModule } from "./crashes/crashes.module";
+import { DaysModule } from "./days/days.module";
 import { EditorModule } from "./editor/editor.module";
 import { HealthController } from "./health/health.controller";
 import { MediaModule } from "./media/media.module";
@@ -24,6 +25,7 @@ import { SyncModule } from "./sync/sync.module";
     CommunityModule,
     ContentModule,
     CrashesModule,
+    DaysModule,
     EditorModule,
     MediaModule,
     QuotesModule,

@@ -11,6 +11,7 @@ export * from "./content/scenes";
 export * from "./content/schemas";
 export * from "./content/smallCopies";
 export * from "./editor";
+export * from "./monasteryDays";
 export * from "./playback";
 export * from "./practice";
 export * from "./quotes";

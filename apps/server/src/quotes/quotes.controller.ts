@@ -4,8 +4,8 @@ import {
   type Page,
   type Quote,
   quotePageSchema,
-  type QuoteQuery,
-  quoteQuerySchema,
+  type DateQuery,
+  dateQuerySchema,
   quoteSchema,
 } from "@savana/core";
 import { Access } from "../access/access";
@@ -13,7 +13,7 @@ import { Replies } from "../http/openApi";
 import { notFound } from "../http/refusal";
 import { QuotesRepository } from "./quotes.repository";
 
-function dayOf(query: QuoteQuery): string {
+function dayOf(query: DateQuery): string {
   return query.date ?? localDay(Date.now());
 }
 
@@ -24,7 +24,7 @@ export class QuotesController {
 
   @Get("today")
   @Replies(quoteSchema)
-  async today(@Query({ schema: quoteQuerySchema }) query: QuoteQuery): Promise<Quote> {
+  async today(@Query({ schema: dateQuerySchema }) query: DateQuery): Promise<Quote> {
     const quote = await this.quotes.shownOn(dayOf(query));
     if (!quote) throw notFound();
     return quote;
@@ -32,7 +32,7 @@ export class QuotesController {
 
   @Get("upcoming")
   @Replies(quotePageSchema)
-  async upcoming(@Query({ schema: quoteQuerySchema }) query: QuoteQuery): Promise<Page<Quote>> {
+  async upcoming(@Query({ schema: dateQuerySchema }) query: DateQuery): Promise<Page<Quote>> {
     return { items: await this.quotes.upcoming(dayOf(query)), nextCursor: null };
   }
 }

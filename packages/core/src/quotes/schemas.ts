@@ -13,5 +13,5 @@ export type Quote = z.infer<typeof quoteSchema>;
 export const quotePageSchema = pageOf(quoteSchema);
 
 /** `date` is the phone's local day. Without it, the server takes its own. */
-export const quoteQuerySchema = z.object({ date: daySchema.optional() });
-export type QuoteQuery = z.infer<typeof quoteQuerySchema>;
+export const dateQuerySchema = z.object({ date: daySchema.optional() });
+export type DateQuery = z.infer<typeof dateQuerySchema>;
