@@ -8,7 +8,14 @@ const { backends, server, fake } = await startBackends();
 const DAYS = ["2020-01-01", "2020-01-05", "2020-01-10", "2020-02-09", "2020-02-10", "2999-01-01"];
 const quotes = {};
 for (const showOn of DAYS) {
-  quotes[showOn] = { id: randomUUID(), textSi: "සතිය", textEn: null, source: "The Abbot", showOn };
+  quotes[showOn] = {
+    id: randomUUID(),
+    textSi: "සතිය",
+    textEn: null,
+    source: "The Abbot",
+    sourceSi: "නායක හිමි",
+    showOn,
+  };
   await insertRow(server.database, "quotes", quotes[showOn]);
   fake.addQuote(quotes[showOn]);
 }

@@ -46,7 +46,7 @@ export function quotesArea(state: FakeState): FakeArea<QuoteHelpers> {
     ],
     helpers: {
       addQuote(fields) {
-        const defaults = { textSi: null, textEn: "A quote", source: "The Abbot" };
+        const defaults = { textSi: null, textEn: "A quote", source: "The Abbot", sourceSi: null };
         const quote = { id: state.newId(), ...defaults, ...fields };
         byDay.set(quote.showOn, quote);
         return quote;

@@ -8,6 +8,7 @@ import type { SampleItem } from "./items/sampleItem";
 import { DESCRIPTIONS, SPEAKERS, TOPICS } from "./labels";
 import quotes from "./quotes.json" with { type: "json" };
 import { seedArchive } from "./seedArchive";
+import { seedMonasteryDays } from "./seedMonasteryDays";
 import { storeItemFiles } from "./storeItemFiles";
 
 /** In days from today. The gaps give an editor something to fill. */
@@ -19,6 +20,7 @@ export async function seedLibrary(sql: Sql, mediaDirectory: string): Promise<voi
   await insertRow(sql, "series", RAINS_RETREAT);
   await seedItems(sql, mediaDirectory);
   await seedQuotes(sql);
+  await seedMonasteryDays(sql);
 }
 
 async function seedLabels(sql: Sql, type: string, names: Record<string, string>): Promise<void> {

@@ -3,7 +3,9 @@ import { insertRow } from "../../../apps/server/test/support/builders";
 import { dayOf, daysFromNow } from "./days";
 import { SAMPLE_ITEMS } from "./items";
 
-const POYAS_EN = "Duruthu Navam Medin Bak Vesak Poson Esala Nikini Binara Vap Il Unduvap".split(" ");
+const POYAS_EN = "Duruthu Navam Medin Bak Vesak Poson Esala Nikini Binara Vap Il Unduvap".split(
+  " ",
+);
 const POYAS_SI = "දුරුතු නවම් මැදින් බක් වෙසක් පොසොන් ඇසළ නිකිණි බිනර වප් ඉල් උඳුවප්".split(" ");
 
 /** In days from today, so that Home always has one to show. These are not the official dates. */

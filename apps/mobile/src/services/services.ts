@@ -17,6 +17,7 @@ import { ApiClient } from "./api/apiClient";
 import { Clock } from "./clock";
 import { type Community, createCommunity } from "./community/community";
 import { Connection } from "./connection";
+import { MonasteryDays } from "./daily/monasteryDays";
 import { Quotes } from "./daily/quotes";
 import { Reminder } from "./daily/reminder";
 import { WidgetUpdates } from "./daily/widgetUpdates";
@@ -57,6 +58,7 @@ export interface Services {
   practice: Practice;
   queryClient: QueryClient;
   quotes: Quotes;
+  monasteryDays: MonasteryDays;
   reading: Reading;
   recentSearches: RecentSearches;
   records: Records;
@@ -137,6 +139,7 @@ export function startServices(
   });
 
   const quotes = new Quotes(api, phoneStorage);
+  const monasteryDays = new MonasteryDays(api, phoneStorage);
   const monastery = new Monastery(api, phoneStorage);
   const reminder = new Reminder(device, settings, phoneStorage, i18n);
   const widgetUpdates = new WidgetUpdates({ device, i18n, player, quotes, settings });
@@ -201,6 +204,7 @@ export function startServices(
     practice,
     queryClient,
     quotes,
+    monasteryDays,
     reading,
     recentSearches,
     records,

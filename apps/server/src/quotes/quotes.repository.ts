@@ -2,7 +2,8 @@ import { Injectable } from "@nestjs/common";
 import { type Quote, QUOTE_DAYS_AHEAD } from "@savana/core";
 import { Database } from "../database/database";
 
-const COLUMNS = `id, text_si AS "textSi", text_en AS "textEn", source, show_on AS "showOn"`;
+const COLUMNS = `id, text_si AS "textSi", text_en AS "textEn", source, source_si AS "sourceSi",
+  show_on AS "showOn"`;
 
 @Injectable()
 export class QuotesRepository {

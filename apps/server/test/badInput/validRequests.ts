@@ -118,6 +118,7 @@ function editorExamples({ ids, mediaKey }: Scene): Examples {
   const dates = { givenOn: dayAt(0), publishedAt: at(0) };
   const item = { ...titles, ...filing, ...dates, topics: ["Virtue"], seriesPosition: 1 };
   const quote = { showOn: freeDay(), textSi: "ගාථාව", textEn: "A verse", source: "A book" };
+  const day = { ...titles, descriptionSi: null, heldOn: dayAt(0), isPoya: true, itemId: ids.talk };
   const part = { "content-type": "application/offset+octet-stream", "upload-offset": "0" };
   return {
     "GET /previews/:mediaKey": { query: { expires: 1, signature: "0".repeat(64) } },
@@ -131,6 +132,10 @@ function editorExamples({ ids, mediaKey }: Scene): Examples {
     "PUT /editor/labels": { body: { type: "topic", name: "Joy", nameSi: "ප්‍රීතිය", nameEn: "Joy" } },
     "POST /editor/series": { body: { ...titles, descriptionSi: null } },
     "PUT /editor/series/:id": { body: { ...titles, descriptionSi: null, version: 1 } },
+    "GET /days": { query: { date: dayAt(0) } },
+    "GET /editor/days": { query: { year: 2025 } },
+    "POST /editor/days": { body: day },
+    "PUT /editor/days/:id": { body: day },
     "GET /editor/quotes": { query: { month: "2025-03" } },
     "POST /editor/quotes": { body: quote },
     "PUT /editor/quotes/:id": { body: quote },

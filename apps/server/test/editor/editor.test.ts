@@ -58,6 +58,20 @@ describe("quotes", () => {
     expect(await daysIn("2027-02")).toEqual(["2027-02-01", "2027-02-28"]);
   });
 
+  test("a source given only in Sinhala also fills the field that release 1 phones read", async () => {
+    await editor.post("/editor/quotes", { showOn: "2040-01-01", textSi: "සිත", sourceSi: "ධම්මපදය" });
+    const { body } = await editor.get("/quotes/today?date=2040-01-01");
+    expect(body).toMatchObject({ source: "ධම්මපදය", sourceSi: "ධම්මපදය" });
+  });
+
+  test("a quote typed in an old font is refused", async () => {
+    const { body } = await editor.post("/editor/quotes", {
+      ...quote("2040-01-02"),
+      textSi: "O¾u foaYkdj",
+    });
+    expect(body.fields).toEqual({ textSi: "invalid" });
+  });
+
   test("a day holds one quote", async () => {
     await editor.post("/editor/quotes", quote("2027-04-01"));
     expect((await editor.post("/editor/quotes", quote("2027-04-01"))).body.code).toBe("day_taken");

@@ -2,8 +2,8 @@ import { z } from "zod";
 import { pageOf } from "../api/paging";
 import { daySchema, listSchema } from "../api/values";
 import { quoteSchema } from "../quotes/schemas";
-import { textSchema } from "../text/text";
 import { translationSchema, versionSchema } from "./fields";
+import { isUnreadableSinhala } from "./oldFonts";
 
 export const QUOTE_TEXT_MAX = 1000;
 export const QUOTE_SOURCE_MAX = 200;
@@ -14,9 +14,13 @@ export const quoteFieldsSchema = z
     showOn: daySchema,
     textSi: translationSchema(QUOTE_TEXT_MAX).default(null),
     textEn: translationSchema(QUOTE_TEXT_MAX).default(null),
-    source: textSchema({ min: 1, max: QUOTE_SOURCE_MAX }),
+    sourceSi: translationSchema(QUOTE_SOURCE_MAX).default(null),
+    /** In English. */
+    source: translationSchema(QUOTE_SOURCE_MAX).default(null),
   })
-  .refine((quote) => quote.textSi ?? quote.textEn, { path: ["textSi"], error: "required" });
+  .refine((quote) => quote.textSi ?? quote.textEn, { path: ["textSi"], error: "required" })
+  .refine((quote) => quote.sourceSi ?? quote.source, { path: ["source"], error: "required" })
+  .refine((quote) => !isUnreadableSinhala(quote.textSi), { path: ["textSi"], error: "invalid" });
 export type QuoteFields = z.infer<typeof quoteFieldsSchema>;
 
 export const quoteChangeSchema = quoteFieldsSchema.safeExtend({

@@ -6,7 +6,9 @@ export const quoteSchema = z.object({
   id: idSchema,
   textSi: z.string().nullable(),
   textEn: z.string().nullable(),
+  /** In English, or in Sinhala if it has no other. Release 1 phones read only this. */
   source: z.string(),
+  sourceSi: z.string().nullable().default(null),
   showOn: daySchema,
 });
 export type Quote = z.infer<typeof quoteSchema>;

@@ -6,7 +6,7 @@ import {
   quoteFieldsSchema,
 } from "@savana/core";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
 import { deleteQuote, saveQuote } from "../../services/api/quotesApi";
@@ -14,6 +14,7 @@ import { ConfirmedButton } from "../common/ConfirmedButton";
 import { DayField } from "../common/DayField";
 import { BilingualField, FieldPair, TextField } from "../common/Field";
 import { FormDialog } from "../common/FormDialog";
+import { OldFontAlert } from "../item/OldFontAlert";
 import type { CalendarDay } from "./MonthGrid";
 
 export function QuoteDialog({
@@ -28,9 +29,11 @@ export function QuoteDialog({
       showOn: day,
       textSi: quote?.textSi ?? "",
       textEn: quote?.textEn ?? "",
-      source: quote?.source ?? "",
+      sourceSi: quote?.sourceSi ?? "",
+      source: quote && quote.source !== quote.sourceSi ? quote.source : "",
     },
   });
+  const textSi = useWatch({ control: form.control, name: "textSi" });
   const saving = useChange("quotes", (fields: QuoteFields) => saveQuote(fields, quote));
   const deleting = useChange("quotes", deleteQuote);
 
@@ -56,8 +59,15 @@ export function QuoteDialog({
       onClose={onClose}
     >
       <BilingualField name="text" label={t("quotes.text")} max={QUOTE_TEXT_MAX} rows={5} />
+      <OldFontAlert text={textSi ?? null} />
       <FieldPair>
-        <TextField name="source" label={t("quotes.source")} max={QUOTE_SOURCE_MAX} />
+        <TextField
+          name="sourceSi"
+          language="si"
+          label={t("quotes.source")}
+          max={QUOTE_SOURCE_MAX}
+        />
+        <TextField name="source" language="en" label={t("quotes.source")} max={QUOTE_SOURCE_MAX} />
         <DayField name="showOn" label={t("quotes.day")} />
       </FieldPair>
     </FormDialog>

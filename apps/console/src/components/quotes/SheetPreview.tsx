@@ -1,4 +1,4 @@
-import { formatDate } from "@savana/core";
+import { formatDate, LANGUAGES } from "@savana/core";
 import clsx from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +11,7 @@ const EXAMPLE: CheckedRow = {
     showOn: "2027-01-31",
     textSi: "සියලු දේට සිත පෙරටු වෙයි.",
     textEn: "Mind goes before all things.",
+    sourceSi: "ධම්මපදය 1",
     source: "Dhammapada 1",
   },
   isBroken: false,
@@ -42,11 +43,12 @@ function Row({ row: { number, cells, days, problem } }: { row: CheckedRow }): Re
         <Cell>{days.length === 1 ? first : cells.showOn}</Cell>
         <Cell>{cells.textSi}</Cell>
         <Cell>{cells.textEn}</Cell>
+        <Cell>{cells.sourceSi}</Cell>
         <Cell>{cells.source}</Cell>
       </tr>
       {problem && (
         <tr>
-          <td colSpan={4} className="px-3 pb-2 font-semibold text-danger">
+          <td colSpan={5} className="px-3 pb-2 font-semibold text-danger">
             <p className="max-w-[calc(100vw-170px)]">
               {t(`quoteImport.${problem}`, { written: cells.showOn, first, second })}
             </p>
@@ -63,14 +65,21 @@ export function SheetPreview({ rows }: { rows: CheckedRow[] }): ReactElement {
   const ordered = [...rows.filter((row) => row.problem), ...rows.filter((row) => !row.problem)];
   return (
     <div className="max-h-[50dvh] overflow-auto rounded-control border border-line">
-      <table className="w-full min-w-[720px] table-fixed text-left text-secondary">
+      <table className="w-full min-w-[880px] table-fixed text-left text-secondary">
         <thead className="sticky top-0 bg-control">
           <tr className="*:px-3 *:py-2 *:font-semibold">
             <th className="w-20 text-muted">{t("quoteImport.row")}</th>
             <th className="w-44">{t("quotes.day")}</th>
             <th>{t("languages.si")}</th>
             <th>{t("languages.en")}</th>
-            <th className="w-40">{t("quotes.source")}</th>
+            {LANGUAGES.map((side) => (
+              <th key={side} className="w-40">
+                {t("common.inLanguage", {
+                  field: t("quotes.source"),
+                  language: t(`languages.${side}`),
+                })}
+              </th>
+            ))}
           </tr>
         </thead>
         {ordered.map((row) => (

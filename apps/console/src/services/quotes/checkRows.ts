@@ -1,4 +1,4 @@
-import { lacksSinhalaLetters, type QuoteFields, quoteFieldsSchema } from "@savana/core";
+import { isUnreadableSinhala, type QuoteFields, quoteFieldsSchema } from "@savana/core";
 import { type DayOrder, provenOrder, readDay } from "./readDay";
 import type { SheetRow } from "./readSheet";
 
@@ -36,9 +36,10 @@ function check(row: SheetRow, days: string[]): Pick<CheckedRow, "quote" | "probl
   if (days.length > 1) return { problem: "ambiguousDate" };
 
   const { data: quote, error } = quoteFieldsSchema.safeParse({ ...row.cells, showOn: days[0] });
-  if (quote) return lacksSinhalaLetters(quote.textSi) ? { problem: "notSinhala" } : { quote };
+  if (quote) return { quote };
+  if (isUnreadableSinhala(row.cells.textSi)) return { problem: "notSinhala" };
   if (!row.cells.textSi && !row.cells.textEn) return { problem: "noText" };
-  if (!row.cells.source) return { problem: "noSource" };
+  if (!row.cells.sourceSi && !row.cells.source) return { problem: "noSource" };
   return { problem: error.issues[0]?.message === "too_long" ? "tooLong" : "unreadable" };
 }
 

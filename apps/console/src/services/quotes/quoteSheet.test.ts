@@ -8,6 +8,7 @@ const QUOTE = {
   showOn: "2027-02-03",
   textSi: "සිත පෙරටු වේ.",
   textEn: "Mind leads, always.",
+  sourceSi: null,
   source: "Dhp 1",
 };
 
@@ -75,6 +76,14 @@ test.each([
 ])("a sheet that holds %s settles 03/02/2027 as %s", async (proof, day) => {
   expect(daysOf(await check(sheetDated("03/02/2027", proof)))).toEqual([day, "2027-03-25"]);
 });
+
+test.each(["Source (Sinhala),Source (English)", "මූලාශ්‍රය (සිංහල),මූලාශ්‍රය (ඉංග්‍රීසි)"])(
+  "reads a source in both languages under %s",
+  async (headings) => {
+    const rows = await check(`Date,English,${headings}\n2027-02-03,Be kind.,ධම්මපදය 1,Dhp 1`);
+    expect(quotesIn(rows)).toMatchObject([{ sourceSi: "ධම්මපදය 1", source: "Dhp 1" }]);
+  },
+);
 
 test("names the row and both readings of a date that nothing settles", async () => {
   expect(await check(`Quotes\n\n${sheetDated("03/02/2027")}`)).toMatchObject([

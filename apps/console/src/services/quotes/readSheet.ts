@@ -24,6 +24,7 @@ const SEPARATORS = [",", ";", "\t"];
 
 // A heading is the first of these that it matches, so "Source (English)" is the source.
 const HEADINGS: [Column, RegExp][] = [
+  ["sourceSi", /(source|reference|මූලාශ්\S{1,4})[ (_-]{0,3}(si|සිංහල)|(sinhala|සිංහල) (source|මූලාශ්)/i],
   ["source", /source|reference|මූලාශ්/i],
   ["textSi", /sinhal|සිංහල|^((text|quote)[\W_]*)?si\W*$/i],
   ["textEn", /english|ඉංග්|^((text|quote)[\W_]*)?en\W*$/i],
@@ -56,6 +57,7 @@ function cellsOf(row: string[], columns: Map<Column, number>): SheetRow["cells"]
     showOn: cell("showOn"),
     textSi: text && !isEnglish ? text : cell("textSi"),
     textEn: isEnglish ? text : cell("textEn"),
+    sourceSi: cell("sourceSi"),
     source: cell("source"),
   };
 }

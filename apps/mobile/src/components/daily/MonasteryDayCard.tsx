@@ -1,4 +1,11 @@
-import { announcedDay, daysUntil, formatDate, inLanguage, localDay, type MonasteryDay } from "@savana/core";
+import {
+  announcedDay,
+  daysUntil,
+  formatDate,
+  inLanguage,
+  localDay,
+  type MonasteryDay,
+} from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

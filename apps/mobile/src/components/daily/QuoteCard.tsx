@@ -1,4 +1,4 @@
-import { inLanguage, type Quote } from "@savana/core";
+import { inLanguage, type Quote, quoteSource } from "@savana/core";
 import type { QueryStatus } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,7 +18,8 @@ const FOLDED_LINES = 5;
 
 function QuoteWords({ quote }: { quote: Quote }): ReactNode {
   const { t } = useTranslation();
-  const text = inLanguage(quote, "text", useLanguage());
+  const language = useLanguage();
+  const text = inLanguage(quote, "text", language);
   const [wasUnfolded, setWasUnfolded] = useState(false);
   const isFolded = text.length > LONGEST_UNFOLDED && !wasUnfolded;
   return (
@@ -31,7 +32,7 @@ function QuoteWords({ quote }: { quote: Quote }): ReactNode {
         {text}
       </Text>
       <Text variant="secondary" tone="muted">
-        {quote.source}
+        {quoteSource(quote, language)}
       </Text>
       {isFolded && (
         <Button

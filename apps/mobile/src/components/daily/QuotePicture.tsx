@@ -1,4 +1,4 @@
-import { inLanguage, type Quote, sceneFor } from "@savana/core";
+import { inLanguage, type Quote, quoteSource, sceneFor } from "@savana/core";
 import AppIcon from "@savana/theme/art/app-icon.svg";
 import type { ReactNode } from "react";
 import { type TextStyle, View } from "react-native";
@@ -24,7 +24,8 @@ function Line(props: TextProps): ReactNode {
 
 /** A quote set for sharing: four wide by five high, and taller when the quote needs it. */
 export function QuotePicture({ quote, width }: { quote: Quote; width: number }): ReactNode {
-  const text = inLanguage(quote, "text", useLanguage());
+  const language = useLanguage();
+  const text = inLanguage(quote, "text", language);
   const unit = width / DRAWN_WIDTH;
   const sized = (size: number): TextStyle => ({ fontSize: size * unit, lineHeight: 20 * unit });
 
@@ -41,7 +42,7 @@ export function QuotePicture({ quote, width }: { quote: Quote; width: number }):
           <View className="grow justify-center self-stretch" style={{ gap: 8 * unit }}>
             <Line style={quoteTypeface(text, textSizeFor(text) * unit)}>{text}</Line>
             <Line strong tone="accentText" style={sized(13)}>
-              {quote.source}
+              {quoteSource(quote, language)}
             </Line>
           </View>
           <View className="flex-row" style={{ marginTop: 18 * unit, gap: 7 * unit }}>

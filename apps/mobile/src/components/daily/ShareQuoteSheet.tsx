@@ -1,4 +1,4 @@
-import { inLanguage, type Quote } from "@savana/core";
+import { inLanguage, type Quote, quoteSource } from "@savana/core";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +19,8 @@ function previewWidthFor(words: string): number {
 export function ShareQuoteSheet({ quote, onClose }: { quote: Quote; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { device, overlays } = useServices();
-  const words = `${inLanguage(quote, "text", useLanguage())}\n— ${quote.source}`;
+  const language = useLanguage();
+  const words = `${inLanguage(quote, "text", language)}\n— ${quoteSource(quote, language)}`;
   const picture = useRef<View>(null);
   const pictureWidth = PICTURE_PIXELS / PixelRatio.get();
 

@@ -13,6 +13,13 @@ export const quote = {
   couldNotShare: "This could not be shared. Please try again.",
 };
 
+export const monasteryDay = {
+  today: "{{title}} is today",
+  tomorrow: "{{title}} is tomorrow",
+  onWeekday: "{{title}} is on {{weekday}}",
+  inAWeek: "{{title}} is in a week",
+};
+
 export const reminder = {
   name: "Daily reminder",
   hint: "A gentle call to listen or sit",

@@ -15,6 +15,13 @@ export const quote: typeof english.quote = {
   couldNotShare: "බෙදාගැනීමට නොහැකි විය. කරුණාකර නැවත උත්සාහ කරන්න.",
 };
 
+export const monasteryDay: typeof english.monasteryDay = {
+  today: "අද {{title}}",
+  tomorrow: "හෙට {{title}}",
+  onWeekday: "ලබන {{weekday}} {{title}}",
+  inAWeek: "තව සතියකින් {{title}}",
+};
+
 export const reminder: typeof english.reminder = {
   name: "දෛනික සිහිකැඳවීම",
   hint: "බණ ඇසීමට හෝ භාවනාවට",

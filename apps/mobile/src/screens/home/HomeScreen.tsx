@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Screen } from "../../components/common/Screen";
 import { SectionHeading } from "../../components/common/SectionHeading";
+import { MonasteryDayCard } from "../../components/daily/MonasteryDayCard";
 import { QuoteCard } from "../../components/daily/QuoteCard";
 import { ContinueShelf } from "../../components/home/ContinueShelf";
 import { FavouritesShelf } from "../../components/home/FavouritesShelf";
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactNode {
         <Greeting hour={hour} isNight={isNight} />
         <View className="-mt-14 gap-3">
           {lead && <ResumeCard item={lead} />}
+          <MonasteryDayCard />
           <QuoteCard />
         </View>
         <FavouritesShelf />

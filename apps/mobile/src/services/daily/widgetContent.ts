@@ -1,4 +1,4 @@
-import { inLanguage, type Language, type Quote, pictureOf } from "@savana/core";
+import { inLanguage, type Language, pictureOf, type Quote, quoteSource } from "@savana/core";
 import type { TFunction } from "i18next";
 import {
   emptyPlayerWidget,
@@ -19,7 +19,7 @@ export function quoteWidgetContent(
       showOn: quote.showOn,
       // A widget has too few lines to keep a verse's own breaks.
       text: inLanguage(quote, "text", language).replace(/\s+/g, " "),
-      source: quote.source,
+      source: quoteSource(quote, language),
     })),
   };
 }

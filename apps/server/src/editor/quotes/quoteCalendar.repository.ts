@@ -5,7 +5,8 @@ import { Database } from "../../database/database";
 import { conflict } from "../../http/refusal";
 import { requireUnchanged } from "../versions";
 
-const COLUMNS = `id, text_si AS "textSi", text_en AS "textEn", source, show_on AS "showOn", version`;
+const COLUMNS = `id, text_si AS "textSi", text_en AS "textEn", source, source_si AS "sourceSi",
+  show_on AS "showOn", version`;
 
 function refuseTakenDay(error: unknown): never {
   const isTaken = error instanceof pg.DatabaseError && error.constraint === "quotes_show_on_key";
@@ -32,12 +33,12 @@ export class QuoteCalendarRepository {
     return taken.map(({ day }) => day);
   }
 
-  add({ showOn, textSi, textEn, source }: QuoteFields): Promise<EditorQuote> {
+  add({ showOn, textSi, textEn, source, sourceSi }: QuoteFields): Promise<EditorQuote> {
     return this.database
       .oneRow<EditorQuote>(
-        `INSERT INTO quotes (show_on, text_si, text_en, source) VALUES ($1, $2, $3, $4)
+        `INSERT INTO quotes (show_on, text_si, text_en, source, source_si) VALUES ($1, $2, $3, $4, $5)
          RETURNING ${COLUMNS}`,
-        [showOn, textSi, textEn, source],
+        [showOn, textSi, textEn, source ?? sourceSi, sourceSi],
       )
       .catch(refuseTakenDay);
   }
@@ -46,20 +47,24 @@ export class QuoteCalendarRepository {
   async addAll(quotes: QuoteFields[]): Promise<void> {
     await this.database
       .run(
-        `INSERT INTO quotes (show_on, text_si, text_en, source)
-         SELECT * FROM json_to_recordset($1) AS quote ("showOn" date, "textSi" text, "textEn" text, source text)`,
+        `INSERT INTO quotes (show_on, text_si, text_en, source, source_si)
+         SELECT "showOn", "textSi", "textEn", coalesce(source, "sourceSi"), "sourceSi"
+         FROM json_to_recordset($1)
+           AS quote ("showOn" date, "textSi" text, "textEn" text, source text, "sourceSi" text)`,
         [JSON.stringify(quotes)],
       )
       .catch(refuseTakenDay);
   }
 
-  save(id: string, { showOn, textSi, textEn, source, version }: QuoteChange): Promise<void> {
+  save(id: string, quote: QuoteChange): Promise<void> {
+    const { showOn, textSi, textEn, source, sourceSi, version } = quote;
     return this.database
       .transaction(async (sql) => {
         const replaced = await sql.firstRow<{ version: number }>(
-          `UPDATE quotes SET show_on = $2, text_si = $3, text_en = $4, source = $5, version = version + 1
+          `UPDATE quotes SET show_on = $2, text_si = $3, text_en = $4, source = $5, source_si = $6,
+             version = version + 1
            WHERE id = $1 RETURNING version - 1 AS version`,
-          [id, showOn, textSi, textEn, source],
+          [id, showOn, textSi, textEn, source ?? sourceSi, sourceSi],
         );
         requireUnchanged(replaced, version);
       })
