@@ -9,6 +9,7 @@ import { afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { createServer } from "../../src/createServer";
 import { HousekeepingJob } from "../../src/editor/housekeeping.job";
 import { Conversions } from "../../src/editor/recordings/conversions";
+import { Uploads } from "../../src/editor/recordings/uploads";
 import { Log } from "../../src/platform/log";
 import { SKIP_FFMPEG, toneWav } from "../support/audio";
 import { insertRow } from "../support/builders";
@@ -92,6 +93,11 @@ test("an upload cut halfway goes on from where it stopped", async () => {
 
 test("refuses a file over 2 GB before any of it is sent", async () => {
   expect((await uploader.start(MOST_RECORDING_BYTES + 1)).status).toBe(413);
+});
+
+test("refuses a file that the disk has no room for", async () => {
+  vi.spyOn(app.get(Uploads), "hasRoomFor").mockResolvedValueOnce(false);
+  expect((await uploader.start(100)).status).toBe(507);
 });
 
 test("makes no draft of an upload that is not finished", async () => {

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import path from "node:path";
@@ -8,7 +9,7 @@ import { describe, expect, test, vi } from "vitest";
 import { HousekeepingJob } from "../../src/editor/housekeeping.job";
 import { storeMedia } from "../../src/media/mediaFiles";
 import { SKIP_FFMPEG, toneWav } from "../support/audio";
-import { insertItem } from "../support/builders";
+import { insertItem, insertRow } from "../support/builders";
 import { startTestServer } from "../support/testServer";
 
 const { url, app, settings, database, guest, member } = await startTestServer();
@@ -18,11 +19,15 @@ const mediaPath = (key) => path.join(settings.mediaDirectory, key);
 const load = async (id) => (await editor.get(`/editor/content/${id}`)).body;
 
 describe("a small cover", () => {
-  async function itemWithCover(fields = {}) {
+  async function storeCover() {
     const canvas = { width: 800, height: 800, channels: 3, background: "orange" };
     const picture = await sharp({ create: canvas }).jpeg().toBuffer();
-    const { key } = await storeMedia(settings.mediaDirectory, "jpg", picture);
-    const { id } = await insertItem(database, { coverKey: key, ...fields });
+    return (await storeMedia(settings.mediaDirectory, "jpg", picture)).key;
+  }
+
+  async function itemWithCover() {
+    const key = await storeCover();
+    const { id } = await insertItem(database, { coverKey: key });
     return { id, smallKey: smallCopyKey(key) };
   }
 
@@ -30,6 +35,16 @@ describe("a small cover", () => {
     const { smallKey } = await itemWithCover();
     const reply = await fetch(`${url}/media/${smallKey}`);
     expect(await sharp(await reply.arrayBuffer()).metadata()).toMatchObject({ width: 192 });
+  });
+
+  test.each([
+    ["published", 200],
+    ["draft", 404],
+  ])("of a series whose only part is %s answers %i", async (status, expected) => {
+    const series = { id: randomUUID(), titleEn: "Rains retreat", coverKey: await storeCover() };
+    await insertRow(database, "series", series);
+    await insertItem(database, { status, seriesId: series.id, seriesPosition: 1 });
+    expect((await guest.get(`/media/${smallCopyKey(series.coverKey)}`)).status).toBe(expected);
   });
 
   test("is not served once its item is unpublished", async () => {
