@@ -24,6 +24,7 @@ test.each([
   ["a PDF", "pdf", "a.pdf", "%PDF-1.7"],
   ["an old Word file", "not_a_document", "a.doc", "text"],
   ["a damaged Word file", "bad_docx", "a.docx", "text"],
+  ["a text of 30 MB", "text_too_long", "a.txt", "*a\n".repeat(10_000_000)],
   ["a blank file", "no_text", "a.txt", " \n"],
   ["Latin-1 text", "not_utf8", "a.txt", Buffer.from("paññā", "latin1")],
   ["UTF-16 text", "not_utf8", "a.txt", Buffer.from("Patience", "utf16le")],

@@ -1,4 +1,5 @@
 import {
+  BODY_MAX,
   itemFieldsSchema,
   lacksSinhalaLetters,
   type Language,
@@ -35,7 +36,10 @@ async function readWordFile(file: File): Promise<string> {
 
 /** An indent, a star or a verse's number is not taken as Markdown. */
 async function readPlainText(file: File): Promise<string> {
-  const lines = (await readText(file)).split("\n").map((line) => line.trim());
+  const text = await readText(file);
+  // Escaping is slow, so a text that is far too long is refused first.
+  if (text.length > 2 * BODY_MAX) throw new Problem("text_too_long");
+  const lines = text.split("\n").map((line) => line.trim());
   const paragraphs = lines
     .map((line) => (line.length > MAX_VERSE_LINE_LENGTH ? `\n${line}\n` : line))
     .join("\n")
