@@ -16,13 +16,22 @@ const POSITION_ICONS = { jump: "undo-variant", otherPhone: "cellphone" } as cons
 
 interface OfferBarProps {
   icon: IconName;
+  /** Why it is offered. */
+  note?: string;
   label: string;
   dismissLabel: string;
-  onAccept?(): void;
+  onAccept(): void;
   onDismiss(): void;
 }
 
-function OfferBar({ icon, label, dismissLabel, onAccept, onDismiss }: OfferBarProps): ReactNode {
+function OfferBar({
+  icon,
+  note,
+  label,
+  dismissLabel,
+  onAccept,
+  onDismiss,
+}: OfferBarProps): ReactNode {
   const { ink, quiet, fillColor } = useReaderLook();
   return (
     <View
@@ -31,14 +40,20 @@ function OfferBar({ icon, label, dismissLabel, onAccept, onDismiss }: OfferBarPr
       style={{ backgroundColor: fillColor }}
     >
       <Touchable
-        disabled={!onAccept}
         onPress={onAccept}
         className="min-h-target flex-1 flex-row items-center gap-2 py-1 pl-6"
       >
         <Icon name={icon} size={20} tone={ink} />
-        <Text variant="secondary" strong tone={ink} className="flex-1">
-          {label}
-        </Text>
+        <View className="flex-1">
+          {note && (
+            <Text variant="caption" tone={ink}>
+              {note}
+            </Text>
+          )}
+          <Text variant="secondary" strong tone={ink}>
+            {label}
+          </Text>
+        </View>
       </Touchable>
       <IconButton
         icon="close"
@@ -73,13 +88,14 @@ export function NewVersionBar({ item }: { item: ContentSummary }): ReactNode {
   const [isDismissed, setIsDismissed] = useState(false);
   const isOutdated = useDownloads(({ finished }) => Boolean(finished[item.id]?.newerBytes));
   const nextStep = useNextStep([item]);
-  if (!isOutdated || isDismissed) return null;
+  if (!isOutdated || !nextStep || isDismissed) return null;
   return (
     <OfferBar
       icon="update"
-      label={`${t("reader.corrected")}\n${nextStep?.label ?? t("reader.newVersionQueued")}`}
+      note={t("reader.corrected")}
+      label={nextStep.label}
       dismissLabel={t("reader.keepThisVersion")}
-      onAccept={nextStep?.onPress}
+      onAccept={nextStep.onPress}
       onDismiss={() => setIsDismissed(true)}
     />
   );

@@ -5,7 +5,7 @@ import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Cover } from "../library/Cover";
-import { TeacherLink } from "../library/NameLinks";
+import { TeacherLink, TopicLinks } from "../library/NameLinks";
 
 export function TitlePage({ item }: { item: ContentItem }): ReactNode {
   const language = useLanguage();
@@ -27,6 +27,7 @@ export function TitlePage({ item }: { item: ContentItem }): ReactNode {
           {description}
         </Text>
       )}
+      {item.topicLabels.length > 0 && <TopicLinks item={item} />}
     </View>
   );
 }

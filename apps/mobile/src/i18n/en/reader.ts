@@ -19,7 +19,6 @@ export const reader = {
     otherPhone: "Go on from your other phone ({{percent}}%)",
   },
   corrected: "This book has been corrected.",
-  newVersionQueued: "The new version opens once it is downloaded.",
   keepThisVersion: "Keep reading this version",
   cannotOpenLink: "No app on this phone can open that link.",
   goneHint: "There is more to read in the Library.",

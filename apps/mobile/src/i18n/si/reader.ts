@@ -21,7 +21,6 @@ export const reader: typeof english.reader = {
     otherPhone: "අනෙක් දුරකථනයේ නැවතුණු තැනට ({{percent}}%)",
   },
   corrected: "මෙම පොත සංශෝධනය කර ඇත.",
-  newVersionQueued: "බාගත වූ පසු අලුත් පිටපත විවෘත වේ.",
   keepThisVersion: "මෙම පිටපතම දිගටම කියවන්න",
   cannotOpenLink: "එම සබැඳිය විවෘත කළ හැකි යෙදුමක් මෙම දුරකථනයේ නැත.",
   goneHint: "පුස්තකාලයේ කියවීමට තවත් පොත් සහ ලිපි ඇත.",
