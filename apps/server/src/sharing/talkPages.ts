@@ -4,6 +4,8 @@ import {
   formatDate,
   inLanguage,
   type Language,
+  listedAt,
+  pictureOf,
   talkLink,
   talkPagePath,
   type TalkPageQuery,
@@ -46,12 +48,15 @@ export function talkPage(talk: ContentItem, query: TalkPageQuery, publicUrl: str
   const title = inLanguage(talk, "title", language);
   const byline = [
     inLanguage(talk, "speaker", language),
-    formatDate(talk.givenOn ?? talk.publishedAt, language),
+    formatDate(listedAt(talk), language),
     atSec && words.from(formatClock(atSec)),
   ]
     .filter(Boolean)
     .join(" · ");
-  const picturePath = talk.coverKey ? `/media/${talk.coverKey}` : `/talk/${talk.id}/scene.png`;
+  const { coverKey } = pictureOf(talk);
+  const picturePath = coverKey
+    ? `/media/${coverKey}`
+    : `/talk/${talk.seriesId ?? talk.id}/scene.png`;
   const audioPath = `/media/${talk.mediaKey}`;
 
   return renderWebPage({

@@ -1,5 +1,5 @@
 import { mdiImage } from "@mdi/js";
-import { type EditorItem, sceneFor } from "@savana/core";
+import { type EditorItem, pictureOf } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
@@ -20,7 +20,7 @@ export function CoverCard({ item }: { item: EditorItem }): ReactElement {
     <Card title={t("cover.title")}>
       <div className="flex flex-wrap items-center gap-4">
         <Scene
-          name={sceneFor(item.id)}
+          name={pictureOf(item).scene}
           coverUrl={item.coverUrl}
           className="size-28 rounded-control"
         />

@@ -1,5 +1,5 @@
 import { mdiFastForward15, mdiPlay, mdiRewind15 } from "@mdi/js";
-import { formatClock, formatDate, inLanguage, sceneFor } from "@savana/core";
+import { formatClock, formatDate, inLanguage, pictureOf } from "@savana/core";
 import type { ReactElement } from "react";
 import { useNameOf } from "../../hooks/useNames";
 import { Badge } from "../common/Badge";
@@ -14,7 +14,7 @@ export function PlayerPreview({ item, language }: PreviewProps): ReactElement {
 
   return (
     <div className="overflow-y-auto">
-      <Scene name={sceneFor(item.id)} coverUrl={item.coverUrl} className="h-64 w-full" />
+      <Scene name={pictureOf(item).scene} coverUrl={item.coverUrl} className="h-64 w-full" />
       <div className="relative -mt-gutter space-y-4 rounded-t-sheet bg-surface p-gutter">
         <div>
           {item.seriesId && (

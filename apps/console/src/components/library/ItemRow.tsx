@@ -5,7 +5,7 @@ import {
   formatDate,
   inLanguage,
   isAudioKind,
-  sceneFor,
+  pictureOf,
 } from "@savana/core";
 import clsx from "clsx";
 import type { ReactElement } from "react";
@@ -61,7 +61,7 @@ export function ItemRow({
         className="flex min-w-0 grow items-center gap-3 rounded-control py-2.5 pr-3 sm:gap-4"
       >
         <Scene
-          name={sceneFor(item.id)}
+          name={pictureOf(item).scene}
           coverUrl={item.coverUrl}
           className="size-10 rounded-thumbnail sm:size-14"
         />
