@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { refuse } from "../../../../test/fakeApi";
 import { download, withDownload } from "../support/downloading";
 import { playingAt } from "../support/listening";
 import { openTab, press, settle } from "../support/screens";
@@ -181,7 +182,7 @@ describe("on the Player", () => {
     const nuns = { speaker: "A nun", topics: ["metta"] };
     const talks = [{ titleEn: "Kindness", ...nuns }, { titleEn: "Giving" }];
     await openLibrary(talks, { teachers: [aTeacher("A nun")] });
-    await press(/Kindness.*A nun/);
+    await settle(() => fireEvent.press(screen.getByText("Kindness")));
   });
 
   test("the teacher's name leads to their talks", async () => {
@@ -194,4 +195,26 @@ describe("on the Player", () => {
     await press("metta");
     expect(listedTitles()).toEqual(["Kindness"]);
   });
+});
+
+test("offline, a series that was never opened lists its downloaded parts", async () => {
+  const series = { seriesId: "00000000-0000-4000-8000-000000000001", seriesTitleEn: "The path" };
+  const { phone } = await withDownload({ titleEn: "Virtue", ...series, seriesPosition: 1 });
+  phone.setNetwork("none");
+  await openTab(phone, "Library");
+  await press(/^Series/);
+  await press(/^The path/);
+  expect(listedTitles()).toEqual(["Virtue"]);
+});
+
+test("Retry lists the unheard talks after their ids could not be fetched", async () => {
+  const phone = await startPhone();
+  const { id } = phone.server.addItem({ titleEn: "Virtue" });
+  phone.server.reply("GET /content-ids", () => refuse(404, "not_found"));
+  await openTab(phone, "Library");
+  await press("Unheard", "checkbox");
+  phone.server.reply("GET /content-ids", { ids: [id] });
+  await press("Retry");
+  await settle();
+  expect(listedTitles()).toEqual(["Virtue"]);
 });

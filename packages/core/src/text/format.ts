@@ -18,7 +18,7 @@ dayjs.locale(SINHALA_LOCALE, undefined, true);
 
 const PATTERNS = {
   date: { en: "D MMMM YYYY", si: "YYYY MMMM D" },
-  shortDate: { en: "D MMM YYYY", si: "YYYY MMM D" },
+  shortDate: { en: "D MMM YYYY", si: "YYYY.MM.DD" },
   day: { en: "D", si: "D" },
   shortMonth: { en: "MMM", si: "MMM" },
   year: { en: "YYYY", si: "YYYY" },

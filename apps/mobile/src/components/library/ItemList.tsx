@@ -9,7 +9,7 @@ import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { EmptyState } from "../common/EmptyState";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { PagedList } from "../common/PagedList";
-import { Text } from "../common/Text";
+import { Subheading } from "../common/SectionHeading";
 import { BookCard } from "./BookCard";
 import { FilterBar } from "./FilterBar";
 import { ItemRow } from "./ItemRow";
@@ -56,11 +56,7 @@ export function ItemList({ scope, header, onScroll }: ItemListProps): ReactNode 
     const startsYear = !previous || yearOf(previous) !== yearOf(item);
     return (
       <>
-        {hasYearHeadings && startsYear && (
-          <Text variant="secondary" strong tone="muted" role="heading" className="px-gutter pt-3">
-            {String(yearOf(item))}
-          </Text>
-        )}
+        {hasYearHeadings && startsYear && <Subheading title={String(yearOf(item))} />}
         <ItemRow item={item} byline="seriesTitle" />
       </>
     );

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
-import { useSeriesProgress } from "../../hooks/listening/useSeriesProgress";
+import { useSeriesProgress, useUnfinishedParts } from "../../hooks/listening/useSeriesProgress";
+import { useSecondsLeft } from "../../hooks/player/useTalkProgress";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
@@ -13,11 +14,13 @@ import { Text } from "../common/Text";
 import { DownloadSeriesButton } from "../downloads/DownloadSeriesButton";
 import { Cover } from "../library/Cover";
 import { TeacherLinks } from "../library/NameLinks";
+import { KeepPlayingRow } from "../player/KeepPlayingRow";
 import { QueueNextPartsButton } from "../upNext/QueueNextPartsButton";
 
-function TimeLeft({ seconds }: { seconds: number }): ReactNode {
+/** How long the unfinished parts take, at the listener's speed. */
+function TimeLeft({ series }: { series: Series }): ReactNode {
   const { t } = useTranslation();
-  const count = toMinutes(seconds);
+  const count = toMinutes(useSecondsLeft(useUnfinishedParts(series)));
   return (
     <Text variant="secondary" tone="muted">
       {count < 60
@@ -55,7 +58,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
             <Text variant="secondary" strong>
               {t("series.finished", { finished: finishedCount, total: talkCount })}
             </Text>
-            {next && <TimeLeft seconds={totalSec - heardSec} />}
+            {next && <TimeLeft series={series} />}
           </View>
           <ProgressBar fraction={heardSec / (totalSec || 1)} />
         </View>
@@ -76,6 +79,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
         <DownloadSeriesButton series={series} />
         <QueueNextPartsButton series={series} />
       </View>
+      {talkCount > 1 && <KeepPlayingRow seriesId={series.id} />}
     </View>
   );
 }

@@ -16,14 +16,23 @@ export function useSeriesProgress(series: Series): SeriesProgress {
   return useStore(states.store, read);
 }
 
+export function useUnfinishedParts(series: Series): ContentSummary[] {
+  return useStore(
+    useServices().records.playbackStates.store,
+    useShallow((states) =>
+      series.items.filter(({ id, kind }) => isAudioKind(kind) && !states[id]?.record.completed),
+    ),
+  );
+}
+
 /** The unheard parts from where the listener is in a series, without the one in the player. */
 export function useNextParts(series: Series, count: number): ContentSummary[] {
-  const states = useServices().records.playbackStates;
+  const unfinished = useUnfinishedParts(series);
   const { next } = useSeriesProgress(series);
   const current = useCurrentTalk();
   if (!next) return [];
-  return series.items
-    .slice(series.items.indexOf(next))
-    .filter(({ id, kind }) => isAudioKind(kind) && id !== current?.id && !states.get(id)?.completed)
+  return unfinished
+    .slice(unfinished.indexOf(next))
+    .filter(({ id }) => id !== current?.id)
     .slice(0, count);
 }

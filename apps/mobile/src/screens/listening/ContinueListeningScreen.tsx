@@ -11,6 +11,7 @@ import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
 import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useTalksUnderWay } from "../../hooks/player/useTalksUnderWay";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { wholeList } from "../../hooks/usePagedQuery";
 import { useServices } from "../../hooks/useServices";
 
 function CheckedRow({ item }: { item: ContentSummary }): ReactNode {
@@ -32,7 +33,7 @@ export function ContinueListeningScreen(): ReactNode {
       <PageHeader title={t("home.continueListening")} />
       <OfflineBanner message={t("listening.offline")} />
       <PagedList
-        list={{ items, refresh, error: null, hasMore: false, loadMore: () => undefined }}
+        list={wholeList(items, refresh)}
         empty={
           <EmptyState
             scene="lotus"
