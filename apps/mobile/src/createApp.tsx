@@ -13,6 +13,12 @@ export function createApp(device: Device, apiUrl: string): ComponentType {
   // outlive it: Android drops the screen of an app that goes on playing.
   const supervisor = new Supervisor(device, axios.create({ baseURL: apiUrl }));
 
+  // The task shares those services. A second set would renew the same token and end the sign-in.
+  device.backgroundTask.define(async (timeIsUp) => {
+    const { backgroundWork } = await supervisor.start();
+    await backgroundWork.run(timeIsUp);
+  });
+
   return function Savana(): ReactNode {
     return <App supervisor={supervisor} />;
   };

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import app from "@savana/mobile/package.json";
 import type { Device, Secrets } from "@savana/mobile/src/device/device";
 import { createBrowserAudio } from "./browserAudio";
+import { browserBackgroundTask, browserNewsNotices } from "./browserBackground";
 import { browserCrashes } from "./browserCrashes";
 import { createBrowserFiles } from "./browserFiles";
 import { browserLifecycle } from "./browserLifecycle";
@@ -27,12 +28,15 @@ export function createBrowserDevice(): Device {
     lifecycle: browserLifecycle,
     sittingAids: createBrowserSittingAids(),
     reminders: createBrowserReminders(),
+    backgroundTask: browserBackgroundTask,
+    newsNotices: browserNewsNotices,
     widgets: createBrowserWidgets(),
     pictures: createBrowserPictures(),
     crashes: browserCrashes,
     appVersion: app.version,
     newId: () => crypto.randomUUID(),
     setTheme: () => undefined,
+    keepDisplayOn: () => () => undefined,
     tapLightly: () => undefined,
     shareText: async (text) => void window.prompt("A phone would now offer to share this:", text),
     shareTextFile: async (href, title) =>

@@ -15,10 +15,15 @@ function Wheel({ time, onChange }: TimeWheelProps): ReactNode {
   );
 }
 
-const isAllowed = async (): Promise<boolean> => localStorage.getItem(PERMISSION_KEY) === "true";
+export const isAllowed = async (): Promise<boolean> =>
+  localStorage.getItem(PERMISSION_KEY) === "true";
 
 function ask(question: string): void {
   localStorage.setItem(PERMISSION_KEY, String(window.confirm(question)));
+}
+
+export async function askPermission(): Promise<void> {
+  if (!(await isAllowed())) ask("A phone would now ask: allow notifications?");
 }
 
 /** Asks for permission as a phone would, and never rings. */
@@ -26,9 +31,7 @@ export function createBrowserReminders(): Reminders {
   return {
     timePicker: { kind: "wheel", Wheel },
     isAllowed,
-    async askPermission() {
-      if (!(await isAllowed())) ask("A phone would now ask: allow notifications?");
-    },
+    askPermission,
     async openSystemSettings() {
       ask("A phone would now open its settings. Allow notifications there?");
       // As if the app had come back to the front.

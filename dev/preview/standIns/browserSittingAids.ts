@@ -1,7 +1,7 @@
 import { BELLS } from "@savana/mobile/src/constants/bells";
 import type { SittingAids } from "@savana/mobile/src/device/sittingAids";
 
-/** A page is never locked, so it needs neither the display kept on nor the backup notice. */
+/** A page is never locked, so it needs no backup notice. */
 export function createBrowserSittingAids(): SittingAids {
   // In a browser, a bundled sound is its address.
   const addressOf = (sound: keyof typeof BELLS): string => String(BELLS[sound]);
@@ -13,7 +13,6 @@ export function createBrowserSittingAids(): SittingAids {
         bell.onended = () => resolve();
         bell.play().catch(() => resolve());
       }),
-    keepDisplayOn: () => () => undefined,
     scheduleEndNotice: () => undefined,
     cancelEndNotice: () => undefined,
   };

@@ -1,5 +1,6 @@
 import type { ThemeChoice } from "../constants/colors";
 import type { AudioEngine } from "./audio";
+import type { BackgroundTask, NewsNotices } from "./background";
 import type { Crashes } from "./crashes";
 import type { Files } from "./files";
 import type { Pictures } from "./pictures";
@@ -39,7 +40,7 @@ export interface Lifecycle {
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
   /** Takes Android's back button for as long as the listener is subscribed. */
   onBackPress(listener: () => void): Unsubscribe;
-  /** Reports the link that started the app, if any, then each link opened later. */
+  /** Reports the link that started the app, if any, then each link or notification opened later. */
   onLink(listener: (url: string, startedApp?: boolean) => void): Unsubscribe;
 }
 
@@ -53,6 +54,8 @@ export interface Device {
   lifecycle: Lifecycle;
   sittingAids: SittingAids;
   reminders: Reminders;
+  backgroundTask: BackgroundTask;
+  newsNotices: NewsNotices;
   widgets: Widgets;
   pictures: Pictures;
   crashes: Crashes;
@@ -60,6 +63,8 @@ export interface Device {
   newId(): string;
   /** For what the system draws, such as the keyboard and the time picker. */
   setTheme(choice: ThemeChoice): void;
+  /** The display stays on while any `reason` holds it. */
+  keepDisplayOn(reason: string): Unsubscribe;
   tapLightly(): void;
   shareText(text: string): Promise<void>;
   /** `url` comes from `files.urlOf`. */

@@ -29,6 +29,8 @@ export interface Reminders {
   /** Shows the system's question, if the system still will. `isAllowed` then has the answer. */
   askPermission(words: ReminderWords): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Only from Android 14, which may ring an hour late until exact alarms are allowed there. */
+  openAlarmSettings?(): Promise<void>;
   /** Rings every day at the hour and minute of `time`, in place of any earlier reminder. */
   schedule(time: Date, words: ReminderWords): Promise<void>;
   cancel(): Promise<void>;

@@ -1,5 +1,4 @@
 import type { SittingBlock } from "@savana/core";
-import type { Unsubscribe } from "./device";
 
 export interface EndNotice {
   title: string;
@@ -12,7 +11,6 @@ export interface SittingAids {
   readBlock(block: SittingBlock): Promise<Uint8Array<ArrayBuffer>>;
   /** Strikes one bell outside the audio engine. Resolves once it is silent, for any reason. */
   ringBell(): Promise<void>;
-  keepDisplayOn(): Unsubscribe;
   /** Replaces any earlier notice. Without permission it does nothing, and it never asks. */
   scheduleEndNotice(notice: EndNotice): void;
   cancelEndNotice(): void;

@@ -10,6 +10,11 @@ function openHome(navigation: Navigation): void {
   navigation.navigate("Tabs", home, { pop: true });
 }
 
+function openInbox(navigation: Navigation): void {
+  const inbox = { screen: "Inbox", initial: false, pop: true } as const;
+  navigation.navigate("Tabs", { screen: "CommunityTab", params: inbox }, { pop: true });
+}
+
 /** Acts on a link that opened the app. Only a widget's Play button starts any sound. */
 export function openLink(url: string, navigation: Navigation, services: Services): void {
   const link = parseAppLink(url);
@@ -21,6 +26,7 @@ export function openLink(url: string, navigation: Navigation, services: Services
   if (services.practice.sitting.isUnderWay) {
     return navigation.navigate("Sitting", undefined, { pop: true });
   }
+  if (link.to === "inbox") return openInbox(navigation);
 
   const { player, recentTalks } = services.playback;
   const item = player.store.getState().item ?? recentTalks.last();

@@ -14,6 +14,7 @@ import { StorageArea } from "../stores/storage/storageArea";
 import { Monastery } from "./about/monastery";
 import { Account } from "./account/account";
 import { ApiClient } from "./api/apiClient";
+import { BackgroundWork } from "./backgroundWork";
 import { Clock } from "./clock";
 import { type Community, createCommunity } from "./community/community";
 import { Connection } from "./connection";
@@ -24,6 +25,7 @@ import { WidgetUpdates } from "./daily/widgetUpdates";
 import { Downloads } from "./downloads/downloads";
 import { Favourites } from "./favourites";
 import { RecentSearches } from "./library/recentSearches";
+import { News } from "./news/news";
 import { Notes } from "./notes/notes";
 import { NotesExport } from "./notes/notesExport";
 import { SadhuMarks } from "./notes/sadhuMarks";
@@ -41,6 +43,7 @@ import { Sync } from "./sync/sync";
 export interface Services {
   account: Account;
   api: ApiClient;
+  backgroundWork: BackgroundWork;
   clock: Clock;
   community: Community;
   connection: Connection;
@@ -50,6 +53,7 @@ export interface Services {
   i18n: I18n;
   manualSittings: ManualSittings;
   monastery: Monastery;
+  news: News;
   notes: Notes;
   notesExport: NotesExport;
   overlays: Overlays;
@@ -161,6 +165,28 @@ export function startServices(
     sync,
   });
 
+  const news = new News({
+    api,
+    clock,
+    device,
+    i18n,
+    monasteryDays,
+    overlays,
+    owner,
+    phoneStorage,
+    settings,
+  });
+  const backgroundWork = new BackgroundWork({
+    connection,
+    device,
+    downloads,
+    news,
+    phoneStorage,
+    player,
+    settings,
+    sync,
+  });
+
   function beforeOwnerChange(): void {
     sync.stop();
     playback.beforeOwnerChange();
@@ -187,6 +213,7 @@ export function startServices(
   return {
     account,
     api,
+    backgroundWork,
     clock,
     community,
     connection,
@@ -196,6 +223,7 @@ export function startServices(
     i18n,
     manualSittings,
     monastery,
+    news,
     notes,
     notesExport,
     overlays,

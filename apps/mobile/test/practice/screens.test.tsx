@@ -64,9 +64,9 @@ test("an app opened during a sitting shows it, with the display kept on until it
   await settle(undefined, 444);
   expect(screen.getByText("12:36")).toBeOnTheScreen();
   expect(screen.getByText("Next bell in 02:36")).toBeOnTheScreen();
-  expect(phone.sittingAids.isDisplayKeptOn).toBe(true);
+  expect(phone.isDisplayKeptOn).toBe(true);
   await press("Pause");
-  expect(phone.sittingAids.isDisplayKeptOn).toBe(false);
+  expect(phone.isDisplayKeptOn).toBe(false);
 });
 
 test("Android's back button asks before it ends a sitting", async () => {

@@ -4,7 +4,6 @@ import type { SittingAids } from "../../src/device/sittingAids";
 
 export interface FakeSittingAids extends SittingAids {
   bellsRung: number;
-  isDisplayKeptOn: boolean;
   /** When the backup notice is due, if one is scheduled. */
   noticeAtMs: number | null;
 }
@@ -12,15 +11,10 @@ export interface FakeSittingAids extends SittingAids {
 export function createFakeSittingAids(): FakeSittingAids {
   const aids: FakeSittingAids = {
     bellsRung: 0,
-    isDisplayKeptOn: false,
     noticeAtMs: null,
     readBlock: async (block) =>
       new Uint8Array(readFileSync(path.join(__dirname, `../../assets/bells/${block}.mp3`))),
     ringBell: async () => void (aids.bellsRung += 1),
-    keepDisplayOn() {
-      aids.isDisplayKeptOn = true;
-      return () => void (aids.isDisplayKeptOn = false);
-    },
     scheduleEndNotice: ({ afterSec }) => void (aids.noticeAtMs = Date.now() + afterSec * 1000),
     cancelEndNotice: () => void (aids.noticeAtMs = null),
   };

@@ -6,6 +6,7 @@ import type { Services } from "../../src/services/services";
 import { Supervisor } from "../../src/services/supervisor";
 import { Signal } from "../../src/stores/signal";
 import { FakeAudio } from "./fakeAudio";
+import { FakeBackgroundTask, FakeNewsNotices } from "./fakeBackground";
 import { FakeCrashes } from "./fakeCrashes";
 import { createFakeFiles } from "./fakeFiles";
 import { createFakeHttp, type Wire } from "./fakeHttp";
@@ -59,6 +60,8 @@ export class TestPhone {
   readonly files = createFakeFiles();
   readonly sittingAids = createFakeSittingAids();
   readonly reminders = createFakeReminders();
+  readonly backgroundTask = new FakeBackgroundTask();
+  readonly newsNotices = new FakeNewsNotices();
   readonly widgets = createFakeWidgets();
   readonly pictures = createFakePictures();
   readonly crashes = new FakeCrashes();
@@ -67,6 +70,7 @@ export class TestPhone {
   readonly sharedFileUrls: string[] = [];
   readonly openedUrls: string[] = [];
   readonly setTheme = jest.fn();
+  isDisplayKeptOn = false;
   lightTaps = 0;
   /** Replace it to drop, delay, repeat or garble requests. */
   wire: Wire = (request) => this.server.handle(request);
@@ -137,6 +141,8 @@ export class TestPhone {
       sittingAids: run.whileAlive(this.sittingAids),
       reminders: run.whileAlive(this.reminders),
       widgets: run.whileAlive(this.widgets),
+      backgroundTask: this.backgroundTask,
+      newsNotices: this.newsNotices,
       pictures: this.pictures,
       network: {
         watch: (listener) => {
@@ -154,6 +160,10 @@ export class TestPhone {
       appVersion: "1.0.0",
       newId: randomUUID,
       setTheme: this.setTheme,
+      keepDisplayOn: () => {
+        this.isDisplayKeptOn = true;
+        return () => void (this.isDisplayKeptOn = false);
+      },
       tapLightly: () => void (this.lightTaps += 1),
       shareText: async (text) => void this.sharedTexts.push(text),
       shareTextFile: async (url) => void this.sharedFileUrls.push(url),

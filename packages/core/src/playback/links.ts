@@ -5,6 +5,7 @@ import { type Language, languageSchema } from "../text/language";
 /** The links that name no talk. */
 export const APP_LINKS = {
   home: "savana://home",
+  inbox: "savana://inbox",
   player: "savana://player",
   play: "savana://player?action=play",
   pause: "savana://player?action=pause",

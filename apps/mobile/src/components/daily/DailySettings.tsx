@@ -13,7 +13,7 @@ import { ReminderTimeRow } from "./ReminderTimeRow";
 export function DailySettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { reminder } = useServices();
+  const { device, reminder } = useServices();
   const time = useSettings((settings) => settings.reminderTime);
 
   return (
@@ -27,6 +27,14 @@ export function DailySettings(): ReactNode {
       />
       <ReminderHint />
       {time !== null && <ReminderTimeRow time={asDate(time)} />}
+      {time !== null && device.reminders.openAlarmSettings && (
+        <ListRow
+          icon="alarm"
+          label={t("reminder.onTime")}
+          hint={t("reminder.onTimeHint")}
+          onPress={device.reminders.openAlarmSettings}
+        />
+      )}
       <ListRow
         icon="widgets-outline"
         label={t("widgets.title")}

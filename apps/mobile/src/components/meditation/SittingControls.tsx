@@ -21,7 +21,7 @@ export function SittingControls(): ReactNode {
   // A sitting that is paused and forgotten must not run the battery down.
   useFocusEffect(
     useCallback(
-      () => (isResting ? undefined : device.sittingAids.keepDisplayOn()),
+      () => (isResting ? undefined : device.keepDisplayOn("sitting")),
       [device, isResting],
     ),
   );

@@ -1,5 +1,6 @@
 import { AppState, BackHandler, Linking } from "react-native";
 import type { Lifecycle } from "../device";
+import { onNoticeTapped } from "./phoneNewsNotices";
 
 export const phoneLifecycle: Lifecycle = {
   isForeground: () => AppState.currentState === "active",
@@ -22,6 +23,10 @@ export const phoneLifecycle: Lifecycle = {
   onLink(listener) {
     void Linking.getInitialURL().then((url) => url && listener(url, true));
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
-    return () => subscription.remove();
+    const stopHearingTaps = onNoticeTapped(listener);
+    return () => {
+      subscription.remove();
+      stopHearingTaps();
+    };
   },
 };

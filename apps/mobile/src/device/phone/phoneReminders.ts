@@ -1,58 +1,43 @@
 import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
-  getNotificationChannelAsync,
-  getPermissionsAsync,
-  requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
-  setNotificationChannelAsync,
 } from "expo-notifications";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import type { Reminders } from "../reminders";
+import { NotificationChannel } from "./notificationChannel";
 import { createPhoneTimePicker } from "./phoneTimePicker";
 
-/** Names both the notification and its Android channel. */
-const REMINDER_ID = "daily-reminder";
+const ANDROID_14 = 34;
 
-/** Renames the channel if it exists. iOS has no channels, and there this does nothing. */
-async function setChannel(name: string): Promise<void> {
-  await setNotificationChannelAsync(REMINDER_ID, { name, importance: AndroidImportance.DEFAULT });
-}
+const channel = new NotificationChannel("daily-reminder", AndroidImportance.DEFAULT);
 
 export function createPhoneReminders(): Reminders {
+  const mayRingLate = Platform.OS === "android" && Platform.Version >= ANDROID_14;
   return {
     timePicker: createPhoneTimePicker(),
-
-    async isAllowed() {
-      const { granted } = await getPermissionsAsync();
-      // Android lets people block one channel while the app's other notifications stay allowed.
-      const channel = await getNotificationChannelAsync(REMINDER_ID);
-      return granted && channel?.importance !== AndroidImportance.NONE;
-    },
-
-    async askPermission({ channelName }) {
-      // Android 13 does not ask for an app that has no channel.
-      await setChannel(channelName);
-      await requestPermissionsAsync();
-    },
-
+    isAllowed: () => channel.isAllowed(),
+    askPermission: ({ channelName }) => channel.askPermission(channelName),
     openSystemSettings: () => Linking.openSettings(),
+    openAlarmSettings: mayRingLate
+      ? () => Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM")
+      : undefined,
 
     async schedule(time, { channelName, title, body }) {
-      await setChannel(channelName);
+      await channel.setName(channelName);
       await scheduleNotificationAsync({
-        identifier: REMINDER_ID,
+        identifier: channel.id,
         content: { title, body, sound: true },
         trigger: {
           type: SchedulableTriggerInputTypes.DAILY,
-          channelId: REMINDER_ID,
+          channelId: channel.id,
           hour: time.getHours(),
           minute: time.getMinutes(),
         },
       });
     },
 
-    cancel: () => cancelScheduledNotificationAsync(REMINDER_ID),
+    cancel: () => cancelScheduledNotificationAsync(channel.id),
   };
 }

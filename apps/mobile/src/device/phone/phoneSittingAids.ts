@@ -1,7 +1,6 @@
 import { Asset } from "expo-asset";
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { File } from "expo-file-system";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { BELLS } from "../../constants/bells";
@@ -9,7 +8,6 @@ import type { EndNotice, SittingAids } from "../sittingAids";
 
 const NOTICE_ID = "sitting-end";
 const CHANNEL_ID = "sitting";
-const KEEP_AWAKE_TAG = "sitting";
 
 // A sitting's own bells are in its track, so it goes on whichever of these aids fails.
 const goOnWithout = (): void => undefined;
@@ -80,11 +78,6 @@ export function createPhoneSittingAids(): SittingAids {
     },
 
     ringBell: () => strike().catch(goOnWithout),
-
-    keepDisplayOn() {
-      activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(goOnWithout);
-      return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(goOnWithout);
-    },
 
     scheduleEndNotice: (notice) => changeNotice(() => schedule(notice)),
     cancelEndNotice: () =>

@@ -21,7 +21,7 @@ interface PostForm {
 /** The post editor's form. Every change is kept as a draft, so leaving it asks no question. */
 export function usePostForm(initial: PostDraft): PostForm {
   const { t } = useTranslation();
-  const { community, overlays } = useServices();
+  const { community, news, overlays } = useServices();
   const navigation = useNavigation();
   const form = useForm({ defaultValues: initial, resolver: zodResolver(finishedPostSchema) });
   const { subscribe } = form;
@@ -36,6 +36,7 @@ export function usePostForm(initial: PostDraft): PostForm {
   );
 
   function onSuccess(post: Post): void {
+    if (!initial.isEdit) void news.offerReplies();
     // A held post is not in the feed, so its writer is shown where it is and why.
     if (!initial.isEdit && post.status === "pending") {
       return navigation.dispatch(StackActions.replace("Post", { postId: post.id }));

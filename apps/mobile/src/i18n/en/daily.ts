@@ -27,6 +27,8 @@ export const reminder = {
   chooseTime: "Remind me at",
   title: "A moment for the Dhamma",
   body: "Read today’s teaching, listen to a talk, or sit quietly for a while.",
+  onTime: "Ring on time",
+  onTimeHint: "Unless Savana is allowed under “Alarms & reminders”, it may be an hour late.",
   cannotRing: "This phone cannot remind you yet",
   unasked: {
     reason: "Savana needs your permission to show notifications.",

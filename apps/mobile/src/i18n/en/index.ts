@@ -1,5 +1,6 @@
 export * from "./about";
 export * from "./account";
+export * from "./background";
 export * from "./common";
 export * from "./community";
 export * from "./daily";

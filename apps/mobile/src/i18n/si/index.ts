@@ -1,6 +1,7 @@
 // The Sinhala strings are model-written, and need a native speaker's review.
 export * from "./about";
 export * from "./account";
+export * from "./background";
 export * from "./common";
 export * from "./community";
 export * from "./daily";

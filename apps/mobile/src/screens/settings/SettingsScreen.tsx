@@ -10,6 +10,7 @@ import { DailySettings } from "../../components/daily/DailySettings";
 import { DownloadSettings } from "../../components/downloads/DownloadSettings";
 import { ListeningSettings } from "../../components/player/ListeningSettings";
 import { LanguageChoices } from "../../components/settings/LanguageChoices";
+import { NewsSettings } from "../../components/settings/NewsSettings";
 import { ThemeSettings } from "../../components/settings/ThemeSettings";
 
 export function SettingsScreen(): ReactNode {
@@ -21,10 +22,11 @@ export function SettingsScreen(): ReactNode {
         <RowGroup title={t("settings.language")}>
           <LanguageChoices className="px-4 py-3" />
         </RowGroup>
-        <ListeningSettings />
         <ThemeSettings />
+        <ListeningSettings />
         <DownloadSettings />
         <DailySettings />
+        <NewsSettings />
         <AccountSettings />
         <AboutSettings />
       </ScrollView>

@@ -2,7 +2,7 @@ import { type ContentItem, contentItemSchema, type ContentSummary } from "@savan
 import { z } from "zod";
 import type { ByKey } from "../../stores/storage/storedCollection";
 import { sizeOf } from "./downloadFiles";
-import { combineProgress, type DownloadProgress } from "./downloadStatus";
+import { combineProgress, type DownloadProgress, FAILURES } from "./downloadStatus";
 
 export const finishedDownloadSchema = z.object({
   item: contentItemSchema,
@@ -70,4 +70,14 @@ export function progressOf(state: DownloadsState, items: ContentSummary[]): Down
       return { status: "none", bytes, receivedBytes: 0 };
     }),
   );
+}
+
+/** Whether a download is running, or is free to start now. */
+export function isDownloading({ queued }: DownloadsState): boolean {
+  return queued.some(({ status }) => ["downloading", "retrying", "queued"].includes(status));
+}
+
+/** Whether a download is running, or will start by itself once the network allows. */
+export function hasPendingDownloads({ queued }: DownloadsState): boolean {
+  return queued.some(({ status }) => FAILURES.every((failure) => failure !== status));
 }

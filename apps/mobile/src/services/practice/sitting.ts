@@ -60,6 +60,8 @@ export class Sitting {
     this.store.setState({ plan, status: "starting", elapsedSec: 0 });
     this.talkPlayer.pause();
     this.draft.begin(null, this.plannedSec);
+    // Someone with closed eyes would not see that Android had refused to start the sound.
+    this.scheduleEndNotice();
     this.load();
   }
 
@@ -136,14 +138,17 @@ export class Sitting {
   }
 
   private onPlaying(): void {
-    const { device, i18n } = this.deps;
-    const { elapsedSec } = this.state;
-    this.playingFrom = { positionSec: elapsedSec, atMs: Date.now() };
+    this.playingFrom = { positionSec: this.state.elapsedSec, atMs: Date.now() };
     this.store.setState({ status: "running" });
+    this.scheduleEndNotice();
+  }
+
+  private scheduleEndNotice(): void {
+    const { device, i18n } = this.deps;
     device.sittingAids.scheduleEndNotice({
       title: i18n.t("sitting.title"),
       body: i18n.t("sitting.timeIsUp"),
-      afterSec: this.plannedSec + CLOSING_BELL_SEC - elapsedSec,
+      afterSec: this.plannedSec + CLOSING_BELL_SEC - this.state.elapsedSec,
     });
   }
 

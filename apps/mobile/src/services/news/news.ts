@@ -1,0 +1,87 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { Device } from "../../device/device";
+import type { Overlays } from "../../stores/overlays";
+import { NEWS_KINDS, type NewsKind } from "../../stores/settings";
+import type { StoredValue } from "../../stores/storage/storedCollection";
+import { type HeadlineDependencies, Headlines } from "./headlines";
+
+const FIRST_HOUR = 7;
+const NIGHT_HOUR = 21;
+
+interface Dependencies extends HeadlineDependencies {
+  device: Pick<Device, "lifecycle" | "newsNotices">;
+  overlays: Overlays;
+}
+
+/** One quiet notification for the kinds of news that the listener has accepted. */
+export class News {
+  readonly isAllowed = createStore<boolean>(() => true);
+  private readonly headlines: Headlines;
+  private readonly hasOfferedReplies: StoredValue<boolean>;
+
+  constructor(private readonly deps: Dependencies) {
+    this.headlines = new Headlines(deps);
+    this.hasOfferedReplies = deps.owner.storage.value("hasOfferedReplies", z.boolean(), false);
+
+    void this.checkPermission();
+    deps.device.lifecycle.onForegroundChange((isForeground) => {
+      // Home shows new talks, so those published while the app was in use are not news.
+      this.headlines.markTalksSeen();
+      if (!isForeground) return;
+      void this.checkPermission();
+      void deps.device.newsNotices.dismiss();
+    });
+  }
+
+  async switchOn(kind: NewsKind): Promise<void> {
+    const { device, i18n, settings } = this.deps;
+    this.headlines.markTalksSeen();
+    settings.setState({ newsKinds: [...this.kinds, kind] });
+    // A question that could not be put counts as refused, which leads to the system's settings.
+    await device.newsNotices.askPermission(i18n.t("news.channel")).catch(() => undefined);
+    await this.checkPermission();
+  }
+
+  switchOff(kind: NewsKind): void {
+    this.deps.settings.setState({ newsKinds: this.kinds.filter((each) => each !== kind) });
+  }
+
+  /** Call it after a post is sent. Each member is asked once on a phone. */
+  async offerReplies(): Promise<void> {
+    const { i18n, overlays } = this.deps;
+    if (this.hasOfferedReplies.get() || this.kinds.includes("replies")) return;
+    this.hasOfferedReplies.set(true);
+    if (!(await overlays.confirm(i18n.t("news.offer", { returnObjects: true })))) return;
+    await this.switchOn("replies");
+    if (!this.isAllowed.getState()) overlays.toast(i18n.t("reminder.denied.reason"));
+  }
+
+  /** News that is held back, at night or by a failed request, is found by a later call. */
+  async announce(): Promise<void> {
+    const { device, i18n } = this.deps;
+    const hour = new Date().getHours();
+    if (hour < FIRST_HOUR || hour >= NIGHT_HOUR) return;
+    if (!(await device.newsNotices.isAllowed())) return;
+
+    const found = await Promise.all(
+      this.kinds.map((kind) => this.headlines[kind]().catch(() => null)),
+    );
+    const [first, ...others] = found.filter((headline) => headline !== null);
+    if (!first) return;
+    await device.newsNotices.show({
+      channelName: i18n.t("news.channel"),
+      title: first.text,
+      body: others.map(({ text }) => text).join("\n"),
+      link: first.link,
+    });
+  }
+
+  private get kinds(): NewsKind[] {
+    return NEWS_KINDS.filter((kind) => this.deps.settings.getState().newsKinds.includes(kind));
+  }
+
+  private async checkPermission(): Promise<void> {
+    this.isAllowed.setState(await this.deps.device.newsNotices.isAllowed());
+  }
+}

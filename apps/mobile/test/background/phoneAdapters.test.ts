@@ -1,0 +1,74 @@
+import { addExpirationListener } from "expo-background-task";
+import * as Notifications from "expo-notifications";
+import { defineTask } from "expo-task-manager";
+import { phoneBackgroundTask } from "../../src/device/phone/phoneBackgroundTask";
+import { onNoticeTapped, phoneNewsNotices } from "../../src/device/phone/phoneNewsNotices";
+import { pass } from "../support/time";
+
+const mockSystem = { lastResponse: null };
+
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({ addExpirationListener: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { LOW: "low" },
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: () => mockSystem.lastResponse,
+  clearLastNotificationResponse: () => (mockSystem.lastResponse = null),
+}));
+
+const tapOn = (link) => ({ notification: { request: { content: { data: { link } } } } });
+
+function startEndlessTask() {
+  const work = jest.fn(() => new Promise(() => undefined));
+  phoneBackgroundTask.define(work);
+  jest.mocked(defineTask).mock.lastCall[1]();
+  return work.mock.lastCall[0];
+}
+
+test("the task's time is up before Android's ten minutes are", async () => {
+  const timeIsUp = startEndlessTask();
+  await pass(9 * 60);
+  expect(timeIsUp.aborted).toBe(true);
+});
+
+test("the task's time is up when iOS says so", () => {
+  const timeIsUp = startEndlessTask();
+  jest.mocked(addExpirationListener).mock.lastCall[0]();
+  expect(timeIsUp.aborted).toBe(true);
+});
+
+test("news is silent on both systems", async () => {
+  await phoneNewsNotices.show({
+    channelName: "News",
+    title: "A talk",
+    body: "",
+    link: "savana://home",
+  });
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith("news", {
+    name: "News",
+    importance: "low",
+  });
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall[0]).toMatchObject({
+    content: { sound: false, interruptionLevel: "passive" },
+    trigger: { channelId: "news" },
+  });
+});
+
+test("the notification that started the app opens its link once", () => {
+  mockSystem.lastResponse = tapOn("savana://inbox");
+  const listener = jest.fn();
+  onNoticeTapped(listener);
+  onNoticeTapped(listener);
+  expect(listener.mock.calls).toEqual([["savana://inbox"]]);
+});
+
+test("a notification tapped while the app runs opens its link", () => {
+  const listener = jest.fn();
+  onNoticeTapped(listener);
+  jest
+    .mocked(Notifications.addNotificationResponseReceivedListener)
+    .mock.lastCall[0](tapOn("savana://home"));
+  expect(listener).toHaveBeenCalledWith("savana://home");
+});
