@@ -8,6 +8,7 @@ import { EmptyState } from "../../components/common/EmptyState";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { Subheading } from "../../components/common/SectionHeading";
+import { DownloadOutlook } from "../../components/downloads/DownloadOutlook";
 import { DownloadRow } from "../../components/downloads/DownloadRow";
 import { StorageCard } from "../../components/downloads/StorageCard";
 import { useDeleteDownloads } from "../../hooks/downloads/useDownloadActions";
@@ -60,7 +61,14 @@ export function DownloadsScreen(): ReactNode {
           </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={rows.length > 0 ? <StorageCard /> : null}
+        ListHeaderComponent={
+          rows.length > 0 ? (
+            <>
+              <StorageCard />
+              <DownloadOutlook className="mx-gutter mb-2" />
+            </>
+          ) : null
+        }
         ListFooterComponent={rows.length > 0 ? deleteAll : null}
         ListEmptyComponent={
           <EmptyState
