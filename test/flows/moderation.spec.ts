@@ -26,6 +26,7 @@ test("acceptance check 8: a new user's post is pending, and hidden from others u
   await newcomer.control("textbox", "Your reflection").fill(words);
   await newcomer.press("Publish");
   await newcomer.press("I agree");
+  await newcomer.press("No, thank you");
   await expect(newcomer.text("Waiting for approval")).toBeVisible();
   expect(await othersFeed()).not.toContain(words);
 

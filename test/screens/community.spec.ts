@@ -103,6 +103,8 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("post-editor-not-sent");
     await phone.page.unrouteAll();
     await phone.press(t("postEditor.publish"));
+    await phone.photograph("offer-of-replies");
+    await phone.press(t("news.offer.cancelLabel"));
     await phone.text(t("community.status.pending")).waitFor();
     await phone.photograph("community-mine-pending");
     await phone.press(t("common.back"));

@@ -16,7 +16,7 @@ test("a reply's notification opens the inbox", async () => {
   await showApp(phone);
   await settle(() => phone.openLink(APP_LINKS.inbox));
   expect(
-    screen.getByRole("heading", { name: phone.services.i18n.t("inbox.title") }),
+    screen.getByRole("heading", { name: phone.services.i18n.t("community.inbox") }),
   ).toBeOnTheScreen();
 });
 

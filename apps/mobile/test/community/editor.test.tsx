@@ -32,6 +32,7 @@ test("a post that is held is shown as waiting for approval", async () => {
     phone.server.addPost(writer, { ...body, status: "pending" }),
   );
   await press("Publish");
+  await press("No, thank you");
   expect(await screen.findByText("Waiting for approval")).toBeOnTheScreen();
 });
 
