@@ -1,4 +1,5 @@
-import { aLog, aPosition, aSitting, dayAt } from "../../apps/server/test/support/records";
+import { DAY_MS, localDay } from "@savana/core";
+import { aLog, aPosition, aSitting } from "../../apps/server/test/support/records";
 import { LOGINS } from "../../dev/logins";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
@@ -15,8 +16,12 @@ async function addHabits(stack) {
   const part = talks.find(({ seriesPosition }) => seriesPosition === 1);
   const updatedAt = new Date(Date.now() - 60_000).toISOString();
   await client.post("/sync/push", {
-    listeningLogs: talks.map(({ id }, ago) => aLog(id, { day: dayAt(-ago), seconds: 900 })),
-    meditationSessions: [0, 2, 5].map((ago) => aSitting({ day: dayAt(-ago), actualSec: 1200 })),
+    listeningLogs: talks.map(({ id }, ago) =>
+      aLog(id, { day: localDay(Date.now() - ago * DAY_MS), seconds: 900 }),
+    ),
+    meditationSessions: [0, 2, 5].map((ago) =>
+      aSitting({ day: localDay(Date.now() - ago * DAY_MS), actualSec: 1200 }),
+    ),
     favourites: chants.map(({ id }) => ({ itemId: id, isFavourite: true, updatedAt })),
     playbackStates: [
       aPosition(talks.find(({ seriesId }) => !seriesId).id, { positionSec: 200, updatedAt }),
@@ -35,7 +40,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     const phone = await openPhone({ ...options, signedInAs: email });
     const { t } = phone;
     await phone.text(t("favourites.title")).waitFor();
-    await phone.text(t("home.continueListening")).waitFor();
+    await phone.text(t("home.resume")).waitFor();
     await phone.photograph("home-resume");
 
     await phone.openLink(`savana://talk/${part.id}`);

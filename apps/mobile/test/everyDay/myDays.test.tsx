@@ -50,6 +50,7 @@ test("a search finds a talk heard years ago", async () => {
   const { phone, talk } = await heardOn("2023-05-04");
   phone.server.reply("GET /content-ids", { ids: [talk.id] });
   await openMyDays(phone);
+  await press("Search what you have heard");
   await type("Search what you have heard", "patience");
   await settle(undefined, 1);
   expect(await screen.findByRole("heading", { name: "4 May 2023" })).toBeVisible();

@@ -13,6 +13,7 @@ interface HistoryListProps {
   /** Undefined while they are looked for. */
   entries: PracticeEntry[] | undefined;
   header?: ReactElement;
+  afterFirstDay?: ReactElement;
   empty: ReactElement;
 }
 
@@ -22,10 +23,16 @@ function itemIdsIn(entries: PracticeEntry[] = []): string[] {
 }
 
 /** What was heard and sat, under a heading for each day. */
-export function HistoryList({ entries, header, empty }: HistoryListProps): ReactNode {
+export function HistoryList({
+  entries,
+  header,
+  afterFirstDay,
+  empty,
+}: HistoryListProps): ReactNode {
   const { sync } = useServices();
   const dayName = useDayName();
   const { items, status, refresh } = useItemsById(useMemo(() => itemIdsIn(entries), [entries]));
+  const lastOfFirstDay = entries?.findLast(({ day }) => day === entries[0]?.day);
 
   function rowOf(entry: PracticeEntry): ReactNode {
     if (entry.type === "sitting") return <SittingRow session={entry.session} />;
@@ -46,6 +53,7 @@ export function HistoryList({ entries, header, empty }: HistoryListProps): React
         <View>
           {entry.day !== entries?.[index - 1]?.day && <Subheading title={dayName(entry.day)} />}
           {rowOf(entry)}
+          {entry === lastOfFirstDay && afterFirstDay}
         </View>
       )}
     />

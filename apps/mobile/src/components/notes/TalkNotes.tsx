@@ -2,14 +2,13 @@ import type { ContentSummary } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useProfile } from "../../hooks/account/useProfile";
+import { useIsAwaitingPull, useProfile } from "../../hooks/account/useProfile";
 import { useTalkMoments } from "../../hooks/notes/useNotes";
 import { useServices } from "../../hooks/useServices";
-import { useStoredValue } from "../../hooks/useStored";
+import { NotPulledYet } from "../account/NotPulledYet";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { MomentRow } from "./MomentRow";
-import { NotesNotLoaded } from "./NotesNotLoaded";
 import { SignInForNotes } from "./SignInForNotes";
 import { UnfinishedNote } from "./UnfinishedNote";
 
@@ -18,8 +17,8 @@ const ROWS_AT_A_TIME = 25;
 
 export function TalkNotes({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
-  const { playback, sync } = useServices();
-  const hasPulledAll = useStoredValue(sync.hasPulledAll);
+  const { playback } = useServices();
+  const isAwaitingPull = useIsAwaitingPull();
   const moments = useTalkMoments(item.id);
   const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
 
@@ -27,8 +26,8 @@ export function TalkNotes({ item }: { item: ContentSummary }): ReactNode {
   return (
     <View className="pb-6 pt-1">
       <UnfinishedNote itemId={item.id} />
-      {moments.length === 0 && !hasPulledAll && <NotesNotLoaded />}
-      {moments.length === 0 && hasPulledAll && (
+      {moments.length === 0 && isAwaitingPull && <NotPulledYet title={t("notes.notLoaded")} />}
+      {moments.length === 0 && !isAwaitingPull && (
         <EmptyState scene="olaBook" title={t("notes.noneOnTalk")} message={t("notes.howToAdd")} />
       )}
       {moments.slice(0, shownCount).map((moment) => (

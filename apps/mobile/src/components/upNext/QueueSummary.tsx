@@ -35,9 +35,11 @@ export function QueueSummary({ queue }: { queue: ContentSummary[] }): ReactNode 
     <View className="mx-gutter mt-1 gap-3 rounded-card bg-faint p-4">
       <View accessible>
         <Text strong>{`${t("upNext.talks", { count: queue.length })} · ${time}`}</Text>
-        <Text variant="secondary" tone="muted">
-          {missing === 0 ? t("upNext.allOnPhone") : t("upNext.onPhone", { count: downloaded })}
-        </Text>
+        {downloaded > 0 && (
+          <Text variant="secondary" tone="muted">
+            {missing === 0 ? t("upNext.allOnPhone") : t("upNext.onPhone", { count: downloaded })}
+          </Text>
+        )}
       </View>
       {missing > 0 && (
         <DownloadControl items={queue} title={t("upNext.title")}>

@@ -6,3 +6,9 @@ import { useStoredValue } from "../useStored";
 export function useProfile(): Profile | null {
   return useStoredValue(useServices().owner.profile);
 }
+
+/** True for a member until this phone has pulled her whole account once. */
+export function useIsAwaitingPull(): boolean {
+  const hasPulledAll = useStoredValue(useServices().sync.hasPulledAll);
+  return useProfile() !== null && !hasPulledAll;
+}

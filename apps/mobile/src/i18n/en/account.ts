@@ -48,6 +48,7 @@ export const signIn = {
 };
 
 export const sync = {
+  notLoadedHint: "Any that are in your account will appear here when it can be reached.",
   saved: "Saved to your account",
   waiting: "Waiting to be sent",
   waitingForConnection: "Waiting for a connection",

@@ -35,7 +35,6 @@ export const notes = {
   showAll: "Show all notes",
   none: "No notes yet",
   notLoaded: "Your notes have not been loaded yet",
-  notLoadedHint: "Any that are in your account will appear here when it can be reached.",
   conflictCopy:
     "Another version. This note was changed on two phones, so these words were kept too.",
   noneOnTalk: "No notes on this talk yet",

@@ -49,6 +49,7 @@ export const signIn: typeof english.signIn = {
 };
 
 export const sync: typeof english.sync = {
+  notLoadedHint: "ඔබේ ගිණුමට සම්බන්ධ වූ විට, එහි ඇති දේ මෙහි පෙනේවි.",
   saved: "ගිණුමේ සුරැකී ඇත",
   waiting: "යැවීමට ඉතිරිව ඇත",
   waitingForConnection: "අන්තර්ජාලය ලැබුණු විට යැවේ",

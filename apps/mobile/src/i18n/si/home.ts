@@ -9,7 +9,8 @@ export const home: typeof english.home = {
   afternoon: "සුබ දහවලක්",
   evening: "සුබ සන්ධ්‍යාවක්",
   continueListening: "දිගටම ශ්‍රවණය කරන්න",
-  nextInSeries: "දේශනා මාලාවේ ඊළඟ කොටස",
+  resume: "දිගටම අසන්න",
+  nextInSeries: "ඊළඟ කොටස",
   newTalks: "අලුත් දේශනා",
   newArticles: "අලුත් ලිපි",
 };

@@ -2,14 +2,19 @@ import { localDay } from "@savana/core";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { NotPulledYet } from "../../components/account/NotPulledYet";
 import { Button } from "../../components/common/Button";
 import { EmptyState } from "../../components/common/EmptyState";
+import { IconButton } from "../../components/common/IconButton";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { SearchField } from "../../components/common/SearchField";
 import { AddSittingSheet } from "../../components/days/AddSittingSheet";
 import { HistoryList } from "../../components/days/HistoryList";
 import { MonthCalendar } from "../../components/days/MonthCalendar";
+import { useIsAwaitingPull } from "../../hooks/account/useProfile";
+import type { Action } from "../../hooks/action";
+import { useMonasteryDays } from "../../hooks/daily/useMonasteryDays";
 import { useHistorySearch, useMonthHistory } from "../../hooks/days/useHistory";
 import { useNow } from "../../hooks/useNow";
 import { useSettledValue } from "../../hooks/useSettledValue";
@@ -22,31 +27,40 @@ function Month(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const month = day.slice(0, "YYYY-MM".length);
   const monthEntries = useMonthHistory(month);
-  const poyaDays: string[] = [];
+  const poyaDays = useMonasteryDays()
+    .filter(({ heldOn, isPoya }) => isPoya && heldOn.startsWith(month))
+    .map(({ heldOn }) => heldOn);
+  const isAwaitingPull = useIsAwaitingPull();
   const entries = useMemo(
     () => monthEntries.filter((entry) => entry.day <= day),
     [day, monthEntries],
   );
 
+  const addSitting: Action = {
+    icon: "plus",
+    label: t("myDays.addSitting"),
+    onPress: () => setIsAdding(true),
+  };
+
   return (
     <>
       <HistoryList
         entries={entries}
-        header={
-          <View className="gap-3">
-            <MonthCalendar day={day} today={today} poyaDays={poyaDays} onSelect={setDay} />
-            <Button
-              variant="soft"
-              size="small"
-              icon="plus"
-              label={t("myDays.addSitting")}
-              className="mx-gutter"
-              onPress={() => setIsAdding(true)}
-            />
-          </View>
+        header={<MonthCalendar day={day} today={today} poyaDays={poyaDays} onSelect={setDay} />}
+        afterFirstDay={
+          <Button variant="soft" size="small" className="mx-gutter mt-2" {...addSitting} />
         }
         empty={
-          <EmptyState scene="lamp" title={t("myDays.empty")} message={t("myDays.emptyHint")} />
+          isAwaitingPull ? (
+            <NotPulledYet title={t("myDays.notLoaded")} />
+          ) : (
+            <EmptyState
+              scene="lamp"
+              title={t("myDays.empty")}
+              message={t("myDays.emptyHint")}
+              action={addSitting}
+            />
+          )
         }
       />
       {isAdding && (
@@ -79,14 +93,23 @@ function Matches({ query }: { query: string }): ReactNode {
 
 export function MyDaysScreen(): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState("");
-  const query = useSettledValue(search.trim());
+  // Null while the search field is closed.
+  const [search, setSearch] = useState<string | null>(null);
+  const query = useSettledValue(search?.trim() ?? "");
   return (
     <Screen background="grouped">
-      <PageHeader title={t("myDays.title")} />
-      <View className="pb-2">
-        <SearchField label={t("myDays.search")} value={search} onChange={setSearch} />
-      </View>
+      <PageHeader title={t("myDays.title")}>
+        {search === null ? (
+          <IconButton icon="magnify" label={t("myDays.search")} onPress={() => setSearch("")} />
+        ) : (
+          <IconButton icon="close" label={t("common.close")} onPress={() => setSearch(null)} />
+        )}
+      </PageHeader>
+      {search !== null && (
+        <View className="pb-2">
+          <SearchField autoFocus label={t("myDays.search")} value={search} onChange={setSearch} />
+        </View>
+      )}
       {query === "" ? <Month /> : <Matches query={query} />}
     </Screen>
   );

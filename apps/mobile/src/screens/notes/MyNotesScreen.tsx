@@ -2,27 +2,26 @@ import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { NotPulledYet } from "../../components/account/NotPulledYet";
 import { EmptyState } from "../../components/common/EmptyState";
 import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { SearchField } from "../../components/common/SearchField";
 import { ExportNotesButton } from "../../components/notes/ExportNotesButton";
 import { NoteList } from "../../components/notes/NoteList";
-import { NotesNotLoaded } from "../../components/notes/NotesNotLoaded";
 import { SignInForNotes } from "../../components/notes/SignInForNotes";
-import { useProfile } from "../../hooks/account/useProfile";
+import { useIsAwaitingPull, useProfile } from "../../hooks/account/useProfile";
 import { useNoteGroups } from "../../hooks/notes/useNoteGroups";
 import { useNotes, useSadhuMarks } from "../../hooks/notes/useNotes";
 import { useServices } from "../../hooks/useServices";
 import { useSettledValue } from "../../hooks/useSettledValue";
-import { useStoredValue } from "../../hooks/useStored";
 
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useServices();
   const profile = useProfile();
-  const hasPulledAll = useStoredValue(sync.hasPulledAll);
+  const isAwaitingPull = useIsAwaitingPull();
   const notes = useNotes();
   const [search, setSearch] = useState("");
   const query = useSettledValue(search.trim());
@@ -37,7 +36,7 @@ export function MyNotesScreen(): ReactNode {
 
   function whyEmpty(): ReactElement {
     if (!profile) return <SignInForNotes />;
-    if (notes.length === 0 && !hasPulledAll) return <NotesNotLoaded />;
+    if (notes.length === 0 && isAwaitingPull) return <NotPulledYet title={t("notes.notLoaded")} />;
     return notes.length === 0 ? (
       <EmptyState
         scene="olaBook"

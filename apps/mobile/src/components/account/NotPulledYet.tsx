@@ -5,16 +5,16 @@ import { useServices } from "../../hooks/useServices";
 import { EmptyState } from "../common/EmptyState";
 import { SkeletonRows } from "../common/SkeletonRows";
 
-/** Stands in for "No notes yet" until this phone has pulled the whole account once. */
-export function NotesNotLoaded(): ReactNode {
+/** Stands in for an empty list's "none yet" while `useIsAwaitingPull` is true. */
+export function NotPulledYet({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();
   if (useStore(sync.status) === "syncing") return <SkeletonRows count={2} />;
   return (
     <EmptyState
       scene="forest"
-      title={t("notes.notLoaded")}
-      message={t("notes.notLoadedHint")}
+      title={title}
+      message={t("sync.notLoadedHint")}
       action={{ label: t("common.retry"), icon: "refresh", onPress: () => sync.now() }}
     />
   );
