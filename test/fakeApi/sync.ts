@@ -2,6 +2,8 @@ import {
   dailyTotals,
   mergePushed,
   milestoneProgress,
+  progressFrom,
+  countTalksCompleted,
   milestonesDue,
   type PullQuery,
   pullQuerySchema,
@@ -59,7 +61,8 @@ export function syncArea(state: FakeState): FakeArea<SyncHelpers> {
     const all = pull(memberId, { limit: Infinity });
     const totals = dailyTotals(all.listeningLogs, all.meditationSessions);
     const earned = all.milestones.map(({ code }) => code);
-    for (const { code } of milestonesDue(milestoneProgress(totals, all.playbackStates), earned)) {
+    const progress = progressFrom(totals, countTalksCompleted(all.playbackStates));
+    for (const { code } of milestonesDue(milestoneProgress(progress), earned)) {
       write(memberId, "milestones", code, { code, earnedAt: state.now() });
     }
   }

@@ -1,9 +1,10 @@
-import { APP_LINKS, talkLink } from "@savana/core";
 import Slider from "@react-native-community/slider";
+import { APP_LINKS, talkLink } from "@savana/core";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { beginSitting } from "../practice/support";
 import { playingAt, savedSec, savePlace } from "../support/listening";
 import { press, settle, showApp } from "../support/screens";
+import { pass } from "../support/time";
 
 async function onThePlayer(positionSec, fields = {}) {
   const listener = await playingAt(positionSec, { titleEn: "On patience", ...fields });
@@ -47,12 +48,24 @@ test("the page follows the queue when its talk ends", async () => {
   expect(screen.getByRole("heading", { name: "On giving" })).toBeOnTheScreen();
 });
 
-test("a slip to the end offers the way back, and the queued talk", async () => {
+test("a slip to the end offers the way back", async () => {
+  const { player, talk } = await onThePlayer(1320);
+  await settle(() => player.seek(talk, 3600), 2);
+  expect(screen.getByRole("button", { name: "Back to 22:00" })).toBeOnTheScreen();
+});
+
+test("Stay here dismisses the way back", async () => {
+  const { player, talk } = await onThePlayer(1320);
+  await settle(() => player.seek(talk, 3600), 2);
+  await press("Stay here");
+  expect(screen.queryByRole("button", { name: /^Back to/ })).toBeNull();
+});
+
+test("a slip to the end offers the queued talk", async () => {
   const { phone, player, talk } = await onThePlayer(1320);
   const next = phone.server.addItem({ titleEn: "On giving" });
   await settle(() => phone.services.playback.upNext.add(next, "last"));
   await settle(() => player.seek(talk, 3600), 2);
-  expect(screen.getByRole("button", { name: "Back to 22:00" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Play On giving" })).toBeOnTheScreen();
 });
 
@@ -74,6 +87,21 @@ test("a shared moment is a link to its public page", async () => {
   expect(phone.sharedTexts).toEqual([
     `On patience · The Abbot · From 12:27\nhttps://savana.example.org/talk/${talk.id}?lang=en&t=747`,
   ]);
+});
+
+test('a link shared "From the beginning" names second 0', async () => {
+  const { phone } = await onThePlayer(747);
+  await press("Share");
+  fireEvent.press(screen.getByText("From the beginning"));
+  expect(phone.sharedTexts).toEqual([expect.stringMatching(/&t=0$/)]);
+});
+
+test("a link to second 0 plays from there, and not from the listener's own position", async () => {
+  const { phone, player, talk } = await onThePlayer(747);
+  await settle(() => player.pause());
+  await settle(() => phone.openLink(talkLink(talk.id, 0)));
+  await press("Play");
+  expect(phone.audio.positionSec).toBe(0);
 });
 
 test("a link shows its moment, and disturbs neither the talk playing nor the saved place", async () => {
@@ -118,4 +146,52 @@ test("during a sitting, the notification and a widget's Play leave the sitting i
   await settle(() => phone.openLink(APP_LINKS.play));
   expect(phone.audio).toMatchObject({ isPlaying: true, track: { seekable: false } });
   expect(screen.queryByRole("heading", { name: "On patience" })).toBeNull();
+});
+
+describe("the mini player", () => {
+  const miniPlayer = () => screen.getByRole("button", { name: /^Open the player/ });
+
+  test("counts the talk's speed in the time left", async () => {
+    const { phone, player, talk } = await playingAt(1800);
+    player.setSpeed(talk, 1.5);
+    await showApp(phone);
+    expect(miniPlayer()).toHaveTextContent(/20 min left/);
+  });
+
+  test.each([
+    ["still loaded, so that Play goes on", (player) => player.pause(), /3 min left/],
+    ["not loaded, so that Play starts again", (player, talk) => player.stop(talk), /Finished/],
+  ])("agrees with Play for a talk past 95%% that is %s", async (_name, leave, words) => {
+    const { phone, player, talk } = await playingAt(3430);
+    leave(player, talk);
+    await showApp(phone);
+    expect(miniPlayer()).toHaveTextContent(words);
+  });
+
+  async function afterFirstPart() {
+    const { phone, player } = await playingAt(0);
+    const { id: seriesId } = phone.server.addSeries();
+    const first = phone.server.addItem({ seriesId, seriesPosition: 1 });
+    phone.server.addItem({ seriesId, seriesPosition: 2, titleEn: "On giving" });
+    player.play(first, 3598);
+    await pass(3);
+    await phone.restart();
+    return phone;
+  }
+
+  test("plays the next part in one tap, after a restart too", async () => {
+    const phone = await afterFirstPart();
+    await showApp(phone);
+    await screen.findByRole("button", { name: "Open the player: On giving" });
+    await press("Play");
+    expect(phone.audio.track.title).toBe("On giving");
+  });
+
+  test("plays a queued talk before the next part", async () => {
+    const phone = await afterFirstPart();
+    phone.services.playback.upNext.add(phone.server.addItem({ titleEn: "Queued" }), "last");
+    await showApp(phone);
+    await press("Play");
+    expect(phone.audio.track.title).toBe("Queued");
+  });
 });

@@ -8,6 +8,11 @@ test("a guided meditation followed to its end is one record of meditation", asyn
   const { phone, talk } = await following();
   await pass(601);
   expect(sessions(phone)).toMatchObject([{ itemId: talk.id, plannedSec: 600, actualSec: 600 }]);
+});
+
+test("a guided meditation counts as neither listening nor a completed talk", async () => {
+  const { phone } = await following();
+  await pass(601);
   expect(phone.services.practice.progress.getState()).toMatchObject({
     total: { listeningSec: 0, meditationSec: 600 },
     talksCompleted: 0,
@@ -60,12 +65,10 @@ test("a sitting that takes over from a guided meditation leaves one record of ea
 describe("begun at 23:56", () => {
   beforeEach(() => jest.setSystemTime(new Date(2027, 0, 4, 23, 56)));
 
-  test("it counts whole on the day it ends, and never on the day before", async () => {
+  test("it counts whole on the day it began", async () => {
     const { phone } = await following();
-    await pass(230);
-    expect(sessions(phone)).toEqual([]);
-    await pass(371);
-    expect(sessions(phone)).toMatchObject([{ actualSec: 600, day: "2027-01-05" }]);
+    await pass(601);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 600, day: "2027-01-04" }]);
   });
 
   test("a kill before midnight leaves it on that day", async () => {
@@ -77,16 +80,13 @@ describe("begun at 23:56", () => {
     expect(sessions(phone)).toMatchObject([{ actualSec: 120, day: "2027-01-04" }]);
   });
 
-  test("what a pause saved before midnight keeps its day", async () => {
+  test("a pause over midnight leaves it one session", async () => {
     const { phone, player, talk } = await following();
     await pass(120);
     player.pause();
     await pass(300);
     player.play(talk);
     await pass(481);
-    expect(sessions(phone)).toMatchObject([
-      { actualSec: 120, day: "2027-01-04" },
-      { actualSec: 480, day: "2027-01-05" },
-    ]);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 600, day: "2027-01-04" }]);
   });
 });

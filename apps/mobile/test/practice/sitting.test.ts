@@ -1,5 +1,6 @@
 import { CLOSING_BELL_SEC } from "@savana/core";
 import { loggedSec, playingAt, savedSec } from "../support/listening";
+import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 import { beginSitting, sessions } from "./support";
@@ -54,11 +55,11 @@ describe("finishing", () => {
     expect(phone.audio.track).toBeNull();
   });
 
-  test("a sitting from 23:58 to 00:03 counts on the day it ends", async () => {
+  test("a sitting from 23:58 to 00:03 counts on the day it began", async () => {
     jest.setSystemTime(new Date(2027, 0, 4, 23, 58));
     const { phone } = await sittingFor(5);
     await pass(300);
-    expect(sessions(phone)).toMatchObject([{ actualSec: 300, day: "2027-01-05" }]);
+    expect(sessions(phone)).toMatchObject([{ actualSec: 300, day: "2027-01-04" }]);
   });
 
   test("ending before the file is ready plays nothing and leaves no file", async () => {
@@ -215,5 +216,32 @@ describe("when the bells cannot play", () => {
     sitting.resume();
     await pass(175);
     expect(sessions(phone)).toMatchObject([{ actualSec: 300 }]);
+  });
+});
+
+describe("when the sign-in ends during a sitting of ten minutes", () => {
+  async function satThroughIt() {
+    const phone = await startPhone();
+    const { email } = await signIn(phone);
+    await beginSitting(phone, 10);
+    await pass(240);
+    phone.server.endSignIns();
+    await phone.services.sync.now();
+    await pass(360);
+    return { phone, email };
+  }
+
+  test("the whole sitting is saved", async () => {
+    const { phone } = await satThroughIt();
+    expect([phone.services.owner.isGuest, sessions(phone)]).toMatchObject([
+      true,
+      [{ actualSec: 600 }],
+    ]);
+  });
+
+  test("it reaches the account once, at the next sign-in", async () => {
+    const { phone, email } = await satThroughIt();
+    await signIn(phone, { email });
+    expect(sessions(phone)).toMatchObject([{ actualSec: 600 }]);
   });
 });

@@ -1,3 +1,4 @@
+import { returnPointSchema } from "@savana/core";
 import { savePlace, savedSec } from "../support/listening";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
@@ -107,6 +108,13 @@ test("a kill at any point of the migration loses no record", async () => {
   }
 });
 
+test("a guest's position becomes a return point that the server accepts", async () => {
+  const phone = await upgradedPhone({ storage: FORMAT_1 });
+  await phone.restart();
+  const points = phone.services.records.returnPoints.all();
+  expect(returnPointSchema.array().parse(points)).toMatchObject([{ positionSec: 750 }]);
+});
+
 test("a phone too full to migrate still opens its records", async () => {
   const phone = await upgradedPhone({ storage: FORMAT_1 });
   phone.storage.multiSet = () => Promise.reject(new Error("Full"));
@@ -135,6 +143,10 @@ describe("a member's phone from release 1 keeps", () => {
     "the talk in the mini player": [
       ({ playback }) => playback.player.store.getState().item,
       { titleEn: "Patience" },
+    ],
+    "the position to go back to": [
+      ({ records }) => records.returnPoints.withStatus("queued"),
+      [{ itemId: ITEM, positionSec: 2400 }],
     ],
     "Up next": [({ playback }) => playback.upNext.items(), [{ titleEn: "Kindness" }]],
     "the downloads": [

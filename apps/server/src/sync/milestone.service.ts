@@ -1,13 +1,13 @@
 import { Injectable } from "@nestjs/common";
 import {
-  bestStreak,
+  findRuns,
+  milestoneProgress,
   lockedMilestones,
   type Milestone,
   milestonesDue,
   type MilestoneType,
-  practiceSeconds,
+  progressFrom,
   type RecordLists,
-  wholeMinutes,
 } from "@savana/core";
 import { MilestoneRepository } from "./milestone.repository";
 
@@ -35,18 +35,18 @@ export class MilestoneService {
     const earned = await this.repository.earnedCodes(userId);
     const locked = lockedMilestones(earned);
     const streakReach = highestLocked("streak", locked);
-    const progress = { streak: 0, minutes: 0, talks: 0 };
+    const progress = progressFrom(new Map(), 0);
     if (hasPractice && streakReach > 0) {
-      progress.streak = bestStreak(await this.repository.totalsAround(userId, days, streakReach));
+      progress.runs = findRuns(await this.repository.totalsAround(userId, days, streakReach));
     }
     if (hasPractice && highestLocked("minutes", locked) > 0) {
-      progress.minutes = wholeMinutes(practiceSeconds(await this.repository.totalPractice(userId)));
+      progress.total = await this.repository.totalPractice(userId);
     }
     if (hasCompleted && highestLocked("talks", locked) > 0) {
-      progress.talks = await this.repository.talksCompleted(userId);
+      progress.talksCompleted = await this.repository.talksCompleted(userId);
     }
 
-    const due = milestonesDue(progress, earned).map(({ code }) => code);
+    const due = milestonesDue(milestoneProgress(progress), earned).map(({ code }) => code);
     if (due.length > 0) await this.repository.award(userId, due);
   }
 }

@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { instantSchema } from "../api/values";
-import type { PlaybackState } from "../sync/records";
-import { bestStreak } from "./streak";
-import { countTalksCompleted, type DailyTotals, practiceSeconds, totalPractice } from "./totals";
+import { findRuns, longestRun, type Run } from "./streak";
+import { type DailyTotals, practiceSeconds, type PracticeTime, totalPractice } from "./totals";
 
 export type MilestoneType = "streak" | "minutes" | "talks";
 
@@ -34,14 +33,23 @@ export function wholeMinutes(seconds: number): number {
   return Math.floor(seconds / 60);
 }
 
-export function milestoneProgress(
-  totals: DailyTotals,
-  playbackStates: readonly PlaybackState[],
-): MilestoneProgress {
+/** An owner's practice in figures. */
+export interface Progress {
+  days: DailyTotals;
+  total: PracticeTime;
+  runs: Run[];
+  talksCompleted: number;
+}
+
+export function progressFrom(days: DailyTotals, talksCompleted: number): Progress {
+  return { days, total: totalPractice(days), runs: findRuns(days), talksCompleted };
+}
+
+export function milestoneProgress(progress: Progress): MilestoneProgress {
   return {
-    streak: bestStreak(totals),
-    minutes: wholeMinutes(practiceSeconds(totalPractice(totals))),
-    talks: countTalksCompleted(playbackStates),
+    streak: longestRun(progress.runs),
+    minutes: wholeMinutes(practiceSeconds(progress.total)),
+    talks: progress.talksCompleted,
   };
 }
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { localDay, secondsHeard, splitAtMidnight } from "../playback/listeningTime";
-import { milestoneProgress, MILESTONES, milestonesDue } from "./milestones";
+import { milestoneProgress, MILESTONES, milestonesDue, progressFrom } from "./milestones";
 import { streakOn } from "./streak";
 import { countTalksCompleted, dailyTotals, practiceOn, totalPractice } from "./totals";
 
@@ -64,7 +64,9 @@ describe.each([
     );
     const totals = dailyTotals(logs, []);
     expect(streakAt(totals, "2027-01-07T08:00").current).toBe(3);
-    expect(codesOf(milestonesDue(milestoneProgress(totals, []), []))).toEqual(["streak_3"]);
+    expect(codesOf(milestonesDue(milestoneProgress(progressFrom(totals, 0)), []))).toEqual([
+      "streak_3",
+    ]);
   });
 });
 
@@ -103,7 +105,7 @@ describe("milestones", () => {
       day,
       actualSec: 300,
     }));
-    const progress = milestoneProgress(dailyTotals([], sittings), []);
+    const progress = milestoneProgress(progressFrom(dailyTotals([], sittings), 0));
     expect(codesOf(milestonesDue(progress, []))).toEqual(["streak_3"]);
     expect(milestonesDue(progress, ["streak_3"])).toEqual([]);
   });
@@ -124,7 +126,7 @@ describe("milestones", () => {
       [{ day: "2027-01-02", actualSec: 149 }],
     );
     expect(totalPractice(totals)).toEqual({ listeningSec: 90, meditationSec: 149 });
-    expect(milestoneProgress(totals, []).minutes).toBe(3);
+    expect(milestoneProgress(progressFrom(totals, 0)).minutes).toBe(3);
   });
 
   test("talks completed counts distinct talks and short talks only", () => {

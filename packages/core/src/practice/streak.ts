@@ -44,10 +44,6 @@ export function longestRun(runs: Run[]): number {
   return runs.reduce((best, { first, last }) => Math.max(best, last - first + 1), 0);
 }
 
-export function bestStreak(totals: DailyTotals): number {
-  return longestRun(findRuns(totals));
-}
-
 /** Finding the runs reads every day, so a caller that asks often keeps them and passes them in. */
 export function streakOn(totals: DailyTotals, today: string, runs = findRuns(totals)): Streak {
   const yesterday = dayNumber(today) - 1;

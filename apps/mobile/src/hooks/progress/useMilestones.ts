@@ -1,8 +1,13 @@
-import { formatCount, formatDate, type Milestone, MILESTONES } from "@savana/core";
+import {
+  formatCount,
+  formatDate,
+  type Milestone,
+  milestoneProgress,
+  MILESTONES,
+} from "@savana/core";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { progressToMilestones } from "../../services/practice/awards";
 import { useLanguage } from "../useLanguage";
 import { useServices } from "../useServices";
 import { useStreak } from "./useStreak";
@@ -23,7 +28,7 @@ export function useMilestones(): MilestoneStanding[] {
   const { practice, records } = useServices();
   const earned = useStore(records.milestones.store);
   const progress = {
-    ...useStore(practice.progress, useShallow(progressToMilestones)),
+    ...useStore(practice.progress, useShallow(milestoneProgress)),
     // Only the streak that is running can grow into the next one.
     streak: useStreak().current,
   };

@@ -1,10 +1,4 @@
-import {
-  longestRun,
-  type MilestoneProgress,
-  milestonesDue,
-  practiceSeconds,
-  wholeMinutes,
-} from "@savana/core";
+import { milestoneProgress, milestonesDue, type Progress } from "@savana/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Unsubscribe } from "../../device/device";
@@ -13,15 +7,6 @@ import type { ReadableStore } from "../../stores/slice";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredValue } from "../../stores/storage/storedCollection";
 import type { Clock } from "../clock";
-import type { Progress } from "./progress";
-
-export function progressToMilestones({ runs, total, talksCompleted }: Progress): MilestoneProgress {
-  return {
-    streak: longestRun(runs),
-    minutes: wholeMinutes(practiceSeconds(total)),
-    talks: talksCompleted,
-  };
-}
 
 /** Awards milestones by the server's own rule, so that guests and offline phones get them too. */
 export class Awards {
@@ -59,7 +44,7 @@ export class Awards {
 
   awardDue(): string[] {
     const { clock, records } = this;
-    const progress = progressToMilestones(this.progress.getState());
+    const progress = milestoneProgress(this.progress.getState());
     const earnedCodes = records.milestones.all().map(({ code }) => code);
     const codes = milestonesDue(progress, earnedCodes).map(({ code }) => code);
     records.milestones.putMany(codes.map((code) => [code, { code, earnedAt: clock.stamp() }]));

@@ -13,9 +13,8 @@ export interface DraftDependencies {
 }
 
 /**
- * The meditation that is under way. It is kept apart from the synced records because a record's
- * day can never change, and its day is known only when it ends. A draft that a kill left behind is
- * saved at the next start, under the id it always had, so never twice.
+ * The meditation that is under way. It counts on the day it began. A draft that a kill left behind
+ * is saved at the next start, under the id it always had, so never twice.
  */
 export class MeditationDraft {
   private readonly stored: StoredValue<MeditationSession | null>;
@@ -32,14 +31,28 @@ export class MeditationDraft {
     return this.stored.get();
   }
 
-  begin(itemId: string | null, plannedSec: number): void {
-    this.save();
+  begin(itemId: string | null, plannedSec: number, atMs = Date.now()): void {
     const id = this.deps.device.newId();
-    this.stored.set({ id, itemId, plannedSec, actualSec: 0, ...this.endingAt(Date.now()) });
+    const endedAt = this.serverTimeOf(atMs);
+    this.replace({ id, itemId, plannedSec, actualSec: 0, endedAt, day: localDay(atMs) });
+  }
+
+  /** Saves the present draft, and goes on with another. */
+  replace(session: MeditationSession): void {
+    this.save();
+    this.stored.set(session);
+  }
+
+  /** Removes the draft without saving it, and returns it. */
+  take(): MeditationSession | null {
+    const { session } = this;
+    if (session) this.stored.set(null);
+    return session;
   }
 
   note(actualSec: number, atMs: number): void {
-    if (this.session) this.stored.set({ ...this.session, actualSec, ...this.endingAt(atMs) });
+    const { session } = this;
+    if (session) this.stored.set({ ...session, actualSec, endedAt: this.serverTimeOf(atMs) });
   }
 
   /** Writes the record, unless it is too short or has not grown. */
@@ -52,11 +65,10 @@ export class MeditationDraft {
 
   close(): void {
     this.save();
-    if (this.session) this.stored.set(null);
+    this.take();
   }
 
-  private endingAt(atMs: number): Pick<MeditationSession, "endedAt" | "day"> {
-    const correctedMs = this.deps.clock.nowMs() - (Date.now() - atMs);
-    return { endedAt: new Date(correctedMs).toISOString(), day: localDay(atMs) };
+  private serverTimeOf(atMs: number): string {
+    return new Date(this.deps.clock.nowMs() - (Date.now() - atMs)).toISOString();
   }
 }

@@ -1,4 +1,9 @@
-import { type SittingPlan, sittingPlanSchema } from "@savana/core";
+import {
+  type MeditationSession,
+  type Progress,
+  type SittingPlan,
+  sittingPlanSchema,
+} from "@savana/core";
 import type { ReadableStore } from "../../stores/slice";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredValue } from "../../stores/storage/storedCollection";
@@ -6,7 +11,7 @@ import type { Player } from "../playback/player";
 import { Awards } from "./awards";
 import { recordGuidedSessions } from "./guidedSessions";
 import { MeditationDraft } from "./meditationDraft";
-import { createProgressStore, type Progress } from "./progress";
+import { createProgressStore } from "./progress";
 import { FIRST_PLAN, Sitting, type SittingDependencies } from "./sitting";
 import { clearLeftovers } from "./sittingTrack";
 
@@ -22,6 +27,7 @@ export class Practice {
   readonly progress: ReadableStore<Progress>;
   readonly awards: Awards;
   private readonly guidedDraft: MeditationDraft;
+  private movingSitting: MeditationSession | null = null;
 
   constructor(deps: Dependencies) {
     const { clock, device, ownerStorage, phoneStorage, player, records } = deps;
@@ -30,18 +36,21 @@ export class Practice {
     this.awards = new Awards(records, this.progress, ownerStorage, clock);
     this.sitting = new Sitting(deps, player);
     this.guidedDraft = new MeditationDraft(deps, "guidedSession", 1);
-    recordGuidedSessions(deps, this.guidedDraft, player);
+    recordGuidedSessions(this.guidedDraft, player, clock);
     clearLeftovers(device);
   }
 
+  /** If the sign-in ends during a sitting, it goes on as the guest's, and merges at the next sign-in. */
   beforeOwnerChange(): void {
+    this.movingSitting = this.sitting.isUnderWay ? this.sitting.draft.take() : null;
     this.sitting.draft.close();
     this.guidedDraft.close();
   }
 
   afterOwnerChange(): void {
     this.awards.awardDue();
-    this.sitting.draft.save();
+    if (this.movingSitting) this.sitting.draft.replace(this.movingSitting);
+    else this.sitting.draft.save();
     this.guidedDraft.save();
   }
 }
