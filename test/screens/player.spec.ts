@@ -38,6 +38,9 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(new RegExp(`^${t("sleep.title")}`));
     await phone.photograph("player-sleep");
     await phone.control("radio", t("sleep.minutes", { count: 30 })).click();
+    await phone.press(new RegExp(`^${t("repeat.title")}`));
+    await phone.photograph("player-repeat");
+    await phone.control("radio", t("repeat.times", { count: 3 })).click();
     await phone.press(t("common.share"));
     await phone.photograph("player-share");
     await page.keyboard.press("Escape");
@@ -46,7 +49,6 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await dragSeekBar(phone, 0.7);
     await phone.photograph("player-dragging");
     await page.mouse.up();
-    await phone.photograph("player-back-to");
     await phone.press(new RegExp(`^${t("sleep.title")}`));
     await phone.control("radio", t("sleep.endOfTalk")).click();
     await phone.control("radio", t("sleep.off")).waitFor({ state: "hidden" });
@@ -54,6 +56,8 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await page.mouse.up();
     await phone.text(t("player.next.series")).waitFor();
     await phone.photograph("player-ended");
+    await phone.press(t("player.close"));
+    await phone.photograph("player-mini-next-part");
   });
 
   test(`the player's other states ${size}`, async ({ openPhone, stack }) => {
@@ -63,8 +67,12 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("player-meditation");
     await openTalk(phone, caringForParents);
     await phone.photograph("player-long-title");
+    await listenTo(phone, mindfulnessOfBreathing, 747);
+    await page.getByRole("tab").last().click();
+    await page.waitForLoadState("networkidle");
+    await phone.photograph("player-reflections");
     await page.mouse.move(100, 300);
-    await page.mouse.wheel(0, 400);
+    await page.mouse.wheel(0, 900);
     await phone.photograph("player-scrolled");
 
     await page.route("**/media/*.mp3", (route) => route.abort());

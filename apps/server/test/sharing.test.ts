@@ -19,6 +19,11 @@ test("a shared moment plays from its second, and opens there in the app", async 
   expect(page).toContain(`href="savana://talk/${talk.id}?t=747">Open in Savana`);
 });
 
+test("a talk shared from its beginning opens at second 0 in the app", async () => {
+  const { talk, page } = await open("?t=0");
+  expect(page).toContain(`href="savana://talk/${talk.id}?t=0"`);
+});
+
 test("the preview names the talk, the speaker and the moment", async () => {
   const { page } = await open("?lang=en&t=747", { titleEn: "On patience", givenOn: "2027-01-03" });
   expect(tag(page, "title")).toBe("On patience");

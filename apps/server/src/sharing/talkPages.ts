@@ -43,7 +43,7 @@ export function talkPage(talk: ContentItem, query: TalkPageQuery, publicUrl: str
   const language = query.lang;
   const otherLanguage = language === "si" ? "en" : "si";
   const words = WORDING[language];
-  const atSec = query.t && query.t < (talk.durationSec ?? 0) ? query.t : undefined;
+  const atSec = query.t !== undefined && query.t < (talk.durationSec ?? 0) ? query.t : undefined;
 
   const title = inLanguage(talk, "title", language);
   const byline = [

@@ -27,7 +27,7 @@ const ROOM_FOR_TABS = 110;
 // From the middle of the large Pause button down to the tabs.
 const FROM_PAUSE_TO_TABS = 100;
 
-/** A scene above, and a white panel of controls below. The scene takes the room that is left. */
+/** A scene above, and a panel of controls below. The scene takes the room that is left. */
 export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -76,8 +76,8 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
             <View className="flex-row flex-wrap gap-2">
               <SadhuButton item={item} />
               <AddNoteButton item={item} />
-              {/* These two wrap together, so that the small one is never alone on a line. */}
-              <View className="max-w-full grow flex-row gap-2">
+              {/* These two wrap together, so that neither is alone on a line. */}
+              <View className="flex-row gap-2">
                 <DownloadButton item={item} />
                 {item.kind !== "meditation" && <UpNextButton item={item} />}
               </View>
