@@ -8,7 +8,7 @@ import {
   contentSummarySchema,
   SEARCH_LIMITS,
 } from "../content/schemas";
-import { textSchema } from "../text/text";
+import { lineSchema, textSchema } from "../text/text";
 import { translationSchema, versionSchema } from "./fields";
 import { NAME_MAX, TITLE_MAX } from "./names";
 import { PUBLISHING_GAPS } from "./publishing";
@@ -29,8 +29,8 @@ export const itemFieldsSchema = z.object({
   descriptionEn: translationSchema(DESCRIPTION_MAX),
   bodySi: translationSchema(BODY_MAX),
   bodyEn: translationSchema(BODY_MAX),
-  speaker: textSchema({ min: 0, max: NAME_MAX }),
-  topics: listSchema(textSchema({ min: 1, max: NAME_MAX }), MOST_TOPICS).overwrite((topics) => [
+  speaker: lineSchema({ min: 0, max: NAME_MAX }),
+  topics: listSchema(lineSchema({ min: 1, max: NAME_MAX }), MOST_TOPICS).overwrite((topics) => [
     ...new Set(topics),
   ]),
   givenOn: daySchema.nullable(),
@@ -112,8 +112,8 @@ export const bulkChangeSchema = z.object({
     z.object({ id: idSchema, version: versionSchema.optional() }),
     MOST_ITEMS_AT_ONCE,
   ),
-  speaker: textSchema({ min: 1, max: NAME_MAX }).optional(),
-  addTopic: textSchema({ min: 1, max: NAME_MAX }).optional(),
+  speaker: lineSchema({ min: 1, max: NAME_MAX }).optional(),
+  addTopic: lineSchema({ min: 1, max: NAME_MAX }).optional(),
   seriesId: idSchema.optional(),
   status: contentStatusSchema.optional(),
 });

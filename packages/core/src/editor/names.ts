@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "../api/values";
-import { textSchema } from "../text/text";
+import { lineSchema } from "../text/text";
 import { translationSchema, versionSchema } from "./fields";
 
 export const NAME_MAX = 120;
@@ -18,7 +18,7 @@ export type LabelFields = z.infer<typeof labelFieldsSchema>;
 /** `name` is what items store. Version 0 stands for a name that has no label yet. */
 export const labelChangeSchema = labelFieldsSchema.safeExtend({
   type: labelTypeSchema,
-  name: textSchema({ min: 1, max: NAME_MAX }),
+  name: lineSchema({ min: 1, max: NAME_MAX }),
   version: versionSchema.optional(),
 });
 export type LabelChange = z.infer<typeof labelChangeSchema>;
