@@ -1,5 +1,5 @@
 import { readdir } from "node:fs/promises";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { Database } from "../src/database/database";
 import { isOutage } from "../src/database/outage";
 import { createPool } from "../src/database/pool";
@@ -14,18 +14,29 @@ import { createThrowawayDatabase } from "./support/throwawayDatabase";
 
 const { app, settings, database, guest, member } = await startTestServer();
 
-test("instances that start together migrate and install the job queue once", async () => {
-  const empty = await createThrowawayDatabase(settings.databaseUrl);
-  onTestFinished(() => empty.drop());
-  const start = () => startInstance({ ...settings, databaseUrl: empty.url });
+describe("instances that start together on an empty database", () => {
+  let instances;
+  beforeAll(async () => {
+    const empty = await createThrowawayDatabase(settings.databaseUrl);
+    const start = () => startInstance({ ...settings, databaseUrl: empty.url });
+    instances = await Promise.all([start(), start()]);
+    return async () => {
+      await Promise.all(instances.map((instance) => instance.close()));
+      await empty.drop();
+    };
+  });
 
-  const instances = await Promise.all([start(), start()]);
-  onTestFinished(() => Promise.all(instances.map((instance) => instance.close())));
+  test("apply each migration once", async () => {
+    const applied = await instances[0]
+      .get(Database)
+      .rows("SELECT name FROM migrations ORDER BY id");
+    expect(applied.map(({ name }) => `${name}.sql`)).toEqual(await readdir(MIGRATIONS_DIRECTORY));
+  });
 
-  const applied = await instances[0].get(Database).rows("SELECT name FROM migrations ORDER BY id");
-  expect(applied.map(({ name }) => `${name}.sql`)).toEqual(await readdir(MIGRATIONS_DIRECTORY));
-  const queuesOf = async (each) => (await each.get(Jobs).getQueues()).map(({ name }) => name);
-  expect(new Set(await queuesOf(instances[1]))).toEqual(new Set(await queuesOf(app)));
+  test("create every job queue", async () => {
+    const queuesOf = async (each) => (await each.get(Jobs).getQueues()).map(({ name }) => name);
+    expect(new Set(await queuesOf(instances[1]))).toEqual(new Set(await queuesOf(app)));
+  });
 });
 
 test("a shutdown lets a request in flight finish", async () => {
@@ -87,13 +98,19 @@ describe("while the database is away", () => {
     return { relay, jobs: instance.get(Jobs), visitor: createClient(await instance.getUrl()) };
   }
 
-  test("health is 503, and 200 again once it is back", async () => {
+  test("health is 503", async () => {
     const { relay, visitor } = await startBehindRelay();
     relay.cut();
-    const whileAway = await visitor.get("/health");
+    const reply = await visitor.get("/health");
     await relay.mend();
+    expect(reply).toMatchObject({ status: 503, body: { code: "unavailable" } });
+  });
 
-    expect(whileAway).toMatchObject({ status: 503, body: { code: "unavailable" } });
+  test("health is 200 again once it is back", async () => {
+    const { relay, visitor } = await startBehindRelay();
+    relay.cut();
+    await visitor.get("/health");
+    await relay.mend();
     expect((await visitor.get("/health")).status).toBe(200);
   });
 

@@ -18,23 +18,32 @@ describe("the deletion page", () => {
     expect(body).not.toContain("<script");
   });
 
-  test("deletes the account with the code from a mail that says so", async () => {
-    const { email, get } = await member();
-    const { page } = await submit("/delete-account/confirm", {
-      email,
-      code: await askOnPage(email),
-    });
-
+  test("sends a mail that says what its code is for", async () => {
+    const { email } = await member();
+    await askOnPage(email);
     expect(inbox.mailsTo(email)[0].subject).toContain("ගිණුම මැකීමේ කේතය");
+  });
+
+  test("says that the account is deleted once it is", async () => {
+    const { email, get } = await member();
+    const code = await askOnPage(email);
+    const { page } = await submit("/delete-account/confirm", { email, code });
     expect(page).toContain("Your account has been deleted");
     expect((await get("/account")).status).toBe(401);
   });
 
-  test("keeps the account and asks again after a wrong code", async () => {
+  test("keeps the account after a wrong code", async () => {
     const { email, get } = await member();
-    const { page } = await submit("/delete-account/confirm", { email, code: "000000" });
-    expect(page).toMatch(/name="code".*wrong or has expired/s);
+    await submit("/delete-account/confirm", { email, code: "000000" });
     expect((await get("/account")).status).toBe(200);
+  });
+
+  test("asks again after a wrong code", async () => {
+    const { page } = await submit("/delete-account/confirm", {
+      email: anAddress(),
+      code: "000000",
+    });
+    expect(page).toMatch(/name="code".*wrong or has expired/s);
   });
 
   test("tells only the address's owner that it has no account", async () => {

@@ -48,6 +48,12 @@ describe("the mail", () => {
 
     const [{ subject, text, html }] = inbox.mailsTo(email);
     for (const part of [subject, text, html]) expect(part).toContain("004217");
+  });
+
+  test("a code with leading zeros signs in", async () => {
+    const email = anAddress();
+    vi.mocked(randomInt).mockReturnValueOnce(4217);
+    await requestCode(email);
     expect((await verify(email, "004217")).status).toBe(200);
   });
 

@@ -4,8 +4,12 @@ import { countCharacters, lineSchema, normaliseText, textSchema } from "./text";
 const shortText = textSchema({ min: 2, max: 5 });
 const problemWith = (input) => shortText.safeParse(input).error?.issues[0].message;
 
-test("trims text and composes its accents", () => {
-  expect(shortText.parse("  Pa\u0304li ")).toBe("Pāli");
+test("trims text", () => {
+  expect(shortText.parse("  Sati ")).toBe("Sati");
+});
+
+test("composes accents", () => {
+  expect(shortText.parse("Pa\u0304li")).toBe("Pāli");
 });
 
 test("keeps the zero-width joiner", () => {
