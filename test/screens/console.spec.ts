@@ -20,7 +20,7 @@ const WINDOWS = [
 for (const { language, size } of WINDOWS) {
   test(`the console in ${language} at ${size.width}`, async ({ page, stack }) => {
     const words = TRANSLATIONS[language];
-    const desk = await EditorConsole.open(page, stack);
+    const editor = await EditorConsole.open(page, stack);
     await page.setViewportSize(size);
 
     // A whole page is taken in a window as tall as it is, so that its docked bar is at the foot.
@@ -40,33 +40,38 @@ for (const { language, size } of WINDOWS) {
     async function photographDialog(name, opener) {
       await opener.click();
       await photograph(name);
-      await desk.button(words.common.close).click();
+      await editor.button(words.common.close).click();
     }
 
     async function photographItem(name, row) {
-      await desk.link(row).click();
+      await editor.link(row).click();
       await page.getByText(words.item.allSaved).waitFor();
       await photograph(name, true);
     }
 
-    await desk.button(words.languages[language]).click();
+    await editor.button(words.languages[language]).click();
     await photograph("sign-in", true);
-    await desk.signIn();
+    await editor.signIn();
     await page.getByRole("checkbox").first().waitFor();
     await photograph("library");
 
     const recordings = { "Evening talk.wav": toneWav(5), "REC0042.mp3": "", "Notes.pdf": "" };
-    await desk.choose(words.uploads.choose, recordings);
-    await desk.link(new RegExp(`REC0042.*${words.recording.failed}`)).waitFor();
+    await editor.choose(words.uploads.choose, recordings);
+    await editor.link(new RegExp(`REC0042.*${words.recording.failed}`)).waitFor();
     await photograph("uploads");
     for (const row of [1, 2, 5]) await page.getByRole("checkbox").nth(row).check();
     await photograph("selection");
-    await photographDialog("bulk-speaker", desk.button(words.bulk.speaker));
-    await desk.button(words.item.publish).click();
-    await photographDialog("bulk-skipped", desk.button(words.item.publish));
+    for (const action of ["speaker", "details", "schedule"]) {
+      if (size === LAPTOP) await editor.button(words.bulk[action]).click();
+      else await editor.field(words.bulk.more).selectOption(action);
+      await photograph(`bulk-${action}`);
+      await editor.button(words.common.close).click();
+    }
+    await editor.button(words.item.publish).click();
+    await photographDialog("bulk-skipped", editor.button(words.item.publish));
 
     await photographItem("failed-draft", "REC0042");
-    await desk.button(words.item.publish).click();
+    await editor.button(words.item.publish).click();
     await photograph("missing");
     await page.goBack();
     await photographItem("book", new RegExp(`${words.kind.book} ·`));
@@ -76,16 +81,39 @@ for (const { language, size } of WINDOWS) {
     await stack.sql.run(
       "UPDATE content_items SET title_en = 'On Breathing', version = version + 1",
     );
-    await photographDialog("clash", desk.button(words.common.save));
+    await photographDialog("clash", editor.button(words.common.save));
 
-    for (const name of ["names", "members", "quotes"]) {
-      await desk.link(words.frame[name]).click();
+    await editor.link(words.frame.library).click();
+    await editor.button(words.catalogue.open).click();
+    await photograph("catalogue");
+    const [first, second] = await stack.sql.rows("SELECT id FROM content_items LIMIT 2");
+    await editor.choose(words.catalogue.import, {
+      "Catalogue.csv": `ID,Title (Sinhala),Day taught,Version\n${first.id},ඉවසීමේ අගය,2018-02-14,1\n${second.id},සතිය,2018,1`,
+    });
+    await editor.button(words.catalogue.save_one.replace("{{count}}", "1")).waitFor();
+    await photograph("catalogue-preview");
+    await editor.button(words.common.close).click();
+
+    await editor.link(words.frame.days).click();
+    await photograph("days", true);
+    await photographDialog("day", editor.button(new RegExp(words.days.poya)));
+
+    await editor.link(words.frame.names).click();
+    await photograph("names", true);
+    await photographDialog("teacher", editor.button(/The Abbot/));
+    await photographDialog("merge", editor.button(words.names.merge));
+    await editor.button(words.names.list.series).click();
+    await editor.button(/Rains/).click();
+    await photograph("series", true);
+
+    for (const name of ["members", "quotes"]) {
+      await editor.link(words.frame[name]).click();
       await photograph(name, true);
     }
     await photographDialog("quote", page.locator("[aria-current=date]"));
-    await desk.button(words.quoteImport.title).click();
+    await editor.button(words.quoteImport.title).click();
     await photograph("import");
-    await desk.choose(words.quoteImport.choose, { "February.csv": SHEET });
+    await editor.choose(words.quoteImport.choose, { "February.csv": SHEET });
     await photograph("import-preview");
   });
 }

@@ -17,6 +17,12 @@ export class EditorConsole {
     return new EditorConsole(page, stack);
   }
 
+  static async openSignedIn(page: Page, stack: Stack): Promise<EditorConsole> {
+    const editor = await EditorConsole.open(page, stack);
+    await editor.signIn();
+    return editor;
+  }
+
   async signIn(email = LOGINS.editor.email): Promise<void> {
     const { inbox } = this.stack;
     const mailsBefore = inbox.mailsTo(email).length;
@@ -40,6 +46,18 @@ export class EditorConsole {
 
   field(label: string): Locator {
     return this.page.getByLabel(label, { exact: true });
+  }
+
+  /** Runs a change for many items that takes a speaker, topic or series, and adds that name. */
+  async giveSelectedNewName(action: string, name: string): Promise<void> {
+    const dialog = this.page.getByRole("dialog", { name: action });
+    await this.button(action).click();
+    await dialog.getByRole("combobox").fill(name);
+    await dialog.getByRole("option", { name: `Add “${name}”` }).click();
+    await this.button("Save").click();
+    await this.button(`Remove ${name}`).waitFor();
+    await this.button(/^Apply to/).click();
+    await dialog.waitFor({ state: "hidden", timeout: 60_000 });
   }
 
   /** Presses a button and picks files, given by name and content. */

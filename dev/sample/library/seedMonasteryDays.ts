@@ -12,7 +12,7 @@ const POYAS_SI = "දුරුතු නවම් මැදින් බක් �
 const POYA_DAYS = [-56, -26, 3, 33, 62];
 
 export async function seedMonasteryDays(sql: Sql): Promise<void> {
-  const talk = Object.values(SAMPLE_ITEMS).find((item) => item.kind === "talk" && !item.status);
+  const talk = Object.values(SAMPLE_ITEMS).find((item) => item.kind === "talk");
   for (const date of POYA_DAYS.map(daysFromNow)) {
     await insertRow(sql, "monastery_days", {
       heldOn: dayOf(date),

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
-type Area = "items" | "names" | "quotes" | "members";
+type Area = "items" | "names" | "quotes" | "days" | "members";
 
-/** A request that changes an area. What is on show of it is loaded again, even after a refusal. */
+/** A request that changes an area. Its queries are loaded again, even after a refusal. */
 export function useChange<Input = void, Result = void>(
   area: Area,
   send: (input: Input) => Promise<Result>,

@@ -1,13 +1,14 @@
-import { editorQuerySchema } from "@savana/core";
+import { type EditorFilter, editorFilterSchema } from "@savana/core";
 import { useSearchParams } from "react-router";
-import type { z } from "zod";
 
-const filtersSchema = editorQuerySchema.omit({ cursor: true, limit: true }).catch({});
-export type Filters = z.infer<typeof filtersSchema>;
+const filtersSchema = editorFilterSchema.catch({});
+
+/** As the address holds them. A blank one is not in use. */
+type FilterParameters = Partial<Record<keyof EditorFilter, string>>;
 
 interface FilterControls {
-  filters: Filters;
-  changeFilters: (change: Filters) => void;
+  filters: EditorFilter;
+  changeFilters: (change: FilterParameters) => void;
   clearFilters: () => void;
 }
 
@@ -15,7 +16,7 @@ interface FilterControls {
 export function useFilters(): FilterControls {
   const [parameters, setParameters] = useSearchParams();
 
-  function setFilters(filters: Filters): void {
+  function setFilters(filters: FilterParameters): void {
     const inUse = Object.entries(filters).filter(([, value]) => value);
     setParameters(inUse, { replace: true, preventScrollReset: true });
   }

@@ -1,10 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  type ContentStatus,
-  type EditorItem,
-  type ItemFields,
-  itemFieldsSchema,
-} from "@savana/core";
+import { type EditorItem, type ItemFields, itemFieldsSchema } from "@savana/core";
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
@@ -17,7 +12,12 @@ import {
   namesIn,
   pickFields,
 } from "../services/items/edits";
-import { type Save, saveEdits, type SaveOutcome } from "../services/items/saveEdits";
+import {
+  type Publishing,
+  type Save,
+  saveEdits,
+  type SaveOutcome,
+} from "../services/items/saveEdits";
 import { showToast } from "../stores/toast";
 import { keepUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
 
@@ -28,7 +28,7 @@ export interface ItemEditor {
   /** False if this browser could not store the edits for a reload. */
   areEditsKept: boolean;
   saving: UseMutationResult<SaveOutcome, Error, Save>;
-  save(status?: ContentStatus): Promise<void>;
+  save(publishing?: Publishing): Promise<void>;
   discard(): void;
   /** Ends a clash: takes the other editor's side in these fields, and saves the rest. */
   settle(theirs: EditorItem, yielded: FieldName[]): void;
@@ -75,7 +75,8 @@ export function useItemEditor(item: EditorItem, unsaved?: UnsavedWork | null): I
       if (clashes.length > 0) return;
       const typedMeanwhile = editsBetween({ ...sent.base, ...sent.edits }, form.getValues());
       startFrom(latest, typedMeanwhile);
-      showToast(t(sent.status && sent.status !== "draft" ? `item.${sent.status}` : "common.saved"));
+      const status = sent.publishing?.status;
+      showToast(t(status && status !== "draft" ? `item.${status}` : "common.saved"));
     },
   });
 
@@ -85,13 +86,13 @@ export function useItemEditor(item: EditorItem, unsaved?: UnsavedWork | null): I
     hasEdits: namesIn(edits).length > 0,
     areEditsKept,
     saving,
-    save: (status) => form.handleSubmit(() => saving.mutate({ base, edits, status }))(),
+    save: (publishing) => form.handleSubmit(() => saving.mutate({ base, edits, publishing }))(),
     discard: () => startFrom(item, {}),
     settle(theirs, yielded) {
       const keptNames = namesIn(edits).filter((name) => !yielded.includes(name));
       const keptEdits = pickFields(edits, keptNames);
       startFrom(theirs, keptEdits);
-      saving.mutate({ base: theirs, edits: keptEdits, status: saving.variables?.status });
+      saving.mutate({ base: theirs, edits: keptEdits, publishing: saving.variables?.publishing });
     },
   };
 }

@@ -1,15 +1,14 @@
-import type { EditorItem, EditorSummary } from "@savana/core";
+import type { EditorFilter, EditorItem, EditorPage, EditorSummary } from "@savana/core";
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { listItems, loadItem } from "../services/api/itemsApi";
 import { idsWithUnsavedWork, readUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
-import type { Filters } from "./useFilters";
 import { POLL_MS, usePagedList } from "./usePagedList";
 
 function isConverting(item?: EditorSummary): boolean {
   return item?.recording?.state === "converting";
 }
 
-export function useItems(filters: Filters): UseInfiniteQueryResult<EditorSummary[]> {
+export function useItems(filters: EditorFilter): UseInfiniteQueryResult<EditorPage> {
   return usePagedList(
     ["items", filters],
     (page) => listItems({ ...filters, ...page }),

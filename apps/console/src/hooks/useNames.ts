@@ -45,6 +45,10 @@ export function useNames(): UseQueryResult<NameChoice[]> {
   return useQuery({ queryKey: ["names"], queryFn: loadNames, select: toChoices });
 }
 
+export function useYears(): number[] {
+  return useQuery({ queryKey: ["names"], queryFn: loadNames }).data?.years ?? [];
+}
+
 export function useNameOf(language: Language): (type: NameType, value: string) => string {
   const { data: choices } = useNames();
   return (type, value) => {

@@ -16,7 +16,7 @@ export const en = {
     discardText: "Your changes have not been saved.",
     discard: "Discard changes",
   },
-  languages: { si: "Sinhala", en: "English" },
+  languages: { si: "Sinhala", en: "English", pi: "Pali" },
   frame: {
     console: "Editor console",
     pages: "Pages",
@@ -28,6 +28,7 @@ export const en = {
     signOut: "Sign out",
     signOutText: "Signing out stops them. Add the same files again later, and they will go on.",
     uploadsLeft: "Uploads left: {{count}}",
+    days: "Days",
   },
   fieldProblems: {
     required: "Please fill this in.",
@@ -52,7 +53,12 @@ export const en = {
     book: "Books",
     article: "Articles",
   },
-  status: { draft: "Draft", published: "Published", unpublished: "Unpublished" },
+  status: {
+    draft: "Draft",
+    scheduled: "Scheduled",
+    published: "Published",
+    unpublished: "Unpublished",
+  },
 };
 
 export const si: typeof en = {
@@ -73,7 +79,7 @@ export const si: typeof en = {
     discardText: "ඔබ කළ වෙනස්කම් තවම සුරැකී නැත.",
     discard: "වෙනස්කම් ඉවත දමන්න",
   },
-  languages: { si: "සිංහල", en: "ඉංග්‍රීසි" },
+  languages: { si: "සිංහල", en: "ඉංග්‍රීසි", pi: "පාලි" },
   frame: {
     console: "සංස්කාරක පුවරුව",
     pages: "පිටු",
@@ -85,6 +91,7 @@ export const si: typeof en = {
     signOut: "නික්මෙන්න",
     signOutText: "නික්මුණහොත් ඒවා නවතී. පසුව එම ගොනු නැවත එක් කළ විට නැවතුණු තැන සිට උඩුගත වේ.",
     uploadsLeft: "උඩුගත වීමට ඉතිරි ගොනු: {{count}}",
+    days: "දින",
   },
   fieldProblems: {
     required: "කරුණාකර මෙය පුරවන්න.",
@@ -109,5 +116,10 @@ export const si: typeof en = {
     book: "පොත්",
     article: "ලිපි",
   },
-  status: { draft: "කෙටුම්පත", published: "පළ කර ඇත", unpublished: "ඉවත් කර ඇත" },
+  status: {
+    draft: "කෙටුම්පත",
+    scheduled: "පළ වීමට නියමිත",
+    published: "පළ කර ඇත",
+    unpublished: "ඉවත් කර ඇත",
+  },
 };

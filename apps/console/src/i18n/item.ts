@@ -26,6 +26,8 @@ export const en = {
     deleteDraft: "Delete draft",
     deleteTitle: "Delete this draft?",
     deleteText: "Its text and recording will be deleted. This can't be undone.",
+    spokenLanguage: "Spoken language",
+    notSet: "Not set",
   },
   gaps: {
     title: "It needs a title, in Sinhala or English.",
@@ -35,6 +37,10 @@ export const en = {
     sinhalaLetters: "All or part of its Sinhala text is not in Sinhala letters.",
     changed: "Another editor has just changed it.",
     topics: "It has 20 topics already.",
+    kind: "A recording can't become a text, nor a text a recording.",
+    notAudio: "Only a recording has a spoken language.",
+    alreadyPublished: "It is published already.",
+    unsaved: "It has unsaved changes. Open it, and save or discard them.",
   },
   cover: {
     title: "Cover",
@@ -85,6 +91,8 @@ export const si: typeof en = {
     deleteDraft: "කෙටුම්පත මකන්න",
     deleteTitle: "මෙම කෙටුම්පත මකන්නද?",
     deleteText: "එහි පෙළ සහ පටිගත කිරීම මැකී යයි. එය නැවත ලබාගත නොහැක.",
+    spokenLanguage: "දේශනා කළ භාෂාව",
+    notSet: "සඳහන් කර නැත",
   },
   gaps: {
     title: "සිංහලෙන් හෝ ඉංග්‍රීසියෙන් මාතෘකාවක් අවශ්‍යයි.",
@@ -94,6 +102,10 @@ export const si: typeof en = {
     sinhalaLetters: "සිංහල පෙළ හෝ එහි කොටසක් සිංහල අකුරින් ලියා නැත.",
     changed: "වෙනත් සංස්කාරකවරයෙකු දැන් එය වෙනස් කර ඇත.",
     topics: "එයට දැනටමත් තේමා 20ක් ඇත.",
+    kind: "පටිගත කිරීමක් ලේඛනයක් බවට හෝ ලේඛනයක් පටිගත කිරීමක් බවට වෙනස් කළ නොහැක.",
+    notAudio: "දේශනා කළ භාෂාව යෙදිය හැක්කේ පටිගත කිරීමකට පමණි.",
+    alreadyPublished: "එය දැනටමත් පළ කර ඇත.",
+    unsaved: "එහි නොසුරැකි වෙනස්කම් ඇත. එය විවෘත කර ඒවා සුරකින්න, නැතහොත් ඉවත දමන්න.",
   },
   cover: {
     title: "කවරය",

@@ -30,8 +30,15 @@ export const en = {
     not_csv: "Save the spreadsheet as “CSV UTF-8”, and choose that file.",
     no_headings:
       "The headings were not found. The sheet needs a row with Date, Source, and Sinhala or English.",
-    no_rows: "There are no quotes below the headings.",
+    no_rows: "There are no rows below the headings.",
     too_many_rows: "Import up to 1,000 rows at a time.",
+    no_catalogue_headings:
+      "The headings were not found. Start from an exported sheet, and keep its row of headings and its ID column.",
+    repeated_heading: "Two columns have the same heading. Remove or rename one of them.",
+    too_many_catalogue_rows: "Import up to 10,000 rows at a time.",
+    catalogue_changed:
+      "Nothing was saved, because another editor has just changed one of these items. Check the new preview, and save again.",
+    series_not_empty: "This series has items in it now, so it can't be deleted.",
   },
 };
 
@@ -72,7 +79,14 @@ export const si: typeof en = {
       "මෙහි සිංහල අකුරු නැත. එය FM Abhaya වැනි පැරණි අකුරු වර්ගයකින් ලියා ඇත්නම්, සිංහල ලෙස පෙනෙන්නේ එම අකුරු වර්ගය ඇති පරිගණකයක පමණි. පළමුව එය යුනිකෝඩ් බවට හරවන්න. ඉංග්‍රීසි පෙළ ඉංග්‍රීසි කොටුවට ඇතුළත් කරන්න.",
     not_csv: "පැතුරුම්පත “CSV UTF-8” ලෙස සුරකින්න. ඉන්පසු එම ගොනුව තෝරන්න.",
     no_headings: "තීරු ශීර්ෂ හමු නොවීය. දිනය, මූලාශ්‍රය සහ සිංහල හෝ ඉංග්‍රීසි යන ශීර්ෂ සහිත පේළියක් තිබිය යුතුය.",
-    no_rows: "ශීර්ෂ යටතේ දහම් පද කිසිවක් නැත.",
+    no_rows: "ශීර්ෂ යටතේ පේළි කිසිවක් නැත.",
     too_many_rows: "එක් වරකට ඇතුළත් කළ හැක්කේ පේළි 1,000ක් දක්වා පමණි.",
+    no_catalogue_headings:
+      "තීරු ශීර්ෂ හමු නොවීය. මෙතැනින් බාගත කළ පැතුරුම්පතක් යොදාගෙන, එහි ශීර්ෂ පේළිය සහ ID තීරුව එලෙසම තබන්න.",
+    repeated_heading: "තීරු දෙකකට එකම ශීර්ෂය ඇත. ඉන් එකක් ඉවත් කරන්න, නැතහොත් නම වෙනස් කරන්න.",
+    too_many_catalogue_rows: "එක් වරකට ඇතුළත් කළ හැක්කේ පේළි 10,000ක් දක්වා පමණි.",
+    catalogue_changed:
+      "වෙනත් සංස්කාරකවරයෙකු දැන් මෙයින් එකක් වෙනස් කළ නිසා කිසිවක් සුරැකුණේ නැත. නව පෙරදසුන බලා නැවත සුරකින්න.",
+    series_not_empty: "දැන් මෙම මාලාවේ අයිතම ඇති නිසා එය මැකිය නොහැක.",
   },
 };

@@ -1,8 +1,7 @@
-import { mdiChevronLeft } from "@mdi/js";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Link, useLocation, useParams } from "react-router";
-import { Icon } from "../components/common/Icon";
+import { useLocation, useParams } from "react-router";
+import { BackLink } from "../components/common/BackLink";
 import { Loaded } from "../components/common/Loaded";
 import { ItemForm } from "../components/item/ItemForm";
 import { useItem, useUnsavedWork } from "../hooks/useItems";
@@ -10,20 +9,14 @@ import { useItem, useUnsavedWork } from "../hooks/useItems";
 export function ItemPage(): ReactElement {
   const { t } = useTranslation();
   const { id = "" } = useParams();
-  // The library's filters come along in the address, to be handed back.
+  // The library's filters stay in the address, so that Back returns to the same list.
   const { search } = useLocation();
   const item = useItem(id);
   const unsaved = useUnsavedWork(id);
 
   return (
     <>
-      <Link
-        to={{ pathname: "/", search }}
-        className="-mb-3 -ml-2 -mt-4 inline-flex min-h-target items-center rounded-control pr-3 text-secondary font-semibold text-accentText hover:underline"
-      >
-        <Icon path={mdiChevronLeft} />
-        {t("item.back")}
-      </Link>
+      <BackLink to={{ pathname: "/", search }} text={t("item.back")} />
       <Loaded query={item}>
         {(loaded) =>
           unsaved.isFetched && <ItemForm key={id} item={loaded} unsaved={unsaved.data} />

@@ -1,9 +1,10 @@
-import { mdiBookOpenPageVariant, mdiPencil } from "@mdi/js";
+import { mdiBookOpenPageVariant, mdiPencil, mdiTable } from "@mdi/js";
 import { newRecordingSchema } from "@savana/core";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNavigate } from "react-router";
+import { CatalogueDialog } from "../components/catalogue/CatalogueDialog";
 import { ErrorAlert } from "../components/common/Alert";
 import { Button } from "../components/common/Button";
 import { PageHeader } from "../components/common/PageHeader";
@@ -17,6 +18,7 @@ export function LibraryPage(): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { filters } = useFilters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const creation = useMutation({
     mutationFn: createDraft,
     onSuccess: (draft) => navigate(`/items/${draft.id}`),
@@ -32,11 +34,15 @@ export function LibraryPage(): ReactElement {
         <Button {...common} icon={mdiBookOpenPageVariant} onClick={() => creation.mutate("book")}>
           {t("library.newBook")}
         </Button>
+        <Button variant="soft" icon={mdiTable} onClick={() => setIsSheetOpen(true)}>
+          {t("catalogue.open")}
+        </Button>
       </PageHeader>
       <ErrorAlert error={creation.error} />
       <DropZone kind={newRecordingSchema.shape.kind.safeParse(filters.kind).data ?? "talk"} />
       <UploadsCard />
       <ItemList />
+      {isSheetOpen && <CatalogueDialog onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

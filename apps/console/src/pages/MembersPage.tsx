@@ -29,7 +29,7 @@ export function MembersPage(): ReactElement {
           {t(search ? "members.found" : "members.staff")}
         </h2>
         <Loaded query={list}>
-          {(members) =>
+          {({ items: members }) =>
             members.length === 0 ? (
               <EmptyState
                 scene="forest"

@@ -1,6 +1,15 @@
-import { mdiAccountVoice, mdiPencil, mdiPlaylistPlay, mdiPlus, mdiTag } from "@mdi/js";
+import {
+  mdiAccountVoice,
+  mdiCallMerge,
+  mdiChevronRight,
+  mdiPencil,
+  mdiPlaylistPlay,
+  mdiPlus,
+  mdiTag,
+} from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useNavigate, useSearchParams } from "react-router";
 import { Button } from "../components/common/Button";
 import { Card } from "../components/common/Card";
 import { Choices } from "../components/common/Choices";
@@ -10,8 +19,9 @@ import { Loaded } from "../components/common/Loaded";
 import { PageHeader } from "../components/common/PageHeader";
 import { MissingTranslationBadge } from "../components/library/ItemBadges";
 import { BothNames } from "../components/names/BothNames";
+import { MergeDialog } from "../components/names/MergeDialog";
 import { NameDialog } from "../components/names/NameDialog";
-import { NAME_TYPES, type NameChoice, type NameType, useNames } from "../hooks/useNames";
+import { NAME_TYPES, type NameChoice, useNames } from "../hooks/useNames";
 
 const ICONS = { speaker: mdiAccountVoice, topic: mdiTag, series: mdiPlaylistPlay };
 
@@ -36,7 +46,7 @@ function NameRow({ choice, onEdit }: { choice: NameChoice; onEdit: () => void })
           {t("names.itemCount", { count: choice.itemCount })}
         </span>
       </span>
-      <Icon path={mdiPencil} size={20} className="text-idle" />
+      <Icon path={choice.series ? mdiChevronRight : mdiPencil} size={20} className="text-idle" />
     </button>
   );
 }
@@ -44,13 +54,26 @@ function NameRow({ choice, onEdit }: { choice: NameChoice; onEdit: () => void })
 export function NamesPage(): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const [type, setType] = useState<NameType>("speaker");
+  const navigate = useNavigate();
+  const [parameters, setParameters] = useSearchParams();
+  const type = NAME_TYPES.find((each) => each === parameters.get("type")) ?? "speaker";
+  const [isMerging, setIsMerging] = useState(false);
   const [editing, setEditing] = useState<{ existing?: NameChoice }>();
   const shown = names.data?.filter((choice) => choice.type === type) ?? [];
+
+  function edit(existing: NameChoice): void {
+    if (existing.series) void navigate(`/names/series/${existing.value}`);
+    else setEditing({ existing });
+  }
 
   return (
     <>
       <PageHeader title={t("names.title")} about={t("names.about")}>
+        {type !== "series" && shown.length > 1 && (
+          <Button variant="soft" icon={mdiCallMerge} onClick={() => setIsMerging(true)}>
+            {t("names.merge")}
+          </Button>
+        )}
         <Button variant="primary" icon={mdiPlus} onClick={() => setEditing({})}>
           {t(`names.add.${type}`)}
         </Button>
@@ -62,7 +85,7 @@ export function NamesPage(): ReactElement {
           values={NAME_TYPES}
           chosen={type}
           textOf={(each) => t(`names.list.${each}`)}
-          onChoose={setType}
+          onChoose={(chosen) => setParameters({ type: chosen }, { replace: true })}
         />
         <Loaded query={names}>
           {() =>
@@ -76,7 +99,7 @@ export function NamesPage(): ReactElement {
               <ul className="-mx-3">
                 {shown.map((existing) => (
                   <li key={existing.value}>
-                    <NameRow choice={existing} onEdit={() => setEditing({ existing })} />
+                    <NameRow choice={existing} onEdit={() => edit(existing)} />
                   </li>
                 ))}
               </ul>
@@ -84,6 +107,9 @@ export function NamesPage(): ReactElement {
           }
         </Loaded>
       </Card>
+      {isMerging && type !== "series" && (
+        <MergeDialog type={type} onClose={() => setIsMerging(false)} />
+      )}
       {editing && <NameDialog type={type} {...editing} onClose={() => setEditing(undefined)} />}
     </>
   );

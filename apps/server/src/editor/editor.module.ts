@@ -2,18 +2,24 @@ import { Module, type NestModule } from "@nestjs/common";
 import { HttpAdapterHost } from "@nestjs/core";
 import type { FastifyInstance } from "fastify";
 import { AccessService } from "../access/access.service";
+import { CatalogueController } from "./catalogue/catalogue.controller";
+import { CatalogueService } from "./catalogue/catalogue.service";
 import { ConsoleController } from "./console.controller";
 import { HousekeepingJob } from "./housekeeping.job";
 import { BulkChanges } from "./items/bulkChanges";
 import { ItemFiles } from "./items/itemFiles";
+import { ItemListRepository } from "./items/itemList.repository";
 import { ItemsController } from "./items/items.controller";
 import { ItemsRepository } from "./items/items.repository";
 import { ItemsService } from "./items/items.service";
+import { ScheduledPublishingJob } from "./items/scheduledPublishing.job";
 import { acceptLargeBodies } from "./largeBodies";
 import { MembersController } from "./members/members.controller";
 import { MembersRepository } from "./members/members.repository";
+import { LabelsRepository } from "./names/labels.repository";
 import { NamesController } from "./names/names.controller";
-import { NamesRepository } from "./names/names.repository";
+import { SeriesController } from "./names/series.controller";
+import { SeriesRepository } from "./names/series.repository";
 import { PreviewLinks } from "./previews/previewLinks";
 import { PreviewsController } from "./previews/previews.controller";
 import { QuoteCalendarController } from "./quotes/quoteCalendar.controller";
@@ -27,6 +33,7 @@ import { Uploads } from "./recordings/uploads";
 
 @Module({
   controllers: [
+    CatalogueController,
     ConsoleController,
     ItemsController,
     MembersController,
@@ -34,20 +41,25 @@ import { Uploads } from "./recordings/uploads";
     PreviewsController,
     QuoteCalendarController,
     RecordingsController,
+    SeriesController,
   ],
   providers: [
     BulkChanges,
+    CatalogueService,
     Conversions,
     HousekeepingJob,
     ItemFiles,
+    ItemListRepository,
     ItemsRepository,
     ItemsService,
+    LabelsRepository,
     MembersRepository,
-    NamesRepository,
     PreviewLinks,
     QuoteCalendarRepository,
     RecordingsRepository,
     RecordingsService,
+    ScheduledPublishingJob,
+    SeriesRepository,
     SmallCopies,
     Uploads,
   ],

@@ -20,7 +20,7 @@ export function acceptLargeBodies(fastify: FastifyInstance, access: AccessServic
   fastify.addHook("onRoute", (route) => {
     if (!route.config?.editorBodyLimit) return;
     route.bodyLimit = route.config.editorBodyLimit;
-    // Nest's guard runs once the body is in memory. Nobody else may make us hold that much.
+    // Nest's guard runs after the body is read, so check the role before reading it.
     route.onRequest = async (request) => {
       await access.admit("editor", request.headers.authorization);
     };

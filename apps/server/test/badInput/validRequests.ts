@@ -132,6 +132,12 @@ function editorExamples({ ids, mediaKey }: Scene): Examples {
     "PUT /editor/labels": { body: { type: "topic", name: "Joy", nameSi: "ප්‍රීතිය", nameEn: "Joy" } },
     "POST /editor/series": { body: { ...titles, descriptionSi: null } },
     "PUT /editor/series/:id": { body: { ...titles, descriptionSi: null, version: 1 } },
+    "GET /editor/catalogue": {
+      query: { q: "talk", year: 2020, seriesId: ids.series, order: "fileName" },
+    },
+    "PATCH /editor/catalogue": { body: { changes: [{ ...item, id: ids.talk, version: 1 }] } },
+    "POST /editor/labels/merge": { body: { type: "topic", from: "Gladness", into: "Joy" } },
+    "PUT /editor/series/:id/cover": { headers: { "content-type": "image/png" }, body: PICTURE },
     "GET /days": { query: { date: dayAt(0) } },
     "GET /editor/days": { query: { year: 2025 } },
     "POST /editor/days": { body: day },

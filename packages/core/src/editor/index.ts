@@ -1,3 +1,4 @@
+export * from "./catalogue";
 export * from "./items";
 export * from "./members";
 export * from "./names";

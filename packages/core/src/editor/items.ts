@@ -1,14 +1,15 @@
 import { z } from "zod";
-import { pageOf, pageQuerySchema } from "../api/paging";
+import { pageQuerySchema } from "../api/paging";
 import { daySchema, idSchema, instantSchema, listSchema, secondsSchema } from "../api/values";
+import { contentFilterSchema } from "../content/browsing";
 import {
   contentItemSchema,
   contentKindSchema,
   contentStatusSchema,
   contentSummarySchema,
-  SEARCH_LIMITS,
+  spokenLanguageSchema,
 } from "../content/schemas";
-import { lineSchema, textSchema } from "../text/text";
+import { lineSchema } from "../text/text";
 import { translationSchema, versionSchema } from "./fields";
 import { NAME_MAX, TITLE_MAX } from "./names";
 import { PUBLISHING_GAPS } from "./publishing";
@@ -34,8 +35,9 @@ export const itemFieldsSchema = z.object({
     ...new Set(topics),
   ]),
   givenOn: daySchema.nullable(),
+  spokenLanguage: spokenLanguageSchema.nullable(),
   seriesId: idSchema.nullable(),
-  /** Null puts the item at the end of its series. */
+  /** Null puts the item at the end of its series. Other parts move to make room for it. */
   seriesPosition: z.int().min(1).max(9999).nullable(),
 });
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
@@ -50,6 +52,7 @@ export const BLANK_ITEM_FIELDS: Omit<ItemFields, "kind"> = {
   speaker: "",
   topics: [],
   givenOn: null,
+  spokenLanguage: null,
   seriesId: null,
   seriesPosition: null,
 };
@@ -58,6 +61,8 @@ export const itemChangeSchema = itemFieldsSchema
   .extend({
     status: contentStatusSchema,
     publishedAt: instantSchema.nullable(),
+    /** When to publish it. Null, or a change of status, cancels that. */
+    scheduledFor: instantSchema.nullable(),
     /** An MP3 that is in the media folder already. An upload sets this and its length itself. */
     mediaKey: z.string().nullable(),
     durationSec: secondsSchema.nullable(),
@@ -75,6 +80,7 @@ const editorSummarySchema = contentSummarySchema.extend({
   status: contentStatusSchema,
   /** When it was first published. Null for an item that listeners have never seen. */
   publishedAt: instantSchema.nullable(),
+  scheduledFor: instantSchema.nullable(),
   createdAt: instantSchema,
   version: versionSchema,
   lacksTranslation: z.boolean(),
@@ -87,7 +93,14 @@ const editorSummarySchema = contentSummarySchema.extend({
   coverUrl: z.string().nullable(),
 });
 export type EditorSummary = z.infer<typeof editorSummarySchema>;
-export const editorPageSchema = pageOf(editorSummarySchema);
+
+export const editorPageSchema = z.object({
+  items: z.array(editorSummarySchema),
+  nextCursor: z.string().nullable(),
+  /** How many items match, on all pages. */
+  total: z.int(),
+});
+export type EditorPage = z.infer<typeof editorPageSchema>;
 
 export const editorItemSchema = contentItemSchema
   .omit({ topicLabels: true })
@@ -98,12 +111,28 @@ export type EditorItem = z.infer<typeof editorItemSchema>;
 export const addedRecordingSchema = editorItemSchema.extend({ wasAddedBefore: z.boolean() });
 export type AddedRecording = z.infer<typeof addedRecordingSchema>;
 
-export const editorQuerySchema = pageQuerySchema.extend({
-  q: textSchema(SEARCH_LIMITS).optional(),
-  kind: contentKindSchema.optional(),
-  status: contentStatusSchema.optional(),
-  missing: z.literal("translation").optional(),
-});
+export const EDITOR_STATUSES = ["draft", "scheduled", "published", "unpublished"] as const;
+export const EDITOR_ORDERS = [
+  "added",
+  "newest",
+  "oldest",
+  "titleSi",
+  "titleEn",
+  "fileName",
+  "mostHeard",
+] as const;
+export type EditorOrder = (typeof EDITOR_ORDERS)[number];
+
+export const editorFilterSchema = contentFilterSchema
+  .pick({ q: true, kind: true, speaker: true, topic: true, seriesId: true, year: true })
+  .extend({
+    status: z.enum(EDITOR_STATUSES).optional(),
+    missing: z.literal("translation").optional(),
+    order: z.enum(EDITOR_ORDERS).optional(),
+  });
+export type EditorFilter = z.infer<typeof editorFilterSchema>;
+
+export const editorQuerySchema = editorFilterSchema.extend(pageQuerySchema.shape);
 export type EditorQuery = z.infer<typeof editorQuerySchema>;
 
 /** One change for many items. They join a series in the order that they are listed. */
@@ -115,11 +144,21 @@ export const bulkChangeSchema = z.object({
   speaker: lineSchema({ min: 1, max: NAME_MAX }).optional(),
   addTopic: lineSchema({ min: 1, max: NAME_MAX }).optional(),
   seriesId: idSchema.optional(),
+  kind: contentKindSchema.optional(),
+  spokenLanguage: spokenLanguageSchema.optional(),
   status: contentStatusSchema.optional(),
+  scheduledFor: instantSchema.optional(),
 });
 export type BulkChange = z.infer<typeof bulkChangeSchema>;
 
-const skipReasonSchema = z.enum([...PUBLISHING_GAPS, "changed", "topics"]);
+const skipReasonSchema = z.enum([
+  ...PUBLISHING_GAPS,
+  "changed",
+  "topics",
+  "kind",
+  "notAudio",
+  "alreadyPublished",
+]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 export const bulkResultSchema = z.object({

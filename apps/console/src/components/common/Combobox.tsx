@@ -1,7 +1,9 @@
+import { mdiClose } from "@mdi/js";
 import clsx from "clsx";
 import { type KeyboardEvent, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ControlProps } from "./Field";
+import { Icon } from "./Icon";
 
 export interface Suggestion {
   key: string;
@@ -12,6 +14,7 @@ export interface Suggestion {
 interface ComboboxProps extends ControlProps {
   placeholder: string;
   suggest: (typed: string) => Suggestion[];
+  onType?: (typed: string) => void;
   /** Shows the suggestions in the flow of the page, as suits a small dialog. */
   isAlwaysOpen?: boolean;
   /** What has been chosen so far, shown inside the box. */
@@ -25,9 +28,28 @@ function reveal(option: HTMLElement | null): void {
   option?.scrollIntoView({ block: "nearest" });
 }
 
+/** A chosen value inside the box. Pressing it removes the value. */
+export function Chip({ text, onRemove }: { text: string; onRemove: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <button
+      type="button"
+      aria-label={t("common.removeNamed", { name: text })}
+      onClick={onRemove}
+      className="group max-w-full rounded-full py-1.5 text-left"
+    >
+      <span className="flex min-h-[34px] items-center gap-1.5 rounded-sheet bg-selected px-3 text-secondary font-semibold text-onAccent group-hover:bg-accent">
+        <span className="min-w-0">{text}</span>
+        <Icon path={mdiClose} size={16} />
+      </span>
+    </button>
+  );
+}
+
 /** A box that suggests as one types, after the WAI-ARIA combobox pattern. */
 export function Combobox({
   suggest,
+  onType,
   isAlwaysOpen,
   children,
   ...input
@@ -41,6 +63,7 @@ export function Combobox({
 
   function show(text: string, isOpen: boolean): void {
     setTyped(text);
+    onType?.(text);
     setIsOpened(isOpen);
     setActiveIndex(text ? 0 : NONE_ACTIVE);
   }

@@ -4,6 +4,7 @@ import {
   mdiHeadphones,
   mdiTagMultiple,
   mdiUpload,
+  mdiWeatherNight,
 } from "@mdi/js";
 import clsx from "clsx";
 import type { ReactElement } from "react";
@@ -16,6 +17,7 @@ import { Icon } from "../common/Icon";
 const PAGES = [
   { name: "library", path: "/", icon: mdiHeadphones },
   { name: "quotes", path: "/quotes", icon: mdiCalendarText },
+  { name: "days", path: "/days", icon: mdiWeatherNight },
   { name: "names", path: "/names", icon: mdiTagMultiple },
   { name: "members", path: "/members", icon: mdiAccountGroup },
 ] as const;
@@ -27,7 +29,10 @@ export function Navigation(): ReactElement {
   const uploadsLeft = useUploadsLeft();
 
   return (
-    <nav aria-label={t("frame.pages")} className="grid grid-cols-4 gap-1 lg:grid-cols-1">
+    <nav
+      aria-label={t("frame.pages")}
+      className="grid grid-cols-[repeat(5,auto)] lg:grid-cols-1 lg:gap-1"
+    >
       {PAGES.map((page) => (
         <Link
           key={page.name}

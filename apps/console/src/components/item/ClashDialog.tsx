@@ -47,6 +47,7 @@ function Clash({ name, chosen, onChoose, ...versions }: ClashProps): ReactElemen
     if (name === "speaker") return nameOf("speaker", item.speaker);
     if (name === "topics") return item.topics.map((topic) => nameOf("topic", topic)).join(", ");
     if (name === "seriesId" && item.seriesId) return nameOf("series", item.seriesId);
+    if (name === "spokenLanguage" && item[name]) return t(`languages.${item[name]}`);
     if (name === "givenOn" && item.givenOn) return formatDate(item.givenOn, language);
     return String(item[name] ?? "");
   }

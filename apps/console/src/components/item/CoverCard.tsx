@@ -3,17 +3,22 @@ import { type EditorItem, pictureOf } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
-import { removeCover, setCover } from "../../services/api/itemsApi";
+import { type CoverOwner, removeCover, setCover } from "../../services/api/itemsApi";
 import { ErrorAlert } from "../common/Alert";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { FileButton } from "../common/FileButton";
 import { Scene } from "../common/Scene";
 
-export function CoverCard({ item }: { item: EditorItem }): ReactElement {
+interface CoverCardProps {
+  owner: CoverOwner;
+  item: Pick<EditorItem, "id" | "coverUrl">;
+}
+
+export function CoverCard({ owner, item }: CoverCardProps): ReactElement {
   const { t } = useTranslation();
-  const changing = useChange("items", (picture: File | null) =>
-    picture ? setCover(item.id, picture) : removeCover(item.id),
+  const changing = useChange(owner === "series" ? "names" : "items", (picture: File | null) =>
+    picture ? setCover(owner, item.id, picture) : removeCover(owner, item.id),
   );
 
   return (

@@ -1,4 +1,4 @@
-import { CONTENT_KINDS, isAudioKind, type ItemFields } from "@savana/core";
+import { CONTENT_KINDS, isAudioKind, type ItemFields, SPOKEN_LANGUAGES } from "@savana/core";
 import type { ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -35,6 +35,23 @@ export function DetailsCard({ isAudio }: { isAudio: boolean }): ReactElement {
             </Select>
           )}
         </Field>
+        {isAudio && (
+          <Field name="spokenLanguage" label={t("item.spokenLanguage")}>
+            {(select) => (
+              <Select
+                {...select}
+                {...register("spokenLanguage", { setValueAs: (code: string) => code || null })}
+              >
+                <option value="">{t("item.notSet")}</option>
+                {SPOKEN_LANGUAGES.map((language) => (
+                  <option key={language} value={language}>
+                    {t(`languages.${language}`)}
+                  </option>
+                ))}
+              </Select>
+            )}
+          </Field>
+        )}
         <NameField
           name="seriesId"
           type="series"

@@ -52,7 +52,7 @@ export function ItemForm({ item, unsaved }: ItemFormProps): ReactElement {
             </Card>
           )}
           <DetailsCard isAudio={isAudioKind(item.kind)} />
-          <CoverCard item={item} />
+          <CoverCard owner="content" item={item} />
         </div>
         <PhonePreview item={edited} />
       </div>

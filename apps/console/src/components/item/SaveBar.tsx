@@ -4,11 +4,13 @@ import { type ReactElement, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ItemEditor } from "../../hooks/useItemEditor";
+import type { Publishing } from "../../services/items/saveEdits";
 import { Alert, ErrorAlert } from "../common/Alert";
 import { Button, type ButtonProps } from "../common/Button";
 import { ConfirmedButton } from "../common/ConfirmedButton";
 import { Dock } from "../common/Dock";
 import { Icon } from "../common/Icon";
+import { ScheduleDialog } from "../library/ScheduleDialog";
 
 interface SaveBarProps {
   /** With the edits in it. */
@@ -34,28 +36,31 @@ function SaveState({ editor }: { editor: ItemEditor }): ReactElement {
 export function SaveBar({ item, editor }: SaveBarProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState();
-  const [isHeldBack, setIsHeldBack] = useState(false);
+  const [areGapsShown, setAreGapsShown] = useState(false);
+  const [isScheduling, setIsScheduling] = useState(false);
   const { saving } = editor;
   const gaps = publishingGaps(item);
   const isPublished = item.status === "published";
 
-  function save(status?: ContentStatus): void {
-    const cannotBeShown = (status ?? item.status) === "published" && gaps.length > 0;
-    setIsHeldBack(cannotBeShown);
-    if (!cannotBeShown) void editor.save(status);
+  function save(publishing: Publishing): void {
+    const { status, scheduledFor } = { ...item, ...publishing };
+    const isIncomplete = (status === "published" || scheduledFor !== null) && gaps.length > 0;
+    setAreGapsShown(isIncomplete);
+    setIsScheduling(false);
+    if (!isIncomplete) void editor.save(publishing);
   }
 
-  function saves(status?: ContentStatus): ButtonProps {
+  function saveButtonProps(status?: ContentStatus): ButtonProps {
     return {
       disabled: saving.isPending || (!status && !editor.hasEdits),
-      isBusy: saving.isPending && saving.variables.status === status,
-      onClick: () => save(status),
+      isBusy: saving.isPending && saving.variables.publishing?.status === status,
+      onClick: () => save(status ? { status } : {}),
     };
   }
 
   return (
     <Dock>
-      {isHeldBack && gaps.length > 0 && (
+      {areGapsShown && gaps.length > 0 && (
         <Alert>
           <p className="font-semibold">{t("item.missing")}</p>
           {gaps.map((gap) => (
@@ -77,18 +82,40 @@ export function SaveBar({ item, editor }: SaveBarProps): ReactElement {
             onConfirm={editor.discard}
           />
         )}
+        {item.scheduledFor && (
+          <Button
+            variant="quiet"
+            disabled={saving.isPending}
+            onClick={() => save({ scheduledFor: null })}
+          >
+            {t("schedule.cancel")}
+          </Button>
+        )}
+        {!isPublished && !item.scheduledFor && (
+          <Button variant="quiet" disabled={saving.isPending} onClick={() => setIsScheduling(true)}>
+            {t("bulk.schedule")}
+          </Button>
+        )}
         <div className="flex gap-2">
-          {isPublished && <Button {...saves("unpublished")}>{t("item.unpublish")}</Button>}
-          <Button variant={isPublished ? "primary" : "plain"} {...saves()}>
+          {isPublished && (
+            <Button {...saveButtonProps("unpublished")}>{t("item.unpublish")}</Button>
+          )}
+          <Button variant={isPublished ? "primary" : "plain"} {...saveButtonProps()}>
             {t("common.save")}
           </Button>
           {!isPublished && (
-            <Button variant="primary" {...saves("published")}>
+            <Button variant="primary" {...saveButtonProps("published")}>
               {t("item.publish")}
             </Button>
           )}
         </div>
       </div>
+      {isScheduling && (
+        <ScheduleDialog
+          onSchedule={(scheduledFor) => save({ scheduledFor })}
+          onClose={() => setIsScheduling(false)}
+        />
+      )}
     </Dock>
   );
 }

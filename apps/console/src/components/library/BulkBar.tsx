@@ -1,42 +1,80 @@
 import { mdiClose } from "@mdi/js";
-import type { EditorSummary } from "@savana/core";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
-import { NAME_TYPES, type NameType } from "../../hooks/useNames";
-import { type ChangeForMany, changeItems } from "../../services/api/itemsApi";
-import { inSeriesOrder } from "../../services/items/seriesOrder";
+import { NAME_TYPES } from "../../hooks/useNames";
+import type { Selection } from "../../hooks/useSelection";
+import type { ChangeForMany } from "../../services/api/itemsApi";
+import { changeMany } from "../../services/items/changeMany";
 import { showToast } from "../../stores/toast";
 import { Button, IconButton } from "../common/Button";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 import { Dock } from "../common/Dock";
-import { BulkNameDialog } from "./BulkNameDialog";
+import { Select } from "../common/Select";
+import { BulkDetailsDialog } from "./BulkDetailsDialog";
+import { type BulkDialogProps, BulkNameDialog } from "./BulkNameDialog";
+import { ScheduleDialog } from "./ScheduleDialog";
 import { SkippedDialog } from "./SkippedDialog";
 
-interface BulkBarProps {
-  selected: EditorSummary[];
-  onClear: () => void;
+const OTHER_ACTIONS = [...NAME_TYPES, "details", "unpublish", "schedule"] as const;
+type Action = (typeof OTHER_ACTIONS)[number] | "publish";
+
+function ActionDialog({ action, ...dialog }: BulkDialogProps & { action: Action }): ReactElement {
+  const { t } = useTranslation();
+  switch (action) {
+    case "publish":
+    case "unpublish":
+      return (
+        <ConfirmDialog
+          {...dialog}
+          title={t(`bulk.${action}Title`, { count: dialog.count })}
+          text={t(`bulk.${action}Text`)}
+          action={t(`item.${action}`)}
+          onConfirm={() =>
+            dialog.onApply({ status: action === "publish" ? "published" : "unpublished" })
+          }
+        />
+      );
+    case "schedule":
+      return (
+        <ScheduleDialog
+          {...dialog}
+          onSchedule={(scheduledFor) => dialog.onApply({ scheduledFor })}
+        />
+      );
+    case "details":
+      return <BulkDetailsDialog {...dialog} />;
+    default:
+      return <BulkNameDialog {...dialog} type={action} />;
+  }
 }
 
-export function BulkBar({ selected, onClear }: BulkBarProps): ReactElement {
+export function BulkBar({
+  selection,
+  unsavedIds,
+}: {
+  selection: Selection;
+  unsavedIds: string[];
+}): ReactElement {
   const { t } = useTranslation();
-  const [step, setStep] = useState<NameType | "publish">();
-  const changing = useChange("items", async (change: ChangeForMany) => {
-    const { skipped } = await changeItems(inSeriesOrder(selected), change);
-    return { items: selected, skipped };
-  });
-  const count = selected.length;
+  const [action, setAction] = useState<Action>();
+  const changing = useChange("items", async (change: ChangeForMany) =>
+    changeMany(await selection.loadItems(), change, unsavedIds),
+  );
+  const { count } = selection;
 
   function close(): void {
-    setStep(undefined);
+    setAction(undefined);
     changing.reset();
   }
 
   function apply(change: ChangeForMany): void {
     changing.mutate(change, {
-      onSuccess: ({ skipped }) => {
-        setStep(undefined);
-        if (skipped.length === 0) showToast(t("bulk.done", { done: count, total: count }));
+      onSuccess: ({ items, skipped }) => {
+        setAction(undefined);
+        if (skipped.length === 0) {
+          showToast(t("bulk.done", { done: items.length, total: items.length }));
+        }
       },
     });
   }
@@ -45,37 +83,44 @@ export function BulkBar({ selected, onClear }: BulkBarProps): ReactElement {
     <>
       {count > 0 && (
         <Dock>
-          <div className="flex flex-wrap items-center justify-end gap-1 text-secondary">
-            <IconButton icon={mdiClose} label={t("bulk.clear")} onClick={onClear} />
-            <p className="grow basis-0 font-semibold sm:text-body">
-              {t("bulk.selected", { count })}
-            </p>
-            <div className="flex justify-between max-md:order-last max-md:w-full max-sm:*:px-1">
-              {NAME_TYPES.map((type) => (
-                <Button key={type} variant="quiet" onClick={() => setStep(type)}>
-                  {t(`bulk.${type}`)}
+          <div className="flex flex-wrap items-center gap-2">
+            <IconButton icon={mdiClose} label={t("bulk.clear")} onClick={selection.clear} />
+            <p className="grow basis-0 font-semibold">{t("bulk.selected", { count })}</p>
+            <Button variant="primary" onClick={() => setAction("publish")}>
+              {t("item.publish")}
+            </Button>
+            <div className="flex w-full flex-wrap text-secondary max-md:hidden">
+              {OTHER_ACTIONS.map((each) => (
+                <Button
+                  key={each}
+                  variant="quiet"
+                  className="sm:!px-3"
+                  onClick={() => setAction(each)}
+                >
+                  {t(`bulk.${each}`)}
                 </Button>
               ))}
             </div>
-            <Button variant="primary" className="text-body" onClick={() => setStep("publish")}>
-              {t("item.publish")}
-            </Button>
+            <div className="w-full md:hidden">
+              <Select
+                aria-label={t("bulk.more")}
+                value=""
+                onChange={({ target }) => setAction(target.value as Action)}
+              >
+                <option value="">{t("bulk.more")}</option>
+                {OTHER_ACTIONS.map((each) => (
+                  <option key={each} value={each}>
+                    {t(`bulk.${each}`)}
+                  </option>
+                ))}
+              </Select>
+            </div>
           </div>
         </Dock>
       )}
-      {step === "publish" && (
-        <ConfirmDialog
-          title={t("bulk.publishTitle", { count })}
-          text={t("bulk.publishText")}
-          action={t("item.publish")}
-          progress={changing}
-          onConfirm={() => apply({ status: "published" })}
-          onClose={close}
-        />
-      )}
-      {step && step !== "publish" && (
-        <BulkNameDialog
-          type={step}
+      {action && (
+        <ActionDialog
+          action={action}
           count={count}
           progress={changing}
           onApply={apply}

@@ -17,8 +17,7 @@ const FIELDS = {
   series: { name: "seriesId", label: "item.seriesId" },
 } as const;
 
-interface BulkNameDialogProps {
-  type: NameType;
+export interface BulkDialogProps {
   count: number;
   progress: Progress;
   onApply: (change: ChangeForMany) => void;
@@ -30,7 +29,7 @@ export function BulkNameDialog({
   count,
   onApply,
   ...dialog
-}: BulkNameDialogProps): ReactElement {
+}: BulkDialogProps & { type: NameType }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(choiceSchema), defaultValues: { choice: "" } });
   return (

@@ -1,8 +1,10 @@
-import { mdiAlertCircle, mdiCheck, mdiProgressClock, mdiTranslate } from "@mdi/js";
+import { mdiAlertCircle, mdiCheck, mdiClockOutline, mdiProgressClock, mdiTranslate } from "@mdi/js";
 import type { EditorSummary } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../hooks/useLanguage";
 import { Badge } from "../common/Badge";
+import { formatDateAndTime } from "./ScheduleDialog";
 
 const STATUS_LOOKS = {
   draft: { tone: "accent" },
@@ -19,11 +21,28 @@ export function MissingTranslationBadge(): ReactElement {
   );
 }
 
+export function StatusBadge({
+  item,
+}: {
+  item: Pick<EditorSummary, "status" | "scheduledFor">;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (!item.scheduledFor) {
+    return <Badge {...STATUS_LOOKS[item.status]}>{t(`status.${item.status}`)}</Badge>;
+  }
+  return (
+    <Badge tone="accent" icon={mdiClockOutline}>
+      {t("schedule.badge", { time: formatDateAndTime(item.scheduledFor, language) })}
+    </Badge>
+  );
+}
+
 export function ItemBadges({ item }: { item: EditorSummary }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Badge {...STATUS_LOOKS[item.status]}>{t(`status.${item.status}`)}</Badge>
+      <StatusBadge item={item} />
       {item.recording?.state === "converting" && (
         <Badge tone="accent" icon={mdiProgressClock}>
           {t("recording.converting")}

@@ -1,13 +1,14 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFilters } from "../../hooks/useFilters";
 import { useIdsWithUnsavedWork, useItems } from "../../hooks/useItems";
+import { useSelection } from "../../hooks/useSelection";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
 import { Loaded, ShowMore } from "../common/Loaded";
 import { BulkBar } from "./BulkBar";
-import { ItemFilters } from "./ItemFilters";
+import { ItemFilters, OrderSelect } from "./ItemFilters";
 import { ItemRow } from "./ItemRow";
 
 function NoItems(): ReactElement {
@@ -30,45 +31,43 @@ export function ItemList(): ReactElement {
   const { filters } = useFilters();
   const list = useItems(filters);
   const unsavedIds = useIdsWithUnsavedWork();
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
-  // Only what is on show: a filter must never hide something that a change would reach.
-  const selected = list.data?.filter(({ id }) => tickedIds.includes(id)) ?? [];
-
-  function toggle(id: string): void {
-    setTickedIds(
-      tickedIds.includes(id) ? tickedIds.filter((each) => each !== id) : [...tickedIds, id],
-    );
-  }
+  const selection = useSelection(filters, list.data);
 
   return (
     <>
       <Card>
         <ItemFilters />
         <Loaded query={list}>
-          {(items) =>
+          {({ items, total }) =>
             items.length === 0 ? (
               <NoItems />
             ) : (
               <div className="-mx-3">
-                <label className="inline-flex min-h-target cursor-pointer items-center gap-3.5 px-3.5 text-secondary text-muted">
-                  <input
-                    type="checkbox"
-                    checked={selected.length === items.length}
-                    onChange={({ target }) =>
-                      setTickedIds(target.checked ? items.map(({ id }) => id) : [])
-                    }
-                    className="size-5 accent-accent"
-                  />
-                  {t("library.selectAll")}
-                </label>
+                <div className="flex flex-wrap items-center justify-between gap-x-4 px-3 pb-1">
+                  <label className="inline-flex min-h-target cursor-pointer items-center gap-3.5 px-0.5 text-secondary text-muted">
+                    <input
+                      type="checkbox"
+                      checked={selection.count === total}
+                      onChange={({ target }) =>
+                        target.checked ? selection.selectAll() : selection.clear()
+                      }
+                      className="size-5 accent-accent"
+                    />
+                    {t("library.selectAll")}
+                  </label>
+                  <p aria-live="polite" className="font-semibold sm:mr-auto">
+                    {t("names.itemCount", { count: total })}
+                  </p>
+                  <OrderSelect />
+                </div>
                 <ul className="space-y-0.5">
                   {items.map((item) => (
                     <ItemRow
                       key={item.id}
                       item={item}
                       hasUnsavedWork={unsavedIds.includes(item.id)}
-                      isSelected={selected.includes(item)}
-                      onToggle={() => toggle(item.id)}
+                      isSelected={selection.includes(item.id)}
+                      onToggle={() => selection.toggle(item.id)}
                     />
                   ))}
                 </ul>
@@ -78,7 +77,7 @@ export function ItemList(): ReactElement {
         </Loaded>
         <ShowMore list={list} />
       </Card>
-      <BulkBar selected={selected} onClear={() => setTickedIds([])} />
+      <BulkBar selection={selection} unsavedIds={unsavedIds} />
     </>
   );
 }

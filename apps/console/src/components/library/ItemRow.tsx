@@ -16,6 +16,19 @@ import { Badge } from "../common/Badge";
 import { Scene } from "../common/Scene";
 import { ItemBadges } from "./ItemBadges";
 
+export function ItemFacts({ item }: { item: EditorSummary }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const facts = [
+    t(`kind.${item.kind}`),
+    inLanguage(item, "speaker", language),
+    item.seriesId && `${inLanguage(item, "seriesTitle", language)} (${item.seriesPosition})`,
+    item.durationSec && formatClock(item.durationSec),
+    formatDate(item.givenOn ?? item.publishedAt ?? item.createdAt, language),
+  ];
+  return <p className="text-secondary text-muted">{facts.filter(Boolean).join(" · ")}</p>;
+}
+
 interface ItemRowProps {
   item: EditorSummary;
   hasUnsavedWork: boolean;
@@ -30,15 +43,8 @@ export function ItemRow({
   onToggle,
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { search } = useLocation();
   const title = useTitleOf()(item);
-  const facts = [
-    t(`kind.${item.kind}`),
-    inLanguage(item, "speaker", language),
-    item.durationSec && formatClock(item.durationSec),
-    formatDate(item.givenOn ?? item.publishedAt ?? item.createdAt, language),
-  ];
 
   return (
     <li
@@ -68,7 +74,10 @@ export function ItemRow({
         <div className="flex min-w-0 grow flex-wrap items-center gap-x-4 gap-y-1 md:flex-nowrap">
           <div className="w-full min-w-0">
             <p className="line-clamp-2 font-semibold">{title}</p>
-            <p className="text-secondary text-muted">{facts.filter(Boolean).join(" · ")}</p>
+            <ItemFacts item={item} />
+            {item.recording && (
+              <p className="truncate text-caption text-muted">{item.recording.fileName}</p>
+            )}
           </div>
           <div className="flex max-w-full shrink-0 flex-wrap gap-1.5 md:max-w-72 md:flex-row-reverse">
             <ItemBadges item={item} />

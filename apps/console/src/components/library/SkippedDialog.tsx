@@ -1,12 +1,11 @@
-import type { BulkResult, EditorSummary } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { useTitleOf } from "../../hooks/useLanguage";
+import type { BulkOutcome } from "../../services/items/changeMany";
 import { Dialog } from "../common/Dialog";
 
-interface SkippedDialogProps extends BulkResult {
-  items: EditorSummary[];
+interface SkippedDialogProps extends BulkOutcome {
   onClose: () => void;
 }
 

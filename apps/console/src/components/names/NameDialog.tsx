@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
+  type Bilingual,
   type EditorLabel,
   hasSinhalaLetters,
   type LabelFields,
@@ -9,6 +10,7 @@ import {
   SERIES_DESCRIPTION_MAX,
   type SeriesFields,
   seriesFieldsSchema,
+  TEACHER_DESCRIPTION_MAX,
   TITLE_MAX,
 } from "@savana/core";
 import type { ReactElement } from "react";
@@ -34,11 +36,11 @@ type FormProps = Omit<NameDialogProps, "onSaved"> & {
 };
 
 /** Puts a name in the box of the language that its letters belong to. */
-function byScript(name = ""): LabelFields {
+function byScript(name = ""): Bilingual<"name"> {
   return hasSinhalaLetters(name) ? { nameSi: name, nameEn: "" } : { nameSi: "", nameEn: name };
 }
 
-function namesOf({ name, nameSi, nameEn }: EditorLabel): LabelFields {
+function namesOf({ name, nameSi, nameEn }: EditorLabel): Bilingual<"name"> {
   const stored = byScript(name);
   return { nameSi: nameSi ?? stored.nameSi, nameEn: nameEn ?? stored.nameEn };
 }
@@ -54,7 +56,11 @@ function LabelForm({
   const label = existing?.label;
   const form = useForm({
     resolver: zodResolver(labelFieldsSchema),
-    defaultValues: label ? namesOf(label) : byScript(typed),
+    defaultValues: {
+      ...(label ? namesOf(label) : byScript(typed)),
+      descriptionSi: label?.descriptionSi ?? "",
+      descriptionEn: label?.descriptionEn ?? "",
+    },
   });
   const saving = useChange("names", (fields: LabelFields) => saveLabel(type, fields, label));
   return (
@@ -65,6 +71,14 @@ function LabelForm({
       onSubmit={(fields) => saving.mutate(fields, { onSuccess })}
     >
       <BilingualField name="name" label={t("names.name")} max={NAME_MAX} />
+      {type === "speaker" && (
+        <BilingualField
+          name="description"
+          label={t("days.words")}
+          max={TEACHER_DESCRIPTION_MAX}
+          rows={4}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -1,11 +1,11 @@
-import { mdiClose, mdiPlus } from "@mdi/js";
+import { mdiPlus } from "@mdi/js";
 import { normaliseText, searchEntry, searchItems } from "@savana/core";
 import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../hooks/useLanguage";
 import { type NameChoice, type NameType, useNameOf, useNames } from "../../hooks/useNames";
-import { Combobox, type Suggestion } from "../common/Combobox";
+import { Chip, Combobox, type Suggestion } from "../common/Combobox";
 import { Field, type FieldProps } from "../common/Field";
 import { Icon } from "../common/Icon";
 import { BothNames } from "./BothNames";
@@ -17,23 +17,6 @@ interface NameFieldProps extends FieldProps {
   blank?: "" | null;
   isAlwaysOpen?: boolean;
   onChange?: () => void;
-}
-
-function Chip({ text, onRemove }: { text: string; onRemove: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <button
-      type="button"
-      aria-label={t("common.removeNamed", { name: text })}
-      onClick={onRemove}
-      className="group max-w-full rounded-full py-1.5 text-left"
-    >
-      <span className="flex min-h-[34px] items-center gap-1.5 rounded-sheet bg-selected px-3 text-secondary font-semibold text-onAccent group-hover:bg-accent">
-        <span className="min-w-0">{text}</span>
-        <Icon path={mdiClose} size={16} />
-      </span>
-    </button>
-  );
 }
 
 function isNamed({ nameSi, nameEn }: NameChoice, text: string): boolean {

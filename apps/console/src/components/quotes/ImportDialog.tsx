@@ -10,21 +10,20 @@ import {
   leaveOutTakenDays,
   quotesIn,
 } from "../../services/quotes/checkRows";
-import type { DayOrder } from "../../services/quotes/readDay";
-import { readSheet, SHEET_EXTENSIONS } from "../../services/quotes/readSheet";
+import { readQuoteSheet } from "../../services/quotes/readQuoteSheet";
+import type { DayOrder } from "../../services/sheets/readDay";
+import { SHEET_EXTENSIONS } from "../../services/sheets/readSheet";
 import { showToast } from "../../stores/toast";
 import { ErrorAlert } from "../common/Alert";
 import { Badge } from "../common/Badge";
 import { Button } from "../common/Button";
-import { Choices } from "../common/Choices";
+import { DayOrderQuestion } from "../common/DayOrderQuestion";
 import { Dialog, DialogActions } from "../common/Dialog";
 import { FileButton } from "../common/FileButton";
 import { ExampleSheet, SheetPreview } from "./SheetPreview";
 
-const DAY_ORDERS: DayOrder[] = ["dayFirst", "monthFirst"];
-
 async function previewImport(sheet: { file: File; order?: DayOrder }): Promise<CheckedRow[]> {
-  const rows = checkRows(await readSheet(sheet.file), sheet.order);
+  const rows = checkRows(await readQuoteSheet(sheet.file), sheet.order);
   return leaveOutTakenDays(rows, await findTakenDays(quotesIn(rows).map(({ showOn }) => showOn)));
 }
 
@@ -56,17 +55,10 @@ export function ImportDialog({ onImported, onClose }: ImportDialogProps): ReactE
   return (
     <Dialog title={t("quoteImport.title")} width="widest" onClose={onClose}>
       {sheet && (sheet.order || rows.some(({ problem }) => problem === "ambiguousDate")) && (
-        <div className="flex flex-wrap items-center justify-between gap-3 rounded-control border border-accent p-3 pl-4">
-          <p className="font-semibold">{t("quoteImport.whichOrder")}</p>
-          <Choices
-            look="pills"
-            label={t("quoteImport.whichOrder")}
-            values={DAY_ORDERS}
-            chosen={sheet.order}
-            textOf={(order) => t(`quoteImport.${order}`)}
-            onChoose={(order) => preview.mutate({ ...sheet, order })}
-          />
-        </div>
+        <DayOrderQuestion
+          chosen={sheet.order}
+          onChoose={(order) => preview.mutate({ ...sheet, order })}
+        />
       )}
       {preview.isSuccess ? (
         <>

@@ -4,7 +4,7 @@ import { useSession } from "../../stores/session";
 import { Problem, statusOf } from "./apiError";
 
 /** For a request that may carry a book or a photograph over a slow link. */
-export const PATIENTLY = { timeout: 10 * 60_000 };
+export const LONG_TIMEOUT = { timeout: 10 * 60_000 };
 
 export const guestApi = axios.create({ timeout: 15_000 });
 export const api = axios.create({ baseURL: "/editor", timeout: 30_000 });

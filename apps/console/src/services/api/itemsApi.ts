@@ -1,26 +1,42 @@
 import {
   type BulkChange,
   type BulkResult,
+  type CatalogueChange,
+  type CatalogueItem,
   type ContentKind,
+  type EditorFilter,
   type EditorItem,
+  type EditorPage,
   type EditorQuery,
-  type EditorSummary,
   type ItemChange,
   MOST_COVER_BYTES,
   MOST_ITEMS_AT_ONCE,
   type Page,
 } from "@savana/core";
 import { Problem, statusOf } from "./apiError";
-import { api, PATIENTLY } from "./client";
+import { api, LONG_TIMEOUT } from "./client";
 
+export type CoverOwner = "content" | "series";
 export type ChangeForMany = Omit<BulkChange, "items">;
 
-export async function listItems(params: EditorQuery): Promise<Page<EditorSummary>> {
+export async function listItems(params: EditorQuery): Promise<EditorPage> {
   return (await api.get("/content", { params })).data;
 }
 
+export async function loadCatalogue(params: EditorFilter): Promise<CatalogueItem[]> {
+  return (await api.get<Page<CatalogueItem>>("/catalogue", { ...LONG_TIMEOUT, params })).data.items;
+}
+
+export async function importCatalogue(changes: CatalogueChange[]): Promise<void> {
+  try {
+    await api.patch("/catalogue", { changes }, LONG_TIMEOUT);
+  } catch (error) {
+    throw statusOf(error) === 409 ? new Problem("catalogue_changed") : error;
+  }
+}
+
 export async function loadItem(id: string): Promise<EditorItem> {
-  return (await api.get(`/content/${encodeURIComponent(id)}`, PATIENTLY)).data;
+  return (await api.get(`/content/${encodeURIComponent(id)}`, LONG_TIMEOUT)).data;
 }
 
 export async function createDraft(kind: ContentKind): Promise<EditorItem> {
@@ -28,18 +44,18 @@ export async function createDraft(kind: ContentKind): Promise<EditorItem> {
 }
 
 export async function changeItem(id: string, change: ItemChange): Promise<EditorItem> {
-  return (await api.patch(`/content/${id}`, change, PATIENTLY)).data;
+  return (await api.patch(`/content/${id}`, change, LONG_TIMEOUT)).data;
 }
 
 export async function changeItems(
-  chosen: EditorSummary[],
+  chosen: BulkChange["items"],
   change: ChangeForMany,
 ): Promise<BulkResult> {
   const skipped: BulkResult["skipped"] = [];
   for (let start = 0; start < chosen.length; start += MOST_ITEMS_AT_ONCE) {
     const batch = chosen.slice(start, start + MOST_ITEMS_AT_ONCE);
     const items = batch.map(({ id, version }) => ({ id, version }));
-    const { data } = await api.patch<BulkResult>("/content", { ...change, items });
+    const { data } = await api.patch<BulkResult>("/content", { ...change, items }, LONG_TIMEOUT);
     skipped.push(...data.skipped);
   }
   return { skipped };
@@ -53,18 +69,18 @@ export async function retryConversion(id: string): Promise<void> {
   await api.post(`/content/${id}/retry`, {});
 }
 
-export async function setCover(id: string, picture: File): Promise<void> {
+export async function setCover(owner: CoverOwner, id: string, picture: File): Promise<void> {
   if (picture.size > MOST_COVER_BYTES || !picture.type.startsWith("image/")) {
     throw new Problem("bad_cover");
   }
   try {
     const headers = { "Content-Type": picture.type };
-    await api.put(`/content/${id}/cover`, picture, { ...PATIENTLY, headers });
+    await api.put(`/${owner}/${id}/cover`, picture, { ...LONG_TIMEOUT, headers });
   } catch (error) {
     throw statusOf(error) === 422 ? new Problem("bad_cover") : error;
   }
 }
 
-export async function removeCover(id: string): Promise<void> {
-  await api.delete(`/content/${id}/cover`);
+export async function removeCover(owner: CoverOwner, id: string): Promise<void> {
+  await api.delete(`/${owner}/${id}/cover`);
 }

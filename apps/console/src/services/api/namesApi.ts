@@ -3,6 +3,7 @@ import {
   type EditorSeries,
   inLanguage,
   type LabelFields,
+  type LabelMerge,
   type LabelType,
   type Names,
   type SeriesFields,
@@ -34,4 +35,12 @@ export async function saveSeries(fields: SeriesFields, existing?: EditorSeries):
   if (!existing) return (await api.post<{ id: string }>("/series", fields)).data.id;
   await api.put(`/series/${existing.id}`, { ...fields, version: existing.version });
   return existing.id;
+}
+
+export async function mergeLabels(merge: LabelMerge): Promise<void> {
+  await api.post("/labels/merge", merge);
+}
+
+export async function deleteSeries(id: string): Promise<void> {
+  await api.delete(`/series/${id}`);
 }

@@ -1,5 +1,5 @@
 import type { EditorQuote, Page, QuoteDays, QuoteFields } from "@savana/core";
-import { api, PATIENTLY } from "./client";
+import { api, LONG_TIMEOUT } from "./client";
 
 export async function loadMonth(month: string): Promise<EditorQuote[]> {
   return (await api.get<Page<EditorQuote>>("/quotes", { params: { month } })).data.items;
@@ -19,5 +19,5 @@ export async function findTakenDays(days: string[]): Promise<string[]> {
 }
 
 export async function importQuotes(quotes: QuoteFields[]): Promise<void> {
-  await api.post("/quotes/import", { quotes }, PATIENTLY);
+  await api.post("/quotes/import", { quotes }, LONG_TIMEOUT);
 }

@@ -1,7 +1,7 @@
 import { BLANK_ITEM_FIELDS } from "@savana/core";
 import { expect, test } from "vitest";
+import { inSeriesOrder } from "./changeMany";
 import { aroundDifference, clashingFields, editsBetween } from "./edits";
-import { inSeriesOrder } from "./seriesOrder";
 
 const talk = (fields) => ({ ...BLANK_ITEM_FIELDS, kind: "talk", titleEn: "Patience", ...fields });
 

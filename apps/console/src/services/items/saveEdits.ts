@@ -1,13 +1,15 @@
-import type { ContentStatus, EditorItem } from "@savana/core";
+import type { EditorItem, ItemChange } from "@savana/core";
 import { codeOf } from "../api/apiError";
 import { changeItem, loadItem } from "../api/itemsApi";
 import { clashingFields, type Edits, type FieldName } from "./edits";
+
+export type Publishing = Pick<ItemChange, "status" | "scheduledFor">;
 
 export interface Save {
   /** The item as it was when the editor began. */
   base: EditorItem;
   edits: Edits;
-  status?: ContentStatus;
+  publishing?: Publishing;
 }
 
 export interface SaveOutcome {
@@ -17,15 +19,17 @@ export interface SaveOutcome {
   clashes: FieldName[];
 }
 
-/** Saves beside another editor's work where the two changed different fields. */
-export async function saveEdits({ base, edits, status }: Save): Promise<SaveOutcome> {
+/** If another editor saved meanwhile and changed other fields, both sets of changes are kept. */
+export async function saveEdits({ base, edits, publishing }: Save): Promise<SaveOutcome> {
   try {
-    const latest = await changeItem(base.id, { ...edits, status, version: base.version });
+    const latest = await changeItem(base.id, { ...edits, ...publishing, version: base.version });
     return { latest, clashes: [] };
   } catch (error) {
     if (codeOf(error) !== "changed") throw error;
     const latest = await loadItem(base.id);
     const clashes = clashingFields(base, edits, latest);
-    return clashes.length > 0 ? { latest, clashes } : saveEdits({ base: latest, edits, status });
+    return clashes.length > 0
+      ? { latest, clashes }
+      : saveEdits({ base: latest, edits, publishing });
   }
 }

@@ -1,6 +1,6 @@
 import { isUnreadableSinhala, type QuoteFields, quoteFieldsSchema } from "@savana/core";
-import { type DayOrder, provenOrder, readDay } from "./readDay";
-import type { SheetRow } from "./readSheet";
+import { type DayOrder, possibleDays, provenOrder, readDay } from "../sheets/readDay";
+import type { QuoteRow } from "./readQuoteSheet";
 
 type RowProblem =
   | "broken"
@@ -16,21 +16,14 @@ type RowProblem =
   | "notSinhala";
 
 /** A row has either a quote to save, or a problem that keeps it out. */
-export interface CheckedRow extends SheetRow {
+export interface CheckedRow extends QuoteRow {
   /** The day that it names, or the two that it could name. */
   days: string[];
   quote?: QuoteFields;
   problem?: RowProblem;
 }
 
-function daysOf(row: SheetRow, order: DayOrder | undefined): string[] {
-  const readings = readDay(row.cells.showOn);
-  const chosen = order && readings[order];
-  if (chosen) return [chosen];
-  return [...new Set(Object.values(readings))].filter(Boolean);
-}
-
-function check(row: SheetRow, days: string[]): Pick<CheckedRow, "quote" | "problem"> {
+function check(row: QuoteRow, days: string[]): Pick<CheckedRow, "quote" | "problem"> {
   if (row.isBroken) return { problem: "broken" };
   if (days.length === 0) return { problem: row.cells.showOn ? "badDate" : "noDate" };
   if (days.length > 1) return { problem: "ambiguousDate" };
@@ -48,11 +41,11 @@ function leaveOut(row: CheckedRow, problem: RowProblem): CheckedRow {
 }
 
 /** `chosenOrder` is the editor's answer where the sheet's own dates do not settle it. */
-export function checkRows(rows: SheetRow[], chosenOrder?: DayOrder): CheckedRow[] {
+export function checkRows(rows: QuoteRow[], chosenOrder?: DayOrder): CheckedRow[] {
   const order = chosenOrder ?? provenOrder(rows.map((row) => readDay(row.cells.showOn)));
   const filledDays = new Set<string>();
   return rows.map((row) => {
-    const days = daysOf(row, order);
+    const days = possibleDays(row.cells.showOn, order);
     const checked = { ...row, days, ...check(row, days) };
     if (!checked.quote) return checked;
     if (filledDays.has(checked.quote.showOn)) return leaveOut(checked, "repeatedDay");

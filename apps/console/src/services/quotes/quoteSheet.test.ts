@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { checkRows, leaveOutTakenDays, quotesIn } from "./checkRows";
-import { readSheet } from "./readSheet";
+import { readQuoteSheet } from "./readQuoteSheet";
 
 const HEADINGS = "Date,Sinhala,English,Source";
 const ROW = '2027-02-03,සිත පෙරටු වේ.,"Mind leads, always.",Dhp 1';
@@ -12,7 +12,8 @@ const QUOTE = {
   source: "Dhp 1",
 };
 
-const check = async (text, order) => checkRows(await readSheet(new File([text], "a.csv")), order);
+const check = async (text, order) =>
+  checkRows(await readQuoteSheet(new File([text], "a.csv")), order);
 const sheetDated = (...dates) =>
   [HEADINGS, ...dates.map((date) => `"${date}",,Be kind.,Sn`)].join("\n");
 const daysOf = (rows) => quotesIn(rows).map((quote) => quote.showOn);

@@ -67,7 +67,7 @@ export function MonasteryDayCard(): ReactNode {
     <>
       <Touchable
         onPress={() => setIsOpen(true)}
-        className="mx-gutter mt-3 min-h-16 flex-row items-center gap-3.5 rounded-card bg-night py-2.5 pl-4 pr-3"
+        className="mx-gutter min-h-16 flex-row items-center gap-3.5 rounded-card bg-night py-2.5 pl-4 pr-3"
       >
         <Icon name={day.isPoya ? "moon-full" : "calendar-star"} tone="accent" />
         <View className="flex-1">

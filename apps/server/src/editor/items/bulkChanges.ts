@@ -1,10 +1,16 @@
 import { Injectable } from "@nestjs/common";
-import { type BulkChange, type BulkResult, MOST_TOPICS, type SkipReason } from "@savana/core";
+import {
+  type BulkChange,
+  type BulkResult,
+  isAudioKind,
+  MOST_TOPICS,
+  type SkipReason,
+} from "@savana/core";
 import { Refusal } from "../../http/refusal";
 import { ItemsService } from "./items.service";
 import { NotPublishable } from "./storedItem";
 
-/** Makes one change to many items. An item that cannot take it is named, and holds up no other. */
+/** Makes one change to many items. An item that cannot take it is skipped, with the reason. */
 @Injectable()
 export class BulkChanges {
   constructor(private readonly items: ItemsService) {}
@@ -26,6 +32,11 @@ export class BulkChanges {
       const item = await this.items.item(id);
       const topics = addTopic ? [...new Set([...item.topics, addTopic])] : item.topics;
       if (topics.length > MOST_TOPICS) return ["topics"];
+      if (change.kind && isAudioKind(change.kind) !== isAudioKind(item.kind)) return ["kind"];
+      if (change.spokenLanguage && !isAudioKind(item.kind)) return ["notAudio"];
+      if (change.scheduledFor && item.status === "published") return ["alreadyPublished"];
+      // An item that listeners have never seen stays a draft.
+      if (change.status === "unpublished" && item.publishedAt === null) change.status = "draft";
       await this.items.update(id, { ...change, topics, version: version ?? item.version });
       return [];
     } catch (error) {

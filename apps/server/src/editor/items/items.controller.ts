@@ -6,16 +6,15 @@ import {
   bulkResultSchema,
   type EditorItem,
   editorItemSchema,
+  type EditorPage,
   editorPageSchema,
   type EditorQuery,
   editorQuerySchema,
-  type EditorSummary,
   type ItemChange,
   itemChangeSchema,
   MOST_COVER_BYTES,
   type NewItem,
   newItemSchema,
-  type Page,
 } from "@savana/core";
 import { Access } from "../../access/access";
 import { IdParam } from "../../http/idParam";
@@ -35,7 +34,7 @@ export class ItemsController {
 
   @Get()
   @Replies(editorPageSchema)
-  list(@Query({ schema: editorQuerySchema }) query: EditorQuery): Promise<Page<EditorSummary>> {
+  list(@Query({ schema: editorQuerySchema }) query: EditorQuery): Promise<EditorPage> {
     return this.items.list(query);
   }
 

@@ -1,138 +1,86 @@
 import { Injectable } from "@nestjs/common";
-import type { EditorItem, EditorQuery, EditorSummary } from "@savana/core";
-import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "../../content/contentSql";
 import { refreshSearchKeys, waitForTurnToChange } from "../../content/searchIndex";
 import { Database } from "../../database/database";
-import { type Sql, SqlValues } from "../../database/sql";
+import type { Sql } from "../../database/sql";
 import type { StoredItem } from "./storedItem";
 
-export type WithoutLinks<Item> = Omit<Item, "audioUrl" | "coverUrl" | "isFileMissing">;
-
-const COLUMN_OF: Record<keyof StoredItem, string> = {
-  id: "id",
-  kind: "kind",
-  status: "status",
-  titleSi: "title_si",
-  titleEn: "title_en",
-  descriptionSi: "description_si",
-  descriptionEn: "description_en",
-  bodySi: "body_si",
-  bodyEn: "body_en",
-  speaker: "speaker",
-  topics: "topics",
-  durationSec: "duration_sec",
-  mediaKey: "media_key",
-  mediaBytes: "media_bytes",
-  coverKey: "cover_key",
-  seriesId: "series_id",
-  seriesPosition: "series_position",
-  givenOn: "given_on",
-  publishedAt: "published_at",
-  version: "version",
-};
-const FIELDS = Object.keys(COLUMN_OF) as (keyof StoredItem)[];
-const COLUMNS = Object.values(COLUMN_OF).join(", ");
-const PLACEHOLDERS = FIELDS.map((_field, index) => `$${index + 1}`).join(", ");
-
-function select(fields: (keyof StoredItem)[]): string {
-  return fields.map((field) => `item.${COLUMN_OF[field]} AS "${field}"`).join(", ");
-}
-
-const LACKS_TRANSLATION = `1 IN (
-  num_nulls(title_si, title_en), num_nulls(description_si, description_en), num_nulls(body_si, body_en)
-)`;
-
-const EDITOR_COLUMNS = `
-  ${SUMMARY_COLUMNS}, item.status, item.version, item.created_at AS "createdAt",
-  ${LACKS_TRANSLATION} AS "lacksTranslation",
-  (SELECT coalesce(sum(seconds), 0)::bigint / 60 FROM seconds_heard WHERE item_id = item.id) AS "minutesHeard",
-  (SELECT json_build_object('fileName', file_name, 'state', state, 'failure', failure)
-   FROM recordings WHERE item_id = item.id AND state <> 'replaced') AS recording`;
+// One statement for a whole catalogue would pass its time limit.
+const ITEMS_PER_STATEMENT = 200;
 
 @Injectable()
 export class ItemsRepository {
   constructor(private readonly database: Database) {}
 
-  /** Terms hold only letters and digits, so none of them can act as a LIKE wildcard. */
-  list(
-    query: EditorQuery,
-    terms: string[],
-    after?: [createdAt: string, id: string],
-  ): Promise<WithoutLinks<EditorSummary>[]> {
-    const values = new SqlValues();
-    const conditions = terms.map((term) => `search_key LIKE ${values.add(`%${term}%`)}`);
-    if (query.kind) conditions.push(`kind = ${values.add(query.kind)}`);
-    if (query.status) conditions.push(`status = ${values.add(query.status)}`);
-    if (query.missing) conditions.push(LACKS_TRANSLATION);
-    if (after) {
-      conditions.push(`(created_at, id) < (${values.add(after[0])}, ${values.add(after[1])})`);
-    }
-    return this.database.rows(
-      `SELECT ${EDITOR_COLUMNS} FROM ${SUMMARY_TABLES}
-       WHERE ${conditions.join(" AND ") || "true"}
-       ORDER BY created_at DESC, id DESC LIMIT ${values.add(query.limit + 1)}`,
-      values.list,
-    );
-  }
-
-  item(id: string): Promise<WithoutLinks<EditorItem> | undefined> {
-    return this.database.firstRow(
-      `SELECT ${EDITOR_COLUMNS}, ${select(["descriptionSi", "descriptionEn", "bodySi", "bodyEn"])}
-       FROM ${SUMMARY_TABLES} WHERE id = $1`,
-      [id],
-    );
-  }
-
-  /** Holds off other editors until the transaction ends. Listeners' writes are not held. */
-  async lock(sql: Sql, id: string): Promise<StoredItem | undefined> {
-    await waitForTurnToChange(sql, "item");
-    return sql.firstRow(
-      `SELECT ${select(FIELDS)} FROM content_items item WHERE id = $1 FOR NO KEY UPDATE`,
-      [id],
+  /** Other editors wait until the transaction ends. Listeners' writes do not. */
+  async lock(sql: Sql, ids: string[], turn: "item" | "label"): Promise<StoredItem[]> {
+await waitForTurnToChange(sql, turn);
+    return sql.rows(
+      `SELECT id, kind, status, version, speaker, topics, title_si AS "titleSi", title_en AS "titleEn",
+         description_si AS "descriptionSi", description_en AS "descriptionEn",
+         body_si AS "bodySi", body_en AS "bodyEn", spoken_language AS "spokenLanguage",
+         duration_sec AS "durationSec", media_key AS "mediaKey", media_bytes AS "mediaBytes",
+         cover_key AS "coverKey", series_id AS "seriesId", series_position AS "seriesPosition",
+         given_on AS "givenOn", published_at AS "publishedAt", scheduled_for AS "scheduledFor"
+       FROM content_items WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+      [ids],
     );
   }
 
   /** False if the id is taken. */
-  async insert(sql: Sql, item: StoredItem): Promise<boolean> {
-    await waitForTurnToChange(sql, "item");
+  async insertBlank(sql: Sql, { id, kind }: StoredItem): Promise<boolean> {
     const inserted = await sql.run(
-      `INSERT INTO content_items (${COLUMNS}) VALUES (${PLACEHOLDERS}) ON CONFLICT DO NOTHING`,
-      FIELDS.map((field) => item[field]),
+      "INSERT INTO content_items (id, kind) VALUES ($1, $2) ON CONFLICT DO NOTHING",
+      [id, kind],
     );
     return inserted > 0;
   }
 
-  async save(sql: Sql, item: StoredItem): Promise<void> {
-    await sql.run(
-      `UPDATE content_items SET (${COLUMNS}) = (${PLACEHOLDERS}) WHERE id = $1`,
-      FIELDS.map((field) => item[field]),
-    );
-    await refreshSearchKeys(sql, [item.id]);
+  async save(sql: Sql, items: StoredItem[]): Promise<void> {
+    for (let start = 0; start < items.length; start += ITEMS_PER_STATEMENT) {
+      await sql.run(
+        `UPDATE content_items item
+         SET kind = saved.kind, status = saved.status, version = saved.version, speaker = saved.speaker,
+           topics = saved.topics, title_si = "titleSi", title_en = "titleEn",
+           description_si = "descriptionSi", description_en = "descriptionEn",
+           body_si = "bodySi", body_en = "bodyEn", spoken_language = "spokenLanguage",
+           duration_sec = "durationSec", media_key = "mediaKey", media_bytes = "mediaBytes",
+           cover_key = "coverKey", series_id = "seriesId", series_position = "seriesPosition",
+           given_on = "givenOn", published_at = "publishedAt", scheduled_for = "scheduledFor"
+         FROM json_to_recordset($1) AS saved (
+           id uuid, kind text, status text, version integer, speaker text, topics text[],
+           "titleSi" text, "titleEn" text, "descriptionSi" text, "descriptionEn" text,
+           "bodySi" text, "bodyEn" text, "spokenLanguage" text, "durationSec" integer,
+           "mediaKey" text, "mediaBytes" integer, "coverKey" text, "seriesId" uuid,
+           "seriesPosition" integer, "givenOn" date, "publishedAt" timestamptz, "scheduledFor" timestamptz
+         )
+         WHERE item.id = saved.id`,
+        [JSON.stringify(items.slice(start, start + ITEMS_PER_STATEMENT))],
+      );
+    }
+    const ids = items.map(({ id }) => id);
+    await refreshSearchKeys(sql, ids);
   }
 
-  /** Gives nothing for an item that was ever published, or that does not exist. */
+  /** Returns nothing for an item that was ever published, or that does not exist. */
   deleteDraft(id: string): Promise<Pick<StoredItem, "mediaKey" | "coverKey"> | undefined> {
     return this.database.firstRow(
-      `DELETE FROM content_items item WHERE id = $1 AND published_at IS NULL
-       RETURNING ${select(["mediaKey", "coverKey"])}`,
+      `DELETE FROM content_items WHERE id = $1 AND published_at IS NULL
+       RETURNING media_key AS "mediaKey", cover_key AS "coverKey"`,
       [id],
     );
   }
 
-  /** The place after a series' last item. Undefined if there is no such series. */
-  async endOfSeries(sql: Sql, seriesId: string, itemId: string): Promise<number | undefined> {
-    const end = await sql.firstRow<{ position: number }>(
-      `SELECT (SELECT coalesce(max(series_position), 0) + 1 FROM content_items
-               WHERE series_id = $1 AND id <> $2) AS position
-       FROM series WHERE id = $1`,
-      [seriesId, itemId],
+  dueForPublishing(): Promise<Pick<StoredItem, "id" | "version">[]> {
+    return this.database.rows(
+      `SELECT id, version FROM content_items WHERE scheduled_for <= now()
+       ORDER BY scheduled_for, series_position`,
     );
-    return end?.position;
   }
 
   async isFileInUse(key: string): Promise<boolean> {
     const owner = await this.database.firstRow(
-      "SELECT 1 FROM content_items WHERE media_key = $1 OR cover_key = $1 LIMIT 1",
+      `SELECT id FROM content_items WHERE media_key = $1 OR cover_key = $1
+       UNION ALL SELECT id FROM series WHERE cover_key = $1 LIMIT 1`,
       [key],
     );
     return owner !== undefined;

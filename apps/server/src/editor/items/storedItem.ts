@@ -19,6 +19,7 @@ export type StoredItem = ItemFields &
     | "id"
     | "status"
     | "publishedAt"
+    | "scheduledFor"
     | "mediaKey"
     | "mediaBytes"
     | "durationSec"
@@ -55,6 +56,7 @@ export function blankItem(kind: ContentKind, id: string = randomUUID()): StoredI
     kind,
     status: "draft",
     publishedAt: null,
+    scheduledFor: null,
     mediaKey: null,
     mediaBytes: null,
     durationSec: null,
@@ -73,6 +75,15 @@ function publishedAtAfter(
   return wanted ?? item.publishedAt ?? new Date().toISOString();
 }
 
+function scheduledForAfter(item: StoredItem, { status, scheduledFor }: ItemChange): string | null {
+  if (scheduledFor === undefined) return status ? null : item.scheduledFor;
+  const isPublished = (status ?? item.status) === "published";
+  if (scheduledFor && (isPublished || scheduledFor <= new Date().toISOString())) {
+    throw invalidInput({ scheduledFor: "invalid" });
+  }
+  return scheduledFor;
+}
+
 /** The item as a change leaves it, apart from its files. Refuses a change that breaks a rule. */
 export function applyChange(item: StoredItem, change: ItemChange): StoredItem {
   const { mediaKey: _mediaKey, durationSec: _durationSec, ...fields } = change;
@@ -80,11 +91,13 @@ export function applyChange(item: StoredItem, change: ItemChange): StoredItem {
     ...item,
     ...fields,
     publishedAt: publishedAtAfter(item, change.status ?? item.status, change.publishedAt),
+    scheduledFor: scheduledForAfter(item, change),
     version: item.version + 1,
   };
   if (isAudioKind(changed.kind) !== isAudioKind(item.kind)) throw invalidInput({ kind: "invalid" });
 
-  const gaps = changed.status === "published" ? publishingGaps(changed) : [];
+  const gaps =
+    changed.status === "published" || changed.scheduledFor ? publishingGaps(changed) : [];
   if (gaps.length > 0) throw new NotPublishable(gaps);
   return changed;
 }

@@ -1,51 +1,48 @@
 import { Body, Controller, Get, HttpCode, Post, Put } from "@nestjs/common";
 import {
-  idSchema,
   type LabelChange,
   labelChangeSchema,
+  type LabelMerge,
+  labelMergeSchema,
   type Names,
   namesSchema,
-  type SeriesChange,
-  seriesChangeSchema,
-  type SeriesFields,
-  seriesFieldsSchema,
 } from "@savana/core";
-import { z } from "zod";
 import { Access } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
-import { NamesRepository } from "./names.repository";
+import { ItemListRepository } from "../items/itemList.repository";
+import { PreviewLinks } from "../previews/previewLinks";
+import { LabelsRepository } from "./labels.repository";
+import { SeriesRepository } from "./series.repository";
 
-/** Speakers, topics and series. */
 @Controller("editor")
 @Access("editor")
 export class NamesController {
-  constructor(private readonly repository: NamesRepository) {}
+  constructor(
+    private readonly labels: LabelsRepository,
+    private readonly series: SeriesRepository,
+    private readonly items: ItemListRepository,
+    private readonly previews: PreviewLinks,
+  ) {}
 
   @Get("names")
   @Replies(namesSchema)
   async names(): Promise<Names> {
-    return { labels: await this.repository.labels(), series: await this.repository.series() };
+    const series = (await this.series.all()).map((each) => ({
+      ...each,
+      coverUrl: each.coverKey && this.previews.linkTo(each.coverKey),
+    }));
+    return { labels: await this.labels.all(), series, years: await this.items.years() };
   }
 
   @Put("labels")
   @HttpCode(204)
   saveLabel(@Body({ schema: labelChangeSchema }) label: LabelChange): Promise<void> {
-    return this.repository.saveLabel(label);
+    return this.labels.save(label);
   }
 
-  @Post("series")
-  @Replies(z.object({ id: idSchema }))
-  addSeries(@Body({ schema: seriesFieldsSchema }) series: SeriesFields): Promise<{ id: string }> {
-    return this.repository.addSeries(series);
-  }
-
-  @Put("series/:id")
+  @Post("labels/merge")
   @HttpCode(204)
-  saveSeries(
-    @IdParam() id: string,
-    @Body({ schema: seriesChangeSchema }) series: SeriesChange,
-  ): Promise<void> {
-    return this.repository.saveSeries(id, series);
+  mergeLabels(@Body({ schema: labelMergeSchema }) merge: LabelMerge): Promise<void> {
+    return this.labels.merge(merge);
   }
 }

@@ -87,7 +87,7 @@ export class RecordingsService {
   }
 
   private async lockAudioItem(sql: Sql, itemId: string): Promise<void> {
-    const item = await this.itemsRepository.lock(sql, itemId);
+    const [item] = await this.itemsRepository.lock(sql, [itemId], "item");
     if (!item || !isAudioKind(item.kind)) throw invalidInput({ itemId: "invalid" });
   }
 }

@@ -69,3 +69,10 @@ export function provenOrder(readings: DayReadings[]): DayOrder | undefined {
   if (provesDayFirst === provesMonthFirst) return undefined;
   return provesDayFirst ? "dayFirst" : "monthFirst";
 }
+
+/** The day that a cell names, none if it is no date, or two if `order` does not settle it. */
+export function possibleDays(cell: string, order: DayOrder | undefined): string[] {
+  const readings = readDay(cell);
+  const chosen = order && readings[order];
+  return chosen ? [chosen] : [...new Set(Object.values(readings))].filter(Boolean);
+}

@@ -1,0 +1,40 @@
+import { type CatalogueItem, inLanguage, type SkipReason } from "@savana/core";
+import { type ChangeForMany, changeItems } from "../api/itemsApi";
+
+const NATURAL = new Intl.Collator("en", { numeric: true });
+
+export type SelectedItem = Pick<
+  CatalogueItem,
+  "id" | "version" | "givenOn" | "fileName" | "titleSi" | "titleEn"
+>;
+
+export interface BulkOutcome {
+  items: SelectedItem[];
+  skipped: { id: string; reasons: (SkipReason | "unsaved")[] }[];
+}
+
+/** By the day taught, then by file name or title, with "Part 2" before "Part 10". */
+export function inSeriesOrder(items: SelectedItem[]): SelectedItem[] {
+  const nameOf = (item: SelectedItem): string => item.fileName ?? inLanguage(item, "title", "en");
+  return items.toSorted(
+    (first, second) =>
+      NATURAL.compare(first.givenOn ?? "", second.givenOn ?? "") ||
+      NATURAL.compare(nameOf(first), nameOf(second)),
+  );
+}
+
+/** An item with unsaved changes is not published, because listeners would get it without them. */
+export async function changeMany(
+  items: SelectedItem[],
+  change: ChangeForMany,
+  unsavedIds: string[],
+): Promise<BulkOutcome> {
+  const isPublishing = change.status === "published" || change.scheduledFor !== undefined;
+  const unsaved = isPublishing ? items.filter(({ id }) => unsavedIds.includes(id)) : [];
+  const others = items.filter((item) => !unsaved.includes(item));
+  const { skipped } = await changeItems(inSeriesOrder(others), change);
+  return {
+    items,
+    skipped: [...unsaved.map(({ id }) => ({ id, reasons: ["unsaved" as const] })), ...skipped],
+  };
+}
