@@ -1,5 +1,5 @@
 import { mdiImage } from "@mdi/js";
-import { type EditorItem, pictureOf } from "@savana/core";
+import { type Pictured, pictureOf } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
@@ -12,7 +12,7 @@ import { Scene } from "../common/Scene";
 
 interface CoverCardProps {
   owner: CoverOwner;
-  item: Pick<EditorItem, "id" | "coverUrl">;
+  item: Pictured & { coverUrl: string | null };
 }
 
 export function CoverCard({ owner, item }: CoverCardProps): ReactElement {

@@ -74,6 +74,7 @@ test.each(FORMULAS)("%s is exported as text", (text) => {
 test.each([
   ["semicolons", "ID;Title (Sinhala)\ntalk-1;සතිය"],
   ["tabs and another order", "title (sinhala)\tid\nසතිය\ttalk-1"],
+  ["no-break spaces", "ID,Title (Sinhala),Speaker\ntalk-1,සතිය,The\u00A0Abbot"],
   ["a title and empty rows", "Our catalogue\n\nID,Title (Sinhala)\n,\ntalk-1,සතිය\n"],
   ["Sinhala headings and a column of notes", "ID,මාතෘකාව (සිංහල),Notes\ntalk-1,සතිය,Done"],
   ["another spelling of the same date", "ID,Title (Sinhala),Day taught\ntalk-1,සතිය,3 Feb 2018"],

@@ -56,6 +56,11 @@ export interface Library {
   names: Names;
 }
 
+/** Re-saving a sheet can change these, and nobody could see the difference in a preview. */
+function withPlainSpaces(text: string): string {
+  return normaliseText(text).replace(/\r\n?/g, "\n").replaceAll("\u00A0", " ");
+}
+
 function isAsExported(
   cell: string,
   item: CatalogueItem,
@@ -63,8 +68,7 @@ function isAsExported(
   names: Names,
 ): boolean {
   return LANGUAGES.some(
-    (language) =>
-      cell === normaliseText(cellOf(item, column, names, language)).replace(/\r\n?/g, "\n"),
+    (language) => cell === withPlainSpaces(cellOf(item, column, names, language)),
   );
 }
 
@@ -89,7 +93,7 @@ function compareRow(
 ): ChangedRow | RefusedRow {
   const edits: ChangedRow["edits"] = {};
   for (const column of FIELD_COLUMNS) {
-    const cell = cells[column] && unprotectText(cells[column]);
+    const cell = cells[column] && withPlainSpaces(unprotectText(cells[column]));
     if (cell === undefined || isAsExported(cell, item, column, names)) continue;
     if (hasLostLetters(cell, String(item[column])))
       return { number, column, cell, problem: "lostLetters" };

@@ -36,7 +36,7 @@ export class CatalogueService {
     return this.database.transaction(async (sql) => {
       const ids = changes.map(({ id }) => id);
       const locked = await this.repository.lock(sql, ids, "label");
-const items = new Map(locked.map((item) => [item.id, item]));
+      const items = new Map(locked.map((item) => [item.id, item]));
       const knownSeries = await seriesIds(sql);
       const changed = changes.map((change) => {
         const item = items.get(change.id);

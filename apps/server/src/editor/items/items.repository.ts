@@ -13,7 +13,7 @@ export class ItemsRepository {
 
   /** Other editors wait until the transaction ends. Listeners' writes do not. */
   async lock(sql: Sql, ids: string[], turn: "item" | "label"): Promise<StoredItem[]> {
-await waitForTurnToChange(sql, turn);
+    await waitForTurnToChange(sql, turn);
     return sql.rows(
       `SELECT id, kind, status, version, speaker, topics, title_si AS "titleSi", title_en AS "titleEn",
          description_si AS "descriptionSi", description_en AS "descriptionEn",
