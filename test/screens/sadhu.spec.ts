@@ -12,9 +12,13 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.text("05:20").waitFor();
     await phone.photograph("sadhu-1-player");
 
+    await phone.page.getByRole("tab").last().click();
+    await phone.control("radio", t("sadhu.byMoment")).click();
+    await phone.photograph("sadhu-2-reflections");
+
     await phone.press(t("sadhu.sayHere"));
     await phone.control("tab", t("notes.titleWithCount", { count: 1 })).click();
     await phone.press(t("sadhu.options", { time: "05:20" }));
-    await phone.photograph("sadhu-2-menu");
+    await phone.photograph("sadhu-3-menu");
   });
 }

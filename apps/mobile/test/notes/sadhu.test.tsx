@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { secondPhoneOf } from "../account/support";
+import { aPage } from "../community/builders";
 import { openTab, press, settle, showApp, type } from "../support/screens";
 import { pass } from "../support/time";
 import { noteTaker } from "./support";
@@ -61,6 +62,36 @@ test.each([
     expect(screen.queryAllByLabelText(BARS)).toHaveLength(count);
   },
 );
+
+test("a reflection shows for the minute after its moment", async () => {
+  const listener = await noteTaker();
+  const { phone, talk } = listener;
+  const link = { linkedItemId: talk.id, linkedPositionSec: 320 };
+  phone.server.addPost(phone.server.addMember(), { title: "The raft", ...link });
+  await showPlayer(listener);
+
+  const shown = [];
+  for (const positionSec of [319, 320, 379, 380]) {
+    await settle(() => phone.services.playback.player.seek(talk, positionSec));
+    shown.push(screen.queryByLabelText("A reflection on 05:20: The raft") !== null);
+  }
+  expect(shown).toEqual([false, true, true, false]);
+});
+
+test("a talk's reflections can be ordered by moment", async () => {
+  const listener = await noteTaker();
+  const { server } = listener.phone;
+  const [early, late] = ["Said early", "Said late"].map((title) =>
+    server.addPost(server.addMember(), { title }),
+  );
+  server.reply("GET /posts", ({ query }) =>
+    query.order === "moment" ? aPage(early, late) : aPage(late, early),
+  );
+  await showPlayer(listener);
+  await press(/^Reflections/, "tab");
+  await press("By moment", "radio");
+  expect(screen.getAllByText(/^Said/)[0]).toHaveTextContent("Said early");
+});
 
 test("a mark in My notes plays from its second", async () => {
   const phone = await showMarkInMyNotes();

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ContentSummary, isNearEnd } from "@savana/core";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCanRespond } from "../../hooks/community/useCanRespond";
@@ -8,6 +8,7 @@ import { useFeed } from "../../hooks/community/useFeed";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
 import { OfflineBanner } from "../common/OfflineBanner";
+import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 import { MoreOfList } from "./MoreOfList";
 import { PostCard } from "./PostCard";
@@ -19,7 +20,8 @@ export function TalkReflections({ item }: { item: ContentSummary }): ReactNode {
   const { player } = useServices().playback;
   const navigation = useNavigation();
   const canWrite = useCanRespond();
-  const list = useFeed({ linkedItemId: item.id });
+  const [order, setOrder] = useState<"moment">();
+  const list = useFeed({ linkedItemId: item.id, order });
 
   function share(): void {
     const nowSec = player.positionOf(item);
@@ -40,6 +42,20 @@ export function TalkReflections({ item }: { item: ContentSummary }): ReactNode {
         onPress={share}
         className="mx-gutter mb-3"
       />
+      {list.items?.length !== 0 && (
+        <View role="radiogroup" className="mx-gutter mb-1 flex-row flex-wrap gap-x-2">
+          <Pill
+            label={t("sadhu.newestFirst")}
+            isSelected={!order}
+            onPress={() => setOrder(undefined)}
+          />
+          <Pill
+            label={t("sadhu.byMoment")}
+            isSelected={order === "moment"}
+            onPress={() => setOrder("moment")}
+          />
+        </View>
+      )}
       {list.items?.map((post) => (
         <PostCard key={post.id} post={post} />
       ))}

@@ -38,7 +38,7 @@ export function NoteRow({ note, talk, isBusy, onPlay }: NoteRowProps): ReactNode
 
   return (
     <SwipeToDelete onSwipe={() => void deleteNote(note)} onMovingChange={setIsMoving}>
-      <View className="bg-surface py-1">
+      <View className={`py-1 ${note.isConflictCopy ? "bg-faint" : "bg-surface"}`}>
         <View className="flex-row items-start pr-2">
           <Touchable
             aria-label={t("notes.playFrom", { time, text: note.text })}

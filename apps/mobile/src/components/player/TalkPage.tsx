@@ -10,6 +10,7 @@ import { DownloadButton } from "../downloads/DownloadButton";
 import { UpNextButton } from "../listening/UpNextButton";
 import { AddNoteButton } from "../notes/AddNoteButton";
 import { NoteMarks } from "../notes/NoteMarks";
+import { PassageReflection } from "../sadhu/PassageReflection";
 import { SadhuBars } from "../sadhu/SadhuBars";
 import { SadhuButton } from "../sadhu/SadhuButton";
 import { NextTalkOffer } from "./NextTalkOffer";
@@ -84,6 +85,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
             </View>
           </View>
         </View>
+        {showsOthers && <PassageReflection item={item} />}
         <TalkTabs item={item} />
       </ScrollView>
       {isScrolled && <View className="absolute w-full bg-surface" style={{ height: insets.top }} />}
