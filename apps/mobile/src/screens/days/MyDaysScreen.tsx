@@ -98,16 +98,18 @@ export function MyDaysScreen(): ReactNode {
   const query = useSettledValue(search?.trim() ?? "");
   return (
     <Screen background="grouped">
-      <PageHeader title={t("myDays.title")}>
-        {search === null ? (
+      {search === null ? (
+        <PageHeader title={t("myDays.title")}>
           <IconButton icon="magnify" label={t("myDays.search")} onPress={() => setSearch("")} />
-        ) : (
-          <IconButton icon="close" label={t("common.close")} onPress={() => setSearch(null)} />
-        )}
-      </PageHeader>
-      {search !== null && (
-        <View className="pb-2">
-          <SearchField autoFocus label={t("myDays.search")} value={search} onChange={setSearch} />
+        </PageHeader>
+      ) : (
+        <View className="py-1">
+          <SearchField
+            label={t("myDays.search")}
+            value={search}
+            onChange={setSearch}
+            onBack={() => setSearch(null)}
+          />
         </View>
       )}
       {query === "" ? <Month /> : <Matches query={query} />}
