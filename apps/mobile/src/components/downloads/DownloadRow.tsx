@@ -7,22 +7,9 @@ import { useDownloadProgress } from "../../hooks/downloads/useDownloads";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
-import { Text } from "../common/Text";
 import { ItemRow } from "../library/ItemRow";
+import { ShortDetails } from "../library/ShortDetails";
 import { DownloadState } from "./DownloadState";
-
-function FinishedRow({ item, bytes }: { item: ContentSummary; bytes: number }): ReactNode {
-  return (
-    <ItemRow
-      item={item}
-      badge={
-        <Text variant="secondary" strong tone="muted" className="pl-1">
-          {formatBytes(bytes)}
-        </Text>
-      }
-    />
-  );
-}
 
 function UnfinishedRow({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +37,7 @@ export function DownloadRow({ item }: { item: ContentSummary }): ReactNode {
   return (
     <View>
       {status === "done" ? (
-        <FinishedRow item={item} bytes={bytes} />
+        <ItemRow item={item} details={<ShortDetails item={item} size={formatBytes(bytes)} />} />
       ) : (
         <UnfinishedRow item={item} />
       )}

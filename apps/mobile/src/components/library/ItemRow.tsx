@@ -60,7 +60,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
   const datePattern = hasPicture && hasDateTile(item) ? "year" : "shortDate";
   const isPlayable = isAudioKind(item.kind);
   // Two buttons fit beside the two lines under the title, which leaves the title the whole width.
-  const isTitleWide = name !== "" && isPlayable && trailing === undefined;
+  const isTitleWide = name !== "" && isPlayable && !details && trailing === undefined;
 
   return (
     <View className="flex-row items-center pl-gutter pr-3">
@@ -85,7 +85,7 @@ export function ItemRow(props: ItemRowProps): ReactNode {
               <View className="flex-row flex-wrap items-center gap-x-1">
                 <ItemFacts item={item} date={formatDate(listedAt(item), language, datePattern)} />
                 <FavouriteMark itemId={item.id} />
-        {badge ?? <DownloadBadge item={item} />}
+                {badge ?? <DownloadBadge item={item} />}
               </View>
             </View>
           )}

@@ -3,14 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
-import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { Icon } from "../common/Icon";
-import { Text } from "../common/Text";
-import { DownloadBadge } from "../downloads/DownloadBadge";
 import { ItemMenuButton } from "../library/ItemMenu";
 import { ItemRow } from "../library/ItemRow";
+import { ShortDetails } from "../library/ShortDetails";
 
 interface QueuedRowProps {
   item: ContentSummary;
@@ -43,27 +41,13 @@ function Handle({ item, index }: QueuedRowProps): ReactNode {
   );
 }
 
-export function QueueDetails({ item }: { item: ContentSummary }): ReactNode {
-  const { t } = useTranslation();
-  const { label } = useTalkProgress(item);
-  const part = item.seriesPosition && t("library.part", { number: item.seriesPosition });
-  return (
-    <View className="flex-row items-center gap-x-1.5">
-      <Text variant="secondary" tone="muted" className="shrink">
-        {[part, label].filter(Boolean).join(" · ")}
-      </Text>
-      <DownloadBadge item={item} />
-    </View>
-  );
-}
-
 export function QueuedRow({ item, index }: QueuedRowProps): ReactNode {
   return (
     <View className="-ml-3 bg-surface">
       <ItemRow
         item={item}
         leading={<Handle item={item} index={index} />}
-        details={<QueueDetails item={item} />}
+        details={<ShortDetails item={item} />}
         trailing={<ItemMenuButton item={item} />}
       />
     </View>

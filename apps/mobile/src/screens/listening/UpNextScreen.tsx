@@ -14,7 +14,8 @@ import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { Subheading } from "../../components/common/SectionHeading";
 import { ItemRow } from "../../components/library/ItemRow";
-import { QueueDetails, QueuedRow } from "../../components/upNext/QueuedRow";
+import { ShortDetails } from "../../components/library/ShortDetails";
+import { QueuedRow } from "../../components/upNext/QueuedRow";
 import { QueueSummary } from "../../components/upNext/QueueSummary";
 import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
 import { useQueueActions, useUpNext } from "../../hooks/listening/useUpNext";
@@ -71,7 +72,7 @@ export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummar
         {current && (
           <>
             <Subheading title={t("upNext.playing")} />
-            <ItemRow item={current} details={<QueueDetails item={current} />} />
+            <ItemRow item={current} details={<ShortDetails item={current} />} />
           </>
         )}
         {queue.length === 0 ? (
