@@ -25,8 +25,8 @@ import {
   topicPageSchema,
 } from "@savana/core";
 import { Access } from "../access/access";
-import { IdParam } from "../http/idParam";
 import { Replies } from "../http/openApi";
+import { IdParam } from "../http/validation";
 import { ContentRepository } from "./content.repository";
 import { ContentService } from "./content.service";
 import { FacetsRepository } from "./facets.repository";

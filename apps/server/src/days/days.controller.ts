@@ -18,8 +18,8 @@ import {
 } from "@savana/core";
 import { z } from "zod";
 import { Access } from "../access/access";
-import { IdParam } from "../http/idParam";
 import { Replies } from "../http/openApi";
+import { IdParam } from "../http/validation";
 import { DaysRepository } from "./days.repository";
 
 @Controller("days")

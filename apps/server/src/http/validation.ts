@@ -1,5 +1,5 @@
-import { StandardSchemaValidationPipe } from "@nestjs/common";
-import { toFieldProblems } from "@savana/core";
+import { Param, StandardSchemaValidationPipe } from "@nestjs/common";
+import { idSchema, toFieldProblems } from "@savana/core";
 import { invalidInput } from "./refusal";
 
 /** Checks each `@Body({ schema })`, `@Query({ schema })` and `@Param(name, { schema })`. */
@@ -7,6 +7,11 @@ export function createValidationPipe(): StandardSchemaValidationPipe {
   return new StandardSchemaValidationPipe({
     exceptionFactory: (issues) => invalidInput(toFieldProblems(issues)),
   });
+}
+
+/** A UUID in the route's path. */
+export function IdParam(name = "id"): ParameterDecorator {
+  return Param(name, { schema: idSchema });
 }
 
 /** A parameter left blank, as in `?kind=&q=`, counts as not given. */

@@ -2,8 +2,8 @@ import { Controller, Get } from "@nestjs/common";
 import { type SadhuCounts, sadhuCountsSchema } from "@savana/core";
 import { LRUCache } from "lru-cache";
 import { Access } from "../access/access";
-import { IdParam } from "../http/idParam";
 import { Replies } from "../http/openApi";
+import { IdParam } from "../http/validation";
 import { SadhuRepository } from "./sadhu.repository";
 
 @Controller("content/:id/sadhu")

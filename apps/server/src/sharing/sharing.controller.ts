@@ -10,8 +10,8 @@ import {
 import type { FastifyReply } from "fastify";
 import { Access } from "../access/access";
 import { ContentService } from "../content/content.service";
-import { IdParam } from "../http/idParam";
 import { Refusal } from "../http/refusal";
+import { IdParam } from "../http/validation";
 import { HTML_TYPE } from "../http/webPage";
 import { Settings } from "../platform/settings";
 import { readScenePicture } from "./scenePicture";

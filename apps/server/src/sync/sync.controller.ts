@@ -14,8 +14,8 @@ import {
   pushRequestSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../access/access";
-import { IdParam } from "../http/idParam";
 import { Replies } from "../http/openApi";
+import { IdParam } from "../http/validation";
 import { SyncService } from "./sync.service";
 
 @Controller("sync")

@@ -7,9 +7,9 @@ import {
   pageQuerySchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
 import { invalidInput, notFound } from "../../http/refusal";
+import { IdParam } from "../../http/validation";
 import { BlocksRepository } from "./blocks.repository";
 
 @Controller("blocks")

@@ -17,8 +17,8 @@ import {
   threadSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { CommentsService } from "./comments.service";
 import { ThreadsService } from "./threads.service";
 

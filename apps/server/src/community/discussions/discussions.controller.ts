@@ -16,8 +16,8 @@ import {
   setSubscriptionSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { DiscussionsService } from "./discussions.service";
 
 @Controller("posts/:id")

@@ -20,9 +20,9 @@ import {
   postStatesSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
 import { unauthorized } from "../../http/refusal";
+import { IdParam } from "../../http/validation";
 import { FeedRepository } from "./feed.repository";
 import { PostsService } from "./posts.service";
 

@@ -9,8 +9,8 @@ import {
   sadhuStateSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { ReactionsService } from "./reactions.service";
 
 @Controller("comments/:id/sadhu")

@@ -10,8 +10,8 @@ import {
   suspendedMemberSchema,
 } from "@savana/core";
 import { Access, type Caller, CurrentCaller } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { SuspensionsService } from "./suspensions.service";
 
 @Controller("moderation/suspensions")

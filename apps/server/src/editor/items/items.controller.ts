@@ -17,8 +17,8 @@ import {
   newItemSchema,
 } from "@savana/core";
 import { Access } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { LargeBody, MOST_TEXT_BYTES } from "../largeBodies";
 import { BulkChanges } from "./bulkChanges";
 import { ItemsService } from "./items.service";

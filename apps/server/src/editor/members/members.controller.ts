@@ -11,9 +11,9 @@ import {
 } from "@savana/core";
 import { z } from "zod";
 import { Access } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
 import { readCursor, toPage } from "../../http/paging";
+import { IdParam } from "../../http/validation";
 import { MembersRepository } from "./members.repository";
 
 @Controller("editor/members")

@@ -9,9 +9,9 @@ import {
 } from "@savana/core";
 import { z } from "zod";
 import { Access } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
 import { notFound } from "../../http/refusal";
+import { IdParam } from "../../http/validation";
 import { storeMedia } from "../../media/mediaFiles";
 import { Settings } from "../../platform/settings";
 import { ItemFiles } from "../items/itemFiles";

@@ -16,8 +16,8 @@ import {
   quoteMonthSchema,
 } from "@savana/core";
 import { Access } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { LargeBody, MOST_TEXT_BYTES } from "../largeBodies";
 import { QuoteCalendarRepository } from "./quoteCalendar.repository";
 

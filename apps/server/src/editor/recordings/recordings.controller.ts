@@ -9,8 +9,8 @@ import {
 } from "@savana/core";
 import type { FastifyReply } from "fastify";
 import { Access } from "../../access/access";
-import { IdParam } from "../../http/idParam";
 import { Replies } from "../../http/openApi";
+import { IdParam } from "../../http/validation";
 import { RecordingsService } from "./recordings.service";
 import { Uploads } from "./uploads";
 
