@@ -10,12 +10,18 @@ const otherThan = (code) => (code === "000000" ? "000001" : "000000");
 const times = (count, act) => Promise.all(Array.from({ length: count }, act));
 const statuses = (replies) => replies.map((reply) => reply.status).sort();
 
-describe.each(backends)("$name", ({ guest, withToken, member, addItem, requestCode }) => {
+function callsTo({ guest, requestCode }) {
   const ask = (email) => guest.post("/auth/code/request", { email });
   const verify = (email, code) => guest.post("/auth/code/verify", { email, code });
   const refresh = (refreshToken) => guest.post("/auth/refresh", { refreshToken });
   const signIn = async (email = anAddress()) =>
     (await verify(email, await requestCode(email, "en"))).body;
+  return { ask, verify, refresh, signIn };
+}
+
+describe.each(backends)("$name", (backend) => {
+  const { guest, withToken, member, addItem, requestCode } = backend;
+  const { ask, verify, refresh, signIn } = callsTo(backend);
 
   describe("codes", () => {
     test("a first sign-in makes a listener with a neutral name, in the language asked for", async () => {
@@ -58,63 +64,11 @@ describe.each(backends)("$name", ({ guest, withToken, member, addItem, requestCo
       expect(statuses(await times(3, () => verify(email, code)))).toEqual([200, 401, 401]);
     });
 
-    test("only the last three codes are valid", async () => {
-      const email = anAddress();
-      const codes = [];
-      while (codes.length < 4) codes.push(await requestCode(email));
-      expect((await verify(email, codes[0])).status).toBe(401);
-      expect((await verify(email, codes[1])).status).toBe(200);
-    });
-
     test("using one code ends the others", async () => {
       const email = anAddress();
       const [first, second] = [await requestCode(email), await requestCode(email)];
       await verify(email, first);
       expect((await verify(email, second)).status).toBe(401);
-    });
-  });
-
-  describe("limits", () => {
-    test("of twenty wrong codes at once, only five are tried", async () => {
-      const email = anAddress();
-      const wrongCode = otherThan(await requestCode(email));
-      const replies = await times(20, () => verify(email, wrongCode));
-      expect(statuses(replies)).toEqual([...Array(5).fill(401), ...Array(15).fill(429)]);
-    });
-
-    test("a new code does not reset the wrong tries, and the refusal says how long to wait", async () => {
-      const email = anAddress();
-      const wrongCode = otherThan(await requestCode(email));
-      await times(5, () => verify(email, wrongCode));
-      const { status, body } = await verify(email, await requestCode(email));
-      expect(status).toBe(429);
-      expect(body.retryAfterSec).toSatisfy((seconds) => seconds > 0 && seconds <= 600);
-    });
-
-    test("wrong tries while no code is outstanding do not lock the address", async () => {
-      const email = anAddress();
-      await times(6, () => verify(email, "000000"));
-      expect(await signIn(email)).toHaveProperty("accessToken");
-    });
-
-    test("a right code is not counted as a wrong try", async () => {
-      const email = anAddress();
-      const wrongCode = otherThan(await requestCode(email));
-      await times(4, () => verify(email, wrongCode));
-      await signIn(email);
-      expect(await signIn(email)).toHaveProperty("accessToken");
-    });
-
-    test("an address gets five mails in fifteen minutes", async () => {
-      const email = anAddress();
-      expect(statuses(await times(6, () => ask(email)))).toEqual([...Array(5).fill(204), 429]);
-    });
-
-    test("a locked address keeps its signed-in phones", async () => {
-      const { profile, refreshToken } = await signIn();
-      const wrongCode = otherThan(await requestCode(profile.email));
-      await times(6, () => verify(profile.email, wrongCode));
-      expect((await refresh(refreshToken)).status).toBe(200);
     });
   });
 
@@ -191,5 +145,61 @@ describe.each(backends)("$name", ({ guest, withToken, member, addItem, requestCo
       expect((await refresh(second.refreshToken)).status).toBe(401);
       expect((await signIn(first.profile.email)).isNewAccount).toBe(true);
     });
+  });
+});
+
+describe("the server's limits, which the fake leaves out", () => {
+  const [server] = backends;
+  const { requestCode } = server;
+  const { ask, verify, refresh, signIn } = callsTo(server);
+
+  test("only the last three codes are valid", async () => {
+    const email = anAddress();
+    const codes = [];
+    while (codes.length < 4) codes.push(await requestCode(email));
+    expect((await verify(email, codes[0])).status).toBe(401);
+    expect((await verify(email, codes[1])).status).toBe(200);
+  });
+
+  test("of twenty wrong codes at once, only five are tried", async () => {
+    const email = anAddress();
+    const wrongCode = otherThan(await requestCode(email));
+    const replies = await times(20, () => verify(email, wrongCode));
+    expect(statuses(replies)).toEqual([...Array(5).fill(401), ...Array(15).fill(429)]);
+  });
+
+  test("a new code does not reset the wrong tries, and the refusal says how long to wait", async () => {
+    const email = anAddress();
+    const wrongCode = otherThan(await requestCode(email));
+    await times(5, () => verify(email, wrongCode));
+    const { status, body } = await verify(email, await requestCode(email));
+    expect(status).toBe(429);
+    expect(body.retryAfterSec).toSatisfy((seconds) => seconds > 0 && seconds <= 600);
+  });
+
+  test("wrong tries while no code is outstanding do not lock the address", async () => {
+    const email = anAddress();
+    await times(6, () => verify(email, "000000"));
+    expect(await signIn(email)).toHaveProperty("accessToken");
+  });
+
+  test("a right code is not counted as a wrong try", async () => {
+    const email = anAddress();
+    const wrongCode = otherThan(await requestCode(email));
+    await times(4, () => verify(email, wrongCode));
+    await signIn(email);
+    expect(await signIn(email)).toHaveProperty("accessToken");
+  });
+
+  test("an address gets five mails in fifteen minutes", async () => {
+    const email = anAddress();
+    expect(statuses(await times(6, () => ask(email)))).toEqual([...Array(5).fill(204), 429]);
+  });
+
+  test("a locked address keeps its signed-in phones", async () => {
+    const { profile, refreshToken } = await signIn();
+    const wrongCode = otherThan(await requestCode(profile.email));
+    await times(6, () => verify(profile.email, wrongCode));
+    expect((await refresh(refreshToken)).status).toBe(200);
   });
 });

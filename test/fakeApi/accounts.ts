@@ -1,4 +1,6 @@
 import {
+  CODE_LENGTH,
+  type CodeRequest,
   codeRequestSchema,
   type CodeVerify,
   codeVerifySchema,
@@ -10,7 +12,6 @@ import {
   type Tokens,
 } from "@savana/core";
 import { type FakeArea, parse, refuse, route } from "./routing";
-import { createSignInCodes } from "./signInCodes";
 import type { FakeState } from "./state";
 
 export type FakeMember = Profile & Tokens;
@@ -34,6 +35,9 @@ interface SignIn {
   refreshTokens: string[];
 }
 
+// Codes count up from here, so that each has leading zeros for a careless client to lose.
+const FIRST_CODE = 4217;
+
 function addProfile(fields: Partial<Profile>, state: FakeState): Profile {
   const { id = state.newId(), role = "listener" } = fields;
   const profile: Profile = {
@@ -53,7 +57,7 @@ function addProfile(fields: Partial<Profile>, state: FakeState): Profile {
 }
 
 export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
-  const codes = createSignInCodes(state);
+  const mails: (CodeRequest & { code: string; isUsed?: boolean })[] = [];
   let signIns: SignIn[] = [];
 
   function issueAccessToken(memberId: string): string {
@@ -72,8 +76,13 @@ export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
     return [...state.members.values()].find((member) => member.email === email);
   }
 
+  const mailsTo = (email: string): typeof mails => mails.filter((mail) => mail.email === email);
+
   function verify({ email, code }: CodeVerify): SignInReply {
-    const language = codes.redeem({ email, code });
+    const { language = "si" } =
+      mailsTo(email).find((mail) => mail.code === code && !mail.isUsed) ??
+      refuse(401, "wrong_code");
+    for (const mail of mailsTo(email)) mail.isUsed = true;
     const known = findMember(email);
     const profile =
       known ?? addProfile({ email, language, displayName: NEUTRAL_NAMES[language] }, state);
@@ -92,7 +101,8 @@ export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
   return {
     routes: [
       route("POST /auth/code/request", "anyone", ({ body }) => {
-        codes.send(parse(codeRequestSchema, body));
+        const code = String(FIRST_CODE + mails.length).padStart(CODE_LENGTH, "0");
+        mails.push({ ...parse(codeRequestSchema, body), code });
       }),
       route("POST /auth/code/verify", "anyone", ({ body }) =>
         verify(parse(codeVerifySchema, body)),
@@ -119,7 +129,7 @@ export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
         return { ...profile, ...startSignIn(profile.id) };
       },
       findMember,
-      lastCodeFor: codes.lastCodeFor,
+      lastCodeFor: (email) => mailsTo(email).at(-1)?.code ?? refuse(404, "not_found"),
       expireAccessTokens: () => state.accessTokens.clear(),
       endSignIns() {
         state.accessTokens.clear();
