@@ -17,6 +17,8 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("community-feed");
 
     await phone.press(/While the kettle boiled/);
+    await phone.photograph("community-comments");
+    await phone.control("button", t("common.more")).scrollIntoViewIfNeeded();
     await phone.photograph("community-post");
     await phone.press(t("reactions.seeWho"));
     await phone.photograph("community-reactions");
@@ -66,7 +68,10 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.control("link", t("community.listenFrom", { time: "23:10" })).click();
     await phone.press(t("player.close"));
     await phone.photograph("discussion-latest");
-    await phone.press(t("comments.showEarlier", { count: 6 }));
+    await phone
+      .control("button", t("comments.showEarlier", { count: 6 }))
+      .last()
+      .click();
     await phone.photograph("discussion-earlier");
     await phone.control("link", /suttacentral/).click();
     await phone.photograph("discussion-link");

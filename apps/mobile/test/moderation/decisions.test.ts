@@ -1,7 +1,7 @@
 import { statusAfter } from "@savana/core";
 import { useDiscussion } from "../../src/hooks/community/useDiscussion";
 import { useFeed } from "../../src/hooks/community/useFeed";
-import { offeredActions } from "../../src/services/moderation/offeredActions";
+import { offeredActions } from "../../src/services/moderation/decisions";
 import { aComment, aDiscussion, aQueueItem } from "../community/builders";
 import { memberWithPost, sent } from "../community/support";
 import { mount } from "../support/mount";

@@ -70,8 +70,10 @@ function CommentHeading({ comment, isNew }: { comment: Comment; isNew: boolean }
   return (
     <View accessible className="gap-0.5">
       <AuthorName author={comment.author}>
-        <WrittenAt createdAt={comment.createdAt} editedAt={comment.editedAt} isShort />
-        {isNew && <Icon name="circle" size={8} tone="accentIcon" label={t("inbox.new")} />}
+        <View className="flex-row items-center gap-1.5">
+          <WrittenAt createdAt={comment.createdAt} editedAt={comment.editedAt} isShort />
+          {isNew && <Icon name="circle" size={8} tone="accentIcon" label={t("inbox.new")} />}
+        </View>
       </AuthorName>
       {comment.replyTo && (
         <Text variant="caption" tone="muted">
@@ -93,7 +95,7 @@ export function CommentRow({ talk, isNew, isHighlighted, ...actions }: CommentRo
   const { t } = useTranslation();
   const { comment } = actions;
   const indent = comment.parentId ? "ml-[50px]" : "ml-2.5";
-  const fill = comment.author.isMonastery ? "mb-1 bg-soft" : "bg-surface";
+  const fill = comment.author.isMonastery ? "mb-1 bg-faint" : "bg-surface";
   const border = isHighlighted ? "border-accent" : "border-transparent";
   return (
     <View

@@ -6,12 +6,12 @@ import { useCanRespond } from "../../hooks/community/useCanRespond";
 import { useDiscussionVisit } from "../../hooks/community/useDiscussionVisit";
 import { useScrollToRow } from "../../hooks/community/useScrollToRow";
 import { useServices } from "../../hooks/useServices";
-import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
 import { PagedList } from "../common/PagedList";
 import { Text } from "../common/Text";
 import { CommentMenu } from "./CommentMenu";
 import { CommentRow } from "./CommentRow";
+import { CommentsHeading } from "./CommentsHeading";
 import { Composer } from "./Composer";
 import { FloatingPill } from "./FloatingPill";
 import { PostInFull } from "./PostInFull";
@@ -50,6 +50,8 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
   const input = useRef<TextInput>(null);
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
   const [sadhusCommentId, setSadhusCommentId] = useState<string | null>(null);
+  const [postHeight, setPostHeight] = useState(0);
+  const [isPastPost, setIsPastPost] = useState(false);
   const isOpen = post.status === "visible";
   const canRespond = useCanRespond() && isOpen;
 
@@ -71,12 +73,6 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
     visit.goTo(comment.id);
   }
 
-  function showEarlier(): void {
-    // A screen reader presses without touching, so the list has not been released yet.
-    release();
-    earlier?.load();
-  }
-
   function drawComment({ item: comment }: { item: Comment }): ReactElement {
     return (
       <View>
@@ -94,13 +90,20 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
     );
   }
 
+  const heading = (
+    <CommentsHeading
+      count={post.commentCount}
+      earlier={earlier}
+      onShowEarlier={visit.showEarlier}
+    />
+  );
   return (
     <>
       {visit.isTargetGone && (
         <Notice
           icon="comment-off-outline"
           variant="neutral"
-          title={t("comments.landingGone")}
+          title={t("comments.gone")}
           className="mx-gutter mb-2"
         />
       )}
@@ -108,6 +111,7 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
         <PagedList
           {...scrolling}
           onTouchStart={release}
+          onScroll={({ nativeEvent }) => setIsPastPost(nativeEvent.contentOffset.y > postHeight)}
           list={list}
           // Earlier comments arrive above the reader, and must not move the text.
           maintainVisibleContentPosition={{ disabled: false }}
@@ -115,21 +119,12 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
             visit.setOnScreen(viewableItems.map(({ item }) => item))
           }
           ListHeaderComponent={
-            <PostInFull post={post}>
-              {earlier && (
-                <Button
-                  variant="plain"
-                  size="small"
-                  label={
-                    earlier.hasFailed
-                      ? t("common.retry")
-                      : t("comments.showEarlier", { count: earlier.count })
-                  }
-                  isBusy={earlier.isLoading}
-                  onPress={showEarlier}
-                />
-              )}
-            </PostInFull>
+            <>
+              <View onLayout={({ nativeEvent }) => setPostHeight(nativeEvent.layout.height)}>
+                <PostInFull post={post} />
+              </View>
+              {heading}
+            </>
           }
           skeleton={<WritingSkeleton count={2} />}
           empty={
@@ -140,6 +135,9 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
           keyExtractor={(comment) => comment.id}
           renderItem={drawComment}
         />
+        {earlier && isPastPost && (
+          <View className="absolute left-0 right-0 top-0 border-b border-control">{heading}</View>
+        )}
         {shortcut && (
           <FloatingPill
             icon={shortcut.name === "latest" ? "arrow-down" : "comment-outline"}

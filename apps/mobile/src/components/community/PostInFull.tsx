@@ -12,8 +12,8 @@ import { ReactionBar } from "./ReactionBar";
 import { ReactionsSheet } from "./ReactionsSheet";
 import { SuspensionNotice } from "./SuspensionNotice";
 
-/** All that stands above a post's comments. `children` stand beside their count. */
-export function PostInFull({ post, children }: { post: Post; children: ReactNode }): ReactNode {
+/** All that stands above a post's comments. */
+export function PostInFull({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isShowingReactions, setIsShowingReactions] = useState(false);
@@ -42,14 +42,6 @@ export function PostInFull({ post, children }: { post: Post; children: ReactNode
             />
           )}
         </ReactionBar>
-      </View>
-      <View className="min-h-target flex-row flex-wrap content-center items-center justify-between pl-gutter pr-2">
-        <Text strong role="heading">
-          {post.commentCount > 0
-            ? t("comments.count", { count: post.commentCount })
-            : t("comments.title")}
-        </Text>
-        {children}
       </View>
       {isShowingReactions && (
         <ReactionsSheet post={post} onClose={() => setIsShowingReactions(false)} />

@@ -1,4 +1,10 @@
-import type { InboxDecision, InboxEntry, Target } from "@savana/core";
+import {
+  countCharacters,
+  EXCERPT_LENGTH,
+  type InboxDecision,
+  type InboxEntry,
+  type Target,
+} from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ACTION_ICONS } from "../../constants/moderationIcons";
@@ -15,6 +21,10 @@ function EntryPicture({ entry: { kind, comment } }: { entry: InboxEntry }): Reac
   return <RoundIcon name={ACTION_ICONS[kind]} />;
 }
 
+function quoted(excerpt: string): string {
+  return countCharacters(excerpt) < EXCERPT_LENGTH ? `“${excerpt}”` : `“${excerpt}…”`;
+}
+
 function DecisionLines({ decision: { reason, target } }: { decision: InboxDecision }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -23,7 +33,9 @@ function DecisionLines({ decision: { reason, target } }: { decision: InboxDecisi
         <Text>{t("moderation.because", { reason: t(`moderation.reasons.${reason}`) })}</Text>
       )}
       {target && (
-        <Text variant="secondary" tone="muted" numberOfLines={3}>{`“${target.excerpt}”`}</Text>
+        <Text variant="secondary" tone="muted" numberOfLines={3}>
+          {quoted(target.excerpt)}
+        </Text>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { type AuthorRecord, formatDate } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../hooks/useLanguage";
-import { suspensionWording } from "../../services/moderation/suspensionWording";
+import { suspensionWording } from "../../services/moderation/suspensions";
 import { Text } from "../common/Text";
 
 const CONCERNS = ["hiddenItems", "removedItems", "suspensions"] as const;

@@ -8,9 +8,10 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { fetchHistory } from "../../services/api/moderationApi";
 import { authorName } from "../../services/community/authorName";
 import { moderationKeys } from "../../services/moderation/queryKeys";
-import { suspensionWording } from "../../services/moderation/suspensionWording";
+import { suspensionWording } from "../../services/moderation/suspensions";
 import { PagedList } from "../common/PagedList";
 import { RoundIcon } from "../common/RoundIcon";
+import { Text } from "../common/Text";
 import { EventRow } from "../inbox/EventRow";
 import { CardSkeleton } from "./CardSkeleton";
 import { EmptyList } from "./EmptyList";
@@ -20,7 +21,7 @@ function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const openTarget = useOpenTarget();
-  const { action, moderator, target, suspendedUntil } = entry;
+  const { action, reason, moderator, target, suspendedUntil } = entry;
   const name = authorName(entry.member, t);
   return (
     <EventRow
@@ -31,6 +32,7 @@ function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       createdAt={entry.createdAt}
       onPress={target?.text ? () => openTarget(target) : undefined}
     >
+      {reason && <Text variant="secondary">{t(`moderation.reasons.${reason}`)}</Text>}
       {target ? (
         <Quotation
           label={t(`moderation.writtenBy.${target.targetType}`, { name })}

@@ -7,7 +7,7 @@ import { useModerationList } from "../../hooks/moderation/useModerationList";
 import { useLanguage } from "../../hooks/useLanguage";
 import { fetchSuspended } from "../../services/api/moderationApi";
 import { moderationKeys } from "../../services/moderation/queryKeys";
-import { suspensionWording } from "../../services/moderation/suspensionWording";
+import { suspensionWording } from "../../services/moderation/suspensions";
 import { PagedList } from "../common/PagedList";
 import { CardSkeleton } from "./CardSkeleton";
 import { EmptyList } from "./EmptyList";

@@ -26,7 +26,12 @@ export interface Discussion {
   /** False while the list is the one that was saved at the last visit. */
   isFresh: boolean;
   /** Null when the list starts at the first comment. */
-  earlier: { count: number; isLoading: boolean; hasFailed: boolean; load(): void } | null;
+  earlier: {
+    count: number;
+    isLoading: boolean;
+    hasFailed: boolean;
+    load(): Promise<Comment[]>;
+  } | null;
   /** Replaces the list with the page around a comment, or the "latest" one. */
   jump(at: string, onShown: (comments: Comment[]) => void): void;
   isJumping: boolean;
@@ -64,7 +69,10 @@ export function useDiscussion(postId: string, opening: Partial<DiscussionQuery> 
     count: query.data?.pages[0]?.earlierCount ?? 0,
     isLoading: query.isFetchingPreviousPage,
     hasFailed: query.isFetchPreviousPageError,
-    load: () => void query.fetchPreviousPage(),
+    async load() {
+      const { data, isError } = await query.fetchPreviousPage();
+      return isError ? [] : (data?.pages[0]?.items ?? []);
+    },
   };
   return {
     list: {

@@ -1,18 +1,23 @@
 import type { Comment, Post } from "@savana/core";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { type Discussion, useDiscussion } from "./useDiscussion";
 import { type NewComments, useNewComments } from "./useNewComments";
+
+interface ScrollTarget {
+  id: string;
+  isHighlighted: boolean;
+}
 
 interface DiscussionVisit {
   discussion: Discussion;
   newComments: NewComments;
-  /** The comment to scroll to. */
-  target: { id: string; isHighlighted: boolean } | undefined;
+  target: ScrollTarget | undefined;
   /** Whether the comment that the visit was opened for can no longer be seen. */
   isTargetGone: boolean;
   /** What the floating button offers, if anything. */
   shortcut: { name: "nextNew" | "latest"; go(): void } | undefined;
   goTo(commentId: string): void;
+  showEarlier(): void;
   setOnScreen(comments: Comment[]): void;
 }
 
@@ -23,27 +28,30 @@ export function useDiscussionVisit(post: Post, commentId: string | undefined): D
   const discussion = useDiscussion(post.id, { at, since: since ?? undefined });
   const newComments = useNewComments(post, since);
   const [onScreen, setOnScreen] = useState<Comment[]>([]);
-  const [chosen, setChosen] = useState(
+  // Undefined until the new comments are known. Any that arrive later must not move the reader.
+  const [target, setTarget] = useState<ScrollTarget | null | undefined>(
     commentId ? { id: commentId, isHighlighted: true } : undefined,
   );
   const { firstId, nextUnseenId } = newComments;
-  const firstNew = useMemo(
-    () => (firstId ? { id: firstId, isHighlighted: false } : undefined),
-    [firstId],
-  );
+  if (target === undefined && newComments.isKnown)
+    setTarget(firstId ? { id: firstId, isHighlighted: false } : null);
   const { items = [], hasMore } = discussion.list;
   const isListed = (id: string): boolean =>
     items.some((each) => each.id === id && each.status !== "deleted");
 
   function goTo(id: string): void {
-    const choose = (): void => setChosen({ id, isHighlighted: true });
+    const choose = (): void => setTarget({ id, isHighlighted: true });
     if (isListed(id)) choose();
     else discussion.jump(id, choose);
   }
 
-  function showLast(comments: Comment[]): void {
+  function scrollToLast(comments: Comment[]): void {
     const last = comments.at(-1);
-    setChosen(last && { id: last.id, isHighlighted: false });
+    if (last) setTarget({ id: last.id, isHighlighted: false });
+  }
+
+  function showLatest(comments: Comment[]): void {
+    scrollToLast(comments);
     newComments.markAllRead();
   }
 
@@ -57,21 +65,22 @@ export function useDiscussionVisit(post: Post, commentId: string | undefined): D
     if (isAtEnd) return undefined;
     return {
       name: "latest",
-      go: () => (hasMore ? discussion.jump("latest", showLast) : showLast(items)),
+      go: () => (hasMore ? discussion.jump("latest", showLatest) : showLatest(items)),
     };
   }
 
   return {
     discussion,
     newComments,
-    target: chosen ?? firstNew,
+    target: target ?? undefined,
     isTargetGone:
       discussion.isFresh &&
       commentId !== undefined &&
-      chosen?.id === commentId &&
+      target?.id === commentId &&
       !isListed(commentId),
     shortcut: shortcut(),
     goTo,
+    showEarlier: () => void discussion.earlier?.load().then(scrollToLast),
     setOnScreen(comments) {
       setOnScreen(comments);
       newComments.markSeen(comments);

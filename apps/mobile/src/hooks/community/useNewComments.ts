@@ -1,5 +1,5 @@
 import type { Comment, Post } from "@savana/core";
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 import { fetchNewComments } from "../../services/api/communityApi";
 import { communityKeys } from "../../services/community/queryKeys";
@@ -9,6 +9,7 @@ import { useServices } from "../useServices";
 const SAVE_DELAY_MS = 2000;
 
 export interface NewComments {
+  isKnown: boolean;
   count: number;
   firstId: string | undefined;
   /** The oldest that has not been on the screen yet. */
@@ -27,7 +28,8 @@ export function useNewComments(post: Post, since: number | null): NewComments {
   const readerId = useProfile()?.id;
   const [seenNumbers, setSeenNumbers] = useState<ReadonlySet<number>>(new Set());
   const { data } = useQuery({
-    queryKey: communityKeys.newComments(post.id, since),
+    queryKey: [...communityKeys.newComments(post.id, since), post.commentCount],
+    placeholderData: keepPreviousData,
     queryFn: since === null ? skipToken : () => fetchNewComments(api, post.id, since),
     gcTime: 0,
   });
@@ -53,6 +55,7 @@ export function useNewComments(post: Post, since: number | null): NewComments {
   }
 
   return {
+    isKnown,
     count: listed.length,
     firstId: listed[0]?.id,
     nextUnseenId: nextUnseen?.id,

@@ -149,7 +149,7 @@ export const comments = {
     following: "Following. New comments will come to your inbox.",
     muted: "Muted. Nothing from here will come to your inbox.",
   },
-  landingGone: "That comment is no longer here.",
+  gone: "That comment is no longer here.",
   placeholder: "This comment is no longer here.",
   answeredGone:
     "The comment you are answering is no longer here. Cancel the reply to send this as a comment.",

@@ -15,7 +15,7 @@ import { InboxButton } from "../../components/community/InboxButton";
 import { useProfile } from "../../hooks/account/useProfile";
 import { useSettledValue } from "../../hooks/useSettledValue";
 
-const VIEWS: FeedView[] = ["all", "following", "answered", "mine"];
+const VIEWS: FeedView[] = ["all", "following", "mine", "answered"];
 
 export function CommunityScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,10 @@
-import type {
-  DecisionReason,
-  DiscussionStatus,
-  ModerationAction,
-  ModerationItem,
+import {
+  type DecisionReason,
+  type DiscussionStatus,
+  MODERATION_ACTIONS,
+  type ModerationAction,
+  type ModerationItem,
+  statusAfter,
 } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { ApiClient } from "../api/apiClient";
@@ -74,4 +76,19 @@ export class Decisions {
     this.cache.refreshWhenNextShown(moderationKeys.itemLists);
     this.cache.refresh(moderationKeys.waitingCount, moderationKeys.history);
   }
+}
+
+/**
+ * Approving and restoring both show an item, so only one is offered: approving while it waits.
+ * An action that leaves the status as it is serves only to end the wait.
+ */
+export function offeredActions({
+  status,
+  waitingSince,
+}: Pick<SeenItem, "status" | "waitingSince">): ModerationAction[] {
+  const isWaiting = status === "pending" || Boolean(waitingSince);
+  const possible = MODERATION_ACTIONS.filter((action) => statusAfter(action, status));
+  return isWaiting
+    ? possible.filter((action) => action !== "restore")
+    : possible.filter((action) => action !== "approve" && statusAfter(action, status) !== status);
 }

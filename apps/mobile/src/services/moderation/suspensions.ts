@@ -1,4 +1,5 @@
-import type { NewSuspension } from "@savana/core";
+import { formatDate, type Language, type NewSuspension, PERMANENT_SUSPENSION } from "@savana/core";
+import type { TFunction } from "i18next";
 import type { ApiClient } from "../api/apiClient";
 import { ignoreNotFound } from "../api/apiError";
 import { liftSuspension, suspendMember } from "../api/moderationApi";
@@ -21,4 +22,10 @@ export class Suspensions {
     this.cache.removeFromLists(moderationKeys.suspended, memberId);
     this.cache.refresh(moderationKeys.all);
   }
+}
+
+export function suspensionWording(until: string, language: Language, t: TFunction): string {
+  return until === PERMANENT_SUSPENSION
+    ? t("suspensions.forGood")
+    : t("suspensions.until", { date: formatDate(until, language) });
 }
