@@ -1,6 +1,8 @@
+import { writePost } from "../../apps/server/test/support/community";
 import { LOGINS } from "../../dev/logins";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { test } from "../support/fixtures";
+import { clientOf } from "../support/member";
 import { PHONES_PHOTOGRAPHED } from "../support/phone";
 import { completeSignIn, signIn } from "../support/signIn";
 
@@ -75,6 +77,27 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("discussion-earlier");
     await phone.control("link", /suttacentral/).click();
     await phone.photograph("discussion-link");
+  });
+
+  test(`editing a post that another phone changed ${where}`, async ({ openPhone, stack }) => {
+    const email = "layfollower@savana.test";
+    const [phone, otherPhone] = [
+      await openPhone({ ...options, signedInAs: email }),
+      await clientOf(stack, email),
+    ];
+    const { t } = phone;
+    await phone.openTab("Community");
+    await phone.press(t("common.more"));
+    const [post] = (await otherPhone.get("/posts")).body.items;
+    await otherPhone.patch(`/posts/${post.id}`, { body: "I watched the breath for four minutes." });
+    await phone.press(t("common.edit"));
+    await phone.text(t("postEditor.newerVersion")).waitFor();
+    await phone.photograph("post-editor-newer-version");
+
+    await writePost(await clientOf(stack, LOGINS.editor.email));
+    await phone.press(t("common.back"));
+    await phone.control("button", t("community.newPosts")).waitFor();
+    await phone.photograph("community-new-reflections");
   });
 
   test(`writing a first post ${where}`, async ({ openPhone, stack }) => {
