@@ -8,8 +8,8 @@ const listedOn = (phone) => phone.services.playback.continueListening.store.getS
 const titlesOn = (phone) => listedOn(phone).map((talk) => talk.titleEn);
 const detailRequests = (phone) => phone.requests.filter(({ path }) => path.startsWith("/content/"));
 
-/** Places in these talks arrive by sync, the last being the newest. */
-async function pullPlaces(phone, talks) {
+/** Positions in these talks arrive by sync, the last being the newest. */
+async function pullPositions(phone, talks) {
   phone.services.records.playbackStates.applyPulled(
     talks.map(({ id: itemId }, index) => ({
       itemId,
@@ -43,28 +43,35 @@ test("shows a talk that was begun on another phone", async () => {
   expect(titlesOn(second)).toEqual(["Giving"]);
 });
 
+test("a synced talk that is unpublished is not listed", async () => {
+  const phone = await startPhone();
+  const talks = [{ titleEn: "Giving" }, { status: "unpublished" }].map(phone.server.addItem);
+  await pullPositions(phone, talks);
+  await phone.restart();
+  expect(titlesOn(phone)).toEqual(["Giving"]);
+});
+
 test("asks once for a synced talk's details, whether or not it is still published", async () => {
   const phone = await startPhone();
   const talks = [{ titleEn: "Giving" }, { status: "unpublished" }].map(phone.server.addItem);
-  await pullPlaces(phone, talks);
+  await pullPositions(phone, talks);
   await phone.restart();
-  expect(titlesOn(phone)).toEqual(["Giving"]);
   expect(detailRequests(phone)).toHaveLength(2);
 });
 
 test("details that could not be fetched come when the network returns", async () => {
   const phone = await startPhone();
   phone.setNetwork("none");
-  await pullPlaces(phone, [phone.server.addItem({ titleEn: "Giving" })]);
+  await pullPositions(phone, [phone.server.addItem({ titleEn: "Giving" })]);
   phone.setNetwork("wifi");
   await pass();
   expect(titlesOn(phone)).toEqual(["Giving"]);
 });
 
-test("of 3,000 places, fetches and lists only the newest hundred", async () => {
+test("of 3,000 positions, fetches and lists only the newest hundred", async () => {
   const phone = await startPhone();
   const talks = Array.from({ length: 3000 }, () => phone.server.addItem());
-  await pullPlaces(phone, talks);
+  await pullPositions(phone, talks);
   const ids = (items) => items.map((item) => item.id);
   expect(ids(listedOn(phone))).toEqual(ids(talks.slice(-100).reverse()));
   expect(detailRequests(phone)).toHaveLength(100);
@@ -77,10 +84,15 @@ describe("a talk found to be unpublished", () => {
     await phone.services.playback.checks.check(talk.id);
   }
 
-  test("leaves the list and the mini player", async () => {
+  test("leaves the list", async () => {
     const listener = await playingAt(600);
     await unpublish(listener);
     expect(listedOn(listener.phone)).toEqual([]);
+  });
+
+  test("leaves the mini player", async () => {
+    const listener = await playingAt(600);
+    await unpublish(listener);
     expect(listener.player.store.getState().item).toBeNull();
   });
 
@@ -124,11 +136,18 @@ test("a talk marked as heard leaves the list", async () => {
   expect(listedOn(phone)).toEqual([]);
 });
 
-test("a mini player that was put away stays away after a restart, with the place kept", async () => {
+test("a mini player that was put away stays away after a restart", async () => {
   const { phone, talk } = await playingAt(600);
   await pass(4);
   phone.services.playback.player.putAway();
   await phone.restart();
   expect(phone.services.playback.player.store.getState().item).toBeNull();
+});
+
+test("putting the mini player away saves the position", async () => {
+  const { phone, talk } = await playingAt(600);
+  await pass(4);
+  phone.services.playback.player.putAway();
+  await phone.restart();
   expect(savedSec(phone, talk)).toBe(604);
 });

@@ -11,13 +11,19 @@ async function cutOffAt(positionSec) {
   return listener;
 }
 
-test('"ended" at 1,400 s of 3,600 shows the error, and Retry starts at 1,397', async () => {
+test('"ended" at 1,400 s of 3,600 shows the error', async () => {
   const { phone, player, talk } = await playingAt(1395);
   await pass(5);
   phone.audio.end();
   await pass();
   expect(statusOf(player)).toBe("failed");
+});
 
+test('after "ended" at 1,400 s of 3,600, Retry starts at 1,397', async () => {
+  const { phone, player, talk } = await playingAt(1395);
+  await pass(5);
+  phone.audio.end();
+  await pass();
   player.play(talk);
   expect(phone.audio.positionSec).toBe(1397);
 });
@@ -34,7 +40,7 @@ test("fifteen seconds without sound show the error", async () => {
   expect(statusOf(player)).toBe("failed");
 });
 
-test("goes on by itself at the same place when the network returns", async () => {
+test("goes on by itself at the same position when the network returns", async () => {
   const { phone, player } = await cutOffAt(1400);
   await pass(60);
   phone.setNetwork("mobileData");
@@ -43,7 +49,7 @@ test("goes on by itself at the same place when the network returns", async () =>
   expect(phone.audio.positionSec).toBe(1397);
 });
 
-test("many failed tries never move the saved place", async () => {
+test("many failed tries never move the saved position", async () => {
   const { phone, talk } = await cutOffAt(1400);
   await pass(120);
   expect(savedSec(phone, talk)).toBe(1400);
@@ -84,7 +90,7 @@ test("goes on with the new audio when an editor has replaced it", async () => {
   });
 });
 
-test("a stream gives way to its download, at the same place", async () => {
+test("a stream gives way to its download, at the same position", async () => {
   const { phone, talk } = await withTalk();
   phone.services.playback.player.play(talk, 1400);
   await pass();

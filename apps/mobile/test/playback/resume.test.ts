@@ -73,13 +73,18 @@ test("five opens without playing leave the saved position and its stamp alone", 
   expect(stateOf(phone, talk)).toEqual(before);
 });
 
-test("offers the last talk after a restart, without loading it", async () => {
+test("offers the last talk after a restart", async () => {
   const { phone, talk } = await playingAt(750);
   await phone.restart();
   expect(phone.services.playback.player.store.getState()).toMatchObject({
     item: { id: talk.id },
     status: "paused",
   });
+});
+
+test("loads no audio after a restart", async () => {
+  const { phone, talk } = await playingAt(750);
+  await phone.restart();
   expect(phone.audio.track).toBeNull();
 });
 
@@ -100,7 +105,7 @@ describe("completion", () => {
     expect(phone.audio.positionSec).toBe(0);
   });
 
-  test("a second listen keeps its own place and leaves the talk completed", async () => {
+  test("a second listen keeps its own position and leaves the talk completed", async () => {
     const { phone, player, talk } = await playingAt(3590);
     await pass(10);
     player.play(talk);
@@ -143,12 +148,19 @@ test("saved at 750 s, a 0 from the engine while it loads is never stored", async
   expect(savedSec(phone, talk)).toBe(750);
 });
 
-test("a call saves the place, and the talk goes on from it afterwards", async () => {
+test("a call saves the position", async () => {
   const { phone, player, talk } = await playingAt(100);
   await pass(4);
   phone.audio.interrupt();
   await pass(600);
   expect(savedSec(phone, talk)).toBe(104);
+});
+
+test("after a call the talk goes on from where it was", async () => {
+  const { phone, player, talk } = await playingAt(100);
+  await pass(4);
+  phone.audio.interrupt();
+  await pass(600);
   phone.audio.resume();
   await pass(2);
   expect(player.positionOf(talk)).toBe(106);

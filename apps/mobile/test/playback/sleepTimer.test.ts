@@ -9,10 +9,15 @@ async function inBed(choice, positionSec = 600) {
   return { ...listener, sleepTimer, upNext };
 }
 
-test("pauses when the time is up, with the place saved", async () => {
+test("pauses when the time is up", async () => {
   const { phone, talk } = await inBed(15);
   await pass(1000);
   expect(phone.audio.isPlaying).toBe(false);
+});
+
+test("saves the position where it paused", async () => {
+  const { phone, talk } = await inBed(15);
+  await pass(1000);
   expect(savedSec(phone, talk)).toBe(1500);
 });
 
@@ -58,14 +63,14 @@ test("setting it again during the fade brings the volume back", async () => {
   expect(phone.audio.volume).toBe(1);
 });
 
-test("next time, offers the place where it was set", async () => {
+test("next time, offers the position where it was set", async () => {
   const { phone, talk } = await inBed(15);
   await pass(1000);
   await phone.restart();
   expect(offeredSecs(phone, talk)).toEqual([600]);
 });
 
-test("offers that place too when a flat headset stopped the talk first", async () => {
+test("offers that position too when a flat headset stopped the talk first", async () => {
   const { phone, talk } = await inBed(15);
   await pass(500);
   phone.audio.interrupt();
@@ -74,7 +79,7 @@ test("offers that place too when a flat headset stopped the talk first", async (
   expect(offeredSecs(phone, talk)).toEqual([600]);
 });
 
-test("set before going back to last night's place, it offers that place again", async () => {
+test("set before going back to last night's position, it offers that position again", async () => {
   const { phone, player, sleepTimer, talk } = await inBed(15);
   await pass(1000);
   sleepTimer.set(15);
@@ -88,6 +93,12 @@ test("set for the end of the talk, it holds Up next back", async () => {
   upNext.add(phone.server.addItem(), "last");
   await pass(310);
   expect(phone.audio.loads).toHaveLength(1);
+});
+
+test("set for the end of the talk, it offers the position where it was set", async () => {
+  const { phone, talk, upNext } = await inBed("endOfTalk", 3300);
+  upNext.add(phone.server.addItem(), "last");
+  await pass(310);
   expect(offeredSecs(phone, talk)).toEqual([3300]);
 });
 

@@ -29,11 +29,17 @@ test("takes no more than fifty talks", async () => {
   expect(upNext.add(phone.server.addItem(), "last")).toBe(false);
 });
 
-test("when a talk ends the first in the queue follows, from its own place", async () => {
+test("when a talk ends the first in the queue follows, from its own position", async () => {
   const { phone, queued } = await nearTheEnd("Giving", "Patience");
   savePlace(phone, queued[0], 750);
   await pass(10);
   expect(phone.audio.track).toMatchObject({ title: "Giving", startSec: 747 });
+});
+
+test("a talk that follows leaves the queue", async () => {
+  const { phone, queued } = await nearTheEnd("Giving", "Patience");
+  savePlace(phone, queued[0], 750);
+  await pass(10);
   expect(titlesOn(phone)).toEqual(["Patience"]);
 });
 

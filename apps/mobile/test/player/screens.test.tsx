@@ -15,13 +15,19 @@ async function onThePlayer(positionSec, fields = {}) {
 
 const slide = (event, value) => settle(() => screen.UNSAFE_getByType(Slider).props[event](value));
 
-test("the bar follows the finger while the talk plays on, and stays where it is let go", async () => {
+test("the bar follows the finger while the talk plays on", async () => {
   const { phone } = await onThePlayer(1320);
   await slide("onSlidingStart", 1320);
   await slide("onValueChange", 2400);
   await settle(undefined, 3);
   expect(screen.getAllByText("40:00")).toHaveLength(2);
+});
 
+test("the bar stays where it is let go, while the audio loads", async () => {
+  const { phone } = await onThePlayer(1320);
+  await slide("onSlidingStart", 1320);
+  await slide("onValueChange", 2400);
+  await settle(undefined, 3);
   await settle(() => phone.audio.stall());
   await slide("onSlidingComplete", 2400);
   expect(screen.getByText("40:00")).toBeOnTheScreen();
@@ -104,13 +110,27 @@ test("a link to second 0 plays from there, and not from the listener's own posit
   expect(Math.floor(phone.audio.positionSec)).toBe(0);
 });
 
-test("a link shows its moment, and disturbs neither the talk playing nor the saved place", async () => {
+test("a link shows its moment", async () => {
   const { phone } = await onThePlayer(600);
   const linked = phone.server.addItem();
   await settle(() => savePlace(phone, linked, 1320));
   await settle(() => phone.openLink(talkLink(linked.id, 310)));
   expect(await screen.findByText("05:10")).toBeOnTheScreen();
+});
+
+test("a link to another talk leaves the playing one alone", async () => {
+  const { phone } = await onThePlayer(600);
+  const linked = phone.server.addItem();
+  await settle(() => savePlace(phone, linked, 1320));
+  await settle(() => phone.openLink(talkLink(linked.id, 310)));
   expect(phone.audio).toMatchObject({ isPlaying: true, track: { title: "On patience" } });
+});
+
+test("a link's moment is not saved", async () => {
+  const { phone } = await onThePlayer(600);
+  const linked = phone.server.addItem();
+  await settle(() => savePlace(phone, linked, 1320));
+  await settle(() => phone.openLink(talkLink(linked.id, 310)));
   expect(savedSec(phone, linked)).toBe(1320);
 });
 
@@ -120,12 +140,34 @@ test("a link to an unpublished talk says that it is gone", async () => {
   expect(await screen.findByText("This is no longer available")).toBeOnTheScreen();
 });
 
-test("a widget's links pause and play the current talk", async () => {
+test("a widget's link pauses the current talk", async () => {
   const { phone } = await onThePlayer(600);
   await settle(() => phone.openLink(APP_LINKS.pause));
   expect(phone.audio.isPlaying).toBe(false);
+});
+
+test("a widget's link plays the paused talk", async () => {
+  const { phone } = await onThePlayer(600);
+  await settle(() => phone.openLink(APP_LINKS.pause));
   await settle(() => phone.openLink(APP_LINKS.play));
   expect(phone.audio.isPlaying).toBe(true);
+});
+
+test("Repeat shows which round is playing", async () => {
+  await onThePlayer(3595);
+  await press("Repeat: Off");
+  await press("3 times", "radio");
+  await settle(undefined, 10);
+  expect(screen.getByText("2/3")).toBeOnTheScreen();
+});
+
+test("Pause stays in reach once the controls have scrolled away", async () => {
+  const { phone } = await onThePlayer(1320);
+  const heading = screen.getByRole("heading", { name: "On patience" });
+  fireEvent(heading, "layout", { nativeEvent: { layout: { height: 600 } } });
+  fireEvent.scroll(heading, { nativeEvent: { contentOffset: { y: 700 } } });
+  await press("Pause On patience");
+  expect(phone.audio.isPlaying).toBe(false);
 });
 
 test("a guided meditation has no sleep timer or queue", async () => {

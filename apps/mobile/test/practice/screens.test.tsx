@@ -57,26 +57,40 @@ test("the timer can be set with a screen reader, and remembers the choice", asyn
   expect(screen.getByRole("switch", { name: "Start bell" })).not.toBeChecked();
 });
 
-test("an app opened during a sitting shows it, with the display kept on until it is paused", async () => {
+test("an app opened during a sitting shows its countdown", async () => {
   const phone = await startPhone();
   await beginSitting(phone, 20, { intervalMinutes: 5 });
   await showApp(phone);
   await settle(undefined, 444);
   expect(screen.getByText("12:36")).toBeOnTheScreen();
   expect(screen.getByText("Next bell in 02:36")).toBeOnTheScreen();
+});
+
+test("the display is kept on only while a sitting runs", async () => {
+  const phone = await startPhone();
+  await beginSitting(phone, 20, { intervalMinutes: 5 });
+  await showApp(phone);
+  await settle(undefined, 444);
   expect(phone.isDisplayKeptOn).toBe(true);
   await press("Pause");
   expect(phone.isDisplayKeptOn).toBe(false);
 });
 
-test("Android's back button asks before it ends a sitting", async () => {
+test("after Android's back button, the sitting can go on", async () => {
   const phone = await appAfterListening([]);
   await press("Meditate", "tab");
   await press("Begin");
   await settle(() => phone.pressBack());
   await press("Keep sitting");
   expect(phone.audio.isPlaying).toBe(true);
+});
 
+test("after Android's back button, the sitting can be ended", async () => {
+  const phone = await appAfterListening([]);
+  await press("Meditate", "tab");
+  await press("Begin");
+  await settle(() => phone.pressBack());
+  await press("Keep sitting");
   await settle(() => phone.pressBack());
   await press("End the sitting");
   expect(screen.getByRole("button", { name: "Begin" })).toBeOnTheScreen();
@@ -112,22 +126,34 @@ test("a streak last kept on Monday shows on Tuesday at 23:00, and is only the be
   expect(screen.getByText("Best: 2 days")).toBeOnTheScreen();
 });
 
-test("the chart says each day in words, and goes back as far as the first practice", async () => {
+test("the chart says each day in words", async () => {
   await appAfterListening([8, 0]);
   await press("Me", "tab");
   expect(screen.getByLabelText(/^Thursday: listening 6 minutes, meditation 0/)).toBeOnTheScreen();
+});
+
+test("the chart goes back as far as the first practice", async () => {
+  await appAfterListening([8, 0]);
+  await press("Me", "tab");
   await press("Earlier week");
   expect(screen.getByText("25 December – 31 December")).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Wednesday: listening 6 minutes/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Earlier week" })).toBeDisabled();
 });
 
-test("all ten milestones are listed, the locked ones with their target and progress", async () => {
+test("an earned milestone shows its date", async () => {
   await appAfterListening([2, 1, 0]);
   await press("Sadhu");
   await press("Me", "tab");
   await press("Milestones: see all");
   expect(screen.getByText("Reached on 7 January 2027")).toBeOnTheScreen();
+});
+
+test("each locked milestone shows its target and progress", async () => {
+  await appAfterListening([2, 1, 0]);
+  await press("Sadhu");
+  await press("Me", "tab");
+  await press("Milestones: see all");
   expect(screen.getAllByText(/^\d+ of [\d,]+$/).map(({ props }) => props.children)).toEqual([
     ...["3 of 7", "3 of 30", "3 of 100", "3 of 365"],
     ...["20 of 60", "20 of 600", "20 of 3,000", "0 of 10", "0 of 50"],

@@ -13,19 +13,29 @@ async function sittingFor(minutes, bells?) {
 }
 
 describe("finishing", () => {
-  test("a sitting is saved at its planned end, as meditation alone", async () => {
+  test("a sitting is saved at its planned end", async () => {
     const { phone } = await sittingFor(2);
     await pass(120);
     expect(sessions(phone)).toMatchObject([
       { itemId: null, plannedSec: 120, actualSec: 120, day: "2027-01-07" },
     ]);
+  });
+
+  test("a sitting is never logged as listening", async () => {
+    const { phone } = await sittingFor(2);
+    await pass(120);
     expect(loggedSec(phone)).toBe(0);
   });
 
-  test("the closing bell rings out before the track, the file and the notice are gone", async () => {
+  test("the closing bell rings out", async () => {
     const { phone } = await sittingFor(1);
     await pass(60 + CLOSING_BELL_SEC - 1);
     expect(phone.audio.isPlaying).toBe(true);
+  });
+
+  test("after the closing bell, no track, file or notice is left", async () => {
+    const { phone } = await sittingFor(1);
+    await pass(60 + CLOSING_BELL_SEC - 1);
     await pass(1);
     expect(phone.audio.track).toBeNull();
     expect(phone.files.stored.size).toBe(0);
@@ -120,12 +130,19 @@ describe("on a locked phone", () => {
     expect(sitting.store.getState()).toMatchObject({ status: "running", elapsedSec: 150 });
   });
 
-  test("a pause cancels the backup notice, and resuming sets it for the new end", async () => {
+  test("a pause cancels the backup notice", async () => {
     const { phone, sitting } = await sittingFor(5);
     await pass(100);
     sitting.pause();
     await pass(30);
     expect(phone.sittingAids.noticeAtMs).toBeNull();
+  });
+
+  test("resuming sets the backup notice for the new end", async () => {
+    const { phone, sitting } = await sittingFor(5);
+    await pass(100);
+    sitting.pause();
+    await pass(30);
     sitting.resume();
     await pass();
     expect(phone.sittingAids.noticeAtMs).toBe(Date.now() + (200 + CLOSING_BELL_SEC) * 1000);
@@ -165,46 +182,75 @@ describe("after a kill", () => {
 });
 
 describe("beside talks", () => {
-  test("a sitting pauses a talk and keeps its place and speed", async () => {
+  test("a sitting saves a playing talk's position and time", async () => {
     const { phone, player, talk } = await playingAt(600);
     player.setSpeed(talk, 1.5);
     await pass(4);
     await beginSitting(phone, 1);
     await pass(100);
     expect([savedSec(phone, talk), loggedSec(phone)]).toEqual([606, 4]);
+  });
+
+  test("after a sitting, the talk resumes at its own speed", async () => {
+    const { phone, player, talk } = await playingAt(600);
+    player.setSpeed(talk, 1.5);
+    await pass(4);
+    await beginSitting(phone, 1);
+    await pass(100);
     player.play(talk);
     expect(phone.audio.track).toMatchObject({ startSec: 603, speed: 1.5 });
   });
 
-  test("starting a talk ends the sitting and saves the time sat", async () => {
+  test("starting a talk saves the time sat", async () => {
     const { phone, player, talk } = await playingAt(0);
     await beginSitting(phone, 10);
     await pass(95);
     player.play(talk);
     await pass(5);
     expect(sessions(phone)).toMatchObject([{ actualSec: 95 }]);
+  });
+
+  test("a talk takes over from a sitting's track", async () => {
+    const { phone, player, talk } = await playingAt(0);
+    await beginSitting(phone, 10);
+    await pass(95);
+    player.play(talk);
+    await pass(5);
     expect(phone.audio).toMatchObject({ isPlaying: true, track: { seekable: true } });
   });
 });
 
 describe("when the bells cannot play", () => {
-  test("a full phone says so, and the sitting starts once there is room", async () => {
+  test("a sitting fails on a full phone", async () => {
     const phone = await startPhone();
     const { sitting } = phone.services.practice;
     phone.files.capacityBytes = 300_000;
     await beginSitting(phone, 5);
     expect(sitting.store.getState().status).toBe("failed");
+  });
+
+  test("a sitting that failed on a full phone starts once there is room", async () => {
+    const phone = await startPhone();
+    const { sitting } = phone.services.practice;
+    phone.files.capacityBytes = 300_000;
+    await beginSitting(phone, 5);
     phone.files.capacityBytes = 2_000_000;
     sitting.resume();
     await pass(300);
     expect(sessions(phone)).toMatchObject([{ actualSec: 300 }]);
   });
 
-  test("a track that ends before its time earns only the time sat", async () => {
+  test("a track that ends before its time is a failure", async () => {
     const { phone, sitting } = await sittingFor(20);
     await pass(90);
     phone.audio.end();
     expect(sitting.store.getState().status).toBe("failed");
+  });
+
+  test("a track that ends before its time earns only the time sat", async () => {
+    const { phone, sitting } = await sittingFor(20);
+    await pass(90);
+    phone.audio.end();
     sitting.endEarly();
     expect(sessions(phone)).toMatchObject([{ actualSec: 90 }]);
   });

@@ -12,7 +12,7 @@ export function isUnderWay(positionSec: number, durationSec: number): boolean {
   return positionSec > 0 && !isNearEnd(positionSec, durationSec);
 }
 
-/** A few seconds earlier, so that the listener catches the thread again. */
+/** A few seconds earlier, so that the listener hears the last words again. */
 export function stepBack(positionSec: number): number {
   return Math.max(0, positionSec - STEP_BACK_SEC);
 }
@@ -20,4 +20,9 @@ export function stepBack(positionSec: number): number {
 /** Where a talk starts when it is loaded. */
 export function startPosition(savedSec: number, durationSec: number): number {
   return isNearEnd(savedSec, durationSec) ? 0 : stepBack(savedSec);
+}
+
+/** Where a talk that is not loaded is shown. From 95% that is its end, since Play starts it again. */
+export function shownPosition(savedSec: number, durationSec: number): number {
+  return isNearEnd(savedSec, durationSec) ? durationSec : savedSec;
 }

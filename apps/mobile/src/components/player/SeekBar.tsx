@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { usePosition, useSpeed, useTalkStatus } from "../../hooks/player/usePlayer";
-import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useServices } from "../../hooks/useServices";
 import { useColors } from "../../hooks/useTheme";
 import { Text } from "../common/Text";
@@ -45,9 +44,7 @@ export function SeekBar({ item }: { item: ContentSummary }): ReactNode {
   const status = useTalkStatus(item.id);
   const speed = useSpeed(item);
   const durationSec = item.durationSec ?? 0;
-  const { isAtEnd } = useTalkProgress(item);
-  const reachedSec = usePosition(item);
-  const positionSec = isAtEnd ? durationSec : Math.min(reachedSec, durationSec);
+  const positionSec = Math.min(usePosition(item), durationSec);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const shownSec = draggedSec ?? positionSec;
   // A screen reader speaks each change, and once a second it would drown the talk.

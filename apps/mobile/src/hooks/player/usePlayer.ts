@@ -1,4 +1,4 @@
-import type { ContentSummary, Speed } from "@savana/core";
+import { type ContentSummary, shownPosition, type Speed } from "@savana/core";
 import { useStore } from "zustand";
 import {
   livePosition,
@@ -27,7 +27,7 @@ export function useTalkStatus(itemId: string): PlayerStatus {
 export function usePosition(item: ContentSummary): number {
   const liveSec = usePlayerState((state) => livePosition(state, item.id));
   const saved = useRecord(useServices().records.playbackStates, item.id);
-  return Math.floor(liveSec ?? saved?.positionSec ?? 0);
+  return Math.floor(liveSec ?? shownPosition(saved?.positionSec ?? 0, item.durationSec ?? 0));
 }
 
 export function useSpeed(item: ContentSummary): Speed {

@@ -110,7 +110,7 @@ export class Playback {
       player,
       queryClient,
       recentTalks,
-      tracks,
+      states,
       upNext,
     });
     this.continueListening = new ContinueListening({

@@ -1,4 +1,4 @@
-import { areFarApart, type ContentSummary, type Speed } from "@savana/core";
+import { areFarApart, type ContentSummary, shownPosition, type Speed } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { AudioEvent } from "../../device/audio";
 import { Signal } from "../../stores/signal";
@@ -44,11 +44,12 @@ export class Player {
   }
 
   positionOf(item: ContentSummary): number {
-    return livePosition(this.state, item.id) ?? this.deps.positions.savedSec(item.id);
+    const savedSec = this.deps.positions.savedSec(item.id);
+    return livePosition(this.state, item.id) ?? shownPosition(savedSec, item.durationSec ?? 0);
   }
 
   /** Resumes a talk, or plays it from exactly `atSec`. */
-  play(item: ContentSummary, atSec = cuedPosition(this.state, item.id)): void {
+  play(item: ContentSummary, atSec = this.linkedSec(item)): void {
     if (atSec !== undefined) this.seek(item, atSec);
     if (this.isPlaying(item)) return;
     const session = this.sessionOf(item);
@@ -149,6 +150,10 @@ export class Player {
 
   updateSource(): void {
     this.session?.updateSource();
+  }
+
+  private linkedSec(item: ContentSummary): number | undefined {
+    return this.state.cue?.source === "link" ? cuedPosition(this.state, item.id) : undefined;
   }
 
   private isCurrent(item: ContentSummary): boolean {

@@ -5,18 +5,18 @@ import { z } from "zod";
 import type { Overlays } from "../../stores/overlays";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
+import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
 import { fetchContentItem } from "../api/contentApi";
 import type { Downloads } from "../downloads/downloads";
+import { withDownloadedMedia } from "../downloads/downloadsState";
 import type { Player } from "./player";
 import { isSounding } from "./playerState";
 import type { RecentTalks } from "./recentTalks";
-import type { Tracks } from "./tracks";
 import type { UpNext } from "./upNext";
 
 const RECHECK_SPACING_MS = 5000;
-const MOST_RECHECKED = 10;
 
 export type CheckResult = ContentSummary | "unpublished" | "noAnswer";
 
@@ -29,7 +29,7 @@ interface Dependencies {
   player: Player;
   queryClient: QueryClient;
   recentTalks: RecentTalks;
-  tracks: Tracks;
+  states: SyncedRecords<"playbackStates">;
   upNext: UpNext;
 }
 
@@ -66,8 +66,8 @@ export class TalkChecks {
   }
 
   notePublished(latest: ContentItem): ContentSummary {
-    const { downloads, player, recentTalks, tracks, upNext } = this.deps;
-    const item = tracks.withPlayedMedia(latest);
+    const { downloads, player, recentTalks, upNext } = this.deps;
+    const item = withDownloadedMedia(downloads.state, latest);
     this.unpublished.remove([item.id]);
     downloads.refresh(latest);
     if (this.withdrawnDownloadIds().includes(item.id)) downloads.retry([item]);
@@ -90,17 +90,14 @@ export class TalkChecks {
 
   /** Runs whenever the library is refreshed, because a talk may be taken down only to be mended. */
   private recheckUnpublished(): void {
-    const isDue = (atMs: number): boolean => Math.abs(Date.now() - atMs) >= RECHECK_SPACING_MS;
-    const askedAtMs = (itemId: string): number => this.unpublished.get(itemId) ?? 0;
-    const itemIds = [
-      ...Object.keys(this.unpublished.store.getState()),
-      ...this.withdrawnDownloadIds(),
-    ].filter((itemId) => isDue(askedAtMs(itemId)));
-    if (itemIds.length === 0 || !isDue(this.recheckedAtMs)) return;
-
+    const begunIds = Object.keys(this.unpublished.store.getState()).filter(
+      (itemId) => this.deps.states.get(itemId) !== undefined,
+    );
+    const itemIds = new Set([...begunIds, ...this.withdrawnDownloadIds()]);
+    if (itemIds.size === 0 || Math.abs(Date.now() - this.recheckedAtMs) < RECHECK_SPACING_MS)
+      return;
     this.recheckedAtMs = Date.now();
-    const longestAgoFirst = [...new Set(itemIds)].sort((a, b) => askedAtMs(a) - askedAtMs(b));
-    for (const itemId of longestAgoFirst.slice(0, MOST_RECHECKED)) void this.check(itemId);
+    for (const itemId of itemIds) void this.check(itemId);
   }
 
   private withdrawnDownloadIds(): string[] {
