@@ -1,13 +1,13 @@
 import "reflect-metadata";
 import compress from "@fastify/compress";
 import etag from "@fastify/etag";
-import helmet from "@fastify/helmet";
 import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { FastifyReply } from "fastify";
 import { AppModule } from "./app.module";
 import { ErrorFilter, refuseUnreadable, sendError } from "./http/error.filter";
 import { serveOpenApi } from "./http/openApi";
+import { addSecurityHeaders } from "./http/securityHeaders";
 import { createValidationPipe, parseQueryString } from "./http/validation";
 import type { Log } from "./platform/log";
 import type { Settings } from "./platform/settings";
@@ -41,11 +41,7 @@ export async function createServer(settings: Settings, log: Log): Promise<NestFa
       maxAge: 3600,
     });
   }
-  await server.register(helmet, {
-    // The proxy in front decides whether pages are served over HTTPS.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    crossOriginResourcePolicy: { policy: "cross-origin" },
-  });
+  await addSecurityHeaders(adapter.getInstance());
   // Unless a route says otherwise, a client may keep a reply but must check its ETag before reuse.
   adapter.getInstance().addHook("onRequest", async (_request, reply) => {
     void reply.header("cache-control", "private, no-cache");

@@ -44,6 +44,11 @@ test("tells a browser not to read JSON as anything else", async () => {
   expect((await guest.get("/content")).headers.get("x-content-type-options")).toBe("nosniff");
 });
 
+test("spends under 300 bytes on the headers of a JSON reply", async () => {
+  const { headers } = await guest.get("/content");
+  expect([...headers].join("\r\n").length).toBeLessThan(300);
+});
+
 test("lets a page run no script from elsewhere", async () => {
   const { headers } = await fetch(`${url}/privacy`);
   expect(headers.get("content-security-policy")).toContain("script-src 'self'");
