@@ -1,15 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { runner } from "node-pg-migrate";
 import { afterAll, describe, expect, test } from "vitest";
 import { AccessTokens } from "../../src/access/accessTokens";
 import { TokenRepository } from "../../src/accounts/token.repository";
 import { migrate } from "../../src/database/migrate";
 import { createPool } from "../../src/database/pool";
 import { Sql } from "../../src/database/sql";
-import { MIGRATIONS_DIRECTORY } from "../../src/paths";
 import { insertRow } from "../support/builders";
 import { createClient } from "../support/client";
 import { everyItem, idsAt } from "../support/community";
+import { makeRelease1Database } from "../support/release1Database";
 import { startInstance, startTestServer } from "../support/testServer";
 import { createThrowawayDatabase } from "../support/throwawayDatabase";
 
@@ -19,8 +18,7 @@ const [authorId, otherId, postId, first, second, reply] = Array.from({ length: 6
 
 /** A post with two comments and a later reply to the first, all unread in its author's inbox. */
 async function fillAsReleased(databaseUrl, sql) {
-  const release = { dir: MIGRATIONS_DIRECTORY, migrationsTable: "migrations", count: 7 };
-  await runner({ ...release, databaseUrl, direction: "up", log: () => undefined });
+  await makeRelease1Database(databaseUrl);
   for (const id of [authorId, otherId])
     await insertRow(sql, "users", { id, email: `${id}@example.org`, displayName: "A member" });
   await insertRow(sql, "posts", {
