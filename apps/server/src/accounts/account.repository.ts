@@ -53,27 +53,23 @@ export class AccountRepository {
     );
   }
 
-  /** Foreign keys remove or anonymise everything else. Returns whether there was an account. */
-  async delete(email: string): Promise<boolean> {
-    await this.deleteReactions(email);
-    const deleted = await this.database.run(
-      `WITH codes AS (DELETE FROM sign_in_codes WHERE email = $1)
-       DELETE FROM users WHERE email = $1`,
-      [email],
+  /** Foreign keys remove or anonymise everything else. */
+  async delete({ id, email }: Pick<Profile, "id" | "email">): Promise<void> {
+    await this.deleteReactions(id);
+    await this.database.run(
+      `WITH codes AS (DELETE FROM sign_in_codes WHERE email = $2) DELETE FROM users WHERE id = $1`,
+      [id, email],
     );
-    return deleted > 0;
   }
 
   /**
    * Each reaction updates its post's count, and deleting a user blocks all writes to posts. So the
    * reactions go first, in short transactions that lock their posts in a fixed order.
    */
-  private async deleteReactions(email: string): Promise<void> {
-    const account = await this.findByEmail(email);
-    if (!account) return;
+  private async deleteReactions(userId: string): Promise<void> {
     const reactions = await this.database.rows<{ postId: string }>(
       `SELECT post_id AS "postId" FROM reactions WHERE user_id = $1`,
-      [account.id],
+      [userId],
     );
     const postIds = reactions.map(({ postId }) => postId);
     for (let start = 0; start < postIds.length; start += REACTIONS_PER_BATCH) {
@@ -83,7 +79,7 @@ export class AccountRepository {
           batch,
         ]);
         await sql.run("DELETE FROM reactions WHERE user_id = $1 AND post_id = ANY ($2)", [
-          account.id,
+          userId,
           batch,
         ]);
       });

@@ -1,8 +1,11 @@
 import { Injectable } from "@nestjs/common";
 import type { CodeVerify, Profile, ProfileChanges, SignInReply } from "@savana/core";
 import { conflict, unauthorized } from "../http/refusal";
+import { Log } from "../platform/log";
+import { Settings } from "../platform/settings";
 import { AccountRepository } from "./account.repository";
 import { CodeService } from "./code.service";
+import { markAccountDeleted } from "./deletionMarkers";
 import { isReservedName } from "./reservedNames";
 import { TokenService } from "./token.service";
 
@@ -18,6 +21,8 @@ export class AccountService {
     private readonly repository: AccountRepository,
     private readonly codes: CodeService,
     private readonly tokens: TokenService,
+    private readonly settings: Settings,
+    private readonly log: Log,
   ) {}
 
   async signIn(attempt: CodeVerify, ipAddress: string): Promise<SignInReply> {
@@ -40,13 +45,22 @@ export class AccountService {
   }
 
   async delete(id: string): Promise<void> {
-    const { email } = await this.profile(id);
-    await this.repository.delete(email);
+    await this.erase(await this.profile(id));
   }
 
   /** For someone who no longer has the app. Returns whether the address had an account. */
   async deleteWithCode(attempt: CodeVerify, ipAddress: string): Promise<boolean> {
     await this.codes.redeem(attempt, ipAddress);
-    return this.repository.delete(attempt.email);
+    const profile = await this.repository.findByEmail(attempt.email);
+    if (profile) await this.erase(profile);
+    return profile !== undefined;
+  }
+
+  private async erase(profile: Profile): Promise<void> {
+    await this.repository.delete(profile);
+    // The account is gone by now, so a full disk must not make its deletion read as a failure.
+    await markAccountDeleted(this.settings.mediaDirectory, profile.id).catch((error: unknown) =>
+      this.log.error("A deleted account could not be marked", error, { id: profile.id }),
+    );
   }
 }

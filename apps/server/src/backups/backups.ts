@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
+import { deletedAccountIds } from "../accounts/deletionMarkers";
 import { migrate } from "../database/migrate";
 import { createPool } from "../database/pool";
 import { Sql } from "../database/sql";
@@ -75,13 +76,6 @@ async function requireNoOtherClient(sql: Sql): Promise<void> {
   if (client) throw new Error("The database is in use. Stop every instance first.");
 }
 
-/** There are none in an empty database. */
-async function deletedAccountIds(sql: Sql): Promise<string[]> {
-  const table = await sql.firstRow("SELECT FROM pg_tables WHERE tablename = 'deleted_accounts'");
-  if (!table) return [];
-  return (await sql.rows<{ id: string }>("SELECT id FROM deleted_accounts")).map(({ id }) => id);
-}
-
 async function extractMedia(archive: string, mediaDirectory: string): Promise<void> {
   // Read through first, so that a damaged archive overwrites no file with half of one.
   await run("tar", ["--list", "--file", archive], { maxBuffer: Infinity });
@@ -113,12 +107,12 @@ export async function restore(backup: string, to: Installation): Promise<void> {
   const sql = new Sql(pool);
   try {
     await requireNoOtherClient(sql);
-    const deletedIds = await deletedAccountIds(sql);
     await extractMedia(path.resolve(backup, MEDIA_FILE), to.mediaDirectory);
     await replaceDatabase(path.resolve(backup, DATABASE_FILE), to.databaseUrl);
     await migrate(to.databaseUrl);
     await recordRestore(sql);
     // Accounts that were deleted after the backup stay deleted.
+    const deletedIds = await deletedAccountIds(to.mediaDirectory);
     await sql.run("DELETE FROM users WHERE id = ANY ($1)", [deletedIds]);
     await sql.run("INSERT INTO deleted_accounts SELECT unnest($1::uuid[]) ON CONFLICT DO NOTHING", [
       deletedIds,
