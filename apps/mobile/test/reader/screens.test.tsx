@@ -114,7 +114,7 @@ test("a book that failed opens by itself once it is downloaded", async () => {
   expect(await screen.findByText("So I have heard.")).toBeOnTheScreen();
 });
 
-test("Continue reading shows synced positions, but not finished or withdrawn books", async () => {
+test("Continue reading lists only the synced books that can be continued", async () => {
   const phone = await startPhone();
   const addBook = (titleEn, fields) => phone.server.addItem({ kind: "book", titleEn, ...fields });
   await showApp(phone);
@@ -123,7 +123,7 @@ test("Continue reading shows synced positions, but not finished or withdrawn boo
     pullPosition(phone, addBook("All read"), { offset: 5, isFinished: true });
     pullPosition(phone, addBook("Withdrawn", { status: "unpublished" }), { offset: 5 });
   });
-  expect(await screen.findByRole("button", { name: /Half read/ })).toHaveTextContent(
+  expect(await screen.findByRole("button", { name: /^Half read/ })).toHaveTextContent(
     /About 40 min left/,
   );
   expect(screen.queryByText(/All read|Withdrawn/)).toBeNull();
