@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import {
   emptyRecordLists,
   MOST_RECORDS_IN_A_LIST,
+  MOST_SEEN_TEXTS,
   PUSH_BATCH_SIZE,
   textsSeenIn,
 } from "@savana/core";
@@ -254,8 +255,11 @@ describe.each(backends)("$name", ({ member, addItem, unpublish }) => {
     });
 
     test("a full batch of the largest notes is not refused", async () => {
-      const text = "\u0001".repeat(2000);
-      const notes = Array.from({ length: PUSH_BATCH_SIZE }, () => aNote(talkId, { text }));
+      const text = "a".padEnd(2000, "\u0001");
+      const seenTexts = Array(MOST_SEEN_TEXTS).fill("0123abcd");
+      const notes = Array.from({ length: PUSH_BATCH_SIZE }, () =>
+        aNote(talkId, { text, seenTexts }),
+      );
       expect(await phone.push({ notes })).toEqual([]);
     });
   });

@@ -1,26 +1,8 @@
-import { aNote } from "../../apps/server/test/support/records";
 import { LOGINS } from "../../dev/logins";
-import { SAMPLE_ITEMS } from "../../dev/sample/library/items";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
-import { clientOf } from "../support/member";
+import { listenerWithANote, openMyNotes } from "../support/myNotes";
 import { signIn } from "../support/signIn";
-
-/** Gives the listener one note, and returns her client. */
-async function listenerWithANote(stack, text) {
-  const listener = await clientOf(stack, LOGINS.listener.email);
-  const note = aNote(SAMPLE_ITEMS.mindfulnessOfBreathing.id, { text });
-  await listener.post("/sync/push", { notes: [note] });
-  return listener;
-}
-
-async function openMyNotes(openPhone) {
-  const phone = await openPhone({ signedInAs: LOGINS.listener.email });
-  await phone.openTab("Me");
-  await phone.press("My notes");
-  await phone.control("button", /^Play from 05:10/).waitFor();
-  return phone;
-}
 
 async function editNote(phone, text) {
   await phone.press("Options for the note at 05:10");

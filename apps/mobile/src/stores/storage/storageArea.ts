@@ -89,8 +89,8 @@ export class StorageArea {
 
   /** What each of the other owners on this phone has stored under `name`. */
   valuesOfOthers<Value>(name: string, schema: z.ZodType<Value>): Value[] {
-    return this.storage
-      .keys()
+    const allKeys = this.storage.keys();
+    return allKeys
       .filter((key) => key.endsWith(`/${name}/value`) && !key.startsWith(this.prefixOf(name)))
       .flatMap((key) => schema.safeParse(parseJson(this.storage.get(key))).data ?? []);
   }
