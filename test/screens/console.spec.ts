@@ -81,7 +81,7 @@ for (const { language, size } of WINDOWS) {
     await stack.sql.run(
       "UPDATE content_items SET title_en = 'On Breathing', version = version + 1",
     );
-    await photographDialog("clash", editor.button(words.common.save));
+    await photographDialog("conflict", editor.button(words.common.save));
 
     await editor.link(words.frame.library).click();
     await editor.button(words.catalogue.open).click();

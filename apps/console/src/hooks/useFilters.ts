@@ -23,7 +23,7 @@ export function useFilters(): FilterControls {
 
   return {
     filters: filtersSchema.parse(Object.fromEntries(parameters)),
-    // From the address itself: one click can end a search and choose a filter before a new render.
+    // Reads the current URL, because the search and a filter can both change before a render.
     changeFilters: (change) =>
       setFilters({ ...Object.fromEntries(new URLSearchParams(window.location.search)), ...change }),
     clearFilters: () => setFilters({}),

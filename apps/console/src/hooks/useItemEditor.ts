@@ -19,31 +19,31 @@ import {
   type SaveOutcome,
 } from "../services/items/saveEdits";
 import { showToast } from "../stores/toast";
-import { keepUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
+import { storeUnsavedWork, type UnsavedWork } from "../stores/unsavedWork";
 
 export interface ItemEditor {
   form: UseFormReturn<ItemFields>;
   values: ItemFields;
   hasEdits: boolean;
   /** False if this browser could not store the edits for a reload. */
-  areEditsKept: boolean;
+  areEditsStored: boolean;
   saving: UseMutationResult<SaveOutcome, Error, Save>;
   save(publishing?: Publishing): Promise<void>;
   discard(): void;
-  /** Ends a clash: takes the other editor's side in these fields, and saves the rest. */
-  settle(theirs: EditorItem, yielded: FieldName[]): void;
+  /** Keeps the other editor's values in `theirFields`, and saves the remaining edits. */
+  resolveConflict(theirs: EditorItem, theirFields: FieldName[]): void;
 }
 
-function useKeptEdits(base: EditorItem, edits: Edits): boolean {
-  const [areKept, setAreKept] = useState(true);
+function useStoredEdits(base: EditorItem, edits: Edits): boolean {
+  const [areStored, setAreStored] = useState(true);
   useEffect(() => {
     const before = pickFields(base, namesIn(edits));
-    keepUnsavedWork(base.id, { version: base.version, before, changes: edits }).then(
-      () => setAreKept(true),
-      () => setAreKept(false),
+    storeUnsavedWork(base.id, { version: base.version, before, changes: edits }).then(
+      () => setAreStored(true),
+      () => setAreStored(false),
     );
   }, [base, edits]);
-  return areKept;
+  return areStored;
 }
 
 /** The form holds `base`, the item as the editor last saw it on the server, plus their edits. */
@@ -61,7 +61,7 @@ export function useItemEditor(item: EditorItem, unsaved?: UnsavedWork | null): I
   });
   const values = useWatch({ control: form.control }) as ItemFields;
   const edits = useMemo(() => editsBetween(base, values), [base, values]);
-  const areEditsKept = useKeptEdits(base, edits);
+  const areEditsStored = useStoredEdits(base, edits);
 
   function startFrom(latest: EditorItem, keptEdits: Edits): void {
     setBase(latest);
@@ -70,9 +70,9 @@ export function useItemEditor(item: EditorItem, unsaved?: UnsavedWork | null): I
 
   const saving = useMutation({
     mutationFn: saveEdits,
-    onSuccess: ({ latest, clashes }, sent) => {
+    onSuccess: ({ latest, conflicts }, sent) => {
       queryClient.setQueryData(["items", latest.id], latest);
-      if (clashes.length > 0) return;
+      if (conflicts.length > 0) return;
       const typedMeanwhile = editsBetween({ ...sent.base, ...sent.edits }, form.getValues());
       startFrom(latest, typedMeanwhile);
       const status = sent.publishing?.status;
@@ -84,12 +84,12 @@ export function useItemEditor(item: EditorItem, unsaved?: UnsavedWork | null): I
     form,
     values,
     hasEdits: namesIn(edits).length > 0,
-    areEditsKept,
+    areEditsStored,
     saving,
     save: (publishing) => form.handleSubmit(() => saving.mutate({ base, edits, publishing }))(),
     discard: () => startFrom(item, {}),
-    settle(theirs, yielded) {
-      const keptNames = namesIn(edits).filter((name) => !yielded.includes(name));
+    resolveConflict(theirs, theirFields) {
+      const keptNames = namesIn(edits).filter((name) => !theirFields.includes(name));
       const keptEdits = pickFields(edits, keptNames);
       startFrom(theirs, keptEdits);
       saving.mutate({ base: theirs, edits: keptEdits, publishing: saving.variables?.publishing });

@@ -54,7 +54,7 @@ export const en = {
     previous: "Previous part",
     next: "Next part",
   },
-  clash: {
+  conflict: {
     title: "Another editor changed this too",
     text: "Nothing has been saved yet. Choose what to keep. Everything else from both of you is kept.",
     mine: "Yours",
@@ -119,7 +119,7 @@ export const si: typeof en = {
     previous: "පෙර කොටස",
     next: "ඊළඟ කොටස",
   },
-  clash: {
+  conflict: {
     title: "වෙනත් සංස්කාරකවරයෙකු ද මෙය වෙනස් කර ඇත",
     text: "තවම කිසිවක් සුරැකී නැත. තබාගත යුතු දේ තෝරන්න. ඔබ දෙදෙනාගේ අනෙක් සියලු වෙනස්කම් රැඳේ.",
     mine: "ඔබේ",

@@ -5,7 +5,7 @@ import { Problem } from "./api/apiError";
 import { guestApi } from "./api/client";
 import { queryClient } from "./queryClient";
 
-/** If the server cannot be reached, the token is forgotten here all the same. */
+/** The token is removed from this browser even if the server cannot be reached. */
 function revoke(refreshToken: string): void {
   guestApi.post("/auth/sign-out", { refreshToken }).catch(() => undefined);
 }

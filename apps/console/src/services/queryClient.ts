@@ -3,7 +3,7 @@ import { statusOf } from "./api/apiError";
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // Offline, a request should fail and say so, not wait unseen.
+    // By default, TanStack Query pauses a request while offline and shows no error.
     queries: {
       networkMode: "always",
       refetchOnReconnect: true,

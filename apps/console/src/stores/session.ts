@@ -14,7 +14,7 @@ export const useSession = create<Session>()(
   persist((): Session => ({ profile: null, tokens: null }), { name: STORAGE_KEY }),
 );
 
-/** Tabs share one sign-in, and a refresh token that one of them has replaced soon stops working. */
+/** Takes the new tokens when another tab renews them, because the old ones soon stop working. */
 export function followOtherTabs(): void {
   window.addEventListener("storage", ({ key }) => {
     if (key === STORAGE_KEY) void useSession.persist.rehydrate();

@@ -26,7 +26,7 @@ export async function idsWithUnsavedWork(): Promise<string[]> {
   return ownKeys.map((key) => key.slice(ownPrefix.length));
 }
 
-export function keepUnsavedWork(itemId: string, work: UnsavedWork): Promise<void> {
+export function storeUnsavedWork(itemId: string, work: UnsavedWork): Promise<void> {
   const hasChanges = Object.keys(work.changes).length > 0;
   return hasChanges ? set(keyOf(itemId), work, store) : forgetUnsavedWork(itemId);
 }

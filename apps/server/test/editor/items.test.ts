@@ -66,11 +66,15 @@ describe("publishing", () => {
     expect(body.publishedAt).toBe("2020-05-07T00:00:00.000Z");
   });
 
-  test("takes an MP3 that is in the media folder already, and no other file", async () => {
+  test("takes an MP3 that is in the media folder already", async () => {
     const { key } = await storeMedia(settings.mediaDirectory, "mp3", "twelve bytes");
     const talk = { kind: "talk", speaker: "A monk", durationSec: 60, status: "published" };
     expect(await create({ ...talk, mediaKey: key })).toMatchObject({ mediaBytes: 12 });
-    expect((await create({ ...talk, mediaKey: "no.mp3" })).fields).toEqual({ mediaKey: "invalid" });
+  });
+
+  test("refuses an MP3 that is not in the media folder", async () => {
+    const { fields } = await create({ kind: "talk", durationSec: 60, mediaKey: "no.mp3" });
+    expect(fields).toEqual({ mediaKey: "invalid" });
   });
 
   test("takes back an item whole, as it was sent", async () => {
@@ -88,10 +92,15 @@ describe("publishing", () => {
     expect(file).toEqual({ bodySi, bodyEn: book.bodyEn });
   });
 
-  test("deletes a draft, but nothing that was ever published", async () => {
-    const [draft, seen] = [await create(), await create({ status: "published" })];
+  test("deletes a draft", async () => {
+    const path = `/editor/content/${(await create()).id}`;
+    await editor.delete(path);
+    expect((await editor.get(path)).status).toBe(404);
+  });
+
+  test("refuses to delete an item that was ever published", async () => {
+    const seen = await create({ status: "published" });
     await change(seen, { status: "draft", publishedAt: null });
-    expect((await editor.delete(`/editor/content/${draft.id}`)).status).toBe(204);
     expect((await editor.delete(`/editor/content/${seen.id}`)).body.code).toBe("was_published");
   });
 

@@ -41,10 +41,10 @@ function Change({ row, names }: { row: ChangedRow; names: Names }): ReactElement
         >
           <span className="text-muted">{headingsIn(language)[column]}</span>
           <del className="min-w-0 text-muted">
-            {cellOf(item, column, names, language) || t("clash.blank")}
+            {cellOf(item, column, names, language) || t("conflict.blank")}
           </del>
           <ins className="min-w-0 rounded bg-mint px-2 py-0.5 no-underline">
-            {cellOf({ ...item, ...edits }, column, names, language) || t("clash.blank")}
+            {cellOf({ ...item, ...edits }, column, names, language) || t("conflict.blank")}
           </ins>
         </p>
       ))}

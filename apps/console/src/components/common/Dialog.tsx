@@ -34,7 +34,7 @@ export function Dialog({ title, width = "narrow", onClose, children }: DialogPro
   }, []);
 
   function askToClose(event: SyntheticEvent): void {
-    // A list of suggestions, or a dialog above this one, may have answered already.
+    // A list of suggestions, or a dialog above this one, may have handled the event.
     if (event.isDefaultPrevented()) return;
     event.preventDefault();
     onClose?.();
@@ -46,7 +46,7 @@ export function Dialog({ title, width = "narrow", onClose, children }: DialogPro
       aria-label={title}
       onKeyDown={(event) => event.key === "Escape" && askToClose(event)}
       onCancel={(event) => event.target === element.current && askToClose(event)}
-      // Asked twice in a row, a browser closes a dialog whatever the page answers.
+      // A second Escape closes the dialog despite preventDefault, so open it again.
       onClose={() => element.current?.showModal()}
       className={clsx(
         "max-h-[calc(100dvh-24px)] w-[calc(100%-24px)] rounded-sheet bg-surface p-gutter text-ink shadow-raised backdrop:bg-ink/50 sm:p-7",

@@ -12,7 +12,7 @@ export interface FieldProps {
   label: string;
   /** Given for one side of a pair, such as `titleSi`. */
   language?: Language;
-  /** The most characters it takes. The schema checks this; here it only words the problem. */
+  /** The most characters it takes. The schema checks this; here it is only for the error message. */
   max?: number;
 }
 

@@ -18,7 +18,7 @@ interface FormDialogProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-/** A form in a dialog, which asks before it lets go of what was typed. */
+/** A form in a dialog, which asks before it discards what was typed. */
 export function FormDialog<Input extends FieldValues, Output>({
   form,
   progress,

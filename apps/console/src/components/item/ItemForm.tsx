@@ -6,7 +6,7 @@ import { useItemEditor } from "../../hooks/useItemEditor";
 import type { UnsavedWork } from "../../stores/unsavedWork";
 import { Card } from "../common/Card";
 import { BilingualField, FieldPair } from "../common/Field";
-import { ClashDialog } from "./ClashDialog";
+import { ConflictDialog } from "./ConflictDialog";
 import { CoverCard } from "./CoverCard";
 import { DetailsCard } from "./DetailsCard";
 import { ItemHeader } from "./ItemHeader";
@@ -57,12 +57,12 @@ export function ItemForm({ item, unsaved }: ItemFormProps): ReactElement {
         <PhonePreview item={edited} />
       </div>
       <SaveBar item={edited} editor={editor} />
-      {outcome?.clashes[0] && (
-        <ClashDialog
+      {outcome?.conflicts[0] && (
+        <ConflictDialog
           mine={editor.values}
           theirs={outcome.latest}
-          clashes={outcome.clashes}
-          onSettle={(yielded) => editor.settle(outcome.latest, yielded)}
+          conflicts={outcome.conflicts}
+          onResolve={(theirFields) => editor.resolveConflict(outcome.latest, theirFields)}
           onClose={editor.saving.reset}
         />
       )}

@@ -20,7 +20,7 @@ interface SaveBarProps {
 
 function SaveState({ editor }: { editor: ItemEditor }): ReactElement {
   const { t } = useTranslation();
-  const unsavedText = t(editor.areEditsKept ? "item.unsaved" : "item.unsavedAndNotKept");
+  const unsavedText = t(editor.areEditsStored ? "item.unsaved" : "item.unsavedAndNotKept");
   return (
     <p className="flex grow basis-48 items-center gap-2 pl-2 text-secondary">
       {editor.hasEdits ? (

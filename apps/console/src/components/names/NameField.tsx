@@ -13,7 +13,7 @@ import { NameDialog } from "./NameDialog";
 
 interface NameFieldProps extends FieldProps {
   type: NameType;
-  /** What a field of one name holds when none is chosen. A field that holds a list needs none. */
+  /** The field's value when nothing is chosen. Not needed for a field that holds a list. */
   blank?: "" | null;
   isAlwaysOpen?: boolean;
   onChange?: () => void;

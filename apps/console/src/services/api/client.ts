@@ -45,6 +45,6 @@ api.interceptors.response.use(undefined, async (error: unknown) => {
   if (!axios.isAxiosError(error) || !error.config || statusOf(error) !== 401) throw error;
   await renewTokens();
   error.config.headers.setAuthorization(authorization());
-  // Sent past this interceptor, so that it is tried only once more.
+  // `guestApi` has no interceptor, so the request is retried only once.
   return guestApi.request(error.config);
 });

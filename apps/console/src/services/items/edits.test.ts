@@ -1,7 +1,7 @@
 import { BLANK_ITEM_FIELDS } from "@savana/core";
 import { expect, test } from "vitest";
 import { inSeriesOrder } from "./changeMany";
-import { aroundDifference, clashingFields, editsBetween } from "./edits";
+import { aroundDifference, conflictingFields, editsBetween } from "./edits";
 
 const talk = (fields) => ({ ...BLANK_ITEM_FIELDS, kind: "talk", titleEn: "Patience", ...fields });
 
@@ -14,10 +14,10 @@ test("a move to another series always sends the place", () => {
   expect(editsBetween(before, after)).toEqual({ seriesId: "b", seriesPosition: 3 });
 });
 
-test("only a field that both editors changed, and differently, clashes", () => {
+test("only a field that both editors changed, and differently, conflicts", () => {
   const mine = { titleEn: "Mine", speaker: "The Abbot", topics: ["Joy"] };
   const theirs = talk({ titleEn: "Theirs", speaker: "The Abbot", titleSi: "ඉවසීම" });
-  expect(clashingFields(talk(), mine, theirs)).toEqual(["titleEn"]);
+  expect(conflictingFields(talk(), mine, theirs)).toEqual(["titleEn"]);
 });
 
 test("two long texts are shown where they differ", () => {

@@ -25,13 +25,17 @@ export function fieldsOf(item: ItemFields): ItemFields {
 
 export function editsBetween(before: ItemFields, after: ItemFields): Edits {
   const changed = FIELD_NAMES.filter((name) => !isSame(before[name], after[name]));
-  // The same number is another place in another series.
+  // A change of series needs its position too, even if the number is the same.
   if (changed.includes("seriesId")) changed.push("seriesPosition");
   return pickFields(after, changed);
 }
 
 /** The fields that this editor and another have both changed, each to something different. */
-export function clashingFields(before: ItemFields, mine: Edits, theirs: ItemFields): FieldName[] {
+export function conflictingFields(
+  before: ItemFields,
+  mine: Edits,
+  theirs: ItemFields,
+): FieldName[] {
   return namesIn(mine).filter(
     (name) => !isSame(theirs[name], before[name]) && !isSame(theirs[name], mine[name]),
   );

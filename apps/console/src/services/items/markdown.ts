@@ -25,7 +25,7 @@ export function applyMark(mark: Mark, body: string, start: number, end: number):
   if (mark === "bold" || mark === "italic") {
     const sign = AROUND_WORDS[mark];
     const words = start < end ? { start, end } : wordAt(body, start);
-    // A sign beside a space means nothing, and a double click often selects one.
+    // Markdown ignores a marker beside a space, and a double click often selects a space.
     const text = body.slice(words.start, words.end).replace(/\S(.*\S)?/g, `${sign}$&${sign}`);
     return { ...words, text };
   }

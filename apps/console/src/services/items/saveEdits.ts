@@ -1,7 +1,7 @@
 import type { EditorItem, ItemChange } from "@savana/core";
 import { codeOf } from "../api/apiError";
 import { changeItem, loadItem } from "../api/itemsApi";
-import { clashingFields, type Edits, type FieldName } from "./edits";
+import { conflictingFields, type Edits, type FieldName } from "./edits";
 
 export type Publishing = Pick<ItemChange, "status" | "scheduledFor">;
 
@@ -16,20 +16,20 @@ export interface SaveOutcome {
   /** The item as the server now has it. */
   latest: EditorItem;
   /** If there are any, nothing was saved, and the editor must choose. */
-  clashes: FieldName[];
+  conflicts: FieldName[];
 }
 
 /** If another editor saved meanwhile and changed other fields, both sets of changes are kept. */
 export async function saveEdits({ base, edits, publishing }: Save): Promise<SaveOutcome> {
   try {
     const latest = await changeItem(base.id, { ...edits, ...publishing, version: base.version });
-    return { latest, clashes: [] };
+    return { latest, conflicts: [] };
   } catch (error) {
     if (codeOf(error) !== "changed") throw error;
     const latest = await loadItem(base.id);
-    const clashes = clashingFields(base, edits, latest);
-    return clashes.length > 0
-      ? { latest, clashes }
+    const conflicts = conflictingFields(base, edits, latest);
+    return conflicts.length > 0
+      ? { latest, conflicts }
       : saveEdits({ base: latest, edits, publishing });
   }
 }

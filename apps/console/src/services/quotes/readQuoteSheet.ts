@@ -26,7 +26,7 @@ function columnNamed(heading: string): Column | undefined {
 /** Where each column is, if this row is the headings. */
 function findColumns(row: string[]): Map<Column, number> | undefined {
   const columns = new Map<Column, number>();
-  // The shortest comes last and wins, so "Date" is taken and not "Date added".
+  // The shortest matching heading is used, so "Date" is taken and not "Date added".
   for (const heading of row.toSorted((first, second) => second.length - first.length)) {
     const column = columnNamed(heading);
     if (column) columns.set(column, row.indexOf(heading));

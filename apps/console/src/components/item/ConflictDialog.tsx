@@ -25,13 +25,13 @@ function isTranslated(name: FieldName): name is keyof typeof TRANSLATED_FIELDS {
   return name in TRANSLATED_FIELDS;
 }
 
-interface ClashProps extends Versions {
+interface ConflictProps extends Versions {
   name: FieldName;
   chosen: Side | undefined;
   onChoose: (side: Side) => void;
 }
 
-function Clash({ name, chosen, onChoose, ...versions }: ClashProps): ReactElement {
+function Conflict({ name, chosen, onChoose, ...versions }: ConflictProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const nameOf = useNameOf(language);
@@ -71,9 +71,9 @@ function Clash({ name, chosen, onChoose, ...versions }: ClashProps): ReactElemen
             />
             <span className="min-w-0 whitespace-pre-line">
               <span className="block text-secondary font-semibold text-accentText">
-                {t(`clash.${side}`)}
+                {t(`conflict.${side}`)}
               </span>{" "}
-              {excerpts[index] || t("clash.blank")}
+              {excerpts[index] || t("conflict.blank")}
             </span>
           </label>
         ))}
@@ -82,27 +82,27 @@ function Clash({ name, chosen, onChoose, ...versions }: ClashProps): ReactElemen
   );
 }
 
-interface ClashDialogProps extends Versions {
-  clashes: FieldName[];
+interface ConflictDialogProps extends Versions {
+  conflicts: FieldName[];
   /** Given the fields in which the other editor's side was chosen. */
-  onSettle: (yielded: FieldName[]) => void;
+  onResolve: (theirFields: FieldName[]) => void;
   onClose: () => void;
 }
 
-export function ClashDialog({
-  clashes,
-  onSettle,
+export function ConflictDialog({
+  conflicts,
+  onResolve,
   onClose,
   ...versions
-}: ClashDialogProps): ReactElement {
+}: ConflictDialogProps): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<Partial<Record<FieldName, Side>>>({});
 
   return (
-    <Dialog title={t("clash.title")} width="wide" onClose={onClose}>
-      <p className="text-muted">{t("clash.text")}</p>
-      {clashes.map((name) => (
-        <Clash
+    <Dialog title={t("conflict.title")} width="wide" onClose={onClose}>
+      <p className="text-muted">{t("conflict.text")}</p>
+      {conflicts.map((name) => (
+        <Conflict
           key={name}
           name={name}
           chosen={chosen[name]}
@@ -114,8 +114,8 @@ export function ClashDialog({
         <Button onClick={onClose}>{t("common.cancel")}</Button>
         <Button
           variant="primary"
-          disabled={clashes.some((name) => !chosen[name])}
-          onClick={() => onSettle(clashes.filter((name) => chosen[name] === "theirs"))}
+          disabled={conflicts.some((name) => !chosen[name])}
+          onClick={() => onResolve(conflicts.filter((name) => chosen[name] === "theirs"))}
         >
           {t("common.save")}
         </Button>
