@@ -18,6 +18,11 @@ export class EditorConsole {
   }
 
   static async openSignedIn(page: Page, stack: Stack): Promise<EditorConsole> {
+    // A server without the sample content has no editor yet.
+    await stack.sql.run(
+      "INSERT INTO users (email, display_name, role) VALUES ($1, $2, 'editor') ON CONFLICT DO NOTHING",
+      [LOGINS.editor.email, LOGINS.editor.displayName],
+    );
     const editor = await EditorConsole.open(page, stack);
     await editor.signIn();
     return editor;

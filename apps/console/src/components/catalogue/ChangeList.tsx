@@ -37,14 +37,14 @@ function Change({ row, names }: { row: ChangedRow; names: Names }): ReactElement
       {FIELD_COLUMNS.filter((column) => column in edits).map((column) => (
         <p
           key={column}
-          className="grid items-baseline gap-x-3 whitespace-pre-line md:grid-cols-[11rem_1fr_1fr]"
+          className="grid items-baseline gap-x-3 gap-y-0.5 whitespace-pre-line md:grid-cols-[11rem_1fr_1fr]"
         >
           <span className="text-muted">{headingsIn(language)[column]}</span>
-          <del className="min-w-0 text-muted">
+          <del className="min-w-0 rounded bg-control px-2 py-0.5 text-muted no-underline">
             {cellOf(item, column, names, language) || t("conflict.blank")}
           </del>
           <ins className="min-w-0 rounded bg-mint px-2 py-0.5 no-underline">
-            {cellOf({ ...item, ...edits }, column, names, language) || t("conflict.blank")}
+            → {cellOf({ ...item, ...edits }, column, names, language) || t("conflict.blank")}
           </ins>
         </p>
       ))}

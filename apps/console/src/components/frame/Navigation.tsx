@@ -31,7 +31,7 @@ export function Navigation(): ReactElement {
   return (
     <nav
       aria-label={t("frame.pages")}
-      className="grid grid-cols-[repeat(5,auto)] lg:grid-cols-1 lg:gap-1"
+      className="grid grid-cols-3 gap-1 min-[380px]:grid-cols-[repeat(5,auto)] lg:grid-cols-1"
     >
       {PAGES.map((page) => (
         <Link
@@ -39,7 +39,7 @@ export function Navigation(): ReactElement {
           to={page.path}
           aria-current={page === current ? "page" : undefined}
           className={clsx(
-            "flex min-h-target flex-col items-center rounded-control py-1.5 text-caption transition-colors active:brightness-95",
+            "flex min-h-target min-w-target flex-col items-center rounded-control py-1.5 text-caption transition-colors active:brightness-95",
             "lg:flex-row lg:gap-3 lg:px-3 lg:text-body",
             page === current ? "bg-soft font-semibold" : "text-muted hover:bg-grouped",
           )}
