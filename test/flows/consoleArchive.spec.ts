@@ -12,7 +12,8 @@ test.use({ withSampleContent: false });
 
 async function titlesInSeries(stack) {
   const { id } = await stack.sql.oneRow("SELECT id FROM series");
-  const { items } = await (await fetch(`${stack.apiUrl}/series/${id}`)).json();
+  // A series is 404 until one of its parts is published.
+  const { items = [] } = await (await fetch(`${stack.apiUrl}/series/${id}`)).json();
   return items.map((item) => item.titleEn);
 }
 

@@ -28,7 +28,11 @@ export type MonasteryDay = z.infer<typeof monasteryDaySchema>;
 export const monasteryDayPageSchema = pageOf(monasteryDaySchema);
 
 export const dayFieldsSchema = z
-  .object({ ...monasteryDayShape, itemId: idSchema.nullable() })
+  .object({
+    ...monasteryDayShape,
+    heldOn: z.string("required").min(1, "required").pipe(daySchema),
+    itemId: idSchema.nullable(),
+  })
   .refine((day) => day.titleSi ?? day.titleEn, { path: ["titleSi"], error: "required" });
 export type DayFields = z.infer<typeof dayFieldsSchema>;
 
