@@ -67,14 +67,9 @@ export function ItemRow(props: ItemRowProps): ReactNode {
       {leading}
       <Touchable
         onPress={onPress ?? (() => openItem(item))}
-        className="flex-1 flex-row items-center gap-3 pb-1 pt-2.5"
+        // Reversed, so that a screen reader says the title before the date on the tile.
+        className="flex-1 flex-row-reverse items-center gap-3 pb-1 pt-2.5"
       >
-        {hasPicture && <RowPicture item={item} />}
-        {number !== undefined && (
-          <Text strong tone="accentText" className="min-w-5 text-center">
-            {String(number)}
-          </Text>
-        )}
         <View className="flex-1">
           <Text strong numberOfLines={3}>
             {inLanguage(item, "title", language)}
@@ -90,6 +85,12 @@ export function ItemRow(props: ItemRowProps): ReactNode {
             </View>
           )}
         </View>
+        {hasPicture && <RowPicture item={item} />}
+        {number !== undefined && (
+          <Text strong tone="accentText" className="min-w-5 text-center">
+            {String(number)}
+          </Text>
+        )}
       </Touchable>
       {trailing === undefined ? (
         <View className={`flex-row ${isTitleWide ? "absolute bottom-0 right-3" : ""}`}>
