@@ -137,7 +137,7 @@ test("a talk marked as heard leaves the list", async () => {
 });
 
 test("a mini player that was put away stays away after a restart", async () => {
-  const { phone, talk } = await playingAt(600);
+  const { phone } = await playingAt(600);
   await pass(4);
   phone.services.playback.player.putAway();
   await phone.restart();

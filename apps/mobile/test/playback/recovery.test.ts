@@ -12,7 +12,7 @@ async function cutOffAt(positionSec) {
 }
 
 test('"ended" at 1,400 s of 3,600 shows the error', async () => {
-  const { phone, player, talk } = await playingAt(1395);
+  const { phone, player } = await playingAt(1395);
   await pass(5);
   phone.audio.end();
   await pass();

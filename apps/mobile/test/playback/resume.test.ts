@@ -83,7 +83,7 @@ test("offers the last talk after a restart", async () => {
 });
 
 test("loads no audio after a restart", async () => {
-  const { phone, talk } = await playingAt(750);
+  const { phone } = await playingAt(750);
   await phone.restart();
   expect(phone.audio.track).toBeNull();
 });
@@ -149,7 +149,7 @@ test("saved at 750 s, a 0 from the engine while it loads is never stored", async
 });
 
 test("a call saves the position", async () => {
-  const { phone, player, talk } = await playingAt(100);
+  const { phone, talk } = await playingAt(100);
   await pass(4);
   phone.audio.interrupt();
   await pass(600);

@@ -10,7 +10,7 @@ async function inBed(choice, positionSec = 600) {
 }
 
 test("pauses when the time is up", async () => {
-  const { phone, talk } = await inBed(15);
+  const { phone } = await inBed(15);
   await pass(1000);
   expect(phone.audio.isPlaying).toBe(false);
 });
@@ -89,7 +89,7 @@ test("set before going back to last night's position, it offers that position ag
 });
 
 test("set for the end of the talk, it holds Up next back", async () => {
-  const { phone, talk, upNext } = await inBed("endOfTalk", 3300);
+  const { phone, upNext } = await inBed("endOfTalk", 3300);
   upNext.add(phone.server.addItem(), "last");
   await pass(310);
   expect(phone.audio.loads).toHaveLength(1);

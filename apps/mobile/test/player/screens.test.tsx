@@ -16,7 +16,7 @@ async function onThePlayer(positionSec, fields = {}) {
 const slide = (event, value) => settle(() => screen.UNSAFE_getByType(Slider).props[event](value));
 
 test("the bar follows the finger while the talk plays on", async () => {
-  const { phone } = await onThePlayer(1320);
+  await onThePlayer(1320);
   await slide("onSlidingStart", 1320);
   await slide("onValueChange", 2400);
   await settle(undefined, 3);

@@ -4,7 +4,7 @@ import { playingAt } from "../support/listening";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import { awards, beginSitting, logListening, sessions, streak } from "./support";
+import { awards, beginSitting, logListening, streak } from "./support";
 
 const figures = (phone) => phone.services.practice.progress.getState();
 
