@@ -15,7 +15,7 @@ function Tile({ status, icon, size, percent, spokenLabel, onPress }: DownloadFac
     <Touchable
       aria-label={isMoving ? `${label} ${percent}%` : label}
       onPress={() => onPress()}
-      className="min-h-target min-w-14 items-center justify-center rounded-control bg-control px-1"
+      className="min-h-target min-w-12 grow items-center justify-center rounded-control bg-control px-1"
     >
       <Icon
         name={status === "failed" ? "refresh" : icon}

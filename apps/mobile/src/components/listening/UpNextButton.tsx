@@ -16,7 +16,7 @@ export function UpNextButton({ item }: { item: ContentSummary }): ReactNode {
     <Touchable
       aria-label={count > 0 ? `${t("upNext.title")}: ${count}` : t("upNext.title")}
       onPress={() => navigation.navigate("UpNext", { from: item })}
-      className="min-h-target w-14 items-center justify-center rounded-control bg-control"
+      className="min-h-target min-w-12 grow items-center justify-center rounded-control bg-control"
     >
       <Icon name="playlist-play" size={26} />
       {count > 0 && (

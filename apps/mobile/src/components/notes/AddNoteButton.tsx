@@ -23,7 +23,8 @@ export function AddNoteButton({ item }: { item: ContentSummary }): ReactNode {
       variant="neutral"
       size="small"
       icon="pencil-plus-outline"
-      label={t("notes.add")}
+      label={t("player.note")}
+      spokenLabel={t("notes.add")}
       onPress={addNote}
       className="grow"
     />

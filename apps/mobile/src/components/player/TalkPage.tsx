@@ -78,7 +78,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
               <SadhuButton item={item} />
               <AddNoteButton item={item} />
               {/* These two wrap together, so that neither is alone on a line. */}
-              <View className="flex-row gap-2">
+              <View className="grow flex-row gap-2">
                 <DownloadButton item={item} />
                 {item.kind !== "meditation" && <UpNextButton item={item} />}
               </View>

@@ -12,6 +12,7 @@ export const player = {
   buffering: "Loading…",
   cannotPlay: "Can't play right now",
   cannotPlayHint: "Your place is safe.",
+  note: "Note",
   about: "About",
   noDescription: "This recording has no description.",
   backTo: "Back to {{time}}",

@@ -14,6 +14,7 @@ export const player: typeof english.player = {
   buffering: "පූරණය වෙමින්…",
   cannotPlay: "දැන් වාදනය කළ නොහැක",
   cannotPlayHint: "ඔබ නැවතුණු තැන සුරැකී ඇත.",
+  note: "සටහන",
   about: "විස්තරය",
   noDescription: "මෙයට විස්තරයක් නැත.",
   backTo: "ආපසු {{time}} වෙත",
