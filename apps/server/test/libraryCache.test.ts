@@ -13,23 +13,23 @@ async function readAfterChange(path, statement, values) {
 }
 
 describe("a library reply that has been sent before", () => {
-  test("is 404 on the first request after its item is unpublished", async () => {
+  test("leaves out an item on the first request after it is unpublished", async () => {
     const { id } = await insertItem(database);
     const change = "UPDATE content_items SET status = 'unpublished' WHERE id = $1";
-    expect((await readAfterChange(`/content/${id}`, change, [id])).status).toBe(404);
+    expect((await readAfterChange(`/content?ids=${id}`, change, [id])).body.items).toEqual([]);
   });
 
-  test("is 404 on the first request after its item is deleted", async () => {
+  test("leaves out an item on the first request after it is deleted", async () => {
     const { id } = await insertItem(database);
     const change = "DELETE FROM content_items WHERE id = $1";
-    expect((await readAfterChange(`/content/${id}`, change, [id])).status).toBe(404);
+    expect((await readAfterChange(`/content?ids=${id}`, change, [id])).body.items).toEqual([]);
   });
 
   test("shows a speaker's new name at once", async () => {
     const { id } = await insertItem(database, { speaker: "visitor" });
     const change = "INSERT INTO labels (type, name, name_en) VALUES ('speaker', 'visitor', $1)";
-    const { body } = await readAfterChange(`/content/${id}`, change, ["A Visiting Monk"]);
-    expect(body.speakerEn).toBe("A Visiting Monk");
+    const { body } = await readAfterChange(`/content?ids=${id}`, change, ["A Visiting Monk"]);
+    expect(body.items[0].speakerEn).toBe("A Visiting Monk");
   });
 
   test("shows a series' new title at once", async () => {
@@ -41,19 +41,19 @@ describe("a library reply that has been sent before", () => {
   });
 
   test("comes again with the same headers and body", async () => {
-    const { id } = await insertItem(database, { descriptionSi: "සවන ".repeat(500) });
+    const { id } = await insertItem(database, { titleSi: "සවන ".repeat(100) });
     const read = async () => {
-      const { headers, body } = await guest.get(`/content/${id}`);
+      const { headers, body } = await guest.get(`/content?ids=${id}`);
       return { ...Object.fromEntries(headers), date: null, body };
     };
     expect(await read()).toEqual(await read());
   });
 
   test("is not compressed for a client that cannot read gzip", async () => {
-    const { id } = await insertItem(database, { descriptionEn: "Listen. ".repeat(500) });
-    await guest.get(`/content/${id}`);
+    const { id } = await insertItem(database, { titleEn: "Listen. ".repeat(500) });
+    await guest.get(`/content?ids=${id}`);
     const headers = { "accept-encoding": "identity" };
-    const reply = await fetch(`${url}/content/${id}`, { headers });
+    const reply = await fetch(`${url}/content?ids=${id}`, { headers });
     expect(reply.headers.get("content-encoding")).toBeNull();
   });
 });

@@ -1,9 +1,14 @@
 import { Injectable } from "@nestjs/common";
 import { roleIncludes } from "@savana/core";
 import { Database } from "../database/database";
+import { prepared } from "../database/sql";
 import { forbidden, unauthorized } from "../http/refusal";
 import type { AccessRule, Caller } from "./access";
 import { AccessTokens } from "./accessTokens";
+
+const SIGNED_IN_CALLER = prepared(`
+  SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
+  FROM users WHERE id = $1 AND EXISTS (SELECT FROM refresh_tokens WHERE id = $2 AND user_id = $1)`);
 
 @Injectable()
 export class AccessService {
@@ -25,10 +30,6 @@ export class AccessService {
   private async identify(authorization: string): Promise<Caller | undefined> {
     const signIn = this.tokens.read(authorization.replace(/^Bearer /i, ""));
     if (!signIn) return undefined;
-    return this.database.firstRow(
-      `SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
-       FROM users WHERE id = $1 AND EXISTS (SELECT FROM refresh_tokens WHERE id = $2 AND user_id = $1)`,
-      [signIn.userId, signIn.id],
-    );
+    return this.database.firstRow(SIGNED_IN_CALLER, [signIn.userId, signIn.id]);
   }
 }

@@ -78,7 +78,6 @@ export class ContentController {
   }
 
   @Get("content/:id")
-  @CachedWithLibrary()
   @Replies(contentItemSchema)
   item(@IdParam() id: string): Promise<ContentItem> {
     return this.content.item(id);

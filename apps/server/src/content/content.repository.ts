@@ -13,7 +13,7 @@ import {
 } from "@savana/core";
 import { z } from "zod";
 import { Database } from "../database/database";
-import { SqlValues } from "../database/sql";
+import { prepared, SqlValues } from "../database/sql";
 import { readCursor, toPage } from "../http/paging";
 import { DETAIL_COLUMNS, SUMMARY_COLUMNS, SUMMARY_TABLES } from "./contentSql";
 import { filterCondition, sortingOf } from "./filterSql";
@@ -73,10 +73,10 @@ export class ContentRepository {
 
   item(id: string): Promise<ContentItem | undefined> {
     return this.database.firstRow(
-      `SELECT ${DETAIL_COLUMNS}, status,
+      prepared(`SELECT ${DETAIL_COLUMNS}, status,
          CASE WHEN kind = 'article' THEN body_si END AS "bodySi",
          CASE WHEN kind = 'article' THEN body_en END AS "bodyEn"
-       FROM ${SUMMARY_TABLES} WHERE id = $1 AND status = 'published'`,
+       FROM ${SUMMARY_TABLES} WHERE id = $1 AND status = 'published'`),
       [id],
     );
   }

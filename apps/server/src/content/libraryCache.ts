@@ -5,22 +5,24 @@ import {
   type NestInterceptor,
   UseInterceptors,
 } from "@nestjs/common";
-import type { FastifyRequest } from "fastify";
+import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
-import { type Observable, of, tap } from "rxjs";
+import { map, type Observable, of, tap } from "rxjs";
 import { Database } from "../database/database";
+import { prepared } from "../database/sql";
 
-const MAX_CACHED_CHARACTERS = 8_000_000;
+const MAX_CACHED_BYTES = 8_000_000;
+const LIBRARY_VERSION = prepared("SELECT version FROM library_version");
 
 /**
  * Caches replies by URL and library version. Every request reads the version from the database, so
  * a change made through any instance shows in the next reply.
  */
 @Injectable()
-class LibraryCache implements NestInterceptor<object, object> {
-  private readonly replies = new LRUCache<string, object>({
-    maxSize: MAX_CACHED_CHARACTERS,
-    sizeCalculation: (reply, key) => JSON.stringify(reply).length + key.length,
+class LibraryCache implements NestInterceptor<object, Buffer> {
+  private readonly replies = new LRUCache<string, Buffer>({
+    maxSize: MAX_CACHED_BYTES,
+    sizeCalculation: (json, key) => json.length + key.length,
   });
 
   constructor(private readonly database: Database) {}
@@ -28,13 +30,18 @@ class LibraryCache implements NestInterceptor<object, object> {
   async intercept(
     context: ExecutionContext,
     next: CallHandler<object>,
-  ): Promise<Observable<object>> {
-    const { version } = await this.database.oneRow<{ version: string }>(
-      "SELECT version FROM library_version",
-    );
-    const key = `${version} ${context.switchToHttp().getRequest<FastifyRequest>().url}`;
+  ): Promise<Observable<Buffer>> {
+    const reply = context.switchToHttp().getResponse<FastifyReply>();
+    void reply.type("application/json; charset=utf-8");
+
+    const { version } = await this.database.oneRow<{ version: string }>(LIBRARY_VERSION);
+    const key = `${version} ${reply.request.url}`;
     const cached = this.replies.get(key);
-    return cached ? of(cached) : next.handle().pipe(tap((reply) => this.replies.set(key, reply)));
+    if (cached) return of(cached);
+    return next.handle().pipe(
+      map((body) => Buffer.from(JSON.stringify(body))),
+      tap((json) => this.replies.set(key, json)),
+    );
   }
 }
 

@@ -1,12 +1,13 @@
 import { Injectable } from "@nestjs/common";
 import { Database } from "../database/database";
+import { prepared } from "../database/sql";
 
-const PUBLISHED_ITEM_WITH_FILE = `
-  SELECT id FROM content_items WHERE (media_key = $1 OR cover_key = $1) AND status = 'published' LIMIT 1`;
+const PUBLISHED_ITEM_WITH_FILE = prepared(`
+  SELECT id FROM content_items WHERE (media_key = $1 OR cover_key = $1) AND status = 'published' LIMIT 1`);
 
-const PUBLISHED_PART_OF_SERIES_WITH_COVER = `
+const PUBLISHED_PART_OF_SERIES_WITH_COVER = prepared(`
   SELECT item.id FROM series JOIN content_items item ON item.series_id = series.id
-  WHERE series.cover_key = $1 AND item.status = 'published' LIMIT 1`;
+  WHERE series.cover_key = $1 AND item.status = 'published' LIMIT 1`);
 
 @Injectable()
 export class MediaRepository {

@@ -8,7 +8,7 @@ import {
   type SyncRecords,
 } from "@savana/core";
 import { Database } from "../database/database";
-import type { Sql } from "../database/sql";
+import { prepared, type Sql } from "../database/sql";
 import { unauthorized } from "../http/refusal";
 import { RECORD_SQL } from "./recordSql";
 
@@ -28,10 +28,10 @@ export class SyncRepository {
    */
   async takeVersions(sql: Sql, userId: string, count: number): Promise<number> {
     const counter = await sql.firstRow<{ version: number }>(
-      `INSERT INTO sync_counters (user_id, version)
+      prepared(`INSERT INTO sync_counters (user_id, version)
        SELECT id, $2 FROM users WHERE id = $1 FOR NO KEY UPDATE
        ON CONFLICT (user_id) DO UPDATE SET version = sync_counters.version + excluded.version
-       RETURNING version`,
+       RETURNING version`),
       [userId, count],
     );
     if (!counter) throw unauthorized();
@@ -40,7 +40,7 @@ export class SyncRepository {
 
   async existingItemIds(itemIds: string[]): Promise<Set<string>> {
     const items = await this.database.rows<{ id: string }>(
-      "SELECT id FROM content_items WHERE id = ANY ($1)",
+      prepared("SELECT id FROM content_items WHERE id = ANY ($1)"),
       [itemIds],
     );
     return new Set(items.map(({ id }) => id));
@@ -54,7 +54,7 @@ export class SyncRepository {
     ids: string[],
   ): Promise<SyncRecords[Kind][]> {
     const { select, lookUpBy } = RECORD_SQL[kind];
-    return sql.rows(`${select} AND ${lookUpBy} = ANY ($2)`, [userId, ids]);
+    return sql.rows(prepared(`${select} AND ${lookUpBy} = ANY ($2)`), [userId, ids]);
   }
 
   /** Returns the records that were not saved, because their ids belong to another account. */
@@ -64,7 +64,7 @@ export class SyncRepository {
     kind: RecordKind,
     records: Versioned<SyncRecord>[],
   ): Promise<SyncRecord[]> {
-    const saved = await sql.rows<{ version: number }>(RECORD_SQL[kind].save, [
+    const saved = await sql.rows<{ version: number }>(prepared(RECORD_SQL[kind].save), [
       userId,
       JSON.stringify(records),
     ]);
@@ -75,8 +75,8 @@ export class SyncRepository {
   /** Every write up to this cursor has been committed. */
   latestCursor(userId: string): Promise<SyncCursor> {
     return this.database.oneRow(
-      `SELECT coalesce((SELECT version FROM sync_counters WHERE user_id = $1), 0) AS version,
-         coalesce((SELECT max(id) FROM restores), 0) AS "restoreId"`,
+      prepared(`SELECT coalesce((SELECT version FROM sync_counters WHERE user_id = $1), 0) AS version,
+         coalesce((SELECT max(id) FROM restores), 0) AS "restoreId"`),
       [userId],
     );
   }
