@@ -167,11 +167,17 @@ export class RecordingsRepository {
     return changed > 0;
   }
 
+  /** One item at a time, because one statement for a whole archive would pass its time limit. */
   async forgetSmallCopiesExcept(storedKeys: string[]): Promise<void> {
-    await this.database.run(
-      `UPDATE content_items SET small_media_key = NULL
+    const items = await this.database.rows<{ id: string }>(
+      `SELECT id FROM content_items
        WHERE small_media_key IS NOT NULL AND small_media_key NOT IN (SELECT unnest($1::text[]))`,
       [storedKeys],
     );
+    for (const { id } of items) {
+      await this.database.run("UPDATE content_items SET small_media_key = NULL WHERE id = $1", [
+        id,
+      ]);
+    }
   }
 }
