@@ -27,8 +27,8 @@ function doBlocksApply(reader: Caller | undefined): boolean {
 export function countOfBlocked(condition: string, reader: Caller | undefined): string {
   if (!doBlocksApply(reader)) return "0";
   return `CASE WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1) THEN (
-      SELECT count(*) FROM comments blocked JOIN blocks ON blocked_id = blocked.author_id
-      WHERE blocker_id = $1 AND ${condition} AND blocked.status = 'visible'
+      SELECT count(*) FILTER (WHERE author_id IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1))
+      FROM comments blocked WHERE ${condition} AND blocked.status = 'visible'
     ) ELSE 0 END`;
 }
 

@@ -1,7 +1,7 @@
 // Each piece reads from `comments comment`, for the reader in $1.
 import { type Comment, COMMENT_PLACEHOLDER } from "@savana/core";
 import type { Caller } from "../../access/access";
-import { authorOf, isShown } from "../communitySql";
+import { authorOf, countOfBlocked, isShown } from "../communitySql";
 
 export function commentColumns(reader: Caller | undefined): string {
   return `
@@ -14,11 +14,13 @@ export function commentColumns(reader: Caller | undefined): string {
     EXISTS (SELECT FROM comment_sadhus WHERE comment_id = comment.id AND user_id = $1) AS "hasMySadhu"`;
 }
 
+export function replyCount(reader: Caller | undefined): string {
+  return `comment.reply_count - ${countOfBlocked("blocked.parent_id = comment.id", reader)}`;
+}
+
 /** A comment that the reader may not see is still listed while it has replies that they may. */
 export function isListed(reader: Caller | undefined): string {
-  return `(${isShown("comment", reader)} OR EXISTS (
-    SELECT FROM comments reply
-    WHERE reply.parent_id = comment.id AND ${isShown("reply", reader)}))`;
+  return `(${isShown("comment", reader)} OR ${replyCount(reader)} > 0)`;
 }
 
 /** Unless `isShown`, its author and text must not reach the reader. */

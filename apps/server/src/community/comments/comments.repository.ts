@@ -4,9 +4,9 @@ import type { Caller } from "../../access/access";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { toPage } from "../../http/paging";
-import { countOfBlocked, isReadable, isShown, waitingWhileReported } from "../communitySql";
+import { isReadable, isShown, waitingWhileReported } from "../communitySql";
 import { readNumberCursor } from "../paging";
-import { commentColumns, isListed, type ListedComment } from "./commentSql";
+import { commentColumns, isListed, type ListedComment, replyCount } from "./commentSql";
 
 /** A thread's first comment. */
 export type ThreadStart = ListedComment & { replyCount: number };
@@ -14,7 +14,7 @@ export type ThreadStart = ListedComment & { replyCount: number };
 function selectThreadStarts(reader: Caller | undefined): string {
   return `
     SELECT ${commentColumns(reader)}, ${isShown("comment", reader)} IS TRUE AS "isShown",
-      comment.reply_count - ${countOfBlocked("blocked.parent_id = comment.id", reader)} AS "replyCount"
+      ${replyCount(reader)} AS "replyCount"
     FROM comments comment WHERE comment.parent_id IS NULL`;
 }
 
