@@ -39,7 +39,7 @@ const english: PrivacyText = {
       heading: "In the community",
       paragraphs: [
         "Anyone can see your posts, comments and reactions, with your name.",
-        "The server also keeps whom you have blocked, what you have reported, and what the moderators decided. A writer is never told who reported them. A report keeps a copy of the reported words, even if they are later changed or deleted.",
+        "The server also keeps which discussions you follow, how far you have read each discussion, whom you have blocked, what you have reported, and what the moderators decided. A writer is never told who reported them. A report keeps a copy of the reported words, even if they are later changed or deleted.",
       ],
     },
     unnamed: {
@@ -87,7 +87,7 @@ const sinhala: PrivacyText = {
       heading: "ප්‍රජාව තුළ",
       paragraphs: [
         "ඔබේ පළ කිරීම්, අදහස් සහ ප්‍රතිචාර ඔබේ නම සමඟ ඕනෑම අයෙකුට දැකිය හැක.",
-        "ඔබ අවහිර කළ අය, ඔබ වාර්තා කළ දේ සහ පරිපාලකයන් ගත් තීරණද සේවාදායකයේ තබාගැනේ. වාර්තා කළේ කවුරුන්දැයි ලියූ අයට කිසි විටෙක නොදන්වයි. වාර්තා කළ දෙයක් පසුව වෙනස් කළත් මැකුවත්, එහි පිටපතක් වාර්තාව සමඟ පවතී.",
+        "ඔබ අනුගමනය කරන සාකච්ඡා, එක් එක් සාකච්ඡාව ඔබ කියවා ඇති ප්‍රමාණය, ඔබ අවහිර කළ අය, ඔබ වාර්තා කළ දේ සහ පරිපාලකයන් ගත් තීරණද සේවාදායකයේ තබාගැනේ. වාර්තා කළේ කවුරුන්දැයි ලියූ අයට කිසි විටෙක නොදන්වයි. වාර්තා කළ දෙයක් පසුව වෙනස් කළත් මැකුවත්, එහි පිටපතක් වාර්තාව සමඟ පවතී.",
       ],
     },
     unnamed: {
