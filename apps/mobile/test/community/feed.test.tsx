@@ -121,6 +121,13 @@ test("a removed post leaves the feed when it is next shown", async () => {
   expect(screen.getByText("No reflections yet")).toBeOnTheScreen();
 });
 
+test("a removed post leaves the feed of a moderator, who can still open it", async () => {
+  const { phone, post } = await openFeed();
+  phone.server.reply("POST /posts/states", { items: [{ ...post, status: "removed" }] });
+  await comeBackLater(phone);
+  expect(screen.getByText("No reflections yet")).toBeOnTheScreen();
+});
+
 test("an edited post has its new words when the feed is next shown", async () => {
   const { phone, writer, post } = await openFeed();
   const edited = phone.server.addPost(writer, {

@@ -58,7 +58,6 @@ export function SuspendScreen({
             {member.displayName}
           </Text>
         </View>
-        <DecisionReasons selected={reason} onSelect={setReason} />
         <View role="radiogroup" aria-label={t("suspensions.length")} className="gap-2">
           <Text strong>{t("suspensions.length")}</Text>
           {SUSPENSION_DAYS.map((count) => (
@@ -70,6 +69,7 @@ export function SuspendScreen({
             />
           ))}
         </View>
+        <DecisionReasons selected={reason} onSelect={setReason} />
         <Text tone="muted">{t("suspensions.explanation")}</Text>
       </ScrollView>
       <FormFooter

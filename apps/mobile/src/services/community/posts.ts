@@ -145,7 +145,7 @@ export class Posts {
 
   /** Brings the loaded feeds and the saved discussions up to date, and adds no post to a feed. */
   async checkLoaded(): Promise<void> {
-    const { api, savedQueries } = this.deps;
+    const { api, owner, savedQueries } = this.deps;
     const inFeeds = this.cache.postsInFeeds();
     const saved = savedQueries.savedUnder(communityKeys.posts, postSchema);
     const ids = Array.from(new Set([...inFeeds, ...saved].map(({ id }) => id)));
@@ -157,7 +157,9 @@ export class Posts {
       savedQueries.forget(communityKeys.discussion(id));
     }
     this.cache.changeLists<Post>(communityKeys.feeds, (posts) =>
-      posts.map((post) => withState(post, states.get(post.id))),
+      posts
+        .map((post) => withState(post, states.get(post.id)))
+        .filter(({ status, author }) => status === "visible" || author.id === owner.id.get()),
     );
     for (const { id, editedAt } of inFeeds) {
       const isEdited = states.has(id) && states.get(id)?.editedAt !== editedAt;
