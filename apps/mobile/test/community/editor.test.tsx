@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { refuse } from "../../../../test/fakeApi";
 import { loseNextReply } from "../support/network";
 import { openTab, press, settle, type } from "../support/screens";
 import { memberWithPost, sent, WORDS } from "./support";

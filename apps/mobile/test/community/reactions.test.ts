@@ -12,14 +12,14 @@ async function readingPostWithFourSadhus() {
   });
   const shown = await mount(phone, () => ({ feed: useFeed({}), detail: usePost(post.id).data }));
   const wish = (type) => phone.services.community.reactions.set(post.id, type);
-  return { phone, post, shown, wish };
+  return { phone, shown, wish };
 }
 
 const reactionsSent = (phone) =>
   phone.requests.filter(({ path }) => path.startsWith("/reactions")).map(({ body }) => body?.type);
 
-test("Sadhu, Sadhu, Grateful over a slow link with a refetch between ends at Sadhu 4, Grateful 1 in the feed, the post and the server", async () => {
-  const { phone, post, shown, wish } = await readingPostWithFourSadhus();
+test("Sadhu, Sadhu, Grateful over a slow link with a refetch between ends at Sadhu 4, Grateful 1 in the feed and the post, with Grateful sent last", async () => {
+  const { phone, shown, wish } = await readingPostWithFourSadhus();
   slowDown(phone);
   await settle(() => wish("sadhu"), 1);
   await settle(() => wish(null), 1.5);

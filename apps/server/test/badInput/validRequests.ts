@@ -100,6 +100,7 @@ function communityExamples({ ids }: Scene): Examples {
     "PATCH /comments/:id": { body: { body, editedAt: at(0) } },
     "GET /reactions/:postId": { query: { type: "sadhu", limit: 5 } },
     "PUT /reactions/:postId": { body: { type: "sadhu" } },
+    "GET /inbox/unread": { query: { allDecisions: "true" } },
     "POST /inbox/read": { body: { upToId: 1 } },
     "POST /reports": { body: { ...target, reason: "other", note: "A note" } },
     "GET /moderation/items": { query: { status: "hidden", limit: 5 } },

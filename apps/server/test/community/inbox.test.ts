@@ -125,7 +125,7 @@ describe("a follower", () => {
 });
 
 describe("a writer", () => {
-  const newestOf = async (writer) => (await everyItem(writer, "/inbox"))[0];
+  const newestOf = async (writer) => (await everyItem(writer, "/inbox?allDecisions=true"))[0];
 
   test.each([
     ["hide", true],

@@ -53,10 +53,16 @@ describe("a suspension", () => {
       reason: "advertising",
       target,
     });
-    expect((await everyItem(author, "/inbox"))[0]).toMatchObject({
+    expect((await everyItem(author, "/inbox?allDecisions=true"))[0]).toMatchObject({
       kind: "suspend",
       decision: { reason: "advertising", target: { excerpt: "Buy cushions" } },
     });
+  });
+
+  test("stays out of the inbox of an app that does not ask for it", async () => {
+    await suspend(author, 7);
+    expect(await everyItem(author, "/inbox")).toMatchObject([{ kind: "approve" }]);
+    expect((await author.get("/inbox/unread")).body.count).toBe(1);
   });
 
   test("has its reason in the member's standing", async () => {

@@ -87,7 +87,7 @@ export async function commentCount(reader: Client, post: Post): Promise<number> 
 }
 
 export async function inboxKinds(reader: Client): Promise<string[]> {
-  const entries: InboxEntry[] = await everyItem(reader, "/inbox?limit=2");
+  const entries: InboxEntry[] = await everyItem(reader, "/inbox?allDecisions=true&limit=2");
   return entries.map((entry) => entry.kind);
 }
 

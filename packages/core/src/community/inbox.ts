@@ -18,7 +18,15 @@ const inboxDecisionSchema = z.object({
 });
 export type InboxDecision = z.infer<typeof inboxDecisionSchema>;
 
+/** `GET /inbox/unread`, and part of `GET /inbox`. */
+export const inboxFilterSchema = z.object({
+  /** Adds suspensions and decisions on comments, which the first release of the app cannot show. */
+  allDecisions: z.stringbool().default(false),
+});
+export type InboxFilter = z.infer<typeof inboxFilterSchema>;
+
 export const inboxQuerySchema = pageQuerySchema.extend({
+  ...inboxFilterSchema.shape,
   /** Only the unread entries with a higher id. */
   unreadAfter: z.coerce.number().int().min(0).optional(),
 });

@@ -1,7 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import {
   type Comment,
-  COMMENT_PLACEHOLDER,
   type CommentsQuery,
   type Page,
   type PageQuery,

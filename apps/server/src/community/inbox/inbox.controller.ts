@@ -3,6 +3,8 @@ import {
   type CountReply,
   countReplySchema,
   type InboxEntry,
+  type InboxFilter,
+  inboxFilterSchema,
   inboxPageSchema,
   type InboxQuery,
   inboxQuerySchema,
@@ -30,8 +32,11 @@ export class InboxController {
 
   @Get("unread")
   @Replies(countReplySchema)
-  countUnread(@CurrentCaller() caller: Caller): Promise<CountReply> {
-    return this.inbox.countUnread(caller.id);
+  countUnread(
+    @Query({ schema: inboxFilterSchema }) filter: InboxFilter,
+    @CurrentCaller() caller: Caller,
+  ): Promise<CountReply> {
+    return this.inbox.countUnread(caller.id, filter);
   }
 
   @Post("read")

@@ -4,6 +4,7 @@ import {
   EXCERPT_LENGTH,
   HIGHEST_COUNT,
   type InboxEntry,
+  type InboxFilter,
   type InboxQuery,
   type Page,
 } from "@savana/core";
@@ -19,7 +20,7 @@ const COMMENTS_OF_ENTRY = `
     AND comment.status = 'visible' AND comment.author_id IS DISTINCT FROM $1
     AND ${isNotBlocked("comment.author_id")}`;
 
-// A decision stays until its post or comment is deleted.
+// A decision stays until its post or comment is deleted. $2 is `allDecisions`.
 const SHOWN_ENTRIES = `
   inbox_entries entry
   LEFT JOIN posts post ON post.id = entry.post_id
@@ -27,7 +28,9 @@ const SHOWN_ENTRIES = `
   WHERE entry.user_id = $1 AND CASE
     WHEN entry.kind IN ('comment', 'reply') THEN post.status = 'visible'
       AND ${isNotBlocked("post.author_id")} AND EXISTS (SELECT FROM ${COMMENTS_OF_ENTRY})
-    ELSE entry.kind = 'suspend' OR coalesce(decided.status, post.status) <> 'deleted'
+    WHEN entry.kind = 'suspend' THEN $2
+    WHEN decided.id IS NOT NULL THEN $2 AND decided.status <> 'deleted'
+    ELSE post.status <> 'deleted'
   END`;
 
 const POST_TEXT = `
@@ -61,20 +64,20 @@ export class InboxRepository {
          (SELECT count(*) FROM (SELECT FROM ${COMMENTS_OF_ENTRY} LIMIT ${HIGHEST_COUNT}) counted)
            AS "commentCount",
          entry.is_read AS "isRead", entry.created_at AS "createdAt"
-       FROM ${SHOWN_ENTRIES} AND ($2::bigint IS NULL OR entry.id < $2)
-         AND ($3::bigint IS NULL OR entry.id > $3 AND NOT entry.is_read)
-       ORDER BY entry.id DESC LIMIT $4`,
-      [userId, readNumberCursor(query), query.unreadAfter, query.limit + 1],
+       FROM ${SHOWN_ENTRIES} AND ($3::bigint IS NULL OR entry.id < $3)
+         AND ($4::bigint IS NULL OR entry.id > $4 AND NOT entry.is_read)
+       ORDER BY entry.id DESC LIMIT $5`,
+      [userId, query.allDecisions, readNumberCursor(query), query.unreadAfter, query.limit + 1],
     );
     return toPage(rows, query.limit, (entry) => entry.id);
   }
 
-  countUnread(userId: string): Promise<CountReply> {
+  countUnread(userId: string, { allDecisions }: InboxFilter): Promise<CountReply> {
     return this.database.oneRow(
       `SELECT count(*) FROM (
          SELECT FROM ${SHOWN_ENTRIES} AND NOT entry.is_read LIMIT ${HIGHEST_COUNT}
        ) unread`,
-      [userId],
+      [userId, allDecisions],
     );
   }
 
