@@ -229,6 +229,12 @@ describe("a catalogue import", () => {
     expect(body.code).toBe("position_taken");
   });
 
+  test("can retitle an article that was published with old-font text", async () => {
+    const { id } = await addTalk({ kind: "article", bodySi: "# මෛත්‍රිය\n\nO¾u foaYkdj" });
+    await importChanges({ id, version: 1, titleEn: "Kindness" });
+    expect(await titlesAt("")).toEqual(["Kindness"]);
+  });
+
   test("saves nothing if one item has changed since the preview", async () => {
     const { parts } = await addSeries("AB");
     await importChanges(

@@ -98,6 +98,8 @@ export function applyChange(item: StoredItem, change: ItemChange): StoredItem {
 
   const gaps =
     changed.status === "published" || changed.scheduledFor ? publishingGaps(changed) : [];
-  if (gaps.length > 0) throw new NotPublishable(gaps);
+  // An item published under older rules can still be edited, so it cannot block a whole import.
+  const oldGaps = gaps.length > 0 && item.status === "published" ? publishingGaps(item) : [];
+  if (gaps.some((gap) => !oldGaps.includes(gap))) throw new NotPublishable(gaps);
   return changed;
 }
