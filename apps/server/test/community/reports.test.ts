@@ -154,6 +154,16 @@ describe("a reported text", () => {
     expect(await database.rows("SELECT body FROM reports")).toEqual([]);
   });
 
+  test.each([
+    ["?allDecisions=true", true],
+    ["", false],
+  ])("whose case was closed is in /moderation/history%s: %s", async (query, isListed) => {
+    await reportedAndDeleted();
+    await decide(moderator, "close", post);
+    const { items } = (await moderator.get(`/moderation/history${query}`)).body;
+    expect(items.some(({ action }) => action === "close")).toBe(isListed);
+  });
+
   test("has a case exactly when its report beat the deletion", async () => {
     const [{ status }] = await Promise.all([
       report(reporters[0], post),

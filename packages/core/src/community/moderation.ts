@@ -132,6 +132,12 @@ export const suspendedMemberSchema = memberSchema.extend({ suspendedUntil: insta
 export type SuspendedMember = z.infer<typeof suspendedMemberSchema>;
 export const suspendedMemberPageSchema = pageOf(suspendedMemberSchema);
 
+export const historyQuerySchema = pageQuerySchema.extend({
+  /** Adds closed cases, which the first release of the app cannot show. */
+  allDecisions: z.stringbool().default(false),
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
 /** A row of `GET /moderation/history`, newest first. */
 const historyEntrySchema = z.object({
   id: z.int(),

@@ -57,7 +57,7 @@ export function sendDecision(api: ApiClient, data: Decision): Promise<DecisionRe
 }
 
 export function fetchHistory(api: ApiClient, cursor?: string): Promise<Page<HistoryEntry>> {
-  return api.get("/moderation/history", historyPageSchema, { cursor });
+  return api.get("/moderation/history", historyPageSchema, { cursor, allDecisions: true });
 }
 
 const SUSPENSIONS = "/moderation/suspensions";

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import type { DecisionReason, HistoryEntry, Page, PageQuery } from "@savana/core";
+import type { DecisionReason, HistoryEntry, HistoryQuery, Page } from "@savana/core";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { toPage } from "../../http/paging";
@@ -18,7 +18,7 @@ interface Act {
 export class HistoryRepository {
   constructor(private readonly database: Database) {}
 
-  async page(query: PageQuery): Promise<Page<HistoryEntry>> {
+  async page(query: HistoryQuery): Promise<Page<HistoryEntry>> {
     const rows = await this.database.rows<HistoryEntry>(
       `SELECT entry.id, entry.action, entry.reason,
          CASE WHEN entry.action <> 'auto_hide' THEN ${authorOf("entry.moderator_id")} END AS moderator,
@@ -29,8 +29,9 @@ export class HistoryRepository {
                     WHERE type = entry.target_type AND id = entry.target_id AND status <> 'deleted')
          ) END AS target,
          entry.suspended_until AS "suspendedUntil", entry.created_at AS "createdAt"
-       FROM moderation_history entry WHERE entry.id < $1 ORDER BY entry.id DESC LIMIT $2`,
-      [readNumberCursor(query) ?? Number.MAX_SAFE_INTEGER, query.limit + 1],
+       FROM moderation_history entry WHERE entry.id < $1 AND ($3 OR entry.action <> 'close')
+       ORDER BY entry.id DESC LIMIT $2`,
+      [readNumberCursor(query) ?? Number.MAX_SAFE_INTEGER, query.limit + 1, query.allDecisions],
     );
     return toPage(rows, query.limit, (entry) => entry.id);
   }

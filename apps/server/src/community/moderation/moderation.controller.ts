@@ -8,6 +8,8 @@ import {
   decisionSchema,
   type HistoryEntry,
   historyPageSchema,
+  type HistoryQuery,
+  historyQuerySchema,
   type ModerationItem,
   type ModerationItemsQuery,
   moderationItemsQuerySchema,
@@ -63,7 +65,9 @@ export class ModerationController {
 
   @Get("history")
   @Replies(historyPageSchema)
-  listHistory(@Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<HistoryEntry>> {
+  listHistory(
+    @Query({ schema: historyQuerySchema }) query: HistoryQuery,
+  ): Promise<Page<HistoryEntry>> {
     return this.history.page(query);
   }
 }
