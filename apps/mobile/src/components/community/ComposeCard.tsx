@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCanRespond } from "../../hooks/community/useCanRespond";
+import { useCanRespond } from "../../hooks/community/useStanding";
 import type { PostDraft } from "../../services/community/postDraft";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";

@@ -9,11 +9,11 @@ import {
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, type TextInput, useWindowDimensions, View } from "react-native";
-import { useColors } from "../../hooks/useTheme";
 import { MOST_PROMPT_GROWTH } from "../../constants/typography";
 import { useComposer } from "../../hooks/community/useComposer";
-import { useSuspendedUntil } from "../../hooks/community/useSuspendedUntil";
+import { useSuspendedUntil } from "../../hooks/community/useStanding";
 import { usePosition } from "../../hooks/player/usePlayer";
+import { useColors } from "../../hooks/useTheme";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
 import { Pill } from "../common/Pill";

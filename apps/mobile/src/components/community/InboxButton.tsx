@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useHasUnread } from "../../hooks/inbox/useHasUnread";
+import { useHasUnread } from "../../hooks/inbox/useNewsCounts";
 import { IconButton } from "../common/IconButton";
 
 export function InboxButton(): ReactNode {

@@ -2,8 +2,8 @@ import { type Post, REACTION_TYPES, type ReactionType } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { useCanRespond } from "../../hooks/community/useCanRespond";
 import { useReactions } from "../../hooks/community/useReactions";
+import { useCanRespond } from "../../hooks/community/useStanding";
 import type { IconName } from "../common/Icon";
 import { Pill } from "../common/Pill";
 

@@ -2,7 +2,7 @@ import type { ModerationItem } from "@savana/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { useCanRespond } from "../../hooks/community/useCanRespond";
+import { useCanRespond } from "../../hooks/community/useStanding";
 import { useDecisionActions } from "../../hooks/moderation/useDecisionActions";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";

@@ -1,6 +1,6 @@
 import type { ModerationItem } from "@savana/core";
 import type { ReactNode } from "react";
-import { useItemList } from "../../hooks/moderation/useItemList";
+import { useItemList } from "../../hooks/moderation/useModerationList";
 import type { ItemListName } from "../../services/api/moderationApi";
 import { PagedList } from "../common/PagedList";
 import { CardSkeleton } from "./CardSkeleton";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsModerator } from "../../hooks/moderation/useIsModerator";
-import { useWaitingCount } from "../../hooks/moderation/useWaitingCount";
+import { useIsModerator } from "../../hooks/account/useProfile";
+import { useWaitingCount } from "../../hooks/inbox/useNewsCounts";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";

@@ -1,9 +1,9 @@
 import { type SuspendedMember, suspendedMemberPageSchema } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCanRespond } from "../../hooks/community/useCanRespond";
-import { useLiftSuspension } from "../../hooks/moderation/useLiftSuspension";
+import { useCanRespond } from "../../hooks/community/useStanding";
 import { useModerationList } from "../../hooks/moderation/useModerationList";
+import { useLiftSuspension } from "../../hooks/moderation/useModeratorActions";
 import { useLanguage } from "../../hooks/useLanguage";
 import { fetchSuspended } from "../../services/api/moderationApi";
 import { moderationKeys } from "../../services/moderation/queryKeys";

@@ -1,8 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useHasUnread } from "../../hooks/inbox/useHasUnread";
-import { useWaitingCount } from "../../hooks/moderation/useWaitingCount";
+import { useHasUnread, useWaitingCount } from "../../hooks/inbox/useNewsCounts";
 import { useCurrentTalk } from "../../hooks/player/usePlayer";
 import type { TabName } from "../../navigation/routes";
 import { MiniPlayer } from "../player/MiniPlayer";

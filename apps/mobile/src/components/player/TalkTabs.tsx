@@ -1,7 +1,7 @@
 import type { ContentSummary } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useReflectionsTabLabel } from "../../hooks/community/useReflectionsTabLabel";
+import { useReflectionsTabLabel } from "../../hooks/community/useFeed";
 import { useNotesTabLabel } from "../../hooks/notes/useNotesTabLabel";
 import { UnderlineTabs } from "../common/UnderlineTabs";
 import { TalkReflections } from "../community/TalkReflections";

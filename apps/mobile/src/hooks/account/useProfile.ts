@@ -1,4 +1,5 @@
 import type { Profile } from "@savana/core";
+import { isModerator } from "../../services/moderation/moderation";
 import { useServices } from "../useServices";
 import { useStoredValue } from "../useStored";
 
@@ -11,4 +12,8 @@ export function useProfile(): Profile | null {
 export function useIsAwaitingPull(): boolean {
   const hasPulledAll = useStoredValue(useServices().sync.hasPulledAll);
   return useProfile() !== null && !hasPulledAll;
+}
+
+export function useIsModerator(): boolean {
+  return isModerator(useProfile());
 }

@@ -5,9 +5,9 @@ import { hasStatus } from "../../services/api/apiError";
 import type { CommentDraft } from "../../services/community/comments";
 import { notSentMessage } from "../../services/community/refusalMessage";
 import { useServices } from "../useServices";
-import { useCanRespond } from "./useCanRespond";
 import { useCommentDraft } from "./useDrafts";
 import { type Sending, useSending } from "./useSending";
+import { useCanRespond } from "./useStanding";
 
 interface Composer extends Pick<Sending<CommentDraft>, "isSending" | "guidelines"> {
   draft: CommentDraft | undefined;

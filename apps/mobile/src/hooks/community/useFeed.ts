@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type Post, postPageSchema } from "@savana/core";
+import { cappedCount, type Post, postPageSchema } from "@savana/core";
 import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { fetchPostCount } from "../../services/api/communityApi";
 import { communityKeys, type FeedFilter } from "../../services/community/queryKeys";
 import { type PagedItems, usePagedQuery } from "../usePagedQuery";
@@ -43,4 +44,15 @@ export function useHasNewerPosts(posts: Post[] | undefined): boolean {
     gcTime: 0,
   });
   return count > 0;
+}
+
+export function useReflectionsTabLabel(itemId: string): string {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { data: count } = useQuery({
+    queryKey: communityKeys.reflectionCount(itemId),
+    queryFn: () => fetchPostCount(api, { linkedItemId: itemId }),
+  });
+  const label = t("community.talkTab");
+  return count ? `${label} ${cappedCount(count)}` : label;
 }

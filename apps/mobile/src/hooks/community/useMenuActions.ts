@@ -8,7 +8,7 @@ import type { Action } from "../action";
 import { useBlockMember } from "../moderation/useBlockMember";
 import { useModeratorActions } from "../moderation/useModeratorActions";
 import { useServices } from "../useServices";
-import { useSuspendedUntil } from "./useSuspendedUntil";
+import { useSuspendedUntil } from "./useStanding";
 
 interface OwnActions {
   edit?(): void;

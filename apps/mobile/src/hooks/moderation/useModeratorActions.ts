@@ -6,9 +6,26 @@ import type { SeenItem } from "../../services/moderation/decisions";
 import { isModerator } from "../../services/moderation/moderation";
 import { useProfile } from "../account/useProfile";
 import type { Action } from "../action";
-import { useCanRespond } from "../community/useCanRespond";
+import { useCanRespond } from "../community/useStanding";
+import { useServices } from "../useServices";
+import { useAttempt } from "./useAttempt";
 import { useDecisionActions } from "./useDecisionActions";
-import { useLiftSuspension } from "./useLiftSuspension";
+
+export function useLiftSuspension(): (member: Member) => void {
+  const { t } = useTranslation();
+  const { suspensions } = useServices().community.moderation;
+  const attempt = useAttempt();
+  return ({ id, displayName: name }) =>
+    void attempt({
+      question: {
+        title: t("suspensions.liftQuestion"),
+        message: t("suspensions.liftHint", { name }),
+        confirmLabel: t("suspensions.lift"),
+      },
+      work: () => suspensions.lift(id),
+      doneMessage: t("suspensions.lifted", { name }),
+    });
+}
 
 /** The feed does not say who is a moderator, so there the server has the last word. */
 function suspendableAuthor({ author, authorRecord }: SeenItem, moderator: Profile): Member | null {

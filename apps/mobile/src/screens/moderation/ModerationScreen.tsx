@@ -9,8 +9,8 @@ import { SuspensionNotice } from "../../components/community/SuspensionNotice";
 import { HistoryList } from "../../components/moderation/HistoryList";
 import { ItemList } from "../../components/moderation/ItemList";
 import { SuspendedList } from "../../components/moderation/SuspendedList";
-import { useIsModerator } from "../../hooks/moderation/useIsModerator";
-import { useWaitingCount } from "../../hooks/moderation/useWaitingCount";
+import { useIsModerator } from "../../hooks/account/useProfile";
+import { useWaitingCount } from "../../hooks/inbox/useNewsCounts";
 
 const LIST_NAMES = ["waiting", "hidden", "removed", "suspended", "history"] as const;
 type ListName = (typeof LIST_NAMES)[number];
