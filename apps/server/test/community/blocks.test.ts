@@ -13,6 +13,8 @@ import { startCommunityServer } from "../support/communityServer";
 
 const { database, guest, member, members, publish } = await startCommunityServer();
 
+const UNNAMED = { isBlocked: true, member: { displayName: "Blocked member" } };
+
 let author, asker, replier, post;
 beforeEach(async () => {
   [author, asker, replier] = await members(3);
@@ -37,12 +39,23 @@ describe("a block", () => {
     expect([await commentCount(author, post), await commentCount(guest, post)]).toEqual([1, 3]);
   });
 
-  test("takes a member out of the inbox and the list of reactions", async () => {
+  test("takes a member out of the inbox", async () => {
     await writeReply(replier, await writeComment(asker, post));
-    await react(replier, post, "sadhu");
     await asker.put(`/blocks/${replier.id}`);
     expect([await inboxKinds(asker), await unread(asker)]).toEqual([[], 0]);
-    expect(await everyItem(asker, `/reactions/${post.id}`)).toEqual([]);
+  });
+
+  test("leaves a member's reaction in the list, as in the count, but without their name", async () => {
+    await react(replier, post, "sadhu");
+    await asker.put(`/blocks/${replier.id}`);
+    expect(await everyItem(asker, `/reactions/${post.id}`)).toMatchObject([UNNAMED]);
+  });
+
+  test("leaves a member's Sadhu on a comment in the list, without their name", async () => {
+    const { id } = await writeComment(author, post);
+    await replier.put(`/comments/${id}/sadhu`);
+    await asker.put(`/blocks/${replier.id}`);
+    expect(await everyItem(asker, `/comments/${id}/sadhu`)).toMatchObject([UNNAMED]);
   });
 
   test("leaves the posts of former members in the feed", async () => {

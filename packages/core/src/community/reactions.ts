@@ -34,6 +34,8 @@ export type ReactionsQuery = z.infer<typeof reactionsQuerySchema>;
 /** A row of `GET /reactions/{postId}`, newest first. */
 const reactionSchema = z.object({
   member: memberSchema,
+  /** The reader has blocked this member, who is counted and listed but not named. */
+  isBlocked: z.boolean(),
   type: reactionTypeSchema,
   createdAt: instantSchema,
 });

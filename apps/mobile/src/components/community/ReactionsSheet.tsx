@@ -15,22 +15,26 @@ import { Avatar } from "./Avatar";
 import { MoreOfList } from "./MoreOfList";
 import { REACTION_ICONS } from "./ReactionBar";
 
+function ReactionRow({ reaction: { member, isBlocked, type } }: { reaction: Reaction }): ReactNode {
+  const { t } = useTranslation();
+  const author = isBlocked ? { ...member, displayName: t("reactions.blockedMember") } : member;
+  return (
+    <View accessible className="flex-row items-center gap-3 px-gutter py-2">
+      <Avatar author={author} />
+      <View className="flex-1">
+        <AuthorName author={author} />
+      </View>
+      <Icon name={REACTION_ICONS[type]} tone="accentIcon" label={t(`reactions.types.${type}`)} />
+    </View>
+  );
+}
+
 function ReactionList({ list }: { list: PagedItems<Reaction> }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="min-h-[45vh] pt-2">
-      {list.items?.map(({ member, type }) => (
-        <View key={member.id} accessible className="flex-row items-center gap-3 px-gutter py-2">
-          <Avatar author={member} />
-          <View className="flex-1">
-            <AuthorName author={member} />
-          </View>
-          <Icon
-            name={REACTION_ICONS[type]}
-            tone="accentIcon"
-            label={t(`reactions.types.${type}`)}
-          />
-        </View>
+      {list.items?.map((reaction) => (
+        <ReactionRow key={reaction.member.id} reaction={reaction} />
       ))}
       {list.items?.length === 0 && (
         <Text tone="muted" className="p-8 text-center">

@@ -83,6 +83,7 @@ export const reactions = {
   title: "Reactions",
   seeWho: "See who reacted",
   none: "Nobody yet.",
+  blockedMember: "Someone you blocked",
   notSaved: "Your reaction was not saved. {{reason}}",
 };
 

@@ -79,6 +79,7 @@ export const reactions: typeof english.reactions = {
   title: "ප්‍රතිචාර",
   seeWho: "ප්‍රතිචාර දැක්වූ අය",
   none: "තවම කිසිවෙකු නැත.",
+  blockedMember: "ඔබ අවහිර කළ අයෙක්",
   notSaved: "ඔබේ ප්‍රතිචාරය සුරැකුණේ නැත. {{reason}}",
 };
 

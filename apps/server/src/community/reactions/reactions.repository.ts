@@ -21,6 +21,22 @@ export const REACTION_STATE_COLUMNS = `
   ) AS reactions,
   (SELECT type FROM reactions WHERE user_id = $1 AND post_id = post.id) AS "myReaction"`;
 
+const REACTION_COLUMNS = `
+  ${authorOf("user_id")} AS member, NOT ${isNotBlocked("user_id")} AS "isBlocked",
+  created_at AS "createdAt"`;
+
+function withoutBlockedName(reaction: Reaction): Reaction {
+  const member = { id: reaction.member.id, displayName: "Blocked member", isMonastery: false };
+  return reaction.isBlocked ? { ...reaction, member } : reaction;
+}
+
+function toReactionPage(rows: Reaction[], limit: number): Page<Reaction> {
+  return toPage(rows.map(withoutBlockedName), limit, ({ createdAt, member }) => [
+    createdAt,
+    member.id,
+  ]);
+}
+
 @Injectable()
 export class ReactionsRepository {
   constructor(private readonly database: Database) {}
@@ -33,13 +49,12 @@ export class ReactionsRepository {
     const values = new SqlValues();
     values.add(reader?.id);
     const rows = await this.database.rows<Reaction>(
-      `SELECT ${authorOf("user_id")} AS member, type, created_at AS "createdAt" FROM reactions
-       WHERE post_id = ${values.add(postId)} AND ${isNotBlocked("user_id")}
+      `SELECT ${REACTION_COLUMNS}, type FROM reactions WHERE post_id = ${values.add(postId)}
          ${query.type ? `AND type = ${values.add(query.type)}` : ""}
        ${pageBy(["created_at", "user_id", "DESC"], query, values)}`,
       values.list,
     );
-    return toPage(rows, query.limit, ({ createdAt, member }) => [createdAt, member.id]);
+    return toReactionPage(rows, query.limit);
   }
 
   state(sql: Sql, userId: string, postId: string): Promise<ReactionState> {
@@ -67,12 +82,12 @@ export class ReactionsRepository {
     const values = new SqlValues();
     values.add(reader?.id);
     const rows = await this.database.rows<Reaction>(
-      `SELECT ${authorOf("user_id")} AS member, 'sadhu' AS type, created_at AS "createdAt"
-       FROM comment_sadhus WHERE comment_id = ${values.add(commentId)} AND ${isNotBlocked("user_id")}
+      `SELECT ${REACTION_COLUMNS}, 'sadhu' AS type
+       FROM comment_sadhus WHERE comment_id = ${values.add(commentId)}
        ${pageBy(["created_at", "user_id", "DESC"], query, values)}`,
       values.list,
     );
-    return toPage(rows, query.limit, ({ createdAt, member }) => [createdAt, member.id]);
+    return toReactionPage(rows, query.limit);
   }
 
   async addSadhu(sql: Sql, userId: string, commentId: string): Promise<void> {
