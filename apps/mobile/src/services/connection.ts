@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { Device, NetworkState } from "../device/device";
 import { Signal } from "../stores/signal";
 import type { ApiClient } from "./api/apiClient";
+import type { ApiError } from "./api/apiError";
 
 const FIRST_PROBE_MS = 2000;
 const SLOWEST_PROBE_MS = 30_000;
@@ -14,6 +15,8 @@ const healthSchema = z.object({ status: z.literal("ok") });
 interface ConnectionState extends NetworkState {
   /** Whether our server can be reached. An unreachable server is the same as no network. */
   isOnline: boolean;
+  /** Whether the last failure was the server's, and not the network's. */
+  isServerAtFault: boolean;
 }
 
 /**
@@ -26,6 +29,7 @@ export class Connection {
     isConnected: true,
     isMetered: true,
     isOnline: true,
+    isServerAtFault: false,
   }));
   /** The server answers again after any failure, so what failed is worth trying again. */
   readonly cameOnline = new Signal();
@@ -39,7 +43,7 @@ export class Connection {
     device: Pick<Device, "lifecycle" | "network">,
     private readonly api: ApiClient,
   ) {
-    api.reached.subscribe((wasReached) => (wasReached ? this.onAnswer() : this.onFailure()));
+    api.settled.subscribe((failure) => (failure ? this.onFailure(failure) : this.onAnswer()));
     device.network.watch((network) => this.onNetwork(network));
     device.lifecycle.onForegroundChange((isForeground) => {
       if (isForeground && this.hasFailed) void this.check();
@@ -76,7 +80,8 @@ export class Connection {
     this.cameOnline.send();
   }
 
-  private onFailure(): void {
+  private onFailure({ code }: ApiError): void {
+    this.store.setState({ isServerAtFault: code === "unavailable" });
     const nowMs = Date.now();
     if (nowMs - this.failedAtMs > FORGET_A_FAILURE_MS) this.probeDelayMs = FIRST_PROBE_MS;
     this.failedAtMs = nowMs;

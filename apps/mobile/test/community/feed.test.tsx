@@ -165,3 +165,22 @@ describe("a saved discussion", () => {
     expect(screen.queryByText("Comment 1")).toBeNull();
   });
 });
+
+describe("while a proxy answers 502, the banner", () => {
+  let phone;
+  beforeEach(async () => {
+    ({ phone } = await openFeed());
+    phone.wire = async () => ({ status: 502, body: "<html>" });
+    await comeBackLater(phone);
+  });
+
+  test("says that the server cannot answer", () => {
+    expect(screen.getByText("Savana cannot answer just now")).toBeOnTheScreen();
+    expect(screen.queryByText("Offline")).toBeNull();
+  });
+
+  test("says Offline once the network goes too", async () => {
+    await settle(() => phone.setNetwork("none"));
+    expect(screen.getByText("Offline")).toBeOnTheScreen();
+  });
+});

@@ -14,6 +14,7 @@ export const common = {
   clearSearch: "Clear the search",
   seeAll: "{{title}}: see all",
   offline: "Offline",
+  serverDown: "Savana cannot answer just now",
   minutes: "{{count}} min",
   minutesLeft: "{{count}} min left",
 };

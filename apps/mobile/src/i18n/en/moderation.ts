@@ -65,8 +65,8 @@ export const blocks = {
 export const moderation = {
   title: "Moderation",
   notAllowed: "This page is for moderators",
-  offline: "You can read this list. Changes need a connection.",
-  needsConnection: "This can be sent once you are connected.",
+  offline: "You can read this list, but not change it just now.",
+  sendLater: "This cannot be sent just now. Please try again later.",
   waitingCount: "{{count}} waiting for a decision",
   lists: {
     waiting: "Queue",

@@ -16,6 +16,7 @@ export const common: typeof english.common = {
   clearSearch: "සෙවුම හිස් කරන්න",
   seeAll: "{{title}}: සියල්ල බලන්න",
   offline: "අන්තර්ජාලය නැතිව",
+  serverDown: "සවනට දැන් පිළිතුරු දිය නොහැක",
   minutes: "විනාඩි {{count}}",
   minutesLeft: "තව විනාඩි {{count}}",
 };

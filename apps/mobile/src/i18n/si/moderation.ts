@@ -66,8 +66,8 @@ export const blocks: typeof english.blocks = {
 export const moderation: typeof english.moderation = {
   title: "ප්‍රජා පරිපාලනය",
   notAllowed: "මෙම පිටුව පරිපාලකයන් සඳහායි",
-  offline: "මෙම ලැයිස්තුව කියවිය හැක. වෙනස් කිරීමට අන්තර්ජාලය අවශ්‍යයි.",
-  needsConnection: "අන්තර්ජාලයට සම්බන්ධ වූ පසු මෙය යැවිය හැක.",
+  offline: "මෙම ලැයිස්තුව කියවිය හැකි නමුත් දැන් වෙනස් කළ නොහැක.",
+  sendLater: "මෙය දැන් යැවිය නොහැක. පසුව නැවත උත්සාහ කරන්න.",
   waitingCount: "තීරණය කිරීමට {{count}}ක් ඇත",
   lists: {
     waiting: "පෝලිම",

@@ -26,7 +26,7 @@ export function ReportScreen({ route: { params } }: StaticScreenProps<Target>): 
   return (
     <Screen>
       <PageHeader title={t("community.report")} />
-      {!error && <OfflineBanner message={t("moderation.needsConnection")} />}
+      {!error && <OfflineBanner message={t("moderation.sendLater")} />}
       <ScrollView
         ref={scroller}
         onLayout={keepNoteInView}

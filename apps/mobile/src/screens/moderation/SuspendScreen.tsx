@@ -50,7 +50,7 @@ export function SuspendScreen({
   return (
     <Screen>
       <PageHeader title={t("suspensions.title")} />
-      <OfflineBanner message={t("moderation.needsConnection")} />
+      <OfflineBanner message={t("moderation.sendLater")} />
       <ScrollView contentContainerClassName="gap-4 px-gutter py-2">
         <View className="flex-row items-center gap-3">
           <Avatar author={member} />

@@ -36,7 +36,7 @@ export function WithholdScreen({ route }: StaticScreenProps<WithholdParams>): Re
   return (
     <Screen>
       <PageHeader title={t(`moderation.${action}Question.${item.targetType}`)} />
-      <OfflineBanner message={t("moderation.needsConnection")} />
+      <OfflineBanner message={t("moderation.sendLater")} />
       <ScrollView contentContainerClassName="gap-4 px-gutter py-2">
         <Text tone="muted">{t(`moderation.${action}Hint`)}</Text>
         <DecisionReasons selected={reason} onSelect={setReason} />

@@ -21,8 +21,8 @@ export interface Credentials {
 
 /** The one way to our server. It checks every reply against its schema, and fails with `ApiError`. */
 export class ApiClient {
-  /** After each request: whether our server answered and was able to serve. */
-  readonly reached = new Signal<boolean>();
+  /** After each request: null if our server answered and was able to serve, or else why not. */
+  readonly settled = new Signal<ApiError | null>();
   /** Sent for a 403, which means that the account's role or suspension has changed. */
   readonly forbidden = new Signal();
   /** Null for the guest. */
@@ -79,12 +79,12 @@ export class ApiClient {
       const reply = schema.safeParse(response.data);
       if (!reply.success) throw unreachable();
       this.clock.correct(String(response.headers.date), askedAtMs);
-      this.reached.send(true);
+      this.settled.send(null);
       return reply.data;
     } catch (thrown) {
       const error = isAxiosError(thrown) && !isCancel(thrown) ? toApiError(thrown) : thrown;
       if (error instanceof ApiError) {
-        this.reached.send(error.status !== null && error.code !== "unavailable");
+        this.settled.send(error.status === null || error.code === "unavailable" ? error : null);
         if (error.status === 403) this.forbidden.send();
       }
       throw error;
