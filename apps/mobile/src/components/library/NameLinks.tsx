@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ContentItem, type ContentSummary, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Icon } from "../common/Icon";
 import { Pill } from "../common/Pill";
@@ -36,11 +36,11 @@ export function TeacherLink({ item, isInline }: TeacherLinkProps): ReactNode {
 export function TeacherLinks({ items }: { items: ContentSummary[] }): ReactNode {
   const itemsBySpeaker = new Map(items.map((item) => [item.speaker, item]));
   return (
-    <View className="flex-row flex-wrap gap-x-3">
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-3">
       {Array.from(itemsBySpeaker, ([speaker, item]) => (
         <TeacherLink key={speaker} item={item} />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
