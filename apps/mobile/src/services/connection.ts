@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Device, NetworkState } from "../device/device";
-import { Signal } from "../stores/signal";
+import { Emitter } from "../stores/emitter";
 import type { ApiClient } from "./api/apiClient";
 import type { ApiError } from "./api/apiError";
 
@@ -32,7 +32,7 @@ export class Connection {
     isServerAtFault: false,
   }));
   /** The server answers again after any failure, so what failed is worth trying again. */
-  readonly cameOnline = new Signal();
+  readonly cameOnline = new Emitter();
   private hasFailed = false;
   private answeredAtMs = 0;
   private failedAtMs = 0;
@@ -77,7 +77,7 @@ export class Connection {
     this.hasFailed = false;
     this.stopProbing();
     this.store.setState({ isOnline: true });
-    this.cameOnline.send();
+    this.cameOnline.emit();
   }
 
   private onFailure({ code }: ApiError): void {

@@ -6,7 +6,7 @@ import {
   type SyncRecords,
 } from "@savana/core";
 import { z } from "zod";
-import { Signal } from "./signal";
+import { Emitter } from "./emitter";
 import type { ReadableStore } from "./slice";
 import type { StorageArea } from "./storage/storageArea";
 import type { ByKey, StoredCollection } from "./storage/storedCollection";
@@ -24,9 +24,9 @@ export interface SyncEntry<Kind extends RecordKind> {
 export class SyncedRecords<Kind extends RecordKind> {
   readonly store: ReadableStore<ByKey<SyncEntry<Kind>>>;
   /** Sent for each change made on this phone, and never for one that a sync or a merge brings. */
-  readonly saved = new Signal<SyncRecords[Kind]>();
+  readonly saved = new Emitter<SyncRecords[Kind]>();
   /** Sent for each record that a pull brings, even if this phone's version won. */
-  readonly pulled = new Signal<SyncRecords[Kind]>();
+  readonly pulled = new Emitter<SyncRecords[Kind]>();
   private readonly entries: StoredCollection<SyncEntry<Kind>>;
 
   constructor(
@@ -62,7 +62,7 @@ export class SyncedRecords<Kind extends RecordKind> {
   /** Saves a change made on this phone, and queues it. */
   save(record: SyncRecords[Kind]): void {
     this.write([{ record, sync: "queued" }]);
-    this.saved.send(record);
+    this.saved.emit(record);
   }
 
   queueAll(): void {
@@ -91,7 +91,7 @@ export class SyncedRecords<Kind extends RecordKind> {
         return { record: mergeRecords(this.kind, record, local.record), sync: "queued" };
       }),
     );
-    for (const record of pulled) this.pulled.send(record);
+    for (const record of pulled) this.pulled.emit(record);
   }
 
   private keyOf(record: SyncRecords[Kind]): string {

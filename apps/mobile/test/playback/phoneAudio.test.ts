@@ -2,7 +2,7 @@
 import { native } from "./nativePlayer";
 import { DeviceEventEmitter } from "react-native";
 import { createPhoneAudio } from "../../src/device/phone/audio/phoneAudio";
-import { Signal } from "../../src/stores/signal";
+import { Emitter } from "../../src/stores/emitter";
 import { pass } from "../support/time";
 
 const TRACK = {
@@ -28,7 +28,7 @@ beforeEach(() => {
     setUpRefusal: null,
     isFocusRefused: false,
   });
-  foreground = new Signal();
+  foreground = new Emitter();
   engine = createPhoneAudio({ onForegroundChange: (listener) => foreground.subscribe(listener) });
 });
 
@@ -94,7 +94,7 @@ describe("loading", () => {
     await pass(5);
     expect(sent("load")).toEqual([]);
     native.setUpRefusal = null;
-    foreground.send(true);
+    foreground.emit(true);
     await pass();
     expect(native.playWhenReady).toBe(true);
   });
@@ -299,7 +299,7 @@ describe("what Android does not announce", () => {
   test("a service that was refused the foreground asks again when the app is opened", async () => {
     await playing();
     await native.emit("player-error", { code: "android-foreground-service-start-not-allowed" });
-    foreground.send(true);
+    foreground.emit(true);
     await pass();
     expect(native.commands).toEqual([["play"]]);
   });

@@ -4,7 +4,7 @@ import { createFakeApi, type FakeApi, type FakeRequest } from "../../../../test/
 import type { Device, NetworkState } from "../../src/device/device";
 import type { Services } from "../../src/services/services";
 import { Supervisor } from "../../src/services/supervisor";
-import { Signal } from "../../src/stores/signal";
+import { Emitter } from "../../src/stores/emitter";
 import { FakeAudio } from "./fakeAudio";
 import { FakeBackgroundTask, FakeNewsNotices } from "./fakeBackground";
 import { FakeCrashes } from "./fakeCrashes";
@@ -26,10 +26,10 @@ const NETWORKS = {
 /** What lasts only from one start of the app until it is killed. */
 class Run {
   isAlive = true;
-  readonly network = new Signal<NetworkState>();
-  readonly foreground = new Signal<boolean>();
-  readonly links = new Signal<string>();
-  readonly backPresses = new Signal();
+  readonly network = new Emitter<NetworkState>();
+  readonly foreground = new Emitter<boolean>();
+  readonly links = new Emitter<string>();
+  readonly backPresses = new Emitter();
 
   /** Once the app is killed, whatever its leftover timers ask of `part` is never done. */
   whileAlive<Part extends object>(part: Part): Part {
@@ -107,20 +107,20 @@ export class TestPhone {
   setNetwork(kind: keyof typeof NETWORKS): void {
     this.network = NETWORKS[kind];
     this.audio.canStream = this.network.isConnected;
-    this.run.network.send(this.network);
+    this.run.network.emit(this.network);
   }
 
   setForeground(isForeground: boolean): void {
     this.isForeground = isForeground;
-    this.run.foreground.send(isForeground);
+    this.run.foreground.emit(isForeground);
   }
 
   openLink(url: string): void {
-    this.run.links.send(url);
+    this.run.links.emit(url);
   }
 
   pressBack(): void {
-    this.run.backPresses.send();
+    this.run.backPresses.emit();
   }
 
   private send: Wire = async (request) => {

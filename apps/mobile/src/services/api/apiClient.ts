@@ -1,7 +1,7 @@
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError, isCancel } from "axios";
 import { z } from "zod";
 import type { Owner } from "../../stores/owner";
-import { Signal } from "../../stores/signal";
+import { Emitter } from "../../stores/emitter";
 import type { Clock } from "../clock";
 import { ApiError, hasStatus, requireSameOwner, toApiError, unreachable } from "./apiError";
 
@@ -22,9 +22,9 @@ export interface Credentials {
 /** The one way to our server. It checks every reply against its schema, and fails with `ApiError`. */
 export class ApiClient {
   /** After each request: null if our server answered and was able to serve, or else why not. */
-  readonly settled = new Signal<ApiError | null>();
+  readonly settled = new Emitter<ApiError | null>();
   /** Sent for a 403, which means that the account's role or suspension has changed. */
-  readonly forbidden = new Signal();
+  readonly forbidden = new Emitter();
   /** Null for the guest. */
   credentials: Credentials | null = null;
 
@@ -79,13 +79,13 @@ export class ApiClient {
       const reply = schema.safeParse(response.data);
       if (!reply.success) throw unreachable();
       this.clock.correct(String(response.headers.date), askedAtMs);
-      this.settled.send(null);
+      this.settled.emit(null);
       return reply.data;
     } catch (thrown) {
       const error = isAxiosError(thrown) && !isCancel(thrown) ? toApiError(thrown) : thrown;
       if (error instanceof ApiError) {
-        this.settled.send(error.status === null || error.code === "unavailable" ? error : null);
-        if (error.status === 403) this.forbidden.send();
+        this.settled.emit(error.status === null || error.code === "unavailable" ? error : null);
+        if (error.status === 403) this.forbidden.emit();
       }
       throw error;
     }

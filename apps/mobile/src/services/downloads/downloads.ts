@@ -1,6 +1,6 @@
 import { type BookFile, bookFileSchema, type ContentItem, type ContentSummary } from "@savana/core";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { Signal } from "../../stores/signal";
+import { Emitter } from "../../stores/emitter";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 import { mediaUrl } from "../api/contentApi";
 import { DOWNLOADS_FOLDER, pathsOf } from "./downloadFiles";
@@ -23,7 +23,7 @@ function idsOf(items: ContentSummary[]): string[] {
  */
 export class Downloads {
   readonly store: StoreApi<DownloadsState>;
-  readonly itemFinished = new Signal<ContentItem>();
+  readonly itemFinished = new Emitter<ContentItem>();
   private readonly finished: StoredCollection<FinishedDownload>;
   private readonly queue: DownloadQueue;
 
@@ -124,7 +124,7 @@ export class Downloads {
 
   private onDone(item: ContentItem, hasCover: boolean): void {
     this.finished.put(item.id, { item, hasCover, savedAtMs: Date.now(), newerBytes: null });
-    this.itemFinished.send(item);
+    this.itemFinished.emit(item);
     void this.deleteStrayFiles();
   }
 

@@ -1,6 +1,6 @@
 import { type ContentSummary, partAfter, type Series } from "@savana/core";
 import { z } from "zod";
-import { Signal } from "../../stores/signal";
+import { Emitter } from "../../stores/emitter";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 import type { Connection } from "../connection";
@@ -28,7 +28,7 @@ interface Dependencies {
 export class Autoplay {
   /** "Keep playing", by series id. */
   readonly keepPlaying: StoredCollection<boolean>;
-  readonly followed = new Signal<{ ended: ContentSummary; next: ContentSummary }>();
+  readonly followed = new Emitter<{ ended: ContentSummary; next: ContentSummary }>();
   private series: Series | undefined;
 
   constructor(private readonly deps: Dependencies) {
@@ -61,7 +61,7 @@ export class Autoplay {
     const next = queued ?? this.nextPart(ended);
     if (!next) return;
     player.play(next);
-    this.followed.send({ ended, next });
+    this.followed.emit({ ended, next });
   }
 
   private nextQueued(): ContentSummary | undefined {

@@ -1,7 +1,7 @@
 import { areFarApart, type ContentSummary, shownPosition, type Speed } from "@savana/core";
 import { createStore } from "zustand/vanilla";
 import type { AudioEvent } from "../../device/audio";
-import { Signal } from "../../stores/signal";
+import { Emitter } from "../../stores/emitter";
 import { cuedPosition, isSounding, livePosition, type PlayerState } from "./playerState";
 import { type Listening, PositionSaver, type SaverDependencies } from "./positionSaver";
 import type { RecentTalks } from "./recentTalks";
@@ -26,13 +26,13 @@ export class Player {
     cue: null,
   }));
   /** A talk was loaded. */
-  readonly started = new Signal<ContentSummary>();
+  readonly started = new Emitter<ContentSummary>();
   /** A talk was played from the listener's own position, and not from a chosen moment. */
-  readonly resumed = new Signal<ContentSummary>();
-  readonly listened = new Signal<Listening>();
-  readonly ended = new Signal<ContentSummary>();
+  readonly resumed = new Emitter<ContentSummary>();
+  readonly listened = new Emitter<Listening>();
+  readonly ended = new Emitter<ContentSummary>();
   /** The talk was put away, or a sitting took the audio engine. */
-  readonly stopped = new Signal();
+  readonly stopped = new Emitter();
   private session: TalkSession | null = null;
 
   constructor(private readonly deps: Dependencies) {
@@ -55,7 +55,7 @@ export class Player {
     const session = this.sessionOf(item);
     if (session) session.play();
     else this.start(this.deps.tracks.withPlayedMedia(item));
-    if (atSec === undefined) this.resumed.send(item);
+    if (atSec === undefined) this.resumed.emit(item);
   }
 
   pause(): void {
@@ -127,7 +127,7 @@ export class Player {
     this.session?.close();
     this.session = null;
     this.store.setState({ item, status: "paused", positionSec: null });
-    this.stopped.send();
+    this.stopped.emit();
   }
 
   /** Closes the mini player until a talk is played again, across restarts too. */
@@ -187,7 +187,7 @@ export class Player {
       this.onAudioEvent(saver.item, event),
     );
     this.dropCue(item.id);
-    this.started.send(item);
+    this.started.emit(item);
   }
 
   /** If sync changed the position while paused, Play reloads the talk instead of resuming it. */
@@ -203,7 +203,7 @@ export class Player {
 
   private onAudioEvent(item: ContentSummary, event: AudioEvent): void {
     if (event.type === "playing") this.dropCue(item.id);
-    if (event.type === "ended") this.ended.send(item);
+    if (event.type === "ended") this.ended.emit(item);
     if (event.type === "replaced") this.stop(item);
     if (event.type === "playPressed") this.play(item);
     if (event.type === "pausePressed") this.pause();

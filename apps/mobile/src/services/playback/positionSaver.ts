@@ -1,5 +1,5 @@
 import { type ContentSummary, isNearEnd, SAVE_INTERVAL_SEC, startPosition } from "@savana/core";
-import type { Signal } from "../../stores/signal";
+import type { Emitter } from "../../stores/emitter";
 import type { ListeningLogs } from "./listeningLogs";
 import { ListeningMeter } from "./listeningMeter";
 import type { Positions } from "./positions";
@@ -35,7 +35,7 @@ export class PositionSaver {
     public item: ContentSummary,
     { cuedSec, speed }: { cuedSec: number | undefined; speed: number },
     private readonly deps: SaverDependencies,
-    private readonly listened: Signal<Listening>,
+    private readonly listened: Emitter<Listening>,
   ) {
     const savedSec = deps.positions.savedSec(item.id);
     const durationSec = item.durationSec ?? 0;
@@ -93,7 +93,7 @@ export class PositionSaver {
     this.deps.positions.save(item, span.toSec);
     // A guided meditation counts as meditation, never as listening.
     if (item.kind !== "meditation") this.deps.logs.add(item.id, seconds, endedAtMs);
-    this.listened.send({ ...span, item, seconds, endedAtMs });
+    this.listened.emit({ ...span, item, seconds, endedAtMs });
   }
 
   private noteSave(positionSec: number): void {

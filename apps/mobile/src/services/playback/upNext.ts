@@ -1,6 +1,6 @@
 import { type ContentSummary, contentSummarySchema } from "@savana/core";
 import { z } from "zod";
-import { Signal } from "../../stores/signal";
+import { Emitter } from "../../stores/emitter";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 
@@ -15,7 +15,7 @@ export type QueueEnd = "first" | "last";
 export class UpNext {
   readonly talks: StoredCollection<QueuedTalk>;
   /** A queued talk has started by itself. */
-  readonly followed = new Signal<{ ended: ContentSummary; next: ContentSummary }>();
+  readonly followed = new Emitter<{ ended: ContentSummary; next: ContentSummary }>();
 
   constructor(ownerStorage: StorageArea) {
     this.talks = ownerStorage.collection("upNext", queuedTalkSchema);

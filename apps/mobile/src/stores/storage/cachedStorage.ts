@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from "../../device/device";
-import { Signal } from "../signal";
+import { Emitter } from "../emitter";
 
 export type StoredEntry = [key: string, json: string];
 
@@ -39,7 +39,7 @@ async function readSkippingBadRows(
 
 /** The phone's storage, loaded once. Reads come from memory, and writes go on to the disk. */
 export class CachedStorage {
-  readonly writeFailed = new Signal();
+  readonly writeFailed = new Emitter();
   private readonly pendingWrites = new Set<Promise<void>>();
   /** Keys whose latest value is not on the disk yet. */
   private readonly unsavedKeys = new Set<string>();
@@ -101,7 +101,7 @@ export class CachedStorage {
     try {
       await write;
     } catch {
-      return this.writeFailed.send();
+      return this.writeFailed.emit();
     } finally {
       this.pendingWrites.delete(write);
     }

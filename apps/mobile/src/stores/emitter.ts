@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "../device/device";
 
-/** One kind of event, told to each listener in the order they subscribed. */
-export class Signal<Payload = void> {
+/** An event emitter for one kind of event. */
+export class Emitter<Payload = void> {
   private readonly listeners = new Set<(payload: Payload) => void>();
 
   subscribe(listener: (payload: Payload) => void): Unsubscribe {
@@ -9,7 +9,7 @@ export class Signal<Payload = void> {
     return () => void this.listeners.delete(listener);
   }
 
-  send(payload: Payload): void {
+  emit(payload: Payload): void {
     for (const listener of Array.from(this.listeners)) listener(payload);
   }
 }
