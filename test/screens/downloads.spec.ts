@@ -12,7 +12,7 @@ async function openTalk(phone, search) {
   await phone.press(phone.t("search.title"));
   await phone.control("searchbox", phone.t("library.search")).fill(search);
   const playButtons = phone.control("button", anyOf(phone, "library.playItem"));
-  await playButtons.first().locator("xpath=preceding-sibling::*").first().click();
+  await playButtons.first().locator("xpath=../preceding-sibling::*").first().click();
 }
 
 async function closeTalk(phone) {

@@ -175,6 +175,15 @@ test("opening the app clears the notification", async () => {
   expect(phone.newsNotices.showing).toBeNull();
 });
 
+test("starting the app afresh clears the notification", async () => {
+  const phone = await withAllKindsOfNews();
+  await nextNotice(phone);
+  phone.relaunch();
+  phone.setForeground(true);
+  await phone.restart();
+  expect(phone.newsNotices.showing).toBeNull();
+});
+
 describe("the offer after a post", () => {
   async function offer({ services }, answer) {
     void services.news.offerReplies();

@@ -24,13 +24,12 @@ export class News {
     this.headlines = new Headlines(deps);
     this.hasOfferedReplies = deps.owner.storage.value("hasOfferedReplies", z.boolean(), false);
 
-    void this.checkPermission();
-    deps.device.lifecycle.onForegroundChange((isForeground) => {
-      // Home shows new talks, so those published while the app was in use are not news.
+    const { lifecycle } = deps.device;
+    if (lifecycle.isForeground()) this.onAppOpened();
+    lifecycle.onForegroundChange((isForeground) => {
+      // Home shows new talks, so those published before the app was left are not news.
       this.headlines.markTalksSeen();
-      if (!isForeground) return;
-      void this.checkPermission();
-      void deps.device.newsNotices.dismiss();
+      if (isForeground) this.onAppOpened();
     });
   }
 
@@ -79,6 +78,11 @@ export class News {
 
   private get kinds(): NewsKind[] {
     return NEWS_KINDS.filter((kind) => this.deps.settings.getState().newsKinds.includes(kind));
+  }
+
+  private onAppOpened(): void {
+    void this.checkPermission();
+    void this.deps.device.newsNotices.dismiss();
   }
 
   private async checkPermission(): Promise<void> {
