@@ -46,7 +46,8 @@ export function Screen({
       }}
     >
       {isFocused && <StatusBar style={isThemeDark || isDark ? "light" : "dark"} />}
-      {isFocused && <NavigationBar style={isThemeDark ? "light" : "dark"} />}
+      {/* Without `hidden`, the library sets it when Android drops the screen, and that call fails. */}
+      {isFocused && <NavigationBar style={isThemeDark ? "light" : "dark"} hidden={false} />}
       {children}
     </View>
   );

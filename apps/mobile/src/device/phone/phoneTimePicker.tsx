@@ -8,7 +8,6 @@ function Wheel({ time, language, onChange }: TimeWheelProps): ReactNode {
     <DateTimePicker
       mode="time"
       display="spinner"
-      themeVariant="light"
       locale={language}
       value={time}
       onValueChange={(_event, picked) => onChange(picked)}

@@ -1,6 +1,7 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { render, screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { createPhonePictures } from "../../src/device/phone/phonePictures";
 import { createPhoneReminders } from "../../src/device/phone/phoneReminders";
@@ -58,6 +59,27 @@ describe("the reminder", () => {
     await reminders.cancel();
     expect([...mockSystem.waiting.keys()]).toEqual(["sitting-end"]);
   });
+});
+
+function remindersOnAndroid(apiLevel) {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);
+  return createPhoneReminders();
+}
+
+test("Android 14 is offered the setting that lets the reminder ring on time", async () => {
+  await remindersOnAndroid(34).openAlarmSettings();
+  expect(Linking.sendIntent).toHaveBeenCalledWith("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
+});
+
+test("Android 13, which rings on time unasked, is not offered that setting", () => {
+  expect(remindersOnAndroid(33).openAlarmSettings).toBeUndefined();
+});
+
+test("iOS's time wheel is pinned to no theme, so that it shows on a dark card", () => {
+  const { Wheel } = createPhoneReminders().timePicker;
+  render(<Wheel time={asDate("06:00")} language="en" onChange={jest.fn()} />);
+  expect(screen.UNSAFE_getByType(DateTimePicker).props.themeVariant).toBeUndefined();
 });
 
 test.each([
