@@ -14,9 +14,9 @@ export function createApp(device: Device, apiUrl: string): ComponentType {
   const supervisor = new Supervisor(device, axios.create({ baseURL: apiUrl }));
 
   // The task shares those services. A second set would renew the same token and end the sign-in.
-  device.backgroundTask.define(async (timeIsUp) => {
+  device.backgroundTask.define(async () => {
     const { backgroundWork } = await supervisor.start();
-    await backgroundWork.run(timeIsUp);
+    await backgroundWork.run();
   });
 
   return function Savana(): ReactNode {

@@ -1,7 +1,7 @@
 /** Work that the system runs now and then while the app is not open. */
 export interface BackgroundTask {
-  /** Call it while the entry file runs. `timeIsUp` is aborted when the work must return. */
-  define(work: (timeIsUp: AbortSignal) => Promise<void>): void;
+  /** Call it while the entry file runs. The system may cut the work short. */
+  define(work: () => Promise<void>): void;
   /** The system remembers this across restarts. */
   setScheduled(isScheduled: boolean): Promise<void>;
 }

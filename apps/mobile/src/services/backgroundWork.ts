@@ -41,12 +41,12 @@ export class BackgroundWork {
   }
 
   /** The background task. It awaits all that it starts, because the system may then end the app. */
-  async run(timeIsUp: AbortSignal): Promise<void> {
+  async run(): Promise<void> {
     const { connection, news, phoneStorage, sync } = this.deps;
     this.isRunning = true;
     try {
       await connection.check();
-      await Promise.all([news.announce(), sync.now(), this.whenDownloadsStop(timeIsUp)]);
+      await Promise.all([news.announce(), sync.now(), this.whenDownloadsStop()]);
       await phoneStorage.whenSaved();
     } finally {
       this.isRunning = false;
@@ -54,16 +54,15 @@ export class BackgroundWork {
     }
   }
 
-  private whenDownloadsStop(timeIsUp: AbortSignal): Promise<void> {
+  private whenDownloadsStop(): Promise<void> {
     const { store } = this.deps.downloads;
     return new Promise((resolve) => {
       function check(): void {
-        if (isDownloading(store.getState()) && !timeIsUp.aborted) return;
+        if (isDownloading(store.getState())) return;
         unsubscribe();
         resolve();
       }
       const unsubscribe = store.subscribe(check);
-      timeIsUp.addEventListener("abort", check);
       check();
     });
   }

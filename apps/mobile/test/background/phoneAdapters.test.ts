@@ -1,4 +1,3 @@
-import { addExpirationListener } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 import { phoneBackgroundTask } from "../../src/device/phone/phoneBackgroundTask";
@@ -8,7 +7,7 @@ import { pass } from "../support/time";
 const mockSystem = { lastResponse: null };
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-background-task", () => ({ addExpirationListener: jest.fn() }));
+jest.mock("expo-background-task", () => ({ BackgroundTaskResult: { Success: "success" } }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { LOW: "low" },
   setNotificationChannelAsync: jest.fn(),
@@ -20,23 +19,12 @@ jest.mock("expo-notifications", () => ({
 
 const tapOn = (link) => ({ notification: { request: { content: { data: { link } } } } });
 
-function startEndlessTask() {
-  const work = jest.fn(() => new Promise(() => undefined));
-  phoneBackgroundTask.define(work);
-  jest.mocked(defineTask).mock.lastCall[1]();
-  return work.mock.lastCall[0];
-}
-
-test("the task's time is up before Android's ten minutes are", async () => {
-  const timeIsUp = startEndlessTask();
+test("a task with endless work returns before Android's ten minutes are up", async () => {
+  const onReturn = jest.fn();
+  phoneBackgroundTask.define(() => new Promise(() => undefined));
+  jest.mocked(defineTask).mock.lastCall[1]().then(onReturn);
   await pass(9 * 60);
-  expect(timeIsUp.aborted).toBe(true);
-});
-
-test("the task's time is up when iOS says so", () => {
-  const timeIsUp = startEndlessTask();
-  jest.mocked(addExpirationListener).mock.lastCall[0]();
-  expect(timeIsUp.aborted).toBe(true);
+  expect(onReturn).toHaveBeenCalledWith("success");
 });
 
 test("news is silent on both systems", async () => {
