@@ -1,5 +1,4 @@
 import type { Device, Unsubscribe } from "../device/device";
-import type { Settings } from "../stores/settings";
 import type { StorageArea } from "../stores/storage/storageArea";
 import { TaskQueue } from "../stores/taskQueue";
 import type { Connection } from "./connection";
@@ -17,7 +16,6 @@ interface Dependencies {
   news: News;
   phoneStorage: StorageArea;
   player: Player;
-  settings: Settings;
   sync: Sync;
 }
 
@@ -33,7 +31,7 @@ export class BackgroundWork {
       this.updateDisplay();
       this.updateSchedule();
     };
-    for (const store of [deps.downloads.store, deps.player.store, deps.settings]) {
+    for (const { store } of [deps.downloads, deps.player, ...Object.values(deps.news.isAccepted)]) {
       store.subscribe(update);
     }
     deps.device.lifecycle.onForegroundChange(update);
@@ -80,9 +78,8 @@ export class BackgroundWork {
   }
 
   private updateSchedule(): void {
-    const { device, downloads, settings } = this.deps;
-    const hasWork =
-      hasPendingDownloads(downloads.state) || settings.getState().newsKinds.length > 0;
+    const { device, downloads, news } = this.deps;
+    const hasWork = hasPendingDownloads(downloads.state) || news.acceptedKinds.length > 0;
     // On Android, unscheduling also cancels the run that is under way.
     if (this.isRunning || hasWork === this.isScheduled) return;
     this.isScheduled = hasWork;

@@ -183,7 +183,6 @@ export function startServices(
     news,
     phoneStorage,
     player,
-    settings,
     sync,
   });
 

@@ -5,10 +5,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { THEME_CHOICES } from "../constants/colors";
 import type { CachedStorage } from "./storage/cachedStorage";
 
-/** In order of importance. */
-export const NEWS_KINDS = ["replies", "days", "talks"] as const;
-export type NewsKind = (typeof NEWS_KINDS)[number];
-
 /** A setting that is missing or damaged takes its default, and costs none of the others. */
 const settingsSchema = z.object({
   hasOnboarded: z.boolean().catch(false),
@@ -16,8 +12,6 @@ const settingsSchema = z.object({
   /** The Library lists only recordings in this language. Null lists them all. */
   spokenLanguage: spokenLanguageSchema.nullable().catch(null),
   theme: z.enum(THEME_CHOICES).catch("system"),
-  /** The kinds of news that the listener has accepted notifications for. */
-  newsKinds: z.array(z.enum(NEWS_KINDS)).catch([]),
   wifiOnly: z.boolean().catch(true),
   /** Streams the 32 kbit/s copy on a metered network. */
   saveData: z.boolean().catch(true),

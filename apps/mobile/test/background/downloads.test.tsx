@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { download, MB, progressOf, withTalk } from "../support/downloading";
+import { download, MB, withTalk } from "../support/downloading";
 import { openTab, press, settle } from "../support/screens";
 import { pass } from "../support/time";
 import { runTask } from "./support";

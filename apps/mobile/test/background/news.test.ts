@@ -184,6 +184,35 @@ test("starting the app afresh clears the notification", async () => {
   expect(phone.newsNotices.showing).toBeNull();
 });
 
+describe("after a member who accepted replies signs out", () => {
+  async function signedOut() {
+    const phone = await accepting("replies");
+    const { email } = phone.services.owner.profile.get();
+    await phone.services.account.signOut();
+    await pass();
+    return { phone, email };
+  }
+
+  test("the task is no longer scheduled", async () => {
+    const { phone } = await signedOut();
+    expect(phone.backgroundTask.isScheduled).toBe(false);
+  });
+
+  test("the next member's replies are not announced", async () => {
+    const { phone } = await signedOut();
+    await signIn(phone);
+    putInInbox(phone);
+    expect(await nextNotice(phone)).toBeNull();
+  });
+
+  test("her replies are announced again when she returns", async () => {
+    const { phone, email } = await signedOut();
+    await signIn(phone, { email });
+    putInInbox(phone);
+    expect(await nextNotice(phone)).toMatchObject({ link: APP_LINKS.inbox });
+  });
+});
+
 describe("the offer after a post", () => {
   async function offer({ services }, answer) {
     void services.news.offerReplies();
@@ -196,7 +225,7 @@ describe("the offer after a post", () => {
   test("switches replies on when it is accepted", async () => {
     const phone = await accepting();
     await offer(phone, true);
-    expect(phone.services.settings.getState().newsKinds).toEqual(["replies"]);
+    expect(phone.services.news.acceptedKinds).toEqual(["replies"]);
   });
 
   test("is not made again once it has been declined", async () => {

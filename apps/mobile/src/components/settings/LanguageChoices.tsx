@@ -20,7 +20,7 @@ export function LanguageChoices({ className = "" }: { className?: string }): Rea
           key={language}
           label={NAMES[language]}
           isSelected={language === current}
-          onPress={() => settings.setState({ language: language })}
+          onPress={() => settings.setState({ language })}
         />
       ))}
     </View>

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useProfile } from "../../hooks/account/useProfile";
 import { useServices } from "../../hooks/useServices";
-import { useSettings } from "../../hooks/useStored";
-import { NEWS_KINDS } from "../../stores/settings";
+import { useStoredValue } from "../../hooks/useStored";
+import { NEWS_KINDS } from "../../services/news/headlines";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
 import { RowGroup } from "../common/RowGroup";
@@ -22,7 +22,11 @@ export function NewsSettings(): ReactNode {
   const { device, news } = useServices();
   const isMember = useProfile() !== null;
   const isAllowed = useStore(news.isAllowed);
-  const accepted = useSettings((settings) => settings.newsKinds);
+  const isAccepted = {
+    replies: useStoredValue(news.isAccepted.replies),
+    days: useStoredValue(news.isAccepted.days),
+    talks: useStoredValue(news.isAccepted.talks),
+  };
   const kinds = NEWS_KINDS.filter((kind) => isMember || kind !== "replies");
 
   return (
@@ -32,11 +36,11 @@ export function NewsSettings(): ReactNode {
           key={kind}
           icon={ICONS[kind]}
           label={t(`news.${kind}.name`)}
-          isOn={accepted.includes(kind)}
+          isOn={isAccepted[kind] ?? false}
           onChange={(isOn) => (isOn ? void news.switchOn(kind) : news.switchOff(kind))}
         />
       ))}
-      {!isAllowed && kinds.some((kind) => accepted.includes(kind)) && (
+      {!isAllowed && kinds.some((kind) => isAccepted[kind]) && (
         <Notice
           icon="bell-off-outline"
           title={t("news.cannotShow")}

@@ -2,7 +2,7 @@ import { APP_LINKS, daysUntil, formatDate, inLanguage, localDay, talkLink } from
 import type { i18n as I18n } from "i18next";
 import { z } from "zod";
 import type { Owner } from "../../stores/owner";
-import type { NewsKind, Settings } from "../../stores/settings";
+import type { Settings } from "../../stores/settings";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredValue } from "../../stores/storage/storedCollection";
 import type { ApiClient } from "../api/apiClient";
@@ -10,6 +10,10 @@ import { fetchContentPage } from "../api/contentApi";
 import { fetchUnreadAfter } from "../api/inboxApi";
 import type { Clock } from "../clock";
 import type { MonasteryDays } from "../daily/monasteryDays";
+
+/** In order of importance. */
+export const NEWS_KINDS = ["replies", "days", "talks"] as const;
+export type NewsKind = (typeof NEWS_KINDS)[number];
 
 const TALKS_CHECKED = 5;
 
@@ -43,8 +47,7 @@ export class Headlines implements Record<NewsKind, () => Promise<Headline | null
 
   /** It names no member and quotes none, because anyone can read a lock screen. */
   async replies(): Promise<Headline | null> {
-    const { api, i18n, owner } = this.deps;
-    if (owner.isGuest) return null;
+    const { api, i18n } = this.deps;
     const { items } = await fetchUnreadAfter(api, this.lastInboxId.get());
     this.lastInboxId.set(Math.max(this.lastInboxId.get(), ...items.map(({ id }) => id)));
     const hasReply = items.some(({ kind }) => kind === "reply" || kind === "comment");

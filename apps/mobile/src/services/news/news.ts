@@ -2,9 +2,8 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Device } from "../../device/device";
 import type { Overlays } from "../../stores/overlays";
-import { NEWS_KINDS, type NewsKind } from "../../stores/settings";
 import type { StoredValue } from "../../stores/storage/storedCollection";
-import { type HeadlineDependencies, Headlines } from "./headlines";
+import { type HeadlineDependencies, Headlines, NEWS_KINDS, type NewsKind } from "./headlines";
 
 const FIRST_HOUR = 7;
 const NIGHT_HOUR = 21;
@@ -17,12 +16,19 @@ interface Dependencies extends HeadlineDependencies {
 /** One quiet notification for the kinds of news that the listener has accepted. */
 export class News {
   readonly isAllowed = createStore<boolean>(() => true);
+  /** Null until the listener has been asked. */
+  readonly isAccepted: Record<NewsKind, StoredValue<boolean | null>>;
   private readonly headlines: Headlines;
-  private readonly hasOfferedReplies: StoredValue<boolean>;
 
   constructor(private readonly deps: Dependencies) {
     this.headlines = new Headlines(deps);
-    this.hasOfferedReplies = deps.owner.storage.value("hasOfferedReplies", z.boolean(), false);
+    const answerSchema = z.boolean().nullable();
+    this.isAccepted = {
+      // Phones are shared, and each member answers for their own replies.
+      replies: deps.owner.storage.value("acceptsReplyNews", answerSchema, null),
+      days: deps.phoneStorage.value("acceptsDayNews", answerSchema, null),
+      talks: deps.phoneStorage.value("acceptsTalkNews", answerSchema, null),
+    };
 
     const { lifecycle } = deps.device;
     if (lifecycle.isForeground()) this.onAppOpened();
@@ -33,24 +39,28 @@ export class News {
     });
   }
 
+  get acceptedKinds(): NewsKind[] {
+    return NEWS_KINDS.filter((kind) => this.isAccepted[kind].get());
+  }
+
   async switchOn(kind: NewsKind): Promise<void> {
-    const { device, i18n, settings } = this.deps;
+    const { device, i18n } = this.deps;
     this.headlines.markTalksSeen();
-    settings.setState({ newsKinds: [...this.kinds, kind] });
+    this.isAccepted[kind].set(true);
     // A question that could not be put counts as refused, which leads to the system's settings.
     await device.newsNotices.askPermission(i18n.t("news.channel")).catch(() => undefined);
     await this.checkPermission();
   }
 
   switchOff(kind: NewsKind): void {
-    this.deps.settings.setState({ newsKinds: this.kinds.filter((each) => each !== kind) });
+    this.isAccepted[kind].set(false);
   }
 
   /** Call it after a post is sent. Each member is asked once on a phone. */
   async offerReplies(): Promise<void> {
     const { i18n, overlays } = this.deps;
-    if (this.hasOfferedReplies.get() || this.kinds.includes("replies")) return;
-    this.hasOfferedReplies.set(true);
+    if (this.isAccepted.replies.get() !== null) return;
+    this.switchOff("replies");
     if (!(await overlays.confirm(i18n.t("news.offer", { returnObjects: true })))) return;
     await this.switchOn("replies");
     if (!this.isAllowed.getState()) overlays.toast(i18n.t("reminder.denied.reason"));
@@ -64,7 +74,7 @@ export class News {
     if (!(await device.newsNotices.isAllowed())) return;
 
     const found = await Promise.all(
-      this.kinds.map((kind) => this.headlines[kind]().catch(() => null)),
+      this.acceptedKinds.map((kind) => this.headlines[kind]().catch(() => null)),
     );
     const [first, ...others] = found.filter((headline) => headline !== null);
     if (!first) return;
@@ -74,10 +84,6 @@ export class News {
       body: others.map(({ text }) => text).join("\n"),
       link: first.link,
     });
-  }
-
-  private get kinds(): NewsKind[] {
-    return NEWS_KINDS.filter((kind) => this.deps.settings.getState().newsKinds.includes(kind));
   }
 
   private onAppOpened(): void {
