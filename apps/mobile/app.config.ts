@@ -5,7 +5,7 @@ import { version } from "./package.json";
 
 const APPLICATION_ID = "org.savana.app";
 // The stores want a higher number with each upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 // Links to a talk's page on our server open the app. Only an https server can vouch for it.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
