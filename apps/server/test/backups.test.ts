@@ -5,6 +5,7 @@ import pg from "pg";
 import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 import { backUp, restore } from "../src/backups/backups";
 import { migrate } from "../src/database/migrate";
+import { holdOpen } from "./support/holdOpen";
 import { makeRelease1Database } from "./support/release1Database";
 import { runCommand } from "./support/runCommand";
 import { startInstance, startTestServer } from "./support/testServer";
@@ -101,6 +102,22 @@ describe("with a backup of one member and one recording", () => {
       expect(await readdir(site.folder)).toEqual([path.basename(backup)]);
     },
   );
+
+  test("a backup holds both versions of a recording that is replaced while it runs", async () => {
+    const lock = await holdOpen(site, "LOCK TABLE content_items");
+    const running = backUp(site, site.folder);
+    await lock.untilItBlocks();
+    await writeFile(path.join(site.mediaDirectory, "better.mp3"), "sound");
+    await rm(path.join(site.mediaDirectory, "talk.mp3"));
+    await lock.commit();
+
+    const fresh = await emptyInstallation();
+    await restore(await running, fresh);
+
+    expect(await readdir(fresh.mediaDirectory)).toEqual(
+      expect.arrayContaining(["better.mp3", "talk.mp3"]),
+    );
+  });
 
   test("the two newest backups are kept", async () => {
     const newest = [await backUp(site, site.folder), await backUp(site, site.folder)];

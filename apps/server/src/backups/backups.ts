@@ -1,4 +1,4 @@
-import { execFile } from "node:child_process";
+import { execFile, type ExecFileException } from "node:child_process";
 import { mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -31,13 +31,17 @@ async function runOnDatabase(databaseUrl: string, program: string, args: string[
   await run(program, ["--no-password", "--dbname", url.href, ...args], { env });
 }
 
-async function archiveMedia(mediaDirectory: string, file: string): Promise<void> {
-  await run("tar", ["--create", "--file", file, "--directory", mediaDirectory, "."]).catch(
-    (error: Error & { code?: unknown }) => {
-      // GNU tar's status 1 means only that a file changed meanwhile, such as an upload under way.
-      if (error.code !== 1) throw error;
-    },
-  );
+async function archiveMedia(
+  operation: "--create" | "--update",
+  archive: string,
+  mediaDirectory: string,
+): Promise<void> {
+  try {
+    await run("tar", [operation, "--file", archive, "--directory", mediaDirectory, "."]);
+  } catch (error) {
+    // GNU tar's status 1 means only that a file changed meanwhile, such as an upload under way.
+    if ((error as ExecFileException).code !== 1) throw error;
+  }
 }
 
 async function removeAllButNewest(folder: string, pattern: RegExp, kept: number): Promise<void> {
@@ -53,13 +57,14 @@ async function removeAllButNewest(folder: string, pattern: RegExp, kept: number)
 export async function backUp(from: Installation, folder: string): Promise<string> {
   const backup = path.resolve(folder, `savana-${new Date().toISOString().replace(/\W/g, "")}`);
   const unfinished = `${backup}.unfinished`;
+  const [dump, archive] = [path.join(unfinished, DATABASE_FILE), path.join(unfinished, MEDIA_FILE)];
+  await mkdir(unfinished, { recursive: true, mode: 0o700 });
   try {
-    await mkdir(unfinished, { recursive: true, mode: 0o700 });
-    // The database goes first, because a file is stored before any row refers to it.
-    const dump = path.join(unfinished, DATABASE_FILE);
+    // Editors may add and replace files meanwhile, so the media is read on both sides of the dump.
+    await archiveMedia("--create", archive, from.mediaDirectory);
     await runOnDatabase(from.databaseUrl, "pg_dump", ["--format", "custom", "--file", dump]);
-    await archiveMedia(from.mediaDirectory, path.join(unfinished, MEDIA_FILE));
-    await run("sync", [path.join(unfinished, MEDIA_FILE)]);
+    await archiveMedia("--update", archive, from.mediaDirectory);
+    await run("sync", [archive]);
     await rename(unfinished, backup);
   } finally {
     await removeAllButNewest(folder, UNFINISHED_NAME, 0);
