@@ -31,6 +31,8 @@ function withRetries(database: Database): PgBoss.Db {
 /** The job queue in PostgreSQL. Areas register their workers in `onApplicationBootstrap`. */
 @Injectable()
 export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutdown {
+  private queuesAdded = Promise.resolve();
+
   constructor(database: Database, log: Log) {
     super({ db: withRetries(database) });
     this.on("error", (error) => log.error("The job queue failed", error));
@@ -40,6 +42,12 @@ export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutd
     await this.start();
   }
 
+  /** Creates queues one after another, because two that are created at once deadlock. */
+  addQueue(name: string, policy?: PgBoss.QueuePolicy): Promise<void> {
+    this.queuesAdded = this.queuesAdded.then(() => this.createQueue(name, { name, policy }));
+    return this.queuesAdded;
+  }
+
   /** Runs `task` on one of the instances at each time that `cron` names. */
   async repeat(
     queue: string,
@@ -47,7 +55,7 @@ export class Jobs extends PgBoss implements OnModuleInit, BeforeApplicationShutd
     task: () => Promise<unknown>,
     timeZone = "UTC",
   ): Promise<void> {
-    await this.createQueue(queue);
+    await this.addQueue(queue);
     await this.schedule(queue, cron, {}, { tz: timeZone });
     await this.work(queue, { pollingIntervalSeconds: 60 }, task);
   }

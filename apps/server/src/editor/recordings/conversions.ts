@@ -50,7 +50,7 @@ export class Conversions implements OnApplicationBootstrap, OnModuleDestroy {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.jobs.createQueue(QUEUE);
+    await this.jobs.addQueue(QUEUE);
     // After a restart there is no need to wait for a heartbeat to stop.
     for (const recording of await this.repository.allConverting()) {
       await this.enqueue(this.database, recording);

@@ -27,7 +27,7 @@ export class SmallCopies implements OnApplicationBootstrap, OnModuleDestroy {
 
   async onApplicationBootstrap(): Promise<void> {
     // This policy keeps one waiting job for each singletonKey.
-    await this.jobs.createQueue(QUEUE, { name: QUEUE, policy: "short" });
+    await this.jobs.addQueue(QUEUE, "short");
     await this.enqueueMissing();
     this.workerId = await this.jobs.work<{ mediaKey: string }>(QUEUE, async (jobs) => {
       for (const job of jobs) await this.make(job.data.mediaKey);
