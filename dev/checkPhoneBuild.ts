@@ -3,12 +3,14 @@ import { rm } from "node:fs/promises";
 import path from "node:path";
 import { LOCAL_DIRECTORY } from "./paths";
 import { checkBundles } from "./phoneBuild/bundles";
+import { checkLibraries } from "./phoneBuild/libraries";
 import { checkNativeProjects } from "./phoneBuild/nativeProjects";
 
 const directory = path.join(LOCAL_DIRECTORY, "phone-build");
 await rm(directory, { recursive: true, force: true });
 
 const findings = await Promise.all([
+  checkLibraries(),
   checkBundles(path.join(directory, "bundles")),
   checkNativeProjects(path.join(directory, "project")),
 ]);

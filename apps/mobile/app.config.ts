@@ -11,8 +11,10 @@ const BUILD_NUMBER = 2;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = apiUrl?.startsWith("https://") ? [new URL(apiUrl).hostname] : [];
 
+// The plugin builds on Android's light style, whose pale dial would hide the dark theme's numbers.
 const TIME_PICKER_COLORS = {
   headerBackground: { light: colors.accentText, dark: darkColors.selected },
+  numbersBackgroundColor: { light: colors.control, dark: darkColors.control },
   numbersSelectorColor: { light: colors.accentText, dark: colors.accent },
 };
 

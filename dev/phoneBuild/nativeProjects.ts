@@ -12,6 +12,7 @@ function checkAndroid(directory: string): Finding[] {
   const read = (file: string): string => readFileSync(path.join(directory, file), "utf8");
   const manifest = read("AndroidManifest.xml");
   const styles = read("res/values/styles.xml");
+  const darkColors = read("res/values-night/colors.xml");
   const asksFor = (permission: string): boolean =>
     manifest.includes(`"android.permission.${permission}"/>`);
 
@@ -30,10 +31,8 @@ function checkAndroid(directory: string): Finding[] {
       styles.includes('textViewStyle">@style/AppText<') &&
         /useBoundsForWidth"[^>]*>false</.test(styles),
     ],
-    [
-      "android: the splash has a dark form",
-      read("res/values-night/colors.xml").includes("splashscreen_background"),
-    ],
+    ["android: the splash has a dark form", darkColors.includes("splashscreen_background")],
+    ["android: the time picker has a dark dial", darkColors.includes("numbersBackgroundColor")],
     [
       "android: stored records are backed up",
       manifest.includes('android:allowBackup="true"') &&
