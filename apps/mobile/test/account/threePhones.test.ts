@@ -51,7 +51,9 @@ function talkWithRoom({ phone, talks }) {
 async function hear({ player, totals }, talk, seconds) {
   await pass(seconds);
   const endSec = Math.floor(player.positionOf(talk.item));
-  talk.wantedSecs = talk.wantedSecs.filter((sec) => sec < endSec - seconds || sec > endSec);
+  // A stretch of 20 s also passes what was skipped in the minute before it.
+  const passedFromSec = endSec - seconds - (seconds >= 20 ? 60 : 0);
+  talk.wantedSecs = talk.wantedSecs.filter((sec) => sec < passedFromSec || sec > endSec);
   if (seconds >= LONG_STRETCH_SEC) talk.wantedSecs.push(endSec);
   talk.stretchCount += 1;
   totals.listenedSec += seconds;

@@ -30,6 +30,13 @@ test.each([
   expect(offeredSecs(phone, talk)).toEqual(offered);
 });
 
+test("listening on after a skip of 15 s offers nothing", async () => {
+  const { phone, player, talk } = await listenedUpTo(1320);
+  player.skip(talk, 15);
+  await pass(90);
+  expect(offeredSecs(phone, talk)).toEqual([]);
+});
+
 test("listening that a kill ended is offered", async () => {
   const { phone, talk } = await listenedUpTo(1320);
   await phone.restart();

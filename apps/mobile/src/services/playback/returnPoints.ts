@@ -16,6 +16,17 @@ export interface HeardSpan {
   toSec: number;
 }
 
+function isLong({ stretch, toSec }: HeardSpan): boolean {
+  return toSec - stretch.startSec >= SHORTEST_STRETCH_SEC;
+}
+
+/** Listening on after a short skip forward counts, or every such skip would end in an offer. */
+function isListenedPast({ positionSec }: ReturnPoint, span: HeardSpan): boolean {
+  const { startSec } = span.stretch;
+  if (positionSec < startSec) return isLong(span) && !areFarApart(positionSec, startSec);
+  return positionSec >= span.fromSec && positionSec <= span.toSec;
+}
+
 /** The positions that "Back to 22:00" can offer. They sync with the account. */
 export class ReturnPoints {
   constructor(
@@ -29,12 +40,10 @@ export class ReturnPoints {
   }
 
   /** A stretch is remembered from 20 s on, or at once if it carries on from a remembered point. */
-  noteHeard(itemId: string, { stretch, fromSec, toSec }: HeardSpan): void {
-    const points = this.of(itemId);
-    const passed = points.filter(
-      ({ positionSec }) => positionSec >= fromSec && positionSec <= toSec,
-    );
-    if (passed.length === 0 && toSec - stretch.startSec < SHORTEST_STRETCH_SEC) return;
+  noteHeard(itemId: string, span: HeardSpan): void {
+    const { stretch, toSec } = span;
+    const passed = this.of(itemId).filter((point) => isListenedPast(point, span));
+    if (passed.length === 0 && !isLong(span)) return;
 
     this.write({ id: stretch.id, itemId, positionSec: toSec, reason: "listening" });
     this.clear(passed.filter(({ id }) => id !== stretch.id));
