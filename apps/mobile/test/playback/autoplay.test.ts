@@ -112,6 +112,18 @@ describe("on a locked phone whose timers never fire", () => {
     });
   });
 
+  test.each([
+    [3, ["One", "One", "One"]],
+    ["untilSleep", ["One"]],
+  ])("Repeat (%s) with a sleep timer for the talk's end plays %j", async (choice, titles) => {
+    const { phone, first, repeat, sleepTimer } = await inASeries({ keepPlaying: true });
+    repeat.set(first.id, choice);
+    sleepTimer.set("endOfTalk");
+    phone.setForeground(false);
+    await playLocked(phone, 3600);
+    expect(titlesPlayed(phone)).toEqual(titles);
+  });
+
   test("a recording repeats until the sleep timer ends", async () => {
     const { phone, first, player, repeat, sleepTimer } = await inASeries({ keepPlaying: true });
     player.seek(first, 100);

@@ -24,10 +24,11 @@ interface Dependencies {
   upNext: UpNext;
 }
 
-/** Decides what follows a talk: the sleep timer's silence, a repeat, Up next, or its series. */
+/** Decides what follows a talk: a repeat, the sleep timer's silence, Up next, or its series. */
 export class Autoplay {
   /** "Keep playing", by series id. */
   readonly keepPlaying: StoredCollection<boolean>;
+  /** Another talk has started by itself. */
   readonly followed = new Emitter<{ ended: ContentSummary; next: ContentSummary }>();
   private series: Series | undefined;
 
@@ -49,12 +50,12 @@ export class Autoplay {
 
   private onEnded(ended: ContentSummary): void {
     const { player, repeat, returnPoints, sleepTimer } = this.deps;
+    if (!sleepTimer.isRunningOut && repeat.nextRound(ended.id)) return player.play(ended);
     if (sleepTimer.stopsAtEndOfTalk) {
       // The listener may yet go back from a jump to the end, and will want the timer then.
       if (!returnPoints.skipToEndOf(ended.id)) sleepTimer.finish();
       return;
     }
-    if (repeat.nextRound(ended.id)) return player.play(ended);
 
     // A queued talk must not break the silence after a meditation.
     const queued = ended.kind === "meditation" ? undefined : this.nextQueued();

@@ -25,8 +25,8 @@ export class Repeat {
   ) {
     player.started.subscribe(({ id }) => id !== this.store.getState()?.itemId && this.cancel());
     player.stopped.subscribe(() => this.cancel());
-    sleepTimer.store.subscribe((sleep) => {
-      if (!sleep && this.store.getState()?.choice === "untilSleep") this.cancel();
+    sleepTimer.store.subscribe(() => {
+      if (!sleepTimer.isCountingDown && this.store.getState()?.choice === "untilSleep") this.cancel();
     });
   }
 

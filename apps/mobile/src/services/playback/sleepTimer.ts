@@ -33,8 +33,13 @@ export class SleepTimer {
     player.stopped.subscribe(() => this.cancel());
   }
 
+  /** In the fade, or past it. */
+  get isRunningOut(): boolean {
+    return this.leftMs <= FADE_MS;
+  }
+
   get stopsAtEndOfTalk(): boolean {
-    return this.store.getState()?.choice === "endOfTalk" || this.leftMs <= FADE_MS;
+    return this.store.getState()?.choice === "endOfTalk" || this.isRunningOut;
   }
 
   get isCountingDown(): boolean {
@@ -77,12 +82,12 @@ export class SleepTimer {
     if (status === "playing") return this.fadeIfDue();
     if (status !== "buffering" || isSounding(before.status)) return;
     // Someone who presses Play during the fade or after it is awake, and wants to listen.
-    if (this.leftMs <= FADE_MS) this.cancel();
+    if (this.isRunningOut) this.cancel();
     else this.restoreVolume();
   }
 
   private fadeIfDue(): void {
-    if (this.leftMs >= FADE_MS) return;
+    if (!this.isRunningOut) return;
     if (this.leftMs > 0) {
       this.isFaded = true;
       // Squared, because the ear hears an even fall in loudness that way.

@@ -1,6 +1,5 @@
 import { type ContentSummary, contentSummarySchema } from "@savana/core";
 import { z } from "zod";
-import { Emitter } from "../../stores/emitter";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredCollection } from "../../stores/storage/storedCollection";
 
@@ -14,8 +13,6 @@ export type QueueEnd = "first" | "last";
 /** The talks that the listener has asked to hear after the present one. */
 export class UpNext {
   readonly talks: StoredCollection<QueuedTalk>;
-  /** A queued talk has started by itself. */
-  readonly followed = new Emitter<{ ended: ContentSummary; next: ContentSummary }>();
 
   constructor(ownerStorage: StorageArea) {
     this.talks = ownerStorage.collection("upNext", queuedTalkSchema);
