@@ -151,6 +151,7 @@ export function startServices(
   const profileSync = new ProfileSync(api, owner, settings);
   const recordSync = new RecordSync(api, owner, records);
   const sync = new Sync({ connection, lifecycle, owner, player, profileSync, records, recordSync });
+  playback.latestPositions.foundNewer.subscribe(() => void sync.now());
   const account = new Account({
     api,
     connection,

@@ -102,6 +102,25 @@ test("a seek made before the other phone listened does not hide its position", a
   expect(phone.audio.positionSec).toBe(1310);
 });
 
+test("opening a talk after a slip on the other phone offers the way back", async () => {
+  const { phone, other, talk, letReplyIn } = await behindTheOtherPhone();
+  other.services.playback.player.seek(talk, 300);
+  await pass(5);
+  void phone.services.playback.latestPositions.fetch(talk.id);
+  await letReplyIn();
+  expect(offeredSecs(phone, talk)).toEqual([1310]);
+});
+
+test("a talk that the other phone marked as unheard is not moved to 00:00", async () => {
+  const { phone, other, player, talk, letReplyIn } = await behindTheOtherPhone();
+  await phone.services.sync.now();
+  other.services.playback.player.markUnheard(talk);
+  await pass(5);
+  player.play(talk);
+  await letReplyIn();
+  expect(phone.audio.positionSec).toBe(1307);
+});
+
 test("a guest's Play asks for no position", async () => {
   const { phone, player, talk } = await stoppedAt(600);
   player.play(talk);

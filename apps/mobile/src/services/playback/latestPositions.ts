@@ -1,11 +1,12 @@
 import {
   type ContentSummary,
   formatClock,
-  isNearEnd,
+  isUnderWay,
   type PlaybackState,
   positionReplySchema,
 } from "@savana/core";
 import type { i18n as I18n } from "i18next";
+import { Emitter } from "../../stores/emitter";
 import type { Overlays } from "../../stores/overlays";
 import type { Owner } from "../../stores/owner";
 import type { SyncedRecords } from "../../stores/syncedRecords";
@@ -18,8 +19,8 @@ const FIRST_SECONDS = 20;
 interface Resume {
   item: ContentSummary;
   fromSec: number;
-  /** Of the saved position that it resumed. Empty if there was none. */
-  updatedAt: string;
+  /** The stamp of the position that it resumed. */
+  savedAt: string;
   atMs: number;
 }
 
@@ -34,6 +35,8 @@ interface Dependencies {
 
 /** Asks the server where the listener's other phones left a talk. The sound never waits for it. */
 export class LatestPositions {
+  /** Another phone has listened since the last pull, so its return points are worth pulling too. */
+  readonly foundNewer = new Emitter();
   private resume: Resume | null = null;
 
   constructor(private readonly deps: Dependencies) {
@@ -50,18 +53,25 @@ export class LatestPositions {
     const { api, owner, states } = this.deps;
     if (owner.isGuest) return;
     const { abortSignal } = owner;
+    const knownAt = this.savedAt(itemId);
     const reply = await api.get(`/sync/positions/${itemId}`, positionReplySchema).catch(() => null);
     const latest = reply?.playbackState;
-    if (!latest || abortSignal.aborted) return;
+    if (!latest || latest.updatedAt <= knownAt || abortSignal.aborted) return;
 
-    if (latest.updatedAt > (states.get(itemId)?.updatedAt ?? "")) states.applyPulled([latest]);
+    // A talk that is playing may have saved a position of its own while the reply was on its way.
+    if (latest.updatedAt > this.savedAt(itemId)) states.applyPulled([latest]);
     else this.moveIfJustResumed(latest);
+    this.foundNewer.emit();
+  }
+
+  /** Empty if the talk has no position. */
+  private savedAt(itemId: string): string {
+    return this.deps.states.get(itemId)?.updatedAt ?? "";
   }
 
   private onResumed(item: ContentSummary): void {
-    const { player, states } = this.deps;
-    const updatedAt = states.get(item.id)?.updatedAt ?? "";
-    this.resume = { item, fromSec: player.positionOf(item), updatedAt, atMs: Date.now() };
+    const fromSec = this.deps.player.positionOf(item);
+    this.resume = { item, fromSec, savedAt: this.savedAt(item.id), atMs: Date.now() };
     void this.fetch(item.id);
   }
 
@@ -74,8 +84,8 @@ export class LatestPositions {
     const { i18n, overlays, player } = this.deps;
     const { resume } = this;
     if (!resume || Date.now() - resume.atMs > FIRST_SECONDS * 1000) return;
-    if (latest.updatedAt <= resume.updatedAt || !this.isAwayFromResume(latest)) return;
-    if (isNearEnd(latest.positionSec, resume.item.durationSec ?? 0)) return;
+    if (latest.updatedAt <= resume.savedAt || !this.isAwayFromResume(latest)) return;
+    if (!isUnderWay(latest.positionSec, resume.item.durationSec ?? 0)) return;
 
     player.seek(resume.item, latest.positionSec);
     overlays.toast(i18n.t("player.movedTo", { time: formatClock(latest.positionSec) }));
