@@ -1,12 +1,14 @@
 import { download, withDownload, withTalk } from "../support/downloading";
 import { playingAt, savedSec } from "../support/listening";
+import { requestsTo } from "../support/network";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 
 const listedOn = (phone) => phone.services.playback.continueListening.store.getState().underWay;
 const titlesOn = (phone) => listedOn(phone).map((talk) => talk.titleEn);
-const detailRequests = (phone) => phone.requests.filter(({ path }) => path.startsWith("/content/"));
+const idCountsAskedFor = (phone) =>
+  requestsTo(phone, "/content").map(({ query }) => query.ids.split(",").length);
 
 /** Positions in these talks arrive by sync, the last being the newest. */
 async function pullPositions(phone, talks) {
@@ -56,7 +58,7 @@ test("asks once for a synced talk's details, whether or not it is still publishe
   const talks = [{ titleEn: "Giving" }, { status: "unpublished" }].map(phone.server.addItem);
   await pullPositions(phone, talks);
   await phone.restart();
-  expect(detailRequests(phone)).toHaveLength(2);
+  expect(idCountsAskedFor(phone)).toEqual([2]);
 });
 
 test("details that could not be fetched come when the network returns", async () => {
@@ -74,7 +76,7 @@ test("of 3,000 positions, fetches and lists only the newest hundred", async () =
   await pullPositions(phone, talks);
   const ids = (items) => items.map((item) => item.id);
   expect(ids(listedOn(phone))).toEqual(ids(talks.slice(-100).reverse()));
-  expect(detailRequests(phone)).toHaveLength(100);
+  expect(idCountsAskedFor(phone)).toEqual([100]);
 });
 
 describe("a talk found to be unpublished", () => {

@@ -10,7 +10,7 @@ export function useTalkCheck(itemId: string): void {
   useQuery({
     queryKey: ["content", "check", itemId],
     queryFn: async () => {
-      if ((await checks.check(itemId)) === "noAnswer") throw unreachable();
+      if (!(await checks.check(itemId))) throw unreachable();
       return null;
     },
     staleTime: TRUSTED_MS,

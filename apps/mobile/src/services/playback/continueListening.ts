@@ -32,7 +32,6 @@ function newestFirst(first: PlaybackState, second: PlaybackState): number {
 /** The talks heard lately on any of the listener's phones. It fetches the details that it lacks. */
 export class ContinueListening {
   readonly store = createStore<HeardTalks>(() => ({ all: [], underWay: [] }));
-  private missingIds: string[] = [];
   private isFetching = false;
 
   constructor(private readonly deps: Dependencies) {
@@ -42,29 +41,41 @@ export class ContinueListening {
       store.subscribe(() => this.updateLists());
     }
     connection.cameOnline.subscribe(() => void this.fetchMissingDetails());
-    checks.unpublished.store.subscribe(() => this.findMissingDetails());
+    checks.unpublished.store.subscribe(() => void this.fetchMissingDetails());
     states.store.subscribe((entries, before) => {
       // The playing talk is saved every ten seconds, and that needs no search of all positions.
       const itemId = recentTalks.last()?.id ?? "";
       const isOwnSave = entries[itemId] !== before[itemId] && entries[itemId]?.sync === "queued";
-      if (!isOwnSave) this.findMissingDetails();
+      if (!isOwnSave) void this.fetchMissingDetails();
     });
   }
 
-  findMissingDetails(): void {
+  async fetchMissingDetails(): Promise<void> {
     const { checks, recentTalks, states } = this.deps;
-    const begun = states
+    if (this.isFetching) return;
+    const wantedIds = this.wantedIds();
+    recentTalks.prune(new Set(wantedIds));
+    const missingIds = wantedIds.filter((id) => !recentTalks.get(id) && !checks.isUnpublished(id));
+    if (missingIds.length === 0) return;
+
+    this.isFetching = true;
+    const items = await checks.fetchPublished(missingIds);
+    this.isFetching = false;
+    if (!items) return;
+    // A sync or a change of owner may have replaced the positions meanwhile.
+    for (const item of items) if (states.get(item.id)) recentTalks.keep(item);
+    await this.fetchMissingDetails();
+  }
+
+  private wantedIds(): string[] {
+    const begun = this.deps.states
       .all()
       .filter((state) => state.positionSec > 0)
       .sort(newestFirst);
-    const wantedIds = [
+    return [
       ...begun.filter((state) => !state.completed).slice(0, MOST_UNFINISHED),
       ...begun.filter((state) => state.completed).slice(0, MOST_COMPLETED),
     ].map((state) => state.itemId);
-
-    recentTalks.prune(new Set(wantedIds));
-    this.missingIds = wantedIds.filter((id) => !recentTalks.get(id) && !checks.isUnpublished(id));
-    void this.fetchMissingDetails();
   }
 
   /** Goes through the kept details, which are few however many positions there are. */
@@ -85,21 +96,5 @@ export class ContinueListening {
 
     if (!shallow(all, this.store.getState().all)) this.store.setState({ all });
     if (!shallow(underWay, this.store.getState().underWay)) this.store.setState({ underWay });
-  }
-
-  /** One at a time. The list may be replaced meanwhile, by a sync or for another owner. */
-  private async fetchMissingDetails(): Promise<void> {
-    const [itemId] = this.missingIds;
-    if (!itemId || this.isFetching) return;
-    this.isFetching = true;
-    const result = await this.deps.checks.check(itemId);
-    this.isFetching = false;
-    if (result === "noAnswer") return;
-
-    if (result !== "unpublished" && this.missingIds.includes(itemId)) {
-      this.deps.recentTalks.keep(result);
-    }
-    this.missingIds = this.missingIds.filter((id) => id !== itemId);
-    await this.fetchMissingDetails();
   }
 }

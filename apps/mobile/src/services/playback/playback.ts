@@ -142,7 +142,7 @@ export class Playback {
 
   afterOwnerChange(): void {
     const { continueListening, player, recentTalks } = this;
-    continueListening.findMissingDetails();
+    void continueListening.fetchMissingDetails();
     if (player.state.item) recentTalks.notePlayed(player.state.item);
     else if (!recentTalks.isPutAway.get()) player.stop(recentTalks.last());
   }

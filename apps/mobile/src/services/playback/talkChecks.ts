@@ -8,7 +8,7 @@ import type { StoredCollection } from "../../stores/storage/storedCollection";
 import type { SyncedRecords } from "../../stores/syncedRecords";
 import type { ApiClient } from "../api/apiClient";
 import { hasStatus } from "../api/apiError";
-import { fetchContentItem } from "../api/contentApi";
+import { fetchContentItem, fetchItemsById } from "../api/contentApi";
 import type { Downloads } from "../downloads/downloads";
 import { withDownloadedMedia } from "../downloads/downloadsState";
 import type { Player } from "./player";
@@ -17,8 +17,6 @@ import type { RecentTalks } from "./recentTalks";
 import type { UpNext } from "./upNext";
 
 const RECHECK_SPACING_MS = 5000;
-
-export type CheckResult = ContentSummary | "unpublished" | "noAnswer";
 
 interface Dependencies {
   api: ApiClient;
@@ -47,25 +45,35 @@ export class TalkChecks {
     });
     deps.queryClient.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === "updated" && event.action.type === "success";
-      if (hasNewData && event.query.queryKey[0] === "content") this.recheckUnpublished();
+      if (hasNewData && event.query.queryKey[0] === "content") void this.recheckUnpublished();
     });
   }
 
-  async check(itemId: string): Promise<CheckResult> {
+  /** False if the server gave no answer. */
+  async check(itemId: string): Promise<boolean> {
     try {
-      return this.notePublished(await fetchContentItem(this.deps.api, itemId));
+      this.notePublished(await fetchContentItem(this.deps.api, itemId));
     } catch (error) {
-      if (!hasStatus(error, 404)) return "noAnswer";
+      if (!hasStatus(error, 404)) return false;
       this.noteUnpublished(itemId);
-      return "unpublished";
     }
+    return true;
+  }
+
+  /** Asks for many talks at once. Undefined if the server gave no answer. */
+  async fetchPublished(itemIds: string[]): Promise<ContentSummary[] | undefined> {
+    const items = await fetchItemsById(this.deps.api, itemIds).catch(() => undefined);
+    for (const itemId of itemIds) {
+      if (items?.every(({ id }) => id !== itemId)) this.noteUnpublished(itemId);
+    }
+    return items;
   }
 
   isUnpublished(itemId: string): boolean {
     return this.unpublished.get(itemId) !== undefined;
   }
 
-  notePublished(latest: ContentItem): ContentSummary {
+  notePublished(latest: ContentItem): void {
     const { downloads, player, recentTalks, upNext } = this.deps;
     const item = withDownloadedMedia(downloads.state, latest);
     this.unpublished.remove([item.id]);
@@ -74,7 +82,6 @@ export class TalkChecks {
     recentTalks.update(item);
     upNext.update(item);
     player.refreshDetails(item);
-    return item;
   }
 
   noteUnpublished(itemId: string): void {
@@ -89,15 +96,15 @@ export class TalkChecks {
   }
 
   /** Runs whenever the library is refreshed, because a talk may be taken down only to be mended. */
-  private recheckUnpublished(): void {
+  private async recheckUnpublished(): Promise<void> {
     const begunIds = Object.keys(this.unpublished.store.getState()).filter(
       (itemId) => this.deps.states.get(itemId) !== undefined,
     );
-    const itemIds = new Set([...begunIds, ...this.withdrawnDownloadIds()]);
-    if (itemIds.size === 0 || Math.abs(Date.now() - this.recheckedAtMs) < RECHECK_SPACING_MS)
-      return;
+    const itemIds = [...new Set([...begunIds, ...this.withdrawnDownloadIds()])];
+    const isTooSoon = Math.abs(Date.now() - this.recheckedAtMs) < RECHECK_SPACING_MS;
+    if (itemIds.length === 0 || isTooSoon) return;
     this.recheckedAtMs = Date.now();
-    for (const itemId of itemIds) void this.check(itemId);
+    for (const { id } of (await this.fetchPublished(itemIds)) ?? []) void this.check(id);
   }
 
   private withdrawnDownloadIds(): string[] {
