@@ -56,15 +56,36 @@ test("talks that do not all fit in Up next are not added", async () => {
   expect([isAdded, queuedTitles(phone).length]).toEqual([false, 3]);
 });
 
-test("a series queues and downloads its next seven unheard parts in one tap", async () => {
-  const phone = await startPhone();
-  const parts = addParts(phone, 10);
-  for (const heard of [parts[0], parts[2]]) phone.services.playback.player.markHeard(heard);
-  phone.setNetwork("mobileData");
-  await showApp(phone);
-  await settle(() => phone.openLink(`savana://talk/${parts[9].id}`));
-  await press(/^Rains retreat/, "link");
-  await press("Queue and download the next 7");
-  const expected = [2, 4, 5, 6, 7, 8, 9].map((number) => `Part ${number}`);
-  expect([queuedTitles(phone), downloadingTitles(phone)]).toEqual([expected, expected]);
+describe('"Queue and download the next 7"', () => {
+  const titlesOf = (numbers) => numbers.map((number) => `Part ${number}`);
+
+  async function packSeries(listen) {
+    const phone = await startPhone();
+    const parts = addParts(phone, 10);
+    await listen(phone.services.playback.player, parts);
+    phone.setNetwork("mobileData");
+    await showApp(phone);
+    await settle(() => phone.openLink(`savana://talk/${parts[9].id}`));
+    await press(/^Rains retreat/, "link");
+    await press("Queue and download the next 7");
+    return { queued: queuedTitles(phone), downloading: downloadingTitles(phone) };
+  }
+
+  test("passes over the parts that were heard", async () => {
+    const packed = await packSeries((player, parts) => {
+      for (const heard of [parts[2], parts[0]]) {
+        jest.setSystemTime(Date.now() + 1000);
+        player.markHeard(heard);
+      }
+    });
+    const expected = titlesOf([2, 4, 5, 6, 7, 8, 9]);
+    expect(packed).toEqual({ queued: expected, downloading: expected });
+  });
+
+  test("downloads the part under way too", async () => {
+    expect(await packSeries((player, parts) => player.play(parts[2], 600))).toEqual({
+      queued: titlesOf([4, 5, 6, 7, 8, 9]),
+      downloading: titlesOf([3, 4, 5, 6, 7, 8, 9]),
+    });
+  });
 });

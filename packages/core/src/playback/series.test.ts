@@ -22,6 +22,14 @@ test("goes on with the unfinished talk that was heard last", () => {
   expect(progressWith(states).next.id).toBe("third");
 });
 
+test("goes on after the talk finished last, for someone who joined in the middle", () => {
+  expect(progressWith({ second: finished }).next.id).toBe("third");
+});
+
+test("goes back to an unheard talk once the last one is finished", () => {
+  expect(progressWith({ third: finished }).next.id).toBe("first");
+});
+
 test("an article in the series is not counted as a talk", () => {
   expect(progressWith({}, [{ id: "notes", kind: "article" }, ...talks]).talkCount).toBe(3);
 });

@@ -11,7 +11,7 @@ export interface SeriesProgress {
   finishedCount: number;
   totalSec: number;
   heardSec: number;
-  /** The unfinished talk that was heard last, or else the first one not begun. */
+  /** The first unfinished talk from the one heard last on, or else from the start. */
   next: ContentSummary | undefined;
 }
 
@@ -27,17 +27,17 @@ export function seriesProgress(
       const heardSec = completed ? durationSec : Math.min(positionSec, durationSec);
       return { item, completed, updatedAt, durationSec, heardSec };
     });
-  const unfinished = talks.filter((talk) => !talk.completed);
-  const lastHeardAt = unfinished
+  const lastHeardAt = talks
     .map((talk) => talk.updatedAt)
     .sort()
     .pop();
+  const fromLastHeard = talks.slice(talks.findIndex((talk) => talk.updatedAt === lastHeardAt));
   return {
     talkCount: talks.length,
-    finishedCount: talks.length - unfinished.length,
+    finishedCount: talks.filter((talk) => talk.completed).length,
     totalSec: talks.reduce((sum, talk) => sum + talk.durationSec, 0),
     heardSec: talks.reduce((sum, talk) => sum + talk.heardSec, 0),
-    next: unfinished.find((talk) => talk.updatedAt === lastHeardAt)?.item,
+    next: [...fromLastHeard, ...talks].find((talk) => !talk.completed)?.item,
   };
 }
 

@@ -7,7 +7,6 @@ import {
 } from "@savana/core";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { useCurrentTalk } from "../player/usePlayer";
 import { useServices } from "../useServices";
 
 export function useSeriesProgress(series: Series): SeriesProgress {
@@ -25,14 +24,9 @@ export function useUnfinishedParts(series: Series): ContentSummary[] {
   );
 }
 
-/** The unheard parts from where the listener is in a series, without the one in the player. */
+/** The unfinished parts from where the listener is in a series. */
 export function useNextParts(series: Series, count: number): ContentSummary[] {
   const unfinished = useUnfinishedParts(series);
   const { next } = useSeriesProgress(series);
-  const current = useCurrentTalk();
-  if (!next) return [];
-  return unfinished
-    .slice(unfinished.indexOf(next))
-    .filter(({ id }) => id !== current?.id)
-    .slice(0, count);
+  return next ? unfinished.slice(unfinished.indexOf(next)).slice(0, count) : [];
 }
