@@ -1,6 +1,5 @@
 import { type ContentSummary, partAfter } from "@savana/core";
-import { useQuery } from "@tanstack/react-query";
-import { useStore } from "zustand";
+import { useQueries } from "@tanstack/react-query";
 import { downloadedParts } from "../../services/downloads/downloadsState";
 import { seriesQuery } from "../../services/library/seriesQuery";
 import { useAvailableItems, useDownloads } from "../downloads/useDownloads";
@@ -15,16 +14,20 @@ export interface NextTalk {
   source: "upNext" | "series";
 }
 
-/** Offline, it is the next part that is downloaded. */
-function usePartAfter(part: ContentSummary | undefined): ContentSummary | undefined {
-  const seriesId = part?.seriesId ?? "";
-  const { data: series } = useQuery({
-    ...seriesQuery(useServices(), seriesId),
-    enabled: seriesId !== "",
+/** The next part of each talk's series, if it has one. Offline, the next that is downloaded. */
+export function usePartsAfter(talks: ContentSummary[]): ContentSummary[] {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const parts = talks.flatMap(({ id, seriesId }) => (seriesId ? { id, seriesId } : []));
+  const replies = useQueries({
+    queries: parts.map(({ seriesId }) => seriesQuery(services, seriesId)),
   });
-  const downloaded = useDownloads((state) => downloadedParts(state, seriesId));
-  const parts = useIsOnline() && series ? series.items : downloaded;
-  return part && partAfter(parts, part.id);
+  return useDownloads((downloads) =>
+    parts.flatMap(({ id, seriesId }, index) => {
+      const streamable = isOnline ? replies[index]?.data?.items : undefined;
+      return partAfter(streamable ?? downloadedParts(downloads, seriesId), id) ?? [];
+    }),
+  );
 }
 
 /** What to offer once a talk is over: the first of Up next, or else its series' next part. */
@@ -32,24 +35,9 @@ export function useNextTalk(item: ContentSummary): NextTalk | undefined {
   const { isAtEnd } = useTalkProgress(item);
   const isCurrent = usePlayerState((state) => state.item?.id === item.id);
   const [queued] = useAvailableItems(useUpNext());
-  const part = usePartAfter(isAtEnd ? item : undefined);
+  const [part] = usePartsAfter(isAtEnd ? [item] : []);
   if (isAtEnd && isCurrent && queued && item.kind !== "meditation") {
     return { item: queued, source: "upNext" };
   }
   return part && { item: part, source: "series" };
-}
-
-/**
- * The next part of the series that was heard last, once the part before it is over. `isLatest` says
- * that nothing else has been heard since.
- */
-export function useNextPart(): { item: ContentSummary; isLatest: boolean } | undefined {
-  const { all, underWay } = useStore(useServices().playback.continueListening.store);
-  const last = all.find((talk) => talk.seriesId !== null);
-  const isLoaded = usePlayerState(
-    ({ item, positionSec }) => item?.id === last?.id && positionSec !== null,
-  );
-  const isOver = last !== undefined && !underWay.includes(last) && !isLoaded;
-  const item = usePartAfter(isOver ? last : undefined);
-  return item && { item, isLatest: last === all[0] };
 }

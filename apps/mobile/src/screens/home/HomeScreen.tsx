@@ -32,7 +32,7 @@ export function HomeScreen(): ReactNode {
     Promise.all([queryClient.invalidateQueries({ queryKey: ["content"] }), sync.now()]),
   );
   const { isScrolled, scrollProps } = useSceneScroll();
-  const { lead, othersUnderWay, nextPart } = useHomeTalks();
+  const { lead, othersUnderWay, otherNextParts } = useHomeTalks();
   const hour = useNow((nowMs) => new Date(nowMs).getHours());
   const isNight = useIsDark() || hour < FIRST_LIGHT_HOUR || hour >= NIGHTFALL_HOUR;
 
@@ -51,12 +51,10 @@ export function HomeScreen(): ReactNode {
         </View>
         <FavouritesShelf />
         <ContinueShelf talks={othersUnderWay} />
-        {nextPart && (
-          <>
-            <SectionHeading title={t("home.nextInSeries")} />
-            <ItemRow item={nextPart} byline="seriesTitle" />
-          </>
-        )}
+        {otherNextParts.length > 0 && <SectionHeading title={t("home.nextInSeries")} />}
+        {otherNextParts.map((part) => (
+          <ItemRow key={part.id} item={part} byline="seriesTitle" />
+        ))}
         <UpNextPreview />
         <ContinueReading />
         <NewItems kind="talk" title={t("home.newTalks")} />
