@@ -33,6 +33,22 @@ test("one button downloads the whole queue", async () => {
   expect(downloadingTitles(phone)).toEqual(["Part 1", "Part 2", "Part 3"]);
 });
 
+test("that button also downloads the talk under way", async () => {
+  const { phone, parts } = await withQueue();
+  phone.services.playback.player.play(parts[0], 600);
+  await openUpNext(phone);
+  await press(/^Download all/);
+  expect(downloadingTitles(phone)).toEqual(["Part 1", "Part 2", "Part 3"]);
+});
+
+test("a talk that is over is not listed as playing", async () => {
+  const { phone, parts } = await withQueue();
+  phone.services.playback.player.play(parts[0], 3590);
+  await phone.restart();
+  await openUpNext(phone);
+  expect(screen.queryByRole("heading", { name: "Playing" })).toBeNull();
+});
+
 test("a screen reader can move a talk", async () => {
   const { phone } = await withQueue();
   await openUpNext(phone);

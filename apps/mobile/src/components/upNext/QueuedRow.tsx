@@ -10,13 +10,13 @@ import { ItemMenuButton } from "../library/ItemMenu";
 import { ItemRow } from "../library/ItemRow";
 import { ShortDetails } from "../library/ShortDetails";
 
-interface QueuedRowProps {
+interface HandleProps {
   item: ContentSummary;
   index: number;
 }
 
 /** A screen reader cannot drag, so the handle also has an action for each direction. */
-function Handle({ item, index }: QueuedRowProps): ReactNode {
+function Handle({ item, index }: HandleProps): ReactNode {
   const { t } = useTranslation();
   const { upNext } = useServices().playback;
   const title = inLanguage(item, "title", useLanguage());
@@ -41,14 +41,18 @@ function Handle({ item, index }: QueuedRowProps): ReactNode {
   );
 }
 
-export function QueuedRow({ item, index }: QueuedRowProps): ReactNode {
+interface QueuedRowProps extends HandleProps {
+  hasPlayButton: boolean;
+}
+
+export function QueuedRow({ item, index, hasPlayButton }: QueuedRowProps): ReactNode {
   return (
     <View className="-ml-3 bg-surface">
       <ItemRow
         item={item}
         leading={<Handle item={item} index={index} />}
         details={<ShortDetails item={item} />}
-        trailing={<ItemMenuButton item={item} />}
+        trailing={hasPlayButton ? undefined : <ItemMenuButton item={item} />}
       />
     </View>
   );

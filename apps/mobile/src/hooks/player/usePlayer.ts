@@ -1,4 +1,4 @@
-import { type ContentSummary, shownPosition, type Speed } from "@savana/core";
+import { type ContentSummary, isNearEnd, shownPosition, type Speed } from "@savana/core";
 import { useStore } from "zustand";
 import {
   livePosition,
@@ -16,6 +16,14 @@ export function usePlayerState<Value>(select: (state: PlayerState) => Value): Va
 /** The talk in the mini player. */
 export function useCurrentTalk(): ContentSummary | null {
   return usePlayerState((state) => state.item);
+}
+
+/** Null once that talk is over, when Play would start it again. */
+export function useUnfinishedCurrentTalk(): ContentSummary | null {
+  const item = useCurrentTalk();
+  const isLoaded = usePlayerState((state) => state.positionSec !== null);
+  const saved = useRecord(useServices().records.playbackStates, item?.id ?? "");
+  return !isLoaded && isNearEnd(saved?.positionSec ?? 0, item?.durationSec ?? 0) ? null : item;
 }
 
 /** Any talk but the current one is paused. */

@@ -19,7 +19,7 @@ import { QueuedRow } from "../../components/upNext/QueuedRow";
 import { QueueSummary } from "../../components/upNext/QueueSummary";
 import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
 import { useQueueActions, useUpNext } from "../../hooks/listening/useUpNext";
-import { useCurrentTalk } from "../../hooks/player/usePlayer";
+import { useUnfinishedCurrentTalk } from "../../hooks/player/usePlayer";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 
@@ -57,7 +57,7 @@ export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummar
   const { t } = useTranslation();
   const { upNext } = useServices().playback;
   const { from } = route.params;
-  const current = useCurrentTalk();
+  const current = useUnfinishedCurrentTalk();
   const queue = useUpNext();
   const openLibrary = useLibraryAction();
   const isFocused = useIsFocused();
@@ -68,7 +68,7 @@ export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummar
       <PageHeader title={t("upNext.title")}>{queue.length > 0 && <ClearButton />}</PageHeader>
       <Animated.ScrollView ref={scrollView}>
         {from && !queue.some(({ id }) => id === from.id) && <OfferToQueue item={from} />}
-        {queue.length > 0 && <QueueSummary queue={queue} />}
+        {queue.length > 0 && <QueueSummary queue={current ? [current, ...queue] : queue} />}
         {current && (
           <>
             <Subheading title={t("upNext.playing")} />
@@ -84,7 +84,7 @@ export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummar
           />
         ) : (
           <View className="pb-4">
-            <Subheading title={t("upNext.then")} />
+            {current && <Subheading title={t("upNext.then")} />}
             <OfflineBanner message={t("upNext.offline")} />
             <Sortable.Grid
               // The library's gestures stop working on a screen that has been covered.
@@ -95,7 +95,9 @@ export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummar
               overDrag="vertical"
               activeItemScale={1}
               dragActivationDelay={0}
-              renderItem={({ item, index }) => <QueuedRow item={item} index={index} />}
+              renderItem={({ item, index }) => (
+                <QueuedRow item={item} index={index} hasPlayButton={!current && index === 0} />
+              )}
               onDragEnd={({ key, toIndex }) => upNext.move(key, toIndex)}
             />
           </View>
