@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { press, showApp } from "../support/screens";
+import { savedSec, savePlace } from "../support/listening";
+import { press, settle, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 import { queuedTitles } from "./support";
 
@@ -22,6 +23,13 @@ test("a row's menu shares a link to its talk", async () => {
   const { phone, talk } = await withMenuOpen();
   await press("Share");
   expect(phone.sharedTexts).toEqual([expect.stringContaining(`/talk/${talk.id}`)]);
+});
+
+test("a talk that was only begun can be marked as unheard", async () => {
+  const { phone, talk } = await withMenuOpen();
+  await settle(() => savePlace(phone, talk, 40));
+  await press("Mark as unheard");
+  expect(savedSec(phone, talk)).toBe(0);
 });
 
 test("a download from a row's menu offers mobile data when it must wait for Wi-Fi", async () => {

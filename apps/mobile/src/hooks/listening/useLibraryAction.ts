@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import type { ButtonProps } from "../../components/common/Button";
+import type { Action } from "../action";
 import { useOpenLibrary } from "../library/useOpenLibrary";
 
 /** The next step from a page that has nothing to play. */
-export function useLibraryAction(): ButtonProps {
+export function useLibraryAction(): Action {
   const { t } = useTranslation();
   const openLibrary = useOpenLibrary();
   return {

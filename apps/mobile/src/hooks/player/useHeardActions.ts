@@ -25,6 +25,6 @@ export function useHeardActions(item: ContentSummary): Action[] {
       overlays.toast(t("listening.markedUnheard"));
     },
   };
-  if (!isCompleted) return [markHeard];
-  return isUnderWay ? [markHeard, markUnheard] : [markUnheard];
+  if (isUnderWay) return [markHeard, markUnheard];
+  return [isCompleted ? markUnheard : markHeard];
 }
