@@ -28,8 +28,9 @@ export function openLink(url: string, navigation: Navigation, services: Services
   }
   if (link.to === "inbox") return openInbox(navigation);
 
-  const { player, recentTalks } = services.playback;
-  const item = player.store.getState().item ?? recentTalks.last();
+  const { nextTalk, player, recentTalks } = services.playback;
+  const current = link.to === "play" ? nextTalk.talkToPlay : player.state.item;
+  const item = current ?? recentTalks.last();
   if (link.to === "home" || !item) return openHome(navigation);
 
   if (link.to === "play") player.play(item);

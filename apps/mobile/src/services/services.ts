@@ -114,7 +114,7 @@ export function startServices(
     savedQueries,
     settings,
   });
-  const { player } = playback;
+  const { nextTalk, player } = playback;
   const practice = new Practice({
     clock,
     device,
@@ -146,7 +146,7 @@ export function startServices(
   const monasteryDays = new MonasteryDays(api, phoneStorage);
   const monastery = new Monastery(api, phoneStorage);
   const reminder = new Reminder(device, settings, phoneStorage, i18n);
-  const widgetUpdates = new WidgetUpdates({ device, i18n, player, quotes, settings });
+  const widgetUpdates = new WidgetUpdates({ device, i18n, nextTalk, player, quotes, settings });
 
   const profileSync = new ProfileSync(api, owner, settings);
   const recordSync = new RecordSync(api, owner, records);

@@ -229,6 +229,17 @@ describe("the mini player", () => {
     expect(phone.audio.track.title).toBe("On giving");
   });
 
+  test("the widget names the next part too", async () => {
+    expect((await afterFirstPart()).widgets.player.title).toBe("On giving");
+  });
+
+  test("the widget's Play starts the next part too", async () => {
+    const phone = await afterFirstPart();
+    await showApp(phone);
+    await settle(() => phone.openLink(APP_LINKS.play));
+    expect(phone.audio.track.title).toBe("On giving");
+  });
+
   test("plays a queued talk before the next part", async () => {
     const phone = await afterFirstPart();
     phone.services.playback.upNext.add(phone.server.addItem({ titleEn: "Queued" }), "last");

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_SHADOW } from "../../constants/colors";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
-import { type NextTalk, useNextTalk } from "../../hooks/player/useNextTalk";
-import { useTalkStatus } from "../../hooks/player/usePlayer";
+import { useNextTalkOffer, useTalkStatus } from "../../hooks/player/usePlayer";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
+import type { NextTalkSource } from "../../services/playback/nextTalk";
 import { isSounding } from "../../services/playback/playerState";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -19,7 +19,7 @@ import { TalkProgressBar, TalkStatus } from "./TalkStatus";
 interface MiniPlayerProps {
   item: ContentSummary;
   /** Set when the talk is not the current one, but offered after it. */
-  source?: NextTalk["source"];
+  source?: NextTalkSource;
 }
 
 function MiniPlayerBar({ item, source }: MiniPlayerProps): ReactNode {
@@ -83,6 +83,6 @@ function MiniPlayerBar({ item, source }: MiniPlayerProps): ReactNode {
 
 /** Once the current talk is over, the talk that comes next takes its place, so Play carries on. */
 export function MiniPlayer({ item }: { item: ContentSummary }): ReactNode {
-  const next = useNextTalk(item);
+  const next = useNextTalkOffer();
   return <MiniPlayerBar item={next?.item ?? item} source={next?.source} />;
 }

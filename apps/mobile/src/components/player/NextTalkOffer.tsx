@@ -3,7 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
-import { useNextTalk } from "../../hooks/player/useNextTalk";
+import { usePartsAfter } from "../../hooks/listening/usePartsAfter";
+import { type TalkOffer, useCurrentTalk, useNextTalkOffer } from "../../hooks/player/usePlayer";
+import { useTalkProgress } from "../../hooks/player/useTalkProgress";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { Card } from "../common/Card";
@@ -12,12 +14,20 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { Cover } from "../library/Cover";
 
+/** Up next follows only the current talk. Any other that is over offers its series' next part. */
+function useOfferAfter(item: ContentSummary): TalkOffer | undefined {
+  const isCurrent = useCurrentTalk()?.id === item.id;
+  const afterCurrent = useNextTalkOffer();
+  const [part] = usePartsAfter(useTalkProgress(item).isAtEnd ? [item] : []);
+  return isCurrent ? afterCurrent : part && { item: part, source: "series" };
+}
+
 export function NextTalkOffer({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const openItem = useOpenItem();
   const { player } = useServices().playback;
   const language = useLanguage();
-  const offer = useNextTalk(item);
+  const offer = useOfferAfter(item);
   if (!offer) return null;
 
   const { item: next, source } = offer;

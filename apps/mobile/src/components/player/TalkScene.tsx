@@ -43,10 +43,8 @@ export function TalkScene({ item, children }: TalkSceneProps): ReactNode {
         />
         <View className="flex-row gap-2">
           <RepeatButton item={item} />
-          <View className="flex-row gap-2">
-            <FavouriteButton item={item} />
-            <ShareButton item={item} />
-          </View>
+          <FavouriteButton item={item} />
+          <ShareButton item={item} />
         </View>
       </View>
       {children}

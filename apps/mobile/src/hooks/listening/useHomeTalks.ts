@@ -1,8 +1,8 @@
 import type { ContentSummary } from "@savana/core";
 import { useStore } from "zustand";
-import { usePartsAfter } from "../player/useNextTalk";
 import { useTalksUnderWay } from "../player/useTalksUnderWay";
 import { useServices } from "../useServices";
+import { usePartsAfter } from "./usePartsAfter";
 
 const MOST_SERIES = 3;
 

@@ -1,5 +1,7 @@
-import { type ContentSummary, isNearEnd, shownPosition, type Speed } from "@savana/core";
+import { type ContentSummary, shownPosition, type Speed } from "@savana/core";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import type { NextTalkSource } from "../../services/playback/nextTalk";
 import {
   livePosition,
   type PlayerState,
@@ -18,12 +20,19 @@ export function useCurrentTalk(): ContentSummary | null {
   return usePlayerState((state) => state.item);
 }
 
-/** Null once that talk is over, when Play would start it again. */
-export function useUnfinishedCurrentTalk(): ContentSummary | null {
-  const item = useCurrentTalk();
-  const isLoaded = usePlayerState((state) => state.positionSec !== null);
-  const saved = useRecord(useServices().records.playbackStates, item?.id ?? "");
-  return !isLoaded && isNearEnd(saved?.positionSec ?? 0, item?.durationSec ?? 0) ? null : item;
+export interface TalkOffer {
+  item: ContentSummary;
+  source: NextTalkSource;
+}
+
+/** The next talk, once the current one is over. */
+export function useNextTalkOffer(): TalkOffer | undefined {
+  return useStore(
+    useServices().playback.nextTalk.store,
+    useShallow(({ item, source, isCurrentOver }) =>
+      isCurrentOver && item ? { item, source } : undefined,
+    ),
+  );
 }
 
 /** Any talk but the current one is paused. */

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
+import { useStore } from "zustand";
 import { Button } from "../../components/common/Button";
 import { EmptyState } from "../../components/common/EmptyState";
 import { IconButton } from "../../components/common/IconButton";
@@ -19,7 +20,7 @@ import { QueuedRow } from "../../components/upNext/QueuedRow";
 import { QueueSummary } from "../../components/upNext/QueueSummary";
 import { useLibraryAction } from "../../hooks/listening/useLibraryAction";
 import { useQueueActions, useUpNext } from "../../hooks/listening/useUpNext";
-import { useUnfinishedCurrentTalk } from "../../hooks/player/usePlayer";
+import { useCurrentTalk } from "../../hooks/player/usePlayer";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 
@@ -55,9 +56,12 @@ function OfferToQueue({ item }: { item: ContentSummary }): ReactNode {
 /** `from` is the talk whose page led here, which can then be added. */
 export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummary }>): ReactNode {
   const { t } = useTranslation();
-  const { upNext } = useServices().playback;
+  const { nextTalk, upNext } = useServices().playback;
   const { from } = route.params;
-  const current = useUnfinishedCurrentTalk();
+  const inPlayer = useCurrentTalk();
+  const current = useStore(nextTalk.store, ({ isCurrentOver }) =>
+    isCurrentOver ? null : inPlayer,
+  );
   const queue = useUpNext();
   const openLibrary = useLibraryAction();
   const isFocused = useIsFocused();

@@ -6,6 +6,7 @@ import {
   type QuoteWidgetContent,
 } from "../../device/widgets";
 import type { Settings } from "../../stores/settings";
+import type { NextTalk } from "../playback/nextTalk";
 import type { Player } from "../playback/player";
 import type { Quotes } from "./quotes";
 import { playerWidgetContent, quoteWidgetContent } from "./widgetContent";
@@ -38,6 +39,7 @@ class WidgetFeed<Content> {
 interface Dependencies {
   device: Pick<Device, "lifecycle" | "widgets">;
   i18n: I18n;
+  nextTalk: NextTalk;
   player: Player;
   quotes: Quotes;
   settings: Settings;
@@ -48,7 +50,7 @@ export class WidgetUpdates {
   private readonly quoteFeed: WidgetFeed<QuoteWidgetContent>;
   private readonly playerFeed: WidgetFeed<PlayerWidgetContent>;
 
-  constructor({ device, i18n, player, quotes, settings }: Dependencies) {
+  constructor({ device, i18n, nextTalk, player, quotes, settings }: Dependencies) {
     this.quoteFeed = new WidgetFeed(
       () => {
         const { language } = settings.getState();
@@ -59,7 +61,8 @@ export class WidgetUpdates {
     this.playerFeed = new WidgetFeed(
       () => {
         const { language } = settings.getState();
-        return playerWidgetContent(player.store.getState(), i18n.getFixedT(language), language);
+        const shown = { item: nextTalk.talkToPlay, status: player.state.status };
+        return playerWidgetContent(shown, i18n.getFixedT(language), language);
       },
       (content) => device.widgets.showPlayer(content),
     );
@@ -71,6 +74,7 @@ export class WidgetUpdates {
     device.lifecycle.onForegroundChange((isForeground) => isForeground && quoteFeed.send());
 
     settings.subscribe(() => playerFeed.sendIfChanged());
+    nextTalk.store.subscribe(() => playerFeed.sendIfChanged());
     player.store.subscribe(() => {
       if (Date.now() - playerFeed.sentAtMs >= REPEAT_PLAYING_MS) playerFeed.send();
       else playerFeed.sendIfChanged();

@@ -11,12 +11,12 @@ import type { ApiClient } from "../api/apiClient";
 import type { Clock } from "../clock";
 import type { Connection } from "../connection";
 import type { Downloads } from "../downloads/downloads";
-import { loadSeries } from "../library/seriesQuery";
 import type { SavedQueries } from "../queries/savedQueries";
 import { Autoplay } from "./autoplay";
 import { ContinueListening } from "./continueListening";
 import { LatestPositions } from "./latestPositions";
 import { ListeningLogs } from "./listeningLogs";
+import { NextTalk } from "./nextTalk";
 import { Player } from "./player";
 import { Positions } from "./positions";
 import { RecentTalks } from "./recentTalks";
@@ -50,6 +50,7 @@ export class Playback {
   readonly checks: TalkChecks;
   readonly continueListening: ContinueListening;
   readonly latestPositions: LatestPositions;
+  readonly nextTalk: NextTalk;
   readonly player: Player;
   readonly recentTalks: RecentTalks;
   readonly repeat: Repeat;
@@ -61,7 +62,7 @@ export class Playback {
 
   constructor(deps: Dependencies) {
     const { api, clock, connection, device, downloads, i18n, overlays, owner, records } = deps;
-    const { phoneStorage, queryClient, settings } = deps;
+    const { phoneStorage, queryClient, savedQueries, settings } = deps;
     const states = records.playbackStates;
 
     const speeds = new Speeds(owner.storage);
@@ -90,16 +91,23 @@ export class Playback {
     this.sleepTimer = new SleepTimer(player, returnPoints);
     this.repeat = new Repeat(player, this.sleepTimer);
     this.latestPositions = new LatestPositions({ api, i18n, overlays, owner, player, states });
-    this.autoplay = new Autoplay({
+    this.nextTalk = new NextTalk({
+      api,
       connection,
       downloads,
-      loadSeries: (seriesId) => loadSeries(deps, seriesId),
+      player,
+      positions,
+      queryClient,
+      savedQueries,
+      upNext,
+    });
+    this.autoplay = new Autoplay({
+      nextTalk: this.nextTalk,
       ownerStorage: owner.storage,
       player,
       repeat: this.repeat,
       returnPoints,
       sleepTimer: this.sleepTimer,
-      upNext,
     });
     this.checks = new TalkChecks({
       api,

@@ -26,7 +26,8 @@ export class Repeat {
     player.started.subscribe(({ id }) => id !== this.store.getState()?.itemId && this.cancel());
     player.stopped.subscribe(() => this.cancel());
     sleepTimer.store.subscribe(() => {
-      if (!sleepTimer.isCountingDown && this.store.getState()?.choice === "untilSleep") this.cancel();
+      if (!sleepTimer.isCountingDown && this.store.getState()?.choice === "untilSleep")
+        this.cancel();
     });
   }
 
