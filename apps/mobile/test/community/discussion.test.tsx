@@ -1,3 +1,4 @@
+import { HIGHEST_COUNT } from "@savana/core";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { refuse } from "../../../../test/fakeApi";
 import { slowDown } from "../support/network";
@@ -17,15 +18,15 @@ async function openWithComment(fields) {
   return { phone, writer, post, talk };
 }
 
+async function see(shown) {
+  const viewableItems = shown.map((item) => ({ item }));
+  fireEvent(screen.getByText(/^\d+ comments$/), "viewableItemsChanged", { viewableItems });
+  await settle();
+}
+
 describe("a discussion of 140 comments, of which four are new,", () => {
   let phone, comments;
   const numbered = (first, last) => comments.slice(first - 1, last);
-
-  async function see(shown) {
-    const viewableItems = shown.map((item) => ({ item }));
-    fireEvent(screen.getByText("140 comments"), "viewableItemsChanged", { viewableItems });
-    await settle();
-  }
 
   beforeEach(async () => {
     const arranged = await memberWithPost({
@@ -79,6 +80,11 @@ describe("a discussion of 140 comments, of which four are new,", () => {
     expect(screen.getByText("Comment 139")).toBeOnTheScreen();
   });
 
+  test("offers the next new one as soon as old comments follow a new reply", async () => {
+    await see([...numbered(137, 137), ...numbered(135, 136)]);
+    expect(screen.getByRole("button", { name: "Next new" })).toBeOnTheScreen();
+  });
+
   test("leaves the feed marking those that were not seen", async () => {
     await see(numbered(136, 137));
     await press("Back");
@@ -89,6 +95,44 @@ describe("a discussion of 140 comments, of which four are new,", () => {
     await see(numbered(138, 138));
     await settle(undefined, 3);
     expect(sent(phone, "PUT", "/read")).toEqual([]);
+  });
+});
+
+describe("of 250 new comments,", () => {
+  let phone, comments;
+
+  /** They are listed a hundred at a time, and the mark is saved after a pause. */
+  async function waitForMark() {
+    for (const seconds of [1, 1, 3]) await settle(undefined, seconds);
+  }
+
+  beforeEach(async () => {
+    const arranged = await memberWithPost({ commentCount: 250, readUpTo: 0 });
+    const { post } = arranged;
+    phone = arranged.phone;
+    comments = Array.from({ length: 250 }, (_each, index) => aComment(post, { number: index + 1 }));
+    phone.server.reply("GET /posts/:id/comments", aDiscussion(comments.slice(0, 2)));
+    phone.server.reply("GET /posts/:id/new-comments", ({ query }) => ({
+      items: comments.slice(Number(query.since)).slice(0, HIGHEST_COUNT),
+    }));
+    phone.server.reply("PUT /posts/:id/read", ({ body }) => ({
+      ...post,
+      readUpTo: body.upTo ?? 250,
+    }));
+    await openPost(phone);
+  });
+
+  test("none is marked read from the first that was not seen", async () => {
+    await see(comments.filter(({ number }) => number !== 230));
+    await waitForMark();
+    expect(sent(phone, "PUT", "/read").at(-1)).toEqual({ upTo: 229 });
+  });
+
+  test("none is offered after Latest", async () => {
+    await press("Latest");
+    await see(comments.slice(0, 2));
+    await waitForMark();
+    expect(screen.queryByText("Next new")).toBeNull();
   });
 });
 

@@ -8,7 +8,7 @@ import { startPhone } from "../support/testPhone";
 
 /** An inbox with an entry for each set of fields. */
 async function openInbox(...entryFields) {
-  const { phone, post } = await memberWithPost();
+  const { phone, post } = await memberWithPost({ readUpTo: 0 });
   const entries = entryFields.map((fields, index) =>
     anInboxEntry(post, { id: 9 - index, ...fields }),
   );
@@ -20,7 +20,7 @@ async function openInbox(...entryFields) {
   await openTab(phone, "Community");
   await press("Inbox, something new");
   await settle();
-  return { phone, entries };
+  return { phone, post, entries };
 }
 
 const saying = (body) => ({ comment: { id: randomUUID(), author: MONASTERY, body } });
@@ -69,6 +69,14 @@ describe("the inbox", () => {
   test("words a discussion's comments as one row", async () => {
     await openInbox({ commentCount: 4 });
     expect(screen.getByText("4 comments, the latest by A lay follower")).toBeOnTheScreen();
+  });
+
+  test("opens a row of several comments at the first that is new", async () => {
+    const { phone, post } = await openInbox({ commentCount: 4 });
+    await press(/4 comments, the latest/);
+    expect(requestsTo(phone, `/posts/${post.id}/comments`)).toMatchObject([
+      { query: { at: "new" } },
+    ]);
   });
 
   test("says which comment was removed, and why", async () => {

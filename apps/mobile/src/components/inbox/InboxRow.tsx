@@ -41,7 +41,9 @@ function DecisionLines({ decision: { reason, target } }: { decision: InboxDecisi
   );
 }
 
-function targetOf({ comment, decision }: InboxEntry): Target | null {
+function targetOf({ postId, comment, commentCount, decision, isRead }: InboxEntry): Target | null {
+  // A discussion opens by itself at the first of its new comments.
+  if (postId && commentCount > 1 && !isRead) return { targetType: "post", targetId: postId };
   if (comment) return { targetType: "comment", targetId: comment.id };
   return decision?.target?.canOpen ? decision.target : null;
 }

@@ -56,10 +56,11 @@ export function useDiscussionVisit(post: Post, commentId: string | undefined): D
   }
 
   function shortcut(): DiscussionVisit["shortcut"] {
-    const isAtEnd = !hasMore && onScreen.some(({ id }) => id === items.at(-1)?.id);
     if (items.length === 0) return undefined;
-    const isAmongOld = onScreen.length > 0 && !onScreen.some(newComments.isNew);
-    if (nextUnseenId && (isAtEnd || isAmongOld)) {
+    const lowest = onScreen.at(-1);
+    const isAtEnd = !hasMore && lowest?.id === items.at(-1)?.id;
+    const isAboveOld = lowest !== undefined && !newComments.isNew(lowest);
+    if (nextUnseenId && (isAtEnd || isAboveOld)) {
       return { name: "nextNew", go: () => goTo(nextUnseenId) };
     }
     if (isAtEnd) return undefined;

@@ -1,5 +1,5 @@
-import type { Comment, Post } from "@savana/core";
-import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { type Comment, HIGHEST_COUNT, type Post } from "@savana/core";
+import { keepPreviousData, skipToken, useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 import { fetchNewComments } from "../../services/api/communityApi";
 import { communityKeys } from "../../services/community/queryKeys";
@@ -19,6 +19,10 @@ export interface NewComments {
   markAllRead(): void;
 }
 
+function numbersOf(comments: Pick<Comment, "number">[]): number[] {
+  return comments.map(({ number }) => number);
+}
+
 /**
  * Tracks which of the comments that came after `since` have been on the screen. The post is read up
  * to the oldest that has not, so a new reply in an early thread is not passed over.
@@ -27,16 +31,26 @@ export function useNewComments(post: Post, since: number | null): NewComments {
   const { api, community } = useServices();
   const readerId = useProfile()?.id;
   const [seenNumbers, setSeenNumbers] = useState<ReadonlySet<number>>(new Set());
-  const { data } = useQuery({
+  const savedMark = post.readUpTo ?? 0;
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...communityKeys.newComments(post.id, since), post.commentCount],
     placeholderData: keepPreviousData,
-    queryFn: since === null ? skipToken : () => fetchNewComments(api, post.id, since),
+    queryFn:
+      since === null ? skipToken : ({ pageParam }) => fetchNewComments(api, post.id, pageParam),
+    initialPageParam: since ?? 0,
+    getNextPageParam: ({ items }) =>
+      items.length < HIGHEST_COUNT ? null : Math.max(savedMark, ...numbersOf(items)),
     gcTime: 0,
   });
-  const listed = data?.items ?? [];
-  const nextUnseen = listed.find(({ number }) => !seenNumbers.has(number));
+  const listed = data?.pages.flatMap((page) => page.items) ?? [];
+  const nextUnseen = listed.find(({ number }) => number > savedMark && !seenNumbers.has(number));
   const isKnown = since === null || data !== undefined;
-  const readUpTo = nextUnseen ? nextUnseen.number - 1 : Math.max(0, ...seenNumbers);
+  const lastKnown = Math.max(0, ...(hasNextPage ? numbersOf(listed) : seenNumbers));
+  const readUpTo = nextUnseen ? nextUnseen.number - 1 : lastKnown;
+
+  useEffect(() => {
+    if (hasNextPage && !nextUnseen) void fetchNextPage({ cancelRefetch: false });
+  }, [data, hasNextPage, nextUnseen, fetchNextPage]);
 
   const save = useEffectEvent(() => {
     if (!readerId || !isKnown) return;
@@ -51,7 +65,7 @@ export function useNewComments(post: Post, since: number | null): NewComments {
   useEffect(() => () => save(), []);
 
   function markSeen(comments: Pick<Comment, "number">[]): void {
-    setSeenNumbers((seen) => new Set([...seen, ...comments.map(({ number }) => number)]));
+    setSeenNumbers((seen) => new Set([...seen, ...numbersOf(comments)]));
   }
 
   return {
