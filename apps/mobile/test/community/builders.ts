@@ -23,7 +23,8 @@ export function aDiscussion(
   items: Comment[],
   fields: Partial<DiscussionPage> = {},
 ): DiscussionPage {
-  return { items, nextCursor: null, previousCursor: null, earlierCount: 0, ...fields };
+  const post = { id: items[0]?.postId ?? randomUUID(), withdrawnCommentCount: 0 };
+  return { post, items, nextCursor: null, previousCursor: null, earlierCount: 0, ...fields };
 }
 
 /** By the post's author, unless `fields` say otherwise. */

@@ -141,11 +141,13 @@ test("an edited post has its new words when the feed is next shown", async () =>
 });
 
 describe("a saved discussion", () => {
-  async function visitThenGoOffline(stateAfterVisit) {
-    const { phone, post } = await memberWithPost();
+  async function visitThenGoOffline(changeDuringVisit) {
+    const { phone, writer, post } = await memberWithPost();
     phone.server.reply("GET /posts/:id/comments", aDiscussion([aComment(post)]));
     await openPost(phone);
-    phone.server.reply("POST /posts/states", { items: [{ ...post, ...stateAfterVisit }] });
+    const changed = phone.server.addPost(writer, { ...post, ...changeDuringVisit });
+    phone.server.reply("POST /posts/states", { items: [changed] });
+    await settle(() => phone.services.community.cache.refreshPost(post.id));
     await press("Back");
     screen.unmount();
     phone.setNetwork("none");

@@ -26,6 +26,8 @@ export const discussionPageSchema = z.object({
   previousCursor: z.string().nullable(),
   /** How many comments come before this page. */
   earlierCount: z.int(),
+  /** As it was when the page was read. A higher count later means that the page is out of date. */
+  post: z.object({ id: idSchema, withdrawnCommentCount: z.int() }),
 });
 export type DiscussionPage = z.infer<typeof discussionPageSchema>;
 

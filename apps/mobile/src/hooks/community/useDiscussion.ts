@@ -1,13 +1,8 @@
-import {
-  type Comment,
-  type DiscussionPage,
-  discussionPageSchema,
-  type DiscussionQuery,
-} from "@savana/core";
+import type { Comment, DiscussionPage, DiscussionQuery } from "@savana/core";
 import { type InfiniteData, useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { z } from "zod";
 import { errorMessage } from "../../i18n/errorMessage";
+import { savedDiscussionSchema } from "../../services/community/comments";
 import { communityKeys } from "../../services/community/queryKeys";
 import type { PagedItems } from "../usePagedQuery";
 import { useServices } from "../useServices";
@@ -15,10 +10,6 @@ import { useServices } from "../useServices";
 /** Null is the page at which this visit opens. */
 type PageParam = Partial<DiscussionQuery> | null;
 type Pages = InfiniteData<DiscussionPage, PageParam>;
-
-const savedPagesSchema: z.ZodType<Pages> = z
-  .object({ pages: z.tuple([discussionPageSchema]) })
-  .transform(({ pages }) => ({ pages, pageParams: [null] }));
 
 export interface Discussion {
   /** An unbroken run of comments, which grows at either end. */
@@ -41,7 +32,7 @@ export function useDiscussion(postId: string, opening: Partial<DiscussionQuery> 
   const { community, i18n, overlays, queryClient, savedQueries } = useServices();
   const queryKey = communityKeys.discussion(postId);
   const query = useInfiniteQuery({
-    ...savedQueries.options(queryKey, savedPagesSchema),
+    ...savedQueries.options<Pages>(queryKey, savedDiscussionSchema),
     queryFn: ({ pageParam }) => community.comments.fetchPage(postId, pageParam ?? opening),
     initialPageParam: null as PageParam,
     getNextPageParam: ({ nextCursor: cursor }) => (cursor ? { cursor } : undefined),

@@ -3,6 +3,7 @@ import {
   type Comment,
   COMMENT_PLACEHOLDER,
   type DiscussionPage,
+  discussionPageSchema,
   type DiscussionQuery,
   normaliseText,
 } from "@savana/core";
@@ -19,6 +20,11 @@ const commentDraftSchema = draftSchema.extend({
   answering: z.object({ id: z.string(), author: authorSchema }).nullable(),
 });
 export type CommentDraft = z.infer<typeof commentDraftSchema>;
+
+/** The one page of a discussion that is kept for reading offline. */
+export const savedDiscussionSchema = z
+  .object({ pages: z.tuple([discussionPageSchema]) })
+  .transform(({ pages }) => ({ pages, pageParams: [null] }));
 
 interface Dependencies extends DraftDependencies {
   api: ApiClient;

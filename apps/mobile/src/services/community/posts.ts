@@ -22,6 +22,7 @@ import {
 } from "../api/communityApi";
 import { inboxKeys } from "../inbox/queryKeys";
 import type { SavedQueries } from "../queries/savedQueries";
+import { savedDiscussionSchema } from "./comments";
 import type { CommunityCache } from "./communityCache";
 import { type DraftDependencies, Drafts, EarlierTryError } from "./drafts";
 import {
@@ -148,11 +149,14 @@ export class Posts {
     const { api, owner, savedQueries } = this.deps;
     const inFeeds = this.cache.postsInFeeds();
     const saved = savedQueries.savedUnder(communityKeys.posts, postSchema);
-    const ids = Array.from(new Set([...inFeeds, ...saved].map(({ id }) => id)));
+    const discussed = savedQueries
+      .savedUnder(communityKeys.discussions, savedDiscussionSchema)
+      .map(({ pages: [page] }) => page.post);
+    const ids = Array.from(new Set([...inFeeds, ...saved, ...discussed].map(({ id }) => id)));
     const states = new Map((await fetchPostStates(api, ids)).map((state) => [state.id, state]));
 
     for (const id of ids) if (!states.has(id)) this.forget(id);
-    for (const { id, withdrawnCommentCount } of saved) {
+    for (const { id, withdrawnCommentCount } of discussed) {
       if (states.get(id)?.withdrawnCommentCount === withdrawnCommentCount) continue;
       savedQueries.forget(communityKeys.discussion(id));
     }

@@ -12,6 +12,7 @@ export const communityKeys = {
   reflectionCount: (itemId: string) => ["community", "reflectionCount", itemId],
   posts: ["community", "post"],
   post: (postId: string) => ["community", "post", postId],
+  discussions: ["community", "discussion"],
   discussion: (postId: string) => ["community", "discussion", postId],
   newComments: (postId: string, since: number | null) => [
     "community",

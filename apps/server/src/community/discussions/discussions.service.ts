@@ -39,7 +39,10 @@ export class DiscussionsService {
   ) {}
 
   async page(discussion: Discussion, query: DiscussionQuery): Promise<DiscussionPage> {
-    const { commentCount } = await this.feed.state(discussion.postId, discussion.reader);
+    const { id, commentCount, withdrawnCommentCount } = await this.feed.state(
+      discussion.postId,
+      discussion.reader,
+    );
     const { key, before } = await this.startOf(discussion, query, commentCount);
     const after = query.limit - before;
     // One more on each side tells whether the discussion goes on there.
@@ -50,13 +53,13 @@ export class DiscussionsService {
     const items = rows.map(({ sortKey: _sortKey, ...comment }) => orPlaceholder(comment));
     const next = later[after];
     const nextCursor = next ? writeCursor(["from", next.sortKey]) : null;
-    if (earlier.length <= before)
-      return { items, nextCursor, previousCursor: null, earlierCount: 0 };
+    const page = { post: { id, withdrawnCommentCount }, items, nextCursor };
+    if (earlier.length <= before) return { ...page, previousCursor: null, earlierCount: 0 };
 
     const firstKey = rows[0]?.sortKey ?? key;
     const earlierCount = commentCount - (await this.discussions.countFrom(discussion, firstKey));
     const previousCursor = writeCursor(["before", firstKey]);
-    return { items, nextCursor, previousCursor, earlierCount: Math.max(earlierCount, 0) };
+    return { ...page, previousCursor, earlierCount: Math.max(earlierCount, 0) };
   }
 
   async newComments(discussion: Discussion, since: number): Promise<NewComments> {
