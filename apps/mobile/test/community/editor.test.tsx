@@ -85,6 +85,12 @@ describe("other words, published after a lost reply and a restart,", () => {
     ]);
   });
 
+  test("can still be discarded", async () => {
+    await press("Discard this draft");
+    await press("Discard");
+    expect(phone.services.community.posts.waitingDrafts()).toEqual([]);
+  });
+
   test("replace the first when their writer chooses so, leaving no draft", async () => {
     await press("Replace the earlier one");
     expect(await bodiesOnServer(phone)).toEqual(["Something else entirely.", WORDS]);
@@ -121,6 +127,15 @@ describe("an edit", () => {
   test("by a newcomer says beforehand that it goes back for approval", async () => {
     await editing();
     expect(screen.getByText(/^Once you save, others will not see this/)).toBeOnTheScreen();
+  });
+
+  test("that was begun opens offline", async () => {
+    const { phone } = await editing();
+    await type("Your reflection", "Said more carefully.");
+    await press("Back");
+    await settle(() => phone.setNetwork("none"));
+    await beginEdit();
+    expect(screen.getByDisplayValue("Said more carefully.")).toBeOnTheScreen();
   });
 
   test("shows its new words and the mark in the feed", async () => {

@@ -152,7 +152,7 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
       {menuComment && (
         <CommentMenu
           comment={menuComment}
-          onEdit={isOpen ? () => edit(menuComment) : undefined}
+          onEdit={canRespond ? () => edit(menuComment) : undefined}
           onShowSadhus={() => setSadhusCommentId(menuComment.id)}
           onClose={() => setMenuComment(null)}
         />

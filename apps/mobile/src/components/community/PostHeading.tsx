@@ -4,7 +4,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useIsModerator } from "../../hooks/account/useProfile";
 import type { Action } from "../../hooks/action";
+import { useIsPostDraftKept } from "../../hooks/community/useDrafts";
 import { useMenuActions } from "../../hooks/community/useMenuActions";
+import { useCanRespond } from "../../hooks/community/useStanding";
 import { useAttempt } from "../../hooks/moderation/useAttempt";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useServices } from "../../hooks/useServices";
@@ -23,8 +25,10 @@ function PostMenu({ post, onGone, onClose }: PostHeadingProps & { onClose(): voi
   const { t } = useTranslation();
   const { posts } = useServices().community;
   const navigation = useNavigation();
+  const hasDraft = useIsPostDraftKept(post.id);
+  const canEdit = useCanRespond() || hasDraft;
   const own = {
-    edit: () => navigation.navigate("PostEditor", { post }),
+    edit: canEdit ? () => navigation.navigate("PostEditor", { post }) : undefined,
     delete: () => posts.delete(post.id).then(onGone),
   };
   const attempt = useAttempt();
@@ -48,6 +52,7 @@ function PostMenu({ post, onGone, onClose }: PostHeadingProps & { onClose(): voi
 export function PostHeading({ post, onGone }: PostHeadingProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const hasDraft = useIsPostDraftKept(post.id);
   // The menu keeps the post that it was opened for, even if the list gives this row to another.
   const [menuPost, setMenuPost] = useState<Post | null>(null);
   return (
@@ -62,7 +67,7 @@ export function PostHeading({ post, onGone }: PostHeadingProps): ReactNode {
           iconSize={22}
           tone="muted"
           label={t("common.more")}
-          disabled={!isOnline}
+          disabled={!isOnline && !hasDraft}
           onPress={() => setMenuPost(post)}
         />
       </AuthorLine>

@@ -3,6 +3,7 @@ import { type ContentSummary, isNearEnd } from "@savana/core";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWaitingPostDrafts } from "../../hooks/community/useDrafts";
 import { useFeed } from "../../hooks/community/useFeed";
 import { useCanRespond } from "../../hooks/community/useStanding";
 import { useServices } from "../../hooks/useServices";
@@ -19,7 +20,8 @@ export function TalkReflections({ item }: { item: ContentSummary }): ReactNode {
   const { t } = useTranslation();
   const { player } = useServices().playback;
   const navigation = useNavigation();
-  const canWrite = useCanRespond();
+  const hasDraft = useWaitingPostDrafts().some(({ link }) => link?.item.id === item.id);
+  const canWrite = useCanRespond() || hasDraft;
   const [order, setOrder] = useState<"moment">();
   const list = useFeed({ linkedItemId: item.id, order });
 
@@ -42,7 +44,7 @@ export function TalkReflections({ item }: { item: ContentSummary }): ReactNode {
         onPress={share}
         className="mx-gutter mb-3"
       />
-      {list.items?.length !== 0 && (
+      {item.kind !== "meditation" && list.items?.length !== 0 && (
         <View role="radiogroup" className="mx-gutter mb-1 flex-row flex-wrap gap-x-2">
           <Pill
             label={t("sadhu.newestFirst")}

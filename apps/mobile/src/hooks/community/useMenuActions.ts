@@ -8,7 +8,6 @@ import type { Action } from "../action";
 import { useBlockMember } from "../moderation/useBlockMember";
 import { useModeratorActions } from "../moderation/useModeratorActions";
 import { useServices } from "../useServices";
-import { useSuspendedUntil } from "./useStanding";
 
 interface OwnActions {
   edit?(): void;
@@ -28,7 +27,6 @@ export function useMenuActions(
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   const isOwn = useProfile()?.id === author.id;
-  const isSuspended = useSuspendedUntil() !== null;
   const target = { targetType, targetId: id };
   const postId = "postId" in item ? item.postId : id;
   const blockMember = useBlockMember();
@@ -46,7 +44,7 @@ export function useMenuActions(
   }
 
   const actions: Action[] = [];
-  if (isOwn && own.edit && !isSuspended) {
+  if (isOwn && own.edit) {
     actions.push({ label: t("common.edit"), icon: "pencil-outline", onPress: own.edit });
   }
   if (isOwn) {

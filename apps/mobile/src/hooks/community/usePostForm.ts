@@ -63,7 +63,7 @@ export function usePostForm(initial: PostDraft): PostForm {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    community.posts.drafts.discard(initial.id);
+    community.posts.drafts.discard(form.getValues("id"));
     navigation.goBack();
   }
 

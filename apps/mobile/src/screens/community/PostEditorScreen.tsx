@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { type Post, POST_BODY_LIMITS, POST_TITLE_LIMITS } from "@savana/core";
 import { type ReactNode, useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
 import { Button } from "../../components/common/Button";
@@ -44,7 +45,7 @@ export function PostEditorScreen({
   const [initial] = useState(() => startingDraft(posts, params));
   const { form, sending, discard, replaceEarlier } = usePostForm(initial);
   const { control, setValue, handleSubmit } = form;
-  const isKept = useIsPostDraftKept(initial.id);
+  const isKept = useIsPostDraftKept(useWatch({ control, name: "id" }));
   const canSend = useCanRespond();
 
   useEffect(() => {
