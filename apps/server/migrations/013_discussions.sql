@@ -41,6 +41,13 @@ CREATE TABLE comment_sadhus (
 
 CREATE INDEX sadhus_by_comment ON comment_sadhus (comment_id, created_at, user_id);
 
+-- A talk's Sadhu counts, as they were last published.
+CREATE TABLE sadhu_counts (
+  item_id uuid PRIMARY KEY REFERENCES content_items ON DELETE CASCADE,
+  counts json NOT NULL,
+  counted_on date NOT NULL DEFAULT current_date
+);
+
 -- How far a member has read a post's comments, and whether they follow them.
 CREATE TABLE post_visits (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,13 +1,22 @@
-import { expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
+import { sendRaw } from "./badInput/rawRequest";
+import { setScene } from "./badInput/scene";
+import { validRequest } from "./badInput/validRequests";
 import { insertItem } from "./support/builders";
 import { aSadhuMark, at } from "./support/records";
+import { watchRoutes } from "./support/servedRoutes";
 import { startTestServer } from "./support/testServer";
 
-const { database, guest, member } = await startTestServer();
+const served = watchRoutes();
+const server = await startTestServer();
+const { database, guest, member } = server;
 
 const mark = (account, talk, fields) =>
   account.post("/sync/push", { sadhuMarks: [aSadhuMark(talk.id, fields)] });
 const countsOf = async (talk) => (await guest.get(`/content/${talk.id}/sadhu`)).body;
+const suspend = ({ id }) =>
+  database.run("UPDATE users SET suspended_until = '2999-01-01' WHERE id = $1", [id]);
+const passDay = () => database.run("UPDATE sadhu_counts SET counted_on = counted_on - 1");
 
 /** A talk that this many members marked at 01:35, all at once. */
 async function talkMarkedBy(count, fields) {
@@ -34,17 +43,67 @@ test("marks that one member pushes at once for one half minute count once", asyn
   expect((await countsOf(talk)).counts[0]).toEqual({ fromSec: 0, count: 1 });
 });
 
-test.each([
-  ["removed", (account, talk) => mark(account, talk, { isMarked: false, updatedAt: at(1) })],
-  ["deleted member's", (account) => account.delete("/account")],
+test("counts appear as soon as a third member has marked the talk", async () => {
+  const { talk } = await talkMarkedBy(2);
+  await countsOf(talk);
+  await mark(await member(), talk);
+  expect((await countsOf(talk)).counts).toHaveLength(1);
+});
+
+describe.each([
+  ["a new mark", 5, async (_account, talk) => mark(await member(), talk)],
   [
-    "suspended member's",
-    ({ id }) => database.run("UPDATE users SET suspended_until = '2999-01-01' WHERE id = $1", [id]),
+    "a removed mark",
+    3,
+    (account, talk) => mark(account, talk, { isMarked: false, updatedAt: at(1) }),
   ],
-])("a %s mark does not count", async (_, withdraw) => {
-  const { talk, members } = await talkMarkedBy(4);
-  await withdraw(members[0], talk);
-  expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count: 3 }] });
+  ["a deleted account", 3, (account) => account.delete("/account")],
+  ["a suspension", 3, suspend],
+])("%s", (_name, count, change) => {
+  let talk, members;
+  beforeEach(async () => {
+    ({ talk, members } = await talkMarkedBy(4));
+    await countsOf(talk);
+    await change(members[0], talk);
+  });
+
+  test("cannot be found by comparing one day's replies", async () => {
+    expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count: 4 }] });
+  });
+
+  test(`turns a count of 4 into ${count} the next day`, async () => {
+    await passDay();
+    expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count }] });
+  });
+});
+
+test("counts go when only two members are left", async () => {
+  const { talk, members } = await talkMarkedBy(3);
+  await countsOf(talk);
+  await suspend(members[0]);
+  await passDay();
+  expect(await countsOf(talk)).toEqual({ counts: [] });
+});
+
+test("counts go at once when their talk is unpublished", async () => {
+  const { talk } = await talkMarkedBy(3);
+  await countsOf(talk);
+  await database.run("UPDATE content_items SET status = 'unpublished' WHERE id = $1", [talk.id]);
+  expect(await countsOf(talk)).toEqual({ counts: [] });
+});
+
+test("of all that an editor can read, marks change only the counts", async () => {
+  const scene = await setScene(server);
+  const members = await Promise.all([member(), member(), member()]);
+  const routes = served.filter(({ method }) => method === "GET");
+  const readAll = () =>
+    Promise.all(routes.map((route) => sendRaw(server.url, validRequest(route, scene))));
+
+  const before = await readAll();
+  await Promise.all(members.map((account) => mark(account, { id: scene.ids.talk })));
+  const after = await readAll();
+  const changed = routes.filter((_route, index) => before[index].text !== after[index].text);
+  expect(changed.map(({ path }) => path)).toEqual(["/content/:id/sadhu"]);
 });
 
 test.each([{ kind: "meditation" }, { status: "draft" }])(
