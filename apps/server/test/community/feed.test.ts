@@ -1,4 +1,4 @@
-import { postPageSchema } from "@savana/core";
+import { postPageSchema, SEARCH_LIMITS } from "@savana/core";
 import { describe, expect, test } from "vitest";
 import { insertItem } from "../support/builders";
 import { countStatements } from "../support/countStatements";
@@ -172,6 +172,10 @@ describe("a search", () => {
   test("does not find a hidden post", async () => {
     await decide(moderator, "hide", await writePost(moderator));
     expect(await search("breath")).toEqual([]);
+  });
+
+  test("may be as long as the app's search field allows", async () => {
+    expect(await search("a".repeat(SEARCH_LIMITS.max))).toEqual([]);
   });
 
   test("for a wildcard finds nothing", async () => {

@@ -1,7 +1,12 @@
 import { z } from "zod";
 import { pageOf, pageQuerySchema } from "../api/paging";
 import { idSchema, instantSchema, listSchema, secondsSchema } from "../api/values";
-import { type ContentSummary, contentSummarySchema, isAudioKind } from "../content/schemas";
+import {
+  type ContentSummary,
+  contentSummarySchema,
+  isAudioKind,
+  SEARCH_LIMITS,
+} from "../content/schemas";
 import { type TextLimits, textSchema } from "../text/text";
 import { subscriptionSchema } from "./discussions";
 import { authorSchema } from "./members";
@@ -10,7 +15,6 @@ import { discussionStatusSchema } from "./status";
 
 export const POST_TITLE_LIMITS: TextLimits = { min: 0, max: 120 };
 export const POST_BODY_LIMITS: TextLimits = { min: 10, max: 3000 };
-export const FEED_SEARCH_LIMITS: TextLimits = { min: 0, max: 100 };
 
 /** Unread entries, new comments and reflections are counted no further. */
 export const HIGHEST_COUNT = 100;
@@ -106,7 +110,7 @@ export const postsQuerySchema = pageQuerySchema
     /** Those on which an editor has commented. */
     answered: z.stringbool().optional(),
     linkedItemId: idSchema.optional(),
-    q: textSchema(FEED_SEARCH_LIMITS).optional(),
+    q: textSchema(SEARCH_LIMITS).optional(),
     /** "moment" orders by `linkedPositionSec`, with the posts that have none last. */
     order: z.enum(["newest", "moment"]).optional(),
   })
