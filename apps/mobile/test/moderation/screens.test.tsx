@@ -151,6 +151,12 @@ describe("a moderator", () => {
     expect(screen.getByText("The case is closed now")).toBeOnTheScreen();
   });
 
+  test("sees what a deleted comment was answering", async () => {
+    const context = { postText: "The kettle", answeredText: "How long do you sit?" };
+    await openQueue({ targetType: "comment", status: "deleted", body: "", context });
+    expect(screen.getByText("How long do you sit?")).toBeOnTheScreen();
+  });
+
   test("suspends a writer with a reason, naming their post", async () => {
     const { phone, writer, post } = await openMenu("moderator");
     await press("Suspend A lay follower");

@@ -8,26 +8,26 @@ import { Touchable } from "../common/Touchable";
 import { Quotation } from "./Quotation";
 
 /** The words in full, since all of them are being judged, under what they were answering. */
-export function ItemText({ item }: { item: ModerationItem }): ReactNode {
+function WordsInContext({ item }: { item: ModerationItem }): ReactNode {
   const { t } = useTranslation();
-  const openTarget = useOpenTarget();
   const language = useLanguage();
   const { context, title, body, linkedTalk } = item;
-  if (item.status === "deleted") return <Text tone="muted">{t("moderation.deletedCase")}</Text>;
   return (
-    <Touchable
-      accessibilityHint={t("moderation.open")}
-      onPress={() => openTarget(item)}
-      className="min-h-target justify-center gap-1.5"
-    >
-      {context && <Quotation label={t("moderation.under")} text={context.postText} lines={2} />}
+    <>
+      {context && item.postStatus !== "deleted" && (
+        <Quotation label={t("moderation.under")} text={context.postText} lines={2} />
+      )}
       {context && context.answeredText !== null && (
         <Quotation label={t("moderation.answering")} text={context.answeredText} lines={3} />
       )}
       {title !== null && (
         <Text variant={hasSinhalaLetters(title) ? "heading" : "title"}>{title}</Text>
       )}
-      <Text>{body}</Text>
+      {item.status === "deleted" ? (
+        <Text tone="muted">{t("moderation.deletedCase")}</Text>
+      ) : (
+        <Text>{body}</Text>
+      )}
       {linkedTalk && (
         <Quotation
           label={
@@ -38,6 +38,21 @@ export function ItemText({ item }: { item: ModerationItem }): ReactNode {
           text={inLanguage(linkedTalk, "title", language)}
         />
       )}
+    </>
+  );
+}
+
+export function ItemText({ item }: { item: ModerationItem }): ReactNode {
+  const { t } = useTranslation();
+  const openTarget = useOpenTarget();
+  if (item.status === "deleted") return <WordsInContext item={item} />;
+  return (
+    <Touchable
+      accessibilityHint={t("moderation.open")}
+      onPress={() => openTarget(item)}
+      className="min-h-target justify-center gap-1.5"
+    >
+      <WordsInContext item={item} />
     </Touchable>
   );
 }
