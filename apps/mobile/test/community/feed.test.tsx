@@ -1,9 +1,9 @@
-import { FORMER_MEMBER, FORMER_MEMBER_NAMES } from "@savana/core";
+import { FORMER_MEMBER, FORMER_MEMBER_NAMES, withReaction } from "@savana/core";
 import { screen } from "@testing-library/react-native";
 import { refuse } from "../../../../test/fakeApi";
 import { useFeed } from "../../src/hooks/community/useFeed";
 import { mount } from "../support/mount";
-import { slowDown } from "../support/network";
+import { holdReplies, slowDown } from "../support/network";
 import { openTab, press, settle, type } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 import { aComment, aDiscussion, aPage } from "./builders";
@@ -92,8 +92,9 @@ test("a search keeps to the chosen filter", async () => {
 });
 
 describe("a post that arrives while the feed is open", () => {
+  let phone, writer, post;
   beforeEach(async () => {
-    const { phone, writer, post } = await openFeed();
+    ({ phone, writer, post } = await openFeed());
     await settle(undefined, 1);
     phone.server.addPost(writer, { body: "A later thought." });
     phone.server.reply("GET /posts/count", ({ query }) => ({
@@ -103,6 +104,18 @@ describe("a post that arrives while the feed is open", () => {
   });
 
   test("does not move the feed", () => {
+    expect(screen.queryByText("A later thought.")).toBeNull();
+  });
+
+  test("does not move the feed when a reaction fails", async () => {
+    phone.server.reply("PUT /reactions/:id", () => refuse(409, "not_visible"));
+    await press("Sadhu 0", "checkbox");
+    expect(screen.queryByText("A later thought.")).toBeNull();
+  });
+
+  test("does not move the feed after a report", async () => {
+    const report = { targetType: "post", targetId: post.id, reason: "spam" };
+    await settle(() => phone.services.community.moderation.report(report));
     expect(screen.queryByText("A later thought.")).toBeNull();
   });
 
@@ -126,6 +139,23 @@ test("a removed post leaves the feed of a moderator, who can still open it", asy
   phone.server.reply("POST /posts/states", { items: [{ ...post, status: "removed" }] });
   await comeBackLater(phone);
   expect(screen.getByText("No reflections yet")).toBeOnTheScreen();
+});
+
+test("a reaction given on another phone shows when the feed is next shown", async () => {
+  const { phone, post } = await openFeed();
+  phone.server.reply("POST /posts/states", { items: [withReaction(post, "sadhu")] });
+  await comeBackLater(phone);
+  expect(screen.getByRole("checkbox", { name: "Sadhu 1" })).toBeChecked();
+});
+
+test("a reaction is not undone by an older state that arrives after it", async () => {
+  const { phone, post } = await openFeed();
+  phone.server.reply("POST /posts/states", { items: [post] });
+  const release = holdReplies(phone, "/posts/states");
+  await comeBackLater(phone);
+  await press("Sadhu 0", "checkbox");
+  await settle(release);
+  expect(screen.getByRole("checkbox", { name: "Sadhu 1" })).toBeChecked();
 });
 
 test("an edited post has its new words when the feed is next shown", async () => {

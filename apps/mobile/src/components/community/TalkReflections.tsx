@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useWaitingPostDrafts } from "../../hooks/community/useDrafts";
-import { useFeed } from "../../hooks/community/useFeed";
+import { useFeed, useFeedCheck } from "../../hooks/community/useFeed";
 import { useCanRespond } from "../../hooks/community/useStanding";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
@@ -24,6 +24,7 @@ export function TalkReflections({ item }: { item: ContentSummary }): ReactNode {
   const canWrite = useCanRespond() || hasDraft;
   const [order, setOrder] = useState<"moment">();
   const list = useFeed({ linkedItemId: item.id, order });
+  useFeedCheck();
 
   function share(): void {
     const nowSec = player.positionOf(item);

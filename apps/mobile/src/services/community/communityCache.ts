@@ -69,6 +69,14 @@ export class CommunityCache {
     for (const queryKey of queryKeys) void this.queryClient.invalidateQueries({ queryKey });
   }
 
+  /** Fetching a feed again would move it under the reader, so its posts are checked in place. */
+  refreshAllButFeeds(): void {
+    void this.queryClient.invalidateQueries({
+      queryKey: communityKeys.all,
+      predicate: (query) => !matchQuery({ queryKey: communityKeys.feeds }, query),
+    });
+  }
+
   /** Even if its screen has been left, because the feeds show its counts. */
   refreshPost(postId: string): void {
     void this.queryClient.refetchQueries({ queryKey: communityKeys.post(postId) });

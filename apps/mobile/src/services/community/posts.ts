@@ -3,7 +3,6 @@ import {
   type Post,
   postSchema,
   type PostsQuery,
-  type PostState,
   type Subscription,
   withReaction,
 } from "@savana/core";
@@ -42,12 +41,6 @@ import { communityKeys } from "./queryKeys";
 interface Dependencies extends DraftDependencies {
   api: ApiClient;
   savedQueries: SavedQueries;
-}
-
-/** The state may be older than the reader's last reaction or visit, and must undo neither. */
-function withState(post: Post, state: PostState | undefined): Post {
-  if (!state || (state.readUpTo ?? -1) < (post.readUpTo ?? -1)) return post;
-  return withReaction({ ...post, ...state, editedAt: post.editedAt }, post.myReaction);
 }
 
 export class Posts {
@@ -92,7 +85,8 @@ export class Posts {
     });
     this.drafts.discard(draft.id);
     this.cache.changePost(post.id, post);
-    this.cache.refresh(communityKeys.feeds, communityKeys.reflectionCounts);
+    this.cache.refresh(communityKeys.reflectionCounts);
+    if (!draft.isEdit) this.cache.refresh(communityKeys.feeds);
     return post;
   }
 
@@ -155,16 +149,20 @@ export class Posts {
     const ids = Array.from(new Set([...inFeeds, ...saved, ...discussed].map(({ id }) => id)));
     const states = new Map((await fetchPostStates(api, ids)).map((state) => [state.id, state]));
 
+    // A post that changed while its state was on the way, as by a reaction, is newer than that state.
+    const unchanged = new Set(inFeeds);
+    const withState = (post: Post): Post =>
+      unchanged.has(post) ? { ...post, ...states.get(post.id), editedAt: post.editedAt } : post;
+    this.cache.changeLists<Post>(communityKeys.feeds, (posts) =>
+      posts
+        .map(withState)
+        .filter(({ status, author }) => status === "visible" || author.id === owner.id.get()),
+    );
     for (const id of ids) if (!states.has(id)) this.forget(id);
     for (const { id, withdrawnCommentCount } of discussed) {
       if (states.get(id)?.withdrawnCommentCount === withdrawnCommentCount) continue;
       savedQueries.forget(communityKeys.discussion(id));
     }
-    this.cache.changeLists<Post>(communityKeys.feeds, (posts) =>
-      posts
-        .map((post) => withState(post, states.get(post.id)))
-        .filter(({ status, author }) => status === "visible" || author.id === owner.id.get()),
-    );
     for (const { id, editedAt } of inFeeds) {
       const isEdited = states.has(id) && states.get(id)?.editedAt !== editedAt;
       if (isEdited) this.cache.changePost(id, await this.fetch(id));

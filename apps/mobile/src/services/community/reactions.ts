@@ -68,7 +68,7 @@ export class Reactions {
 
     const latest = this.wishes.getState()[item.id] ?? null;
     if (latest !== wish) return this.send(item, latest);
-    if (outcome.status === "rejected") this.explain(item, outcome.reason);
+    if (outcome.status === "rejected") this.explain(outcome.reason);
     this.finish(item.id);
   }
 
@@ -79,12 +79,11 @@ export class Reactions {
     else this.cache.changeComment(item, await setSadhu(api, item.id, wish !== null));
   }
 
-  private explain({ postId }: Item, error: unknown): void {
+  private explain(error: unknown): void {
     const { i18n, overlays } = this.deps;
     overlays.toast(i18n.t("reactions.notSaved", { reason: refusalMessage(error, i18n) }));
     // The item may be gone, or the request may have arrived and only its reply been lost.
-    const { feeds, post, discussion } = communityKeys;
-    this.cache.refresh(feeds, post(postId), discussion(postId));
+    this.cache.refreshAllButFeeds();
   }
 
   private finish(id: string): void {

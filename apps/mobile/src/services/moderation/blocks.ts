@@ -17,7 +17,8 @@ export class Blocks {
     this.cache.changeLists<Post>(communityKeys.feeds, (posts) =>
       posts.filter((post) => post.author.id !== memberId),
     );
-    this.cache.refresh(communityKeys.all, inboxKeys.all, moderationKeys.blocked);
+    this.cache.refreshAllButFeeds();
+    this.cache.refresh(inboxKeys.all, moderationKeys.blocked);
   }
 
   async remove(memberId: string): Promise<void> {

@@ -61,10 +61,14 @@ export class Decisions {
       this.cache.changeComment({ id: targetId, postId }, { status });
     } else {
       this.cache.changePost(postId, { status });
-      if (status !== "visible") this.cache.removeFromFeeds(postId);
+      if (status === "visible") this.cache.refresh(communityKeys.feeds);
+      else this.cache.removeFromFeeds(postId);
     }
-    const { feeds, post, reflectionCounts } = communityKeys;
-    this.cache.refresh(feeds, post(postId), reflectionCounts, inboxKeys.entries);
+    this.cache.refresh(
+      communityKeys.post(postId),
+      communityKeys.reflectionCounts,
+      inboxKeys.entries,
+    );
   }
 
   /** The item keeps its place for now, so that a second tap cannot land on the one after it. */

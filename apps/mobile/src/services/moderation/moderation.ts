@@ -4,7 +4,6 @@ import type { Owner } from "../../stores/owner";
 import type { ApiClient } from "../api/apiClient";
 import { fetchWaitingCount, sendReport } from "../api/moderationApi";
 import type { CommunityCache } from "../community/communityCache";
-import { communityKeys } from "../community/queryKeys";
 import { Blocks } from "./blocks";
 import { Decisions } from "./decisions";
 import { moderationKeys } from "./queryKeys";
@@ -38,7 +37,7 @@ export function createModeration(deps: Dependencies, cache: CommunityCache): Mod
     async report(report) {
       await sendReport(api, report);
       // This report may be the one that hides the item.
-      cache.refresh(communityKeys.all);
+      cache.refreshAllButFeeds();
     },
 
     async countWaiting() {
