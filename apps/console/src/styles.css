@@ -114,6 +114,10 @@
     @apply w-full;
   }
 
+  .reader thead:not(:has(th:not(:empty))) {
+    @apply hidden;
+  }
+
   .reader :is(th, td) {
     @apply min-w-[7.5em] border-b border-sepiaInk/15 p-2 !text-left align-top;
   }

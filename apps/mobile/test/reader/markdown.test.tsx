@@ -27,9 +27,14 @@ test("a table's cell keeps its lines", async () => {
   expect(await screen.findByText("Sabbe sattā\nbhavantu", AS_WRITTEN)).toBeOnTheScreen();
 });
 
+test("a table with an empty header shows its first row as ordinary text", async () => {
+  await read("| | |\n| - | - |\n| Sabbe | All |");
+  expect(await screen.findByText("Sabbe")).toHaveStyle({ fontFamily: "NotoSerif_400Regular" });
+});
+
 test("imported emphasis that touches the next word shows no asterisks", async () => {
-  await read("**Question:**&#x57;hy?");
-  expect(await screen.findByText("Question:Why?")).toBeOnTheScreen();
+  await read("**Question:\u2060**Why?");
+  expect(await screen.findByText("Question:\u2060Why?")).toBeOnTheScreen();
 });
 
 test.each(["https://example.org", "mailto:a@example.org"])("a link to %s opens", async (url) => {

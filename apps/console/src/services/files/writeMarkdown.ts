@@ -6,11 +6,9 @@ import { type Handle, toMarkdown } from "mdast-util-to-markdown";
 const ESCAPED_NUMBER = /^(\d+)\\([.)] )/;
 const LIST_MARKER = /^(-|\d+[.)]) /;
 
-/** The Reader keeps a plain line end. In a cell, or twice in a row, one would end the paragraph. */
-const writeBreak: Handle = (_node, _parent, state, { before }) =>
-  state.stack.includes("tableCell") || state.stack.includes("headingAtx") || before === "\n"
-    ? "&#10;"
-    : "\n";
+/** The Reader keeps a plain line end, but one would end a table's row or a heading. */
+const writeBreak: Handle = (_node, _parent, { stack }) =>
+  stack.includes("tableCell") || stack.includes("headingAtx") ? "&#10;" : "\n";
 
 /**
  * A numbered item's text starts with its label. "21." becomes the item's marker. Markdown has no

@@ -1,9 +1,10 @@
 import type { Element, ElementContent, Root as HtmlRoot } from "hast";
 import { fromHtml } from "hast-util-from-html";
 import { defaultHandlers, type Handle, toMdast } from "hast-util-to-mdast";
-import type { PhrasingContent, Root } from "mdast";
+import type { Root } from "mdast";
 import { visit } from "unist-util-visit";
 import { writeMarkdown } from "../writeMarkdown";
+import { fitEmphasisToMarkdown } from "./emphasis";
 
 const BLOCK_TAGS = /^(p|h\d|blockquote|ul|ol|li|table|thead|tbody|tr|td|th)$/;
 // The arrow that mammoth puts after a note.
@@ -34,14 +35,6 @@ function flattenCells(html: HtmlRoot): void {
   });
 }
 
-/** A Markdown table must have a header row, and few writers mark one in Word. */
-function makeFirstRowsHeaders(html: HtmlRoot): void {
-  visit(html, "element", (row, index) => {
-    if (row.tagName !== "tr" || index !== 0) return;
-    for (const cell of row.children) if (cell.type === "element") cell.tagName = "th";
-  });
-}
-
 /** mammoth lists the notes at the end. Like any numbered item, each needs its number as text. */
 function numberFootnotes(html: HtmlRoot): void {
   visit(html, "element", ({ tagName, properties, children: [paragraph] }, index = 0) => {
@@ -50,46 +43,12 @@ function numberFootnotes(html: HtmlRoot): void {
   });
 }
 
-function isBlank(node: PhrasingContent): boolean {
-  return node.type === "break" || (node.type === "text" && node.value.trim() === "");
-}
-
-/** In Word, emphasis often takes in the space after a word. In Markdown it cannot. */
-function withSpacesOutside(node: PhrasingContent): PhrasingContent[] {
-  if (node.type === "text") {
-    const [start, end] = [node.value.search(/\S|$/), node.value.trimEnd().length];
-    const pieces = [
-      node.value.slice(0, start),
-      node.value.trim(),
-      node.value.slice(Math.max(start, end)),
-    ];
-    return pieces.filter(Boolean).map((value) => ({ type: "text", value }));
-  }
-  if (node.type !== "strong" && node.type !== "emphasis" && node.type !== "delete") return [node];
-
-  const children = node.children.flatMap(withSpacesOutside);
-  const start = children.findIndex((child) => !isBlank(child));
-  const end = children.findLastIndex((child) => !isBlank(child)) + 1;
-  if (start === -1) return children;
-  const trimmed = { ...node, children: children.slice(start, end) };
-  return [...children.slice(0, start), trimmed, ...children.slice(end)];
-}
-
-function trimEmphasis(markdown: Root): void {
-  visit(markdown, (node) => {
-    if (node.type === "paragraph" || node.type === "heading" || node.type === "tableCell") {
-      node.children = node.children.flatMap(withSpacesOutside);
-    }
-  });
-}
-
 /** Converts the HTML that mammoth makes of a Word file. */
 export function htmlToMarkdown(source: string): string {
   const html = fromHtml(source, { fragment: true });
   flattenCells(html);
-  makeFirstRowsHeaders(html);
   numberFootnotes(html);
   const markdown = toMdast(html, { handlers: HANDLERS }) as Root;
-  trimEmphasis(markdown);
+  fitEmphasisToMarkdown(markdown);
   return writeMarkdown(markdown);
 }

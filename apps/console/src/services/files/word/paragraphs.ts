@@ -39,13 +39,15 @@ function readRun(run: Element, paragraph: Element, styles: WordStyles): WordRun 
   const fonts = settingsOf("w:rFonts").map(
     (setting) => setting.getAttribute("w:asciiTheme") || setting.getAttribute("w:ascii"),
   );
+  // Markdown has no underline, so it becomes italic. The Reader underlines links itself.
+  const isUnderlined = has("w:u") && run.parentNode?.nodeName !== "w:hyperlink";
   return {
     element: run,
     text,
     font: fonts.find(Boolean) ?? "",
     size: Number(valueOf(size) ?? DEFAULT_HALF_POINTS),
     isBold: has("w:b") || (isSinhala && has("w:bCs")),
-    isItalic: has("w:i") || (isSinhala && has("w:iCs")),
+    isItalic: has("w:i") || (isSinhala && has("w:iCs")) || isUnderlined,
     isStruck: has("w:strike") || has("w:dstrike"),
     isHidden: has("w:vanish"),
   };

@@ -30,8 +30,11 @@ async function read(body, parts = {}) {
   return readDocument(new File([await zip.generateAsync({ type: "uint8array" })], "A.DOCX"), "en");
 }
 
+const visible = (text) => text.replaceAll("\u2060", "");
+
 async function preview(body) {
-  return renderToStaticMarkup(createElement(PreviewBlock, { markdown: await read(body) }));
+  const markdown = await read(body);
+  return visible(renderToStaticMarkup(createElement(PreviewBlock, { markdown })));
 }
 
 describe("numbering", () => {
@@ -98,10 +101,23 @@ describe("a table", () => {
     `<w:tbl>${rows.map((cells) => `<w:tr>${cells.map(cell).join("")}</w:tr>`).join("")}</w:tbl>`;
   const HEADINGS = [plain("Pali"), plain("Meaning")];
 
-  test("is headed by its first row", async () => {
+  test("has no header if its first row looks like the others", async () => {
     expect(await read(table(HEADINGS, [plain("Sabbe"), plain("All | every")]))).toBe(
-      "| Pali | Meaning |\n| - | - |\n| Sabbe | All \\| every |",
+      "| | |\n| - | - |\n| Pali | Meaning |\n| Sabbe | All \\| every |",
     );
+  });
+
+  test("is headed by a bold first row", async () => {
+    expect(await read(table([paragraph(run("Pali", BOLD))], [plain("Sabbe")]))).toBe(
+      "| **Pali** |\n| - |\n| Sabbe |",
+    );
+  });
+
+  test("is headed by a first row that its style sets off", async () => {
+    const styles = style("table", "Grid", '<w:tblStylePr w:type="firstRow"/>');
+    const inStyle = '<w:tbl><w:tblPr><w:tblStyle w:val="Grid"/></w:tblPr>';
+    const body = table([plain("Pali")], [plain("Sabbe")]).replace("<w:tbl>", inStyle);
+    expect(await read(body, { styles })).toBe("| Pali |\n| - |\n| Sabbe |");
   });
 
   test("keeps the lines of a cell", async () => {
@@ -121,14 +137,31 @@ describe("emphasis", () => {
   test.each([
     ["ends in a space", run("Be ", BOLD) + run("kind"), "<strong>Be</strong> kind"],
     ["ends in a line break", run(`One${BREAK}`, BOLD) + run("two"), "<strong>One</strong>\ntwo"],
-    ["spans a blank line", run(`One${BREAK}${BREAK}two`, BOLD), "<strong>One\n\ntwo</strong>"],
+    [
+      "spans a blank line",
+      run(`One${BREAK}${BREAK}two`, BOLD),
+      "<strong>One</strong></p>\n<p><strong>two</strong>",
+    ],
     ["ends in a colon", run("Question:", BOLD) + run("Why?"), "<strong>Question:</strong>Why?"],
     ["is in quotation marks", run("“නිවන”", BOLD) + run("යනු"), "<strong>“නිවන”</strong>යනු"],
     ["touches other emphasis", run("a", BOLD) + run("b", "<w:i/>"), "<strong>a</strong><em>b</em>"],
     ["strikes words", run("Old.", "<w:strike/>") + run("New"), "<del>Old.</del>New"],
+    ["is an underline", run("Heed", '<w:u w:val="single"/>'), "<em>Heed</em>"],
+    ["strikes only a comma", run("a") + run(",", "<w:strike/>") + run("b"), "a<del>,</del>b"],
     ["strikes words twice", run("Old", "<w:dstrike/>"), "<del>Old</del>"],
   ])("is shown when it %s", async (_what, runs, expected) => {
     expect(await preview(paragraph(runs))).toContain(`<p>${expected}</p>`);
+  });
+
+  test.each([
+    ["**“නිවන”**යනු", run("“නිවන”", BOLD) + run("යනු")],
+    ["**a***b*c", run("a", BOLD) + run("b", "<w:i/>") + run("c")],
+  ])("is written for the editor as %s, with no codes", async (expected, runs) => {
+    expect(visible(await read(paragraph(runs)))).toBe(expected);
+  });
+
+  test("keeps a struck tilde apart from its markers", async () => {
+    expect(await read(paragraph(run("~", "<w:strike/>")))).toBe("~~\u2060\\~\u2060~~");
   });
 
   test("can come from a character style", async () => {

@@ -11,7 +11,7 @@ import { WordNumbering } from "./numbering";
 import { readParagraphs, type WordParagraph, type WordRun } from "./paragraphs";
 import { WordStyles } from "./styles";
 import { typedHeadingLevels } from "./typedHeadings";
-import { prependElement, setProperty } from "./xml";
+import { childNamed, descendantsNamed, prependElement, setProperty } from "./xml";
 
 const OLD_FONT_FAMILIES =
   /^(FM|DL[-_ ]|4u[-_ ]?|MI[-_]|Kaputa(?!.*unicode)|Thibus|Amalee|Sandaya|Wijeya|Tipitaka_Sinhala)/i;
@@ -78,6 +78,19 @@ function writeTypedHeadings(paragraphs: WordParagraph[]): void {
   }
 }
 
+/** Few writers mark a header row, so a first row is one if it looks like one. */
+function writeHeaderRows(xml: Document, runs: WordRun[], styles: WordStyles): void {
+  const plainRuns = new Set(
+    runs.filter(({ text, isBold }) => text.trim() && !isBold).map(({ element }) => element),
+  );
+  for (const table of descendantsNamed(xml, "w:tbl")) {
+    const row = childNamed(table, "w:tr");
+    if (!row) continue;
+    const isBold = !descendantsNamed(row, "w:r").some((run) => plainRuns.has(run));
+    if (isBold || styles.setsOffFirstRow(table)) setProperty(row, "w:tblHeader", "true");
+  }
+}
+
 /** Writes into the document what Word works out as it draws, and then has mammoth convert it. */
 export async function readWord(bytes: ArrayBuffer): Promise<WordText> {
   const zip = await JSZip.loadAsync(bytes);
@@ -86,8 +99,10 @@ export async function readWord(bytes: ArrayBuffer): Promise<WordText> {
   const xml = await readXml(zip, main.name);
   const styles = new WordStyles(await readXml(zip, "word/styles.xml"));
   const paragraphs = readParagraphs(xml, styles);
+  const runs = paragraphs.flatMap((paragraph) => paragraph.runs);
 
-  paragraphs.flatMap(({ runs }) => runs).forEach(writeEmphasis);
+  runs.forEach(writeEmphasis);
+  writeHeaderRows(xml, runs, styles);
   writeNumbers(paragraphs, new WordNumbering(await readXml(zip, "word/numbering.xml"), styles));
   writeTypedHeadings(paragraphs);
   zip.file(main.name, new XMLSerializer().serializeToString(xml));

@@ -1,4 +1,4 @@
-import { childNamed, descendantsNamed, indexBy, valueOf } from "./xml";
+import { childNamed, childrenNamed, descendantsNamed, indexBy, valueOf } from "./xml";
 
 /** Finds a paragraph's or a run's properties, whether they are set on it or come from a style. */
 export class WordStyles {
@@ -38,6 +38,15 @@ export class WordStyles {
   ownRunProperties(run: Element, name: string): Element[] {
     const styleId = valueOf(childNamed(childNamed(run, "w:rPr"), "w:rStyle"));
     return runPropertiesIn([run, ...this.withAncestors(styleId)], name);
+  }
+
+  /** Whether the table's style gives its first row a look of its own. */
+  setsOffFirstRow(table: Element): boolean {
+    const properties = childNamed(table, "w:tblPr");
+    if (childNamed(properties, "w:tblLook")?.getAttribute("w:firstRow") === "0") return false;
+    return this.withAncestors(valueOf(childNamed(properties, "w:tblStyle")))
+      .flatMap((style) => childrenNamed(style, "w:tblStylePr"))
+      .some((part) => part.getAttribute("w:type") === "firstRow");
   }
 
   private styleIdOf(paragraph: Element): string | null | undefined {

@@ -23,7 +23,7 @@ export function valueOf(element: Element | undefined): string | undefined {
 
 /** Word writes a switch such as bold as an element, which is on unless its value says otherwise. */
 export function isOn(element: Element | undefined): boolean {
-  return element !== undefined && !["0", "false", "off"].includes(valueOf(element) ?? "");
+  return element !== undefined && !["0", "false", "off", "none"].includes(valueOf(element) ?? "");
 }
 
 export function textOf(element: Element): string {
@@ -38,7 +38,7 @@ export function prependElement(parent: Element, name: string): Element {
   return parent.insertBefore(element, parent.firstChild);
 }
 
-/** Sets a property on a paragraph (w:p) or a run (w:r), which keep theirs in w:pPr and w:rPr. */
+/** Sets a property on a paragraph (w:p), which keeps them in w:pPr, or likewise on a run or a row. */
 export function setProperty(owner: Element, name: string, value: string): void {
   const listName = `${owner.nodeName}Pr`;
   const properties = childNamed(owner, listName) ?? prependElement(owner, listName);

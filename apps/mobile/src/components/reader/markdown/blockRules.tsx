@@ -70,7 +70,13 @@ export function createBlockRules({ fontSize, ink, fillColor, ruleColor }: Reader
         </ScrollView>
       );
     },
-    thead: box({ backgroundColor: fillColor }),
+    // Markdown demands a header, so a table without one has an empty one.
+    thead: (node, children) =>
+      textOf(node) !== "" && (
+        <View key={node.key} style={{ backgroundColor: fillColor }}>
+          {children}
+        </View>
+      ),
     tr: box({ flexDirection: "row", borderBottomWidth: 1, borderColor: ruleColor }),
     th: cell,
     td: cell,
