@@ -1,5 +1,11 @@
 import { mdiTableArrowDown, mdiTableArrowUp } from "@mdi/js";
-import { type EditorFilter, type Language, localDay, type Names } from "@savana/core";
+import {
+  type DayOrder,
+  type EditorFilter,
+  type Language,
+  localDay,
+  type Names,
+} from "@savana/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +21,6 @@ import {
   type ImportPreview,
   previewImport,
 } from "../../services/catalogue/previewImport";
-import type { DayOrder } from "../../services/sheets/readDay";
 import { SHEET_EXTENSIONS } from "../../services/sheets/readSheet";
 import { showToast } from "../../stores/toast";
 import { ErrorAlert } from "../common/Alert";

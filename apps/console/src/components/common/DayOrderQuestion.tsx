@@ -1,6 +1,6 @@
+import type { DayOrder } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DayOrder } from "../../services/sheets/readDay";
 import { Choices } from "./Choices";
 
 const DAY_ORDERS: DayOrder[] = ["dayFirst", "monthFirst"];

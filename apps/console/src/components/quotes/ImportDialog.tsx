@@ -1,3 +1,4 @@
+import type { DayOrder } from "@savana/core";
 import { mdiFileDelimited } from "@mdi/js";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
@@ -11,7 +12,6 @@ import {
   quotesIn,
 } from "../../services/quotes/checkRows";
 import { readQuoteSheet } from "../../services/quotes/readQuoteSheet";
-import type { DayOrder } from "../../services/sheets/readDay";
 import { SHEET_EXTENSIONS } from "../../services/sheets/readSheet";
 import { showToast } from "../../stores/toast";
 import { ErrorAlert } from "../common/Alert";

@@ -2,14 +2,16 @@ import {
   type CatalogueChange,
   type CatalogueFields,
   type CatalogueItem,
+  type DayOrder,
   isAudioKind,
   LANGUAGES,
   MAX_CATALOGUE_ROWS,
   type Names,
   normaliseText,
+  provenOrder,
+  readDay,
 } from "@savana/core";
 import { Problem } from "../api/apiError";
-import { type DayOrder, provenOrder, readDay } from "../sheets/readDay";
 import { readSheet, type SheetRow } from "../sheets/readSheet";
 import {
   cellOf,

@@ -2,14 +2,15 @@ import {
   type CatalogueFields,
   catalogueFieldsSchema,
   CONTENT_KINDS,
+  type DayOrder,
   isUnreadableSinhala,
   type LabelType,
   LANGUAGES,
   type Names,
+  possibleDays,
   SPOKEN_LANGUAGES,
 } from "@savana/core";
 import { TRANSLATIONS } from "../../i18n";
-import { type DayOrder, possibleDays } from "../sheets/readDay";
 import { type FieldColumn, simplify } from "./columns";
 
 export type CellProblem =

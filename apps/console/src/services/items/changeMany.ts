@@ -1,4 +1,12 @@
-import { type CatalogueItem, inLanguage, type SkipReason } from "@savana/core";
+import {
+  type CatalogueItem,
+  datesInName,
+  dayInName,
+  inLanguage,
+  provenOrder,
+  readDay,
+  type SkipReason,
+} from "@savana/core";
 import { type ChangeForMany, changeItems } from "../api/itemsApi";
 
 const NATURAL = new Intl.Collator("en", { numeric: true });
@@ -13,14 +21,24 @@ export interface BulkOutcome {
   skipped: { id: string; reasons: (SkipReason | "unsaved")[] }[];
 }
 
-/** By the day taught, then by file name or title, with "Part 2" before "Part 10". */
+/**
+ * By the day taught, then by file name or title, with "Part 2" before "Part 10". A name such as
+ * 03.04.2018 gave its item no day, so here it is read as the others are written, or else day first.
+ */
 export function inSeriesOrder(items: SelectedItem[]): SelectedItem[] {
-  const nameOf = (item: SelectedItem): string => item.fileName ?? inLanguage(item, "title", "en");
-  return items.toSorted(
-    (first, second) =>
-      NATURAL.compare(first.givenOn ?? "", second.givenOn ?? "") ||
-      NATURAL.compare(nameOf(first), nameOf(second)),
-  );
+  const dates = items.flatMap(({ fileName }) => datesInName(fileName ?? ""));
+  const order = provenOrder(dates.map(readDay)) ?? "dayFirst";
+  return items
+    .map((item) => ({
+      item,
+      day: item.givenOn ?? dayInName(item.fileName ?? "", order) ?? "",
+      name: item.fileName ?? inLanguage(item, "title", "en"),
+    }))
+    .sort(
+      (first, second) =>
+        NATURAL.compare(first.day, second.day) || NATURAL.compare(first.name, second.name),
+    )
+    .map(({ item }) => item);
 }
 
 /** An item with unsaved changes is not published, because listeners would get it without them. */

@@ -1,5 +1,12 @@
-import { isUnreadableSinhala, type QuoteFields, quoteFieldsSchema } from "@savana/core";
-import { type DayOrder, possibleDays, provenOrder, readDay } from "../sheets/readDay";
+import {
+  type DayOrder,
+  isUnreadableSinhala,
+  possibleDays,
+  provenOrder,
+  type QuoteFields,
+  quoteFieldsSchema,
+  readDay,
+} from "@savana/core";
 import type { QuoteRow } from "./readQuoteSheet";
 
 type RowProblem =

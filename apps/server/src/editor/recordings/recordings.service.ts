@@ -1,12 +1,18 @@
 import { Injectable } from "@nestjs/common";
-import { type AddedRecording, type EditorItem, isAudioKind, type NewRecording } from "@savana/core";
+import {
+  type AddedRecording,
+  dayInName,
+  type EditorItem,
+  isAudioKind,
+  type NewRecording,
+} from "@savana/core";
 import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { invalidInput } from "../../http/refusal";
 import { ItemsRepository } from "../items/items.repository";
 import { ItemsService } from "../items/items.service";
 import { Conversions } from "./conversions";
-import { dayInName, draftTitle, readableTag } from "./draftFields";
+import { draftTitle, readableTag } from "./draftFields";
 import { readTitleTag } from "./ffmpeg";
 import { RecordingsRepository } from "./recordings.repository";
 import { Uploads } from "./uploads";

@@ -1,10 +1,13 @@
-import { daySchema, formatDate, LANGUAGES, searchKey, searchTerms } from "@savana/core";
 import dayjs from "dayjs";
+import { daySchema } from "../api/values";
+import { searchKey, searchTerms } from "../search/searchKey";
+import { formatDate } from "../text/format";
+import { LANGUAGES } from "../text/language";
 
 export type DayOrder = "dayFirst" | "monthFirst";
 
 /** The day that a cell names in each order. Where the order does not matter, both are the same. */
-export type DayReadings = Partial<Record<DayOrder, string>>;
+type DayReadings = Partial<Record<DayOrder, string>>;
 
 // Longer cells are no date, and the patterns below would be slow on them.
 const MAX_CELL_LENGTH = 100;
@@ -25,14 +28,15 @@ function numbersIn(text: string, pattern: RegExp): string[] | undefined {
   return pattern.exec(text)?.slice(1).filter(Boolean);
 }
 
-const MONTH_NAMES = Array.from({ length: 12 }, (_names, month) =>
-  LANGUAGES.map((language) => searchKey([formatDate(new Date(2000, month), language, "month")])),
+/** Each month's name in every language. */
+export const MONTH_NAMES: string[][] = Array.from({ length: 12 }, (_names, month) =>
+  LANGUAGES.map((language) => formatDate(new Date(2000, month), language, "month")),
 );
 
 /** From 1 to 12, or else 0. It goes by a word's first sounds, because Sinhala spellings vary. */
 function monthNamed(word: string): number {
-  const start = word.slice(0, 3);
-  return MONTH_NAMES.findIndex((names) => names.some((name) => name.slice(0, 3) === start)) + 1;
+  const soundsAlike = (name: string): boolean => searchKey([name]).slice(0, 3) === word.slice(0, 3);
+  return MONTH_NAMES.findIndex((names) => names.some(soundsAlike)) + 1;
 }
 
 /** Such as "3rd Feb 2027", "Wednesday, February 3, 2027" or "2027 පෙබරවාරි 3". */
@@ -71,7 +75,7 @@ export function provenOrder(readings: DayReadings[]): DayOrder | undefined {
 }
 
 /** The day that a cell names, none if it is no date, or two if `order` does not settle it. */
-export function possibleDays(cell: string, order: DayOrder | undefined): string[] {
+export function possibleDays(cell: string, order?: DayOrder): string[] {
   const readings = readDay(cell);
   const chosen = order && readings[order];
   return chosen ? [chosen] : [...new Set(Object.values(readings))].filter(Boolean);
