@@ -41,10 +41,11 @@ test("recordings become a published, ordered series without any being opened", a
   await expect.poll(() => titlesInSeries(stack), { timeout }).toEqual(titles);
 });
 
-test("Select all reaches the items beyond the first page", async ({ page, stack }) => {
-  for (let count = 0; count < 51; count += 1) await insertItem(stack.sql);
+test("Select all, less one, reaches the items beyond the first page", async ({ page, stack }) => {
+  for (let count = 0; count < 52; count += 1) await insertItem(stack.sql);
   const editor = await EditorConsole.openSignedIn(page, stack);
   await editor.field("Select all").check();
+  await editor.field("Select A talk").first().uncheck();
   await editor.button("Unpublish").click();
   await editor.button("Unpublish").click();
   await expect(page.getByText("51 of 51 done")).toBeVisible();

@@ -12,25 +12,45 @@ export interface Selection {
   loadItems: () => Promise<SelectedItem[]>;
 }
 
-/** Either the ticked rows that are on screen, or every item that matches the filters. */
-export function useSelection(filters: EditorFilter, list: EditorPage | undefined): Selection {
-  const filtersKey = JSON.stringify(filters);
-  // "All" holds only for the filters that it was chosen under, so a wider filter cannot widen it.
-  const [chosen, setChosen] = useState<{ ids: string[]; allUnder?: string }>({ ids: [] });
-  const isAll = chosen.allUnder === filtersKey;
-  const rows = list?.items.filter(({ id }) => isAll || chosen.ids.includes(id)) ?? [];
-  const ids = rows.map(({ id }) => id);
+function toggled(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
+}
 
+/** Either the ticked rows that are on screen, or all that match the filters except those unticked. */
+export function useSelection(filters: EditorFilter, list: EditorPage | undefined): Selection {
+  const filtersKey = JSON.stringify({ ...filters, order: undefined });
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  // "All" holds only for the filters that it was chosen under, so a wider filter cannot widen it.
+  const [all, setAll] = useState<{ filtersKey: string; exceptIds: string[] }>();
+
+  function selectAll(): void {
+    setTickedIds([]);
+    setAll({ filtersKey, exceptIds: [] });
+  }
+
+  if (all?.filtersKey === filtersKey) {
+    const includes = (id: string): boolean => !all.exceptIds.includes(id);
+    return {
+      count: (list?.total ?? 0) - all.exceptIds.length,
+      includes,
+      toggle: (id) => setAll({ filtersKey, exceptIds: toggled(all.exceptIds, id) }),
+      selectAll,
+      clear: () => setAll(undefined),
+      loadItems: async () => (await loadCatalogue(filters)).filter(({ id }) => includes(id)),
+    };
+  }
+
+  const rows = list?.items.filter(({ id }) => tickedIds.includes(id)) ?? [];
   return {
-    count: isAll ? (list?.total ?? 0) : rows.length,
-    includes: (id) => ids.includes(id),
-    toggle: (id) =>
-      setChosen({ ids: ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id] }),
-    selectAll: () => setChosen({ ids: [], allUnder: filtersKey }),
-    clear: () => setChosen({ ids: [] }),
+    count: rows.length,
+    includes: (id) => tickedIds.includes(id),
+    toggle: (id) => {
+      setAll(undefined);
+      setTickedIds(toggled(tickedIds, id));
+    },
+    selectAll,
+    clear: () => setTickedIds([]),
     loadItems: async () =>
-      isAll
-        ? loadCatalogue(filters)
-        : rows.map((row) => ({ ...row, fileName: row.recording?.fileName ?? null })),
+      rows.map((row) => ({ ...row, fileName: row.recording?.fileName ?? null })),
   };
 }
