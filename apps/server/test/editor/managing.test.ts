@@ -1,6 +1,8 @@
 import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
 import { ScheduledPublishingJob } from "../../src/editor/items/scheduledPublishing.job";
+import { storeMedia } from "../../src/media/mediaFiles";
+import { Settings } from "../../src/platform/settings";
 import { insertItem, insertRow } from "../support/builders";
 import { startTestServer } from "../support/testServer";
 
@@ -47,6 +49,21 @@ describe("the list", () => {
     await addSeries("CAB");
     const { nextCursor } = await list("limit=2&order=titleEn");
     expect(await titlesAt(`limit=2&order=titleEn&cursor=${nextCursor}`)).toEqual(["C"]);
+  });
+
+  test("sorts Part 2 before Part 10", async () => {
+    for (const titleEn of ["Part 10", "Part 2", "part 03"]) await addTalk({ titleEn });
+    expect(await titlesAt("order=titleEn")).toEqual(["Part 2", "part 03", "Part 10"]);
+  });
+
+  test("finds the talks whose audio is lost or failed to convert", async () => {
+    const { key: mediaKey } = await storeMedia(app.get(Settings).mediaDirectory, "mp3", "sound");
+    await addTalk({ titleEn: "Sound", mediaKey });
+    await addTalk({ titleEn: "Lost" });
+    const { id } = await addTalk({ titleEn: "Failed", mediaKey });
+    const failed = { fileName: "a.wav", state: "failed", failure: "silent" };
+    await insertRow(database, "recordings", { id, itemId: id, ...failed });
+    expect(await titlesAt("missing=audio&order=titleEn")).toEqual(["Failed", "Lost"]);
   });
 
   test.each(["speaker=A nun", "topic=Joy", "year=2018"])("filters by %s", async (filter) => {
@@ -109,6 +126,13 @@ describe("publishing at a chosen time", () => {
     const draft = await addDraft({ scheduledFor: new Date(Date.now() - 1000) });
     await publishDueItems();
     expect(await load(draft)).toMatchObject({ status: "published", scheduledFor: null });
+  });
+
+  test("reaches a list that listeners had loaded before", async () => {
+    const { id } = await addDraft({ scheduledFor: new Date(Date.now() - 1000) });
+    await guest.get("/content");
+    await publishDueItems();
+    expect((await guest.get("/content")).body.items).toMatchObject([{ id }]);
   });
 
   test("refuses a time that has passed", async () => {

@@ -127,7 +127,8 @@ export const editorFilterSchema = contentFilterSchema
   .pick({ q: true, kind: true, speaker: true, topic: true, seriesId: true, year: true })
   .extend({
     status: z.enum(EDITOR_STATUSES).optional(),
-    missing: z.literal("translation").optional(),
+    /** "audio" is a conversion that failed, or a file that is not in the media folder. */
+    missing: z.enum(["translation", "audio"]).optional(),
     order: z.enum(EDITOR_ORDERS).optional(),
   });
 export type EditorFilter = z.infer<typeof editorFilterSchema>;

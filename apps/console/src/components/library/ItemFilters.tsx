@@ -1,4 +1,4 @@
-import { mdiTranslate } from "@mdi/js";
+import { mdiAlertCircleOutline, mdiTranslate } from "@mdi/js";
 import { CONTENT_KINDS, EDITOR_ORDERS, EDITOR_STATUSES, inLanguage } from "@savana/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,11 @@ import { Choices, Pill } from "../common/Choices";
 import { Icon } from "../common/Icon";
 import { SearchBox } from "../common/SearchBox";
 import { Select } from "../common/Select";
+
+const MISSING_FILTERS = [
+  { missing: "audio", icon: mdiAlertCircleOutline, label: "library.missingAudio" },
+  { missing: "translation", icon: mdiTranslate, label: "library.missingTranslation" },
+] as const;
 
 interface Option {
   value: string;
@@ -104,13 +109,18 @@ export function ItemFilters(): ReactElement {
           textOf={(status) => t(status ? `status.${status}` : "library.anyStatus")}
           onChoose={(status) => changeFilters({ status })}
         />
-        <Pill
-          aria-pressed={filters.missing !== undefined}
-          onClick={() => changeFilters({ missing: filters.missing ? undefined : "translation" })}
-        >
-          <Icon path={mdiTranslate} size={18} />
-          {t("library.missingTranslation")}
-        </Pill>
+        <div className="flex flex-wrap gap-2">
+          {MISSING_FILTERS.map(({ missing, icon, label }) => (
+            <Pill
+              key={missing}
+              aria-pressed={filters.missing === missing}
+              onClick={() => changeFilters({ missing: filters.missing === missing ? "" : missing })}
+            >
+              <Icon path={icon} size={18} />
+              {t(label)}
+            </Pill>
+          ))}
+        </div>
       </div>
     </div>
   );

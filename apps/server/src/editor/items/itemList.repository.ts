@@ -11,6 +11,7 @@ import { SUMMARY_COLUMNS, SUMMARY_TABLES } from "../../content/contentSql";
 import { keyMatches } from "../../content/filterSql";
 import { Database } from "../../database/database";
 import { SqlValues } from "../../database/sql";
+import { ItemFiles } from "./itemFiles";
 
 export type WithoutLinks<Item> = Omit<Item, "audioUrl" | "coverUrl" | "isFileMissing">;
 
@@ -29,44 +30,36 @@ const EDITOR_COLUMNS = `
   (SELECT json_build_object('fileName', file_name, 'state', state, 'failure', failure)
    ${FROM_RECORDING}) AS recording`;
 
+/** Pads each number to nine digits, so that "Part 2" sorts before "Part 10". */
+function naturalOrder(text: string): string {
+  return String.raw`regexp_replace(
+    regexp_replace(lower(${text}), '\d+', '00000000\&', 'g'), '0*(\d{9,})', '\1', 'g'
+  )`;
+}
+
 const ORDER_BY: Record<EditorOrder, string> = {
   added: "created_at DESC",
   newest: `${SHOWN_DATE} DESC`,
   oldest: SHOWN_DATE,
-  titleSi: "lower(coalesce(title_si, title_en))",
-  titleEn: "lower(coalesce(title_en, title_si))",
-  fileName: `lower(${FILE_NAME})`,
+  titleSi: naturalOrder("coalesce(title_si, title_en)"),
+  titleEn: naturalOrder("coalesce(title_en, title_si)"),
+  fileName: naturalOrder(FILE_NAME),
   mostHeard: `${MINUTES_HEARD} DESC`,
 };
-
-function conditionOf(filter: EditorFilter, values: SqlValues): string {
-  const { q, kind, status, missing, speaker, topic, seriesId, year } = filter;
-  const conditions = [];
-  if (q) {
-    conditions.push(`(
-      ${keyMatches("search_key", q, values)} OR strpos(lower(${FILE_NAME}), lower(${values.add(q)})) > 0
-    )`);
-  }
-  if (kind) conditions.push(`kind = ${values.add(kind)}`);
-  if (status === "scheduled") conditions.push("scheduled_for IS NOT NULL");
-  else if (status) conditions.push(`status = ${values.add(status)} AND scheduled_for IS NULL`);
-  if (missing) conditions.push(LACKS_TRANSLATION);
-  if (speaker) conditions.push(`item.speaker = ${values.add(speaker)}`);
-  if (topic) conditions.push(`topics @> ARRAY[${values.add(topic)}]`);
-  if (seriesId) conditions.push(`series_id = ${values.add(seriesId)}`);
-  if (year) conditions.push(`extract(year FROM ${SHOWN_DATE}) = ${values.add(year)}`);
-  return conditions.join(" AND ") || "true";
-}
 
 /** Reads items as editors see them, drafts included. */
 @Injectable()
 export class ItemListRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly files: ItemFiles,
+  ) {}
 
-  page(query: EditorQuery, offset: number): Promise<WithoutLinks<EditorSummary>[]> {
+  async page(query: EditorQuery, offset: number): Promise<WithoutLinks<EditorSummary>[]> {
     const values = new SqlValues();
+    const condition = await this.conditionOf(query, values);
     return this.database.rows(
-      `SELECT ${EDITOR_COLUMNS} FROM ${SUMMARY_TABLES} WHERE ${conditionOf(query, values)}
+      `SELECT ${EDITOR_COLUMNS} FROM ${SUMMARY_TABLES} WHERE ${condition}
        ORDER BY ${ORDER_BY[query.order ?? "added"]}, id DESC
        LIMIT ${values.add(query.limit)} OFFSET ${values.add(offset)}`,
       values.list,
@@ -75,22 +68,24 @@ export class ItemListRepository {
 
   async count(filter: EditorFilter): Promise<number> {
     const values = new SqlValues();
+    const condition = await this.conditionOf(filter, values);
     const { count } = await this.database.oneRow<{ count: number }>(
-      `SELECT count(*) FROM content_items item WHERE ${conditionOf(filter, values)}`,
+      `SELECT count(*) FROM content_items item WHERE ${condition}`,
       values.list,
     );
     return count;
   }
 
-  catalogue(filter: EditorFilter): Promise<CatalogueItem[]> {
+  async catalogue(filter: EditorFilter): Promise<CatalogueItem[]> {
     const values = new SqlValues();
+    const condition = await this.conditionOf(filter, values);
     return this.database.rows(
       `SELECT id, version, status, scheduled_for AS "scheduledFor", kind, speaker, topics,
          title_si AS "titleSi", title_en AS "titleEn",
          description_si AS "descriptionSi", description_en AS "descriptionEn",
          given_on AS "givenOn", spoken_language AS "spokenLanguage",
          series_id AS "seriesId", series_position AS "seriesPosition", ${FILE_NAME} AS "fileName"
-       FROM content_items item WHERE ${conditionOf(filter, values)}
+       FROM content_items item WHERE ${condition}
        ORDER BY ${ORDER_BY[filter.order ?? "added"]}, id DESC`,
       values.list,
     );
@@ -110,5 +105,31 @@ export class ItemListRepository {
       `SELECT DISTINCT extract(year FROM ${SHOWN_DATE})::integer AS year FROM content_items ORDER BY 1 DESC`,
     );
     return rows.map(({ year }) => year);
+  }
+
+  private async conditionOf(filter: EditorFilter, values: SqlValues): Promise<string> {
+    const { q, kind, status, missing, speaker, topic, seriesId, year } = filter;
+    const conditions = [];
+    if (q) {
+      conditions.push(`(
+        ${keyMatches("search_key", q, values)} OR strpos(lower(${FILE_NAME}), lower(${values.add(q)})) > 0
+      )`);
+    }
+    if (kind) conditions.push(`kind = ${values.add(kind)}`);
+    if (status === "scheduled") conditions.push("scheduled_for IS NOT NULL");
+    else if (status) conditions.push(`status = ${values.add(status)} AND scheduled_for IS NULL`);
+    if (missing === "translation") conditions.push(LACKS_TRANSLATION);
+    if (missing === "audio") {
+      const storedKeys = values.add([...(await this.files.storedKeys())]);
+      conditions.push(`(
+        (SELECT state ${FROM_RECORDING}) = 'failed'
+        OR (media_key LIKE '%.mp3' AND media_key NOT IN (SELECT unnest(${storedKeys}::text[])))
+      )`);
+    }
+    if (speaker) conditions.push(`item.speaker = ${values.add(speaker)}`);
+    if (topic) conditions.push(`topics @> ARRAY[${values.add(topic)}]`);
+    if (seriesId) conditions.push(`series_id = ${values.add(seriesId)}`);
+    if (year) conditions.push(`extract(year FROM ${SHOWN_DATE}) = ${values.add(year)}`);
+    return conditions.join(" AND ") || "true";
   }
 }
