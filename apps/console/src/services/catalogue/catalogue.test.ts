@@ -29,9 +29,11 @@ const aTalk = (number, fields) => ({
 });
 const TALKS = [aTalk(1), aTalk(2), aTalk(3, { seriesId: null, seriesPosition: null })];
 
-const FORMULAS = ["=1+1", "+94 11", "-A1", "@SUM(A1)", "007", "1/2", "TRUE"];
+const FORMULAS = ["=1+1", "+94 11", "-A1", "@SUM(A1)", "TRUE"];
+const NUMBERS = ["007", "1/2", "(5)", "1e5", "May 2016", "14 February 2018", "6:30 PM"];
 const AWKWARD_TEXTS = [
   ...FORMULAS,
+  ...NUMBERS,
   "'=1",
   "'Tis",
   'Say "no", twice; then\tgo',
@@ -65,7 +67,7 @@ test.each(["en", "si"])(
   },
 );
 
-test.each(FORMULAS)("%s is exported as text", (text) => {
+test.each([...FORMULAS, ...NUMBERS])("%s is exported as text", (text) => {
   const talk = aTalk(1, { titleEn: text, speaker: text, topics: [text], fileName: text });
   const [, cells] = Papa.parse(writeCatalogue([talk], names, "en")).data;
   expect(cells.filter((cell) => cell.includes(text))).toEqual(Array(4).fill(`'${text}`));

@@ -5,6 +5,7 @@ import {
   inLanguage,
   type Language,
   LANGUAGES,
+  MONTH_PATTERN,
   type Names,
 } from "@savana/core";
 import Papa from "papaparse";
@@ -29,15 +30,22 @@ export type FieldColumn = (typeof FIELD_COLUMNS)[number];
 const COLUMNS = ["id", "fileName", ...FIELD_COLUMNS, "version"] as const;
 export type Column = (typeof COLUMNS)[number];
 
-// A spreadsheet would run such text as a formula, or turn it into a number or a date.
-const NEEDS_APOSTROPHE = /^'*([=+\-@＝＋－＠]|[\d .,:/%-]+$|(true|false)$)/i;
+const FORMULA = /^'*([=+\-@＝＋－＠]|(true|false)$)/i;
+// The only words in "14 Feb 2018", "6 PM" and "1e5".
+const WORDS_OF_NUMBERS = new RegExp(`${MONTH_PATTERN}|[ap]m|e`, "gi");
+
+/** A spreadsheet would run it as a formula, or turn it into a number or a date. */
+function needsApostrophe(text: string): boolean {
+  const isNumeric = /\d/.test(text) && !/\p{L}/u.test(text.replace(WORDS_OF_NUMBERS, ""));
+  return isNumeric || FORMULA.test(text);
+}
 
 function protectText(text: string): string {
-  return NEEDS_APOSTROPHE.test(text) ? `'${text}` : text;
+  return needsApostrophe(text) ? `'${text}` : text;
 }
 
 export function unprotectText(cell: string): string {
-  return cell.startsWith("'") && NEEDS_APOSTROPHE.test(cell) ? cell.slice(1) : cell;
+  return cell.startsWith("'") && needsApostrophe(cell) ? cell.slice(1) : cell;
 }
 
 export function headingsIn(language: Language): Record<Column, string> {
