@@ -18,6 +18,7 @@ export const en = {
     stopped: "The upload stopped. Retry goes on from the same place.",
     diskFull: "The server's disk is full. Ask whoever runs it to make room, then retry.",
     tooLarge: "Left out: it is larger than 2 GB.",
+    unreadable: "Left out: this computer could not open it.",
     notAudio: "Left out: it is not a sound or video file that can be used.",
   },
   recording: {
@@ -68,6 +69,7 @@ export const si: typeof en = {
     stopped: "උඩුගත කිරීම නැවතිණි. නැවත උත්සාහ කළ විට නැවතුණු තැන සිට ඉදිරියට යයි.",
     diskFull: "සේවාදායකයේ ඉඩ පිරී ඇත. එය භාරව සිටින අය ලවා ඉඩ සලසවා නැවත උත්සාහ කරන්න.",
     tooLarge: "ඇතුළත් නොකෙරිණි: මෙය 2 GB ට වඩා විශාලයි.",
+    unreadable: "ඇතුළත් නොකෙරිණි: මෙම පරිගණකයට එය විවෘත කළ නොහැකි විය.",
     notAudio: "ඇතුළත් නොකෙරිණි: මෙය භාවිත කළ හැකි ශ්‍රව්‍ය හෝ වීඩියෝ ගොනුවක් නොවේ.",
   },
   recording: {

@@ -2,7 +2,7 @@ import { type EditorItem, MOST_RECORDING_BYTES } from "@savana/core";
 import { create } from "zustand";
 import { changeItem } from "../services/api/itemsApi";
 import { isDiskFull, sendRecording, type UploadTarget } from "../services/api/uploadApi";
-import { isRecording } from "../services/files/recordings";
+import { isRecording, UnreadableFile } from "../services/files/recordings";
 import { queryClient } from "../services/queryClient";
 
 export interface QueuedUpload {
@@ -18,6 +18,7 @@ export interface QueuedUpload {
     | "stopped"
     | "diskFull"
     | "tooLarge"
+    | "unreadable"
     | "notAudio";
   sentBytes: number;
   /** In the state "known": the item that this file became when it was added before. */
@@ -81,6 +82,7 @@ async function sendNext(): Promise<void> {
 
 function firstStateOf(file: File): QueuedUpload["state"] {
   if (!isRecording(file)) return "notAudio";
+  if (file instanceof UnreadableFile) return "unreadable";
   return file.size > MOST_RECORDING_BYTES ? "tooLarge" : "waiting";
 }
 

@@ -28,7 +28,8 @@ export const recordingSchema = z.object({
 /** Gives a finished upload to an item, or without `itemId` to a new draft of `kind`. */
 export const newRecordingSchema = z.object({
   uploadId: idSchema,
-  fileName: textSchema({ min: 1, max: 255 }),
+  /** For a file in a dropped folder, its path: "Rains/CD 1/Track 1.mp3". */
+  fileName: textSchema({ min: 1, max: 4096 }),
   itemId: idSchema.optional(),
   kind: contentKindSchema.exclude(["book", "article"]).optional(),
 });

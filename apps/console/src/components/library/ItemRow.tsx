@@ -75,9 +75,7 @@ export function ItemRow({
           <div className="w-full min-w-0">
             <p className="line-clamp-2 font-semibold">{title}</p>
             <ItemFacts item={item} />
-            {item.recording && (
-              <p className="truncate text-caption text-muted">{item.recording.fileName}</p>
-            )}
+            {item.recording && <p className="text-caption text-muted">{item.recording.fileName}</p>}
           </div>
           <div className="flex max-w-full shrink-0 flex-wrap gap-1.5 md:max-w-72 md:flex-row-reverse">
             <ItemBadges item={item} />

@@ -25,6 +25,7 @@ const LOOKS = {
   stopped: FAILED,
   diskFull: FAILED,
   tooLarge: FAILED,
+  unreadable: FAILED,
   notAudio: FAILED,
 };
 
@@ -38,7 +39,7 @@ export function UploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
     <li className="flex items-center gap-3 py-1.5">
       <Icon path={icon} className={color} />
       <div className="min-w-0 grow">
-        <p className="truncate font-semibold">{file.name}</p>
+        <p className="font-semibold">{file.name}</p>
         <p className={clsx("text-secondary", color)}>
           {state === "sending"
             ? t("uploads.progress", { sent: formatBytes(sentBytes), total: formatBytes(file.size) })

@@ -37,7 +37,8 @@ function isWorthRetrying(reply: HttpResponse | null): boolean {
  * goes on where it stopped, and a folder dropped twice makes no second drafts.
  */
 function upload(file: File, target: UploadTarget, watcher: Watcher): Promise<string | undefined> {
-  const fingerprint = [file.name, file.size, file.lastModified, target.itemId].join("/");
+  const nameWithoutFolders = file.name.split("/").at(-1);
+  const fingerprint = [nameWithoutFolders, file.size, file.lastModified, target.itemId].join("/");
   return new Promise((resolve, reject) => {
     const transfer: Upload = new Upload(file, {
       endpoint: "/editor/uploads",

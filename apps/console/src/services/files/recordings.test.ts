@@ -1,7 +1,12 @@
 import { expect, test } from "vitest";
-import { droppedFiles, isRecording } from "./recordings";
+import { droppedFiles, isRecording, UnreadableFile } from "./recordings";
 
-const aFile = (name) => ({ name, isFile: true, file: (give) => give(new File([], name)) });
+const aFile = (path) => ({
+  name: path.split("/").at(-1),
+  fullPath: `/${path}`,
+  isFile: true,
+  file: (give) => give(new File([], "")),
+});
 
 /** Like a browser's, its reader gives the entries a batch at a time. */
 function aFolder(name, ...batches) {
@@ -9,15 +14,23 @@ function aFolder(name, ...batches) {
   return { name, isDirectory: true, createReader: () => reader };
 }
 
-async function namesDropped(entry) {
-  const item = { webkitGetAsEntry: () => entry, getAsFile: () => new File([], entry.name) };
-  return (await droppedFiles({ items: [item] })).map((file) => file.name);
-}
+const drop = (entry) => droppedFiles({ items: [{ webkitGetAsEntry: () => entry }] });
+const namesDropped = async (entry) => (await drop(entry)).map((file) => file.name);
 
-test("a folder gives the recordings at every depth, in the order of their names", async () => {
-  const inner = aFolder("Vesak", [aFile("Morning.WAV")]);
-  const folder = aFolder("2019", [inner, aFile("Part 10.mp3")], [aFile("Part 2.mp3")]);
-  expect(await namesDropped(folder)).toEqual(["Part 2.mp3", "Part 10.mp3", "Morning.WAV"]);
+test("a folder gives the recordings at every depth, by their paths and in order", async () => {
+  const inner = aFolder("Vesak", [aFile("2019/Vesak/Morning.WAV")]);
+  const folder = aFolder("2019", [inner, aFile("2019/Part 10.mp3")], [aFile("2019/Part 2.mp3")]);
+  expect(await namesDropped(folder)).toEqual([
+    "2019/Part 2.mp3",
+    "2019/Part 10.mp3",
+    "2019/Vesak/Morning.WAV",
+  ]);
+});
+
+test("a file that cannot be opened does not hold back the rest of its folder", async () => {
+  const locked = { ...aFile("A.mp3"), file: (_give, fail) => fail(new Error("Locked")) };
+  const files = await drop(aFolder("2019", [locked, aFile("B.mp3")]));
+  expect(files.map((file) => file instanceof UnreadableFile)).toEqual([true, false]);
 });
 
 test("a folder's system files are passed over", async () => {

@@ -23,11 +23,23 @@ async function readEntries(reader: FileSystemDirectoryReader): Promise<FileSyste
   return batch.length === 0 ? [] : [...batch, ...(await readEntries(reader))];
 }
 
+/** Stands in for a file that the browser could not open, so that the list can name it. */
+export class UnreadableFile extends File {}
+
+/** The file is named by its path, so that a folder's talks can be found and ordered together. */
+function openFile(entry: FileSystemFileEntry): Promise<File> {
+  const path = entry.fullPath.slice(1);
+  return new Promise((resolve) =>
+    entry.file(
+      (file) => resolve(new File([file], path, { lastModified: file.lastModified })),
+      () => resolve(new UnreadableFile([], path)),
+    ),
+  );
+}
+
 async function filesUnder(entry: FileSystemEntry): Promise<File[]> {
-  if (entry.isFile) {
-    const fileEntry = entry as FileSystemFileEntry;
-    return [await new Promise<File>((resolve, reject) => fileEntry.file(resolve, reject))];
-  }
+  if (SYSTEM_FILE.test(entry.name)) return [];
+  if (entry.isFile) return [await openFile(entry as FileSystemFileEntry)];
   const entries = await readEntries((entry as FileSystemDirectoryEntry).createReader());
   entries.sort((first, second) => first.name.localeCompare(second.name, "en", { numeric: true }));
   return (await Promise.all(entries.map(filesUnder))).flat();
@@ -37,9 +49,7 @@ async function filesUnder(entry: FileSystemEntry): Promise<File[]> {
 export async function droppedFiles({ items }: DataTransfer): Promise<File[]> {
   const groups = Array.from(items, async (item) => {
     const entry = item.webkitGetAsEntry();
-    if (entry?.isDirectory)
-      return (await filesUnder(entry)).filter(({ name }) => !SYSTEM_FILE.test(name));
-    return item.getAsFile() ?? [];
+    return entry?.isDirectory ? filesUnder(entry) : (item.getAsFile() ?? []);
   });
   return (await Promise.all(groups)).flat();
 }

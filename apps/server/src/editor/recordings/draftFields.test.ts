@@ -24,7 +24,7 @@ test("the tag is preferred to the file's name", () => {
 });
 
 test("a file with no tag is titled by its name", () => {
-  expect(draftTitle("The_second_arrow.mp3", null).titleEn).toBe("The second arrow");
+  expect(draftTitle("Rains/The_second_arrow.mp3", null).titleEn).toBe("The second arrow");
 });
 
 test("a shared tag is still preferred to a recorder's file name", () => {
