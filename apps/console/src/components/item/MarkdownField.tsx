@@ -31,6 +31,23 @@ const TOOLS: [Mark, string][] = [
 // A PDF or an old Word file can be chosen, so that its owner is told what to do with it.
 const OFFERED_FILES = ".docx,.txt,.md,.markdown,.pdf,.doc";
 
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: "center" });
+}
+
+/** It is scrolled to, because it would often appear behind the save bar. */
+function ImportProblem({ error }: { error: Error }): ReactElement {
+  return (
+    <div ref={scrollIntoView}>
+      {error instanceof OldFontProblem ? (
+        <OldFontParagraphs paragraphs={error.paragraphs} />
+      ) : (
+        <ErrorAlert error={error} />
+      )}
+    </div>
+  );
+}
+
 export function MarkdownField({ language }: { language: Language }): ReactElement {
   const { t } = useTranslation();
   const { control, register, getValues, setValue } = useFormContext<ItemFields>();
@@ -92,11 +109,7 @@ export function MarkdownField({ language }: { language: Language }): ReactElemen
         )}
       </Field>
       {language === "si" && <OldFontAlert text={body} />}
-      {importing.error instanceof OldFontProblem ? (
-        <OldFontParagraphs paragraphs={importing.error.paragraphs} />
-      ) : (
-        <ErrorAlert error={importing.error} />
-      )}
+      {importing.error && <ImportProblem error={importing.error} />}
       <FileButton
         variant="soft"
         icon={mdiFileImport}
