@@ -1,5 +1,5 @@
 import { mdiClose } from "@mdi/js";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useChange } from "../../hooks/useChange";
 import { NAME_TYPES } from "../../hooks/useNames";
@@ -58,23 +58,30 @@ export function BulkBar({
 }): ReactElement {
   const { t } = useTranslation();
   const [action, setAction] = useState<Action>();
-  const changing = useChange("items", async (change: ChangeForMany) =>
-    changeMany(await selection.loadItems(), change, unsavedIds),
-  );
+  const cancellation = useRef<AbortController>(null);
+  const changing = useChange("items", async (change: ChangeForMany) => {
+    cancellation.current = new AbortController();
+    const options = { unsavedIds, signal: cancellation.current.signal, onProgress: showProgress };
+    return changeMany(await selection.loadItems(), change, options);
+  });
   const { count } = selection;
 
+  function showProgress(done: number, total: number): void {
+    showToast(t("bulk.done", { done, total }));
+  }
+
+  /** A change that is under way is stopped, and its dialog stays until it has said how far it got. */
   function close(): void {
+    if (changing.isPending) return cancellation.current?.abort();
     setAction(undefined);
     changing.reset();
   }
 
   function apply(change: ChangeForMany): void {
     changing.mutate(change, {
-      onSuccess: ({ items, skipped }) => {
+      onSuccess: ({ items, skipped, doneCount }) => {
         setAction(undefined);
-        if (skipped.length === 0) {
-          showToast(t("bulk.done", { done: items.length, total: items.length }));
-        }
+        if (skipped.length === 0) showProgress(doneCount, items.length);
       },
     });
   }

@@ -10,11 +10,16 @@ interface SkippedDialogProps extends BulkOutcome {
 }
 
 /** Names each item that a change for many could not be made to, and why. */
-export function SkippedDialog({ items, skipped, onClose }: SkippedDialogProps): ReactElement {
+export function SkippedDialog({
+  items,
+  skipped,
+  doneCount,
+  onClose,
+}: SkippedDialogProps): ReactElement {
   const { t } = useTranslation();
   const titleOf = useTitleOf();
   const reasonsById = new Map(skipped.map(({ id, reasons }) => [id, reasons]));
-  const title = t("bulk.done", { done: items.length - skipped.length, total: items.length });
+  const title = t("bulk.done", { done: doneCount, total: items.length });
 
   return (
     <Dialog title={title} width="wide" onClose={onClose}>

@@ -10,7 +10,6 @@ import {
   type EditorQuery,
   type ItemChange,
   MOST_COVER_BYTES,
-  MOST_ITEMS_AT_ONCE,
   type Page,
 } from "@savana/core";
 import { Problem, statusOf } from "./apiError";
@@ -51,14 +50,8 @@ export async function changeItems(
   chosen: BulkChange["items"],
   change: ChangeForMany,
 ): Promise<BulkResult> {
-  const skipped: BulkResult["skipped"] = [];
-  for (let start = 0; start < chosen.length; start += MOST_ITEMS_AT_ONCE) {
-    const batch = chosen.slice(start, start + MOST_ITEMS_AT_ONCE);
-    const items = batch.map(({ id, version }) => ({ id, version }));
-    const { data } = await api.patch<BulkResult>("/content", { ...change, items }, LONG_TIMEOUT);
-    skipped.push(...data.skipped);
-  }
-  return { skipped };
+  const items = chosen.map(({ id, version }) => ({ id, version }));
+  return (await api.patch("/content", { ...change, items }, LONG_TIMEOUT)).data;
 }
 
 export async function deleteDraft(id: string): Promise<void> {

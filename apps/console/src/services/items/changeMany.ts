@@ -3,6 +3,7 @@ import {
   datesInName,
   dayInName,
   inLanguage,
+  MOST_ITEMS_AT_ONCE,
   provenOrder,
   readDay,
   type SkipReason,
@@ -19,6 +20,14 @@ export type SelectedItem = Pick<
 export interface BulkOutcome {
   items: SelectedItem[];
   skipped: { id: string; reasons: (SkipReason | "unsaved")[] }[];
+  doneCount: number;
+}
+
+interface BulkOptions {
+  unsavedIds: string[];
+  /** Stops the change after the batch that is under way. */
+  signal: AbortSignal;
+  onProgress: (done: number, total: number) => void;
 }
 
 /**
@@ -45,14 +54,20 @@ export function inSeriesOrder(items: SelectedItem[]): SelectedItem[] {
 export async function changeMany(
   items: SelectedItem[],
   change: ChangeForMany,
-  unsavedIds: string[],
+  { unsavedIds, signal, onProgress }: BulkOptions,
 ): Promise<BulkOutcome> {
   const isPublishing = change.status === "published" || change.scheduledFor !== undefined;
   const unsaved = isPublishing ? items.filter(({ id }) => unsavedIds.includes(id)) : [];
-  const others = items.filter((item) => !unsaved.includes(item));
-  const { skipped } = await changeItems(inSeriesOrder(others), change);
-  return {
-    items,
-    skipped: [...unsaved.map(({ id }) => ({ id, reasons: ["unsaved" as const] })), ...skipped],
-  };
+  const waiting = inSeriesOrder(items.filter((item) => !unsaved.includes(item)));
+  const skipped: BulkOutcome["skipped"] = unsaved.map(({ id }) => ({ id, reasons: ["unsaved"] }));
+  let doneCount = 0;
+
+  while (waiting.length > 0 && !signal.aborted) {
+    const batch = waiting.splice(0, MOST_ITEMS_AT_ONCE);
+    const result = await changeItems(batch, change);
+    skipped.push(...result.skipped);
+    doneCount += batch.length - result.skipped.length;
+    if (waiting.length > 0) onProgress(doneCount, items.length);
+  }
+  return { items, skipped, doneCount };
 }
