@@ -5,9 +5,9 @@ import { NestFactory } from "@nestjs/core";
 import { FastifyAdapter, type NestFastifyApplication } from "@nestjs/platform-fastify";
 import type { FastifyReply } from "fastify";
 import { AppModule } from "./app.module";
+import { addDefaultHeaders } from "./http/defaultHeaders";
 import { ErrorFilter, refuseUnreadable, sendError } from "./http/error.filter";
 import { serveOpenApi } from "./http/openApi";
-import { addSecurityHeaders } from "./http/securityHeaders";
 import { createValidationPipe, parseQueryString } from "./http/validation";
 import type { Log } from "./platform/log";
 import type { Settings } from "./platform/settings";
@@ -41,11 +41,7 @@ export async function createServer(settings: Settings, log: Log): Promise<NestFa
       maxAge: 3600,
     });
   }
-  await addSecurityHeaders(adapter.getInstance());
-  // Unless a route says otherwise, a client may keep a reply but must check its ETag before reuse.
-  adapter.getInstance().addHook("onRequest", async (_request, reply) => {
-    void reply.header("cache-control", "private, no-cache");
-  });
+  await addDefaultHeaders(adapter.getInstance());
   await server.register(etag, { weak: true });
   await server.register(compress, {
     encodings: ["gzip"],
