@@ -35,6 +35,11 @@ test("has a client check a list's ETag before it reuses the list", async () => {
   expect((await guest.get("/content")).headers.get("cache-control")).toBe("private, no-cache");
 });
 
+test.each(["/sync/pull", "/account", "/editor/members"])("lets no cache store %s", async (path) => {
+  const editor = await member("editor");
+  expect((await editor.get(path)).headers.get("cache-control")).toBe("no-store");
+});
+
 test("compresses a page of JSON", async () => {
   await Promise.all(Array.from({ length: 10 }, () => insertItem(database)));
   expect((await guest.get("/content")).headers.get("content-encoding")).toBe("gzip");

@@ -1,5 +1,6 @@
 import { type CanActivate, type ExecutionContext, Injectable } from "@nestjs/common";
 import { Reflector } from "@nestjs/core";
+import type { FastifyReply } from "fastify";
 import { forbidden } from "../http/refusal";
 import { ACCESS_RULE, type AccessRule, type RequestWithCaller } from "./access";
 import { AccessService } from "./access.service";
@@ -18,7 +19,12 @@ export class AccessGuard implements CanActivate {
     ]);
     if (!rule) throw forbidden();
 
-    const request = context.switchToHttp().getRequest<RequestWithCaller>();
+    const http = context.switchToHttp();
+    if (rule !== "anyone" && rule !== "guest") {
+      // A phone's HTTP cache is on its disk, where notes would outlive a sign-out or a deletion.
+      void http.getResponse<FastifyReply>().header("cache-control", "no-store");
+    }
+    const request = http.getRequest<RequestWithCaller>();
     request.caller = await this.access.admit(rule, request.headers.authorization);
     return true;
   }
