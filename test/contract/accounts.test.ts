@@ -111,6 +111,16 @@ describe.each(backends)("$name", (backend) => {
       expect(body).toMatchObject({ ...settings, displayName: "ශ්‍රාවිකාව" });
     });
 
+    test("a change is dated by the server", async () => {
+      const { body } = await (await member()).patch("/account", { wifiOnly: false });
+      expect(Date.parse(body.changedAt)).toBeGreaterThanOrEqual(Date.parse(body.createdAt));
+    });
+
+    test("a change that is sent again keeps its first time", async () => {
+      const change = { wifiOnly: false, changedAt: "2025-03-03T00:00:00.000Z" };
+      expect((await (await member()).patch("/account", change)).body).toMatchObject(change);
+    });
+
     test("null switches the reminder off", async () => {
       const listener = await member();
       await listener.patch("/account", { reminderTime: "05:30" });

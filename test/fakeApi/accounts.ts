@@ -50,6 +50,7 @@ function addProfile(fields: Partial<Profile>, state: FakeState): Profile {
     reminderTime: null,
     wifiOnly: true,
     createdAt: state.now(),
+    changedAt: null,
     ...fields,
   };
   state.members.set(id, profile);
@@ -116,7 +117,7 @@ export function accountsArea(state: FakeState): FakeArea<AccountHelpers> {
       }),
       route("GET /account", "listener", ({ caller }) => caller),
       route("PATCH /account", "listener", ({ caller, body }) =>
-        Object.assign(caller, parse(profileChangesSchema, body)),
+        Object.assign(caller, { changedAt: state.now() }, parse(profileChangesSchema, body)),
       ),
       route("DELETE /account", "listener", ({ caller }) => {
         state.members.delete(caller.id);

@@ -104,10 +104,13 @@ export function syncArea(state: FakeState): FakeArea<SyncHelpers> {
   }
 
   function backUp(): () => void {
-    const backup = { rows: [...rows], members: new Map(state.members) };
+    const backup = {
+      rows: [...rows],
+      members: [...state.members.values()].map((member) => ({ ...member })),
+    };
     return () => {
       rows = [...backup.rows];
-      state.members = new Map(backup.members);
+      state.members = new Map(backup.members.map((member) => [member.id, { ...member }]));
       latest.restoreId += 1;
     };
   }

@@ -75,3 +75,19 @@ END $$;
 
 CREATE TRIGGER remember_deleted_account AFTER DELETE ON users
   FOR EACH ROW EXECUTE FUNCTION remember_deleted_account();
+
+-- 1.0.0 kept no record of deletions, so a missing account that is older than the upgrade was deleted.
+-- An empty database gets no row: a server started on one by mistake must not make phones erase data.
+CREATE TABLE unrecorded_deletions (created_before timestamptz NOT NULL);
+INSERT INTO unrecorded_deletions SELECT now() WHERE EXISTS (SELECT FROM users);
+
+-- When the name or a setting last changed. A phone that holds a later change sends it again.
+ALTER TABLE users ADD changed_at timestamptz(3);
+
+-- When each phone first had each edit of a note. The 1.0.0 app does not say what it has seen.
+CREATE TABLE seen_edits (
+  sign_in_id bigint NOT NULL REFERENCES refresh_tokens ON DELETE CASCADE,
+  text_hash text NOT NULL,
+  seen_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (sign_in_id, text_hash)
+);

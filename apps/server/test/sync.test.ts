@@ -1,10 +1,12 @@
-import { expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
+import { TokenService } from "../src/accounts/token.service";
 import { recordRestore } from "../src/sync/restores";
 import { insertItem } from "./support/builders";
+import { createClient } from "./support/client";
 import { aLog, aNote, aPosition, at } from "./support/records";
 import { startTestServer } from "./support/testServer";
 
-const { database, member } = await startTestServer();
+const { app, database, member, url } = await startTestServer();
 const talk = await insertItem(database);
 
 test("a phone that pulls while others push misses nothing", async () => {
@@ -87,8 +89,8 @@ test("a talk that the account never played has no position", async () => {
 test("a phone is told which of its accounts have been deleted", async () => {
   const [deleted, kept] = [await member(), await member()];
   await deleted.delete("/account");
-  const accountIds = [deleted.id, kept.id, talk.id];
-  const { body } = await deleted.post("/auth/deleted-accounts", { accountIds });
+  const accounts = [deleted.id, kept.id, talk.id].map((id) => ({ id, createdAt: at(0) }));
+  const { body } = await deleted.post("/auth/deleted-accounts", { accounts });
   expect(body).toEqual({ accountIds: [deleted.id] });
 });
 
@@ -103,4 +105,51 @@ test("the first pull after a restore says so and starts again, and the next does
   const first = await pullAfter(before);
   expect(first).toMatchObject({ wasRestored: true, notes: before.notes });
   expect(await pullAfter(first)).toMatchObject({ wasRestored: false, notes: [] });
+});
+
+describe("an edit from a phone of release 1, which does not say what it has seen,", () => {
+  let phone, other, note;
+  beforeEach(async () => {
+    phone = await member();
+    other = createClient(url, (await app.get(TokenService).issue(phone.id)).accessToken);
+    note = aNote(talk.id);
+    await phone.post("/sync/push", { notes: [note] });
+  });
+
+  const edit = (client, text, updatedAt) =>
+    client.post("/sync/push", { notes: [{ ...note, text, updatedAt }] });
+  const texts = async () =>
+    (await phone.get("/sync/pull")).body.notes.map(({ text }) => text).sort();
+
+  test("keeps the words that the phone had not pulled", async () => {
+    await edit(other, "earlier", at(1));
+    await edit(phone, "later", at(2));
+    expect(await texts()).toEqual(["earlier", "later"]);
+  });
+
+  test("keeps the words that the phone pulled only after the edit was made", async () => {
+    await edit(other, "earlier", at(1));
+    await phone.get("/sync/pull");
+    await edit(phone, "later", at(2));
+    expect(await texts()).toEqual(["earlier", "later"]);
+  });
+
+  test("is kept when it arrives after a later one", async () => {
+    await edit(other, "later", at(2));
+    await edit(phone, "earlier", at(1));
+    expect(await texts()).toEqual(["earlier", "later"]);
+  });
+
+  test("replaces the words that the phone had pulled", async () => {
+    await edit(other, "edited", at(1));
+    await phone.get("/sync/pull");
+    await edit(phone, "edited again", new Date().toISOString());
+    expect(await texts()).toEqual(["edited again"]);
+  });
+
+  test("replaces the phone's own words", async () => {
+    await edit(phone, "edited", at(1));
+    await edit(phone, "edited again", at(2));
+    expect(await texts()).toEqual(["edited again"]);
+  });
 });

@@ -1,4 +1,4 @@
-import { type Profile, profileSchema } from "@savana/core";
+import { hasLostChange, type Profile, profileSchema } from "@savana/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { CachedStorage } from "./storage/cachedStorage";
@@ -90,7 +90,8 @@ export class Owner {
     this.change(() => {
       this.id.set(profile.id);
       this.storage.mergeInto(profile.id);
-      this.profile.set(profile);
+      const held = this.profile.get();
+      if (!held || !hasLostChange(held, profile)) this.profile.set(profile);
     });
   }
 

@@ -45,6 +45,16 @@ test("signing out leaves the next person's downloads on Wi-Fi only", async () =>
   expect(settingsOn(phone).wifiOnly).toBe(true);
 });
 
+test("the reminder of someone whose sign-in ended does not pass to the next account", async () => {
+  const { phone } = await aMember();
+  choose(phone);
+  await pass(2);
+  phone.server.endSignIns();
+  await reopen(phone);
+  const next = await signIn(phone);
+  expect(phone.server.findMember(next.email).reminderTime).toBeNull();
+});
+
 test("settings changed offline outlast a restart and reach the other phone", async () => {
   const { phone } = await aMember();
   const other = await secondPhoneOf(phone);

@@ -4,6 +4,15 @@ import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
 import { aMember, noteTexts, reopen, rewriteNote, secondPhoneOf, writeNote } from "./support";
 
+const CHANGES = { displayName: "A new name", reminderTime: "05:30", wifiOnly: false };
+
+async function changeProfile({ services }) {
+  const { displayName, ...settings } = CHANGES;
+  await services.account.rename(displayName);
+  services.settings.setState(settings);
+  await pass(2);
+}
+
 async function memberWhoWroteAfterTheBackup() {
   const { phone, member, talk } = await aMember();
   const note = writeNote(phone, talk, "before");
@@ -38,17 +47,69 @@ test("a phone sends everything only once for each restore", async () => {
   expect(requestsTo(phone, "/sync/push")).toEqual([]);
 });
 
-test("someone who joined after the backup joins again and has her notes", async () => {
-  const phone = await startPhone();
-  phone.server.reply("POST /auth/deleted-accounts", { accountIds: [] });
-  const restore = phone.server.backUp();
-  const { email } = await signIn(phone);
-  writeNote(phone, phone.server.addItem(), "hers");
-  await pass(2);
-  restore();
-  await reopen(phone);
+describe("a name and settings that were changed after the backup", () => {
+  async function restoredAfterChanges() {
+    const { phone, member } = await aMember();
+    const restore = phone.server.backUp();
+    await changeProfile(phone);
+    restore();
+    return { phone, member };
+  }
 
-  await signIn(phone, { email });
+  test("are sent again", async () => {
+    const { phone, member } = await restoredAfterChanges();
+    await reopen(phone);
+    expect(phone.server.findMember(member.email)).toMatchObject(CHANGES);
+  });
 
-  expect(noteTexts(await secondPhoneOf(phone))).toEqual(["hers"]);
+  test("are sent again at the next sign-in", async () => {
+    const { phone, member } = await restoredAfterChanges();
+    phone.server.endSignIns();
+    await reopen(phone);
+    await signIn(phone, member);
+    expect(phone.server.findMember(member.email)).toMatchObject(CHANGES);
+  });
+
+  test.each([
+    ["first", (phones) => phones],
+    ["last", (phones) => phones.reverse()],
+  ])("end at the latest when an out-of-date phone is opened %s", async (_, inOrder) => {
+    const { phone, member } = await aMember();
+    const restore = phone.server.backUp();
+    await phone.services.account.rename("An earlier name");
+    const outOfDate = await secondPhoneOf(phone);
+    await changeProfile(phone);
+    restore();
+    for (const each of inOrder([outOfDate, phone])) await reopen(each);
+    expect(phone.server.findMember(member.email)).toMatchObject(CHANGES);
+  });
+});
+
+describe("someone who joined after the backup joins again", () => {
+  async function joinAgainAfter(use) {
+    const phone = await startPhone();
+    phone.server.reply("POST /auth/deleted-accounts", { accountIds: [] });
+    const restore = phone.server.backUp();
+    const { email } = await signIn(phone);
+    await use(phone);
+    await pass(2);
+    restore();
+    await reopen(phone);
+    await phone.services.account.codes.send(email);
+    await phone.services.account.signIn({ email, code: phone.server.lastCodeFor(email) });
+    await pass(2);
+    return { phone, email };
+  }
+
+  test("and has her notes", async () => {
+    const { phone } = await joinAgainAfter((hers) =>
+      writeNote(hers, hers.server.addItem(), "hers"),
+    );
+    expect(noteTexts(await secondPhoneOf(phone))).toEqual(["hers"]);
+  });
+
+  test("and has her name and settings", async () => {
+    const { phone, email } = await joinAgainAfter(changeProfile);
+    expect(phone.server.findMember(email)).toMatchObject(CHANGES);
+  });
 });

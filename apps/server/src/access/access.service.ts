@@ -7,8 +7,10 @@ import type { AccessRule, Caller } from "./access";
 import { AccessTokens } from "./accessTokens";
 
 const SIGNED_IN_CALLER = prepared(`
-  SELECT id, role, CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
-  FROM users WHERE id = $1 AND EXISTS (SELECT FROM refresh_tokens WHERE id = $2 AND user_id = $1)`);
+  SELECT users.id, sign_in.id AS "signInId", role,
+    CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil"
+  FROM users JOIN refresh_tokens sign_in ON sign_in.user_id = users.id
+  WHERE users.id = $1 AND sign_in.id = $2`);
 
 @Injectable()
 export class AccessService {

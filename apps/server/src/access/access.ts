@@ -17,6 +17,8 @@ export function Access(rule: AccessRule): CustomDecorator<symbol> {
 /** The signed-in person, as the database has them at this request. */
 export interface Caller {
   id: string;
+  /** Tells this phone or browser from the account's others. */
+  signInId: number;
   role: Role;
   /** Null unless a suspension is in force. */
   suspendedUntil: string | null;

@@ -6,7 +6,7 @@ const PROFILE_COLUMNS = `
   id, email, display_name AS "displayName", language, role,
   CASE WHEN suspended_until > now() THEN suspended_until END AS "suspendedUntil",
   to_char(reminder_time, 'HH24:MI') AS "reminderTime", wifi_only AS "wifiOnly",
-  created_at AS "createdAt"`;
+  created_at AS "createdAt", changed_at AS "changedAt"`;
 
 const REACTIONS_PER_BATCH = 500;
 
@@ -41,15 +41,16 @@ export class AccountRepository {
   }
 
   update(id: string, changes: ProfileChanges): Promise<Profile | undefined> {
-    const { displayName, language, wifiOnly, reminderTime } = changes;
+    const { displayName, language, wifiOnly, reminderTime, changedAt } = changes;
     return this.database.firstRow(
       `UPDATE users SET
          display_name = coalesce($2, display_name),
          language = coalesce($3, language),
          wifi_only = coalesce($4, wifi_only),
-         reminder_time = CASE WHEN $5 THEN $6 ELSE reminder_time END
+         reminder_time = CASE WHEN $5 THEN $6 ELSE reminder_time END,
+         changed_at = least($7, now())
        WHERE id = $1 RETURNING ${PROFILE_COLUMNS}`,
-      [id, displayName, language, wifiOnly, reminderTime !== undefined, reminderTime],
+      [id, displayName, language, wifiOnly, reminderTime !== undefined, reminderTime, changedAt],
     );
   }
 

@@ -2,6 +2,8 @@ import { Body, Controller, Get, HttpCode, Post, Query } from "@nestjs/common";
 import {
   type AccountIds,
   accountIdsSchema,
+  type HeldAccounts,
+  heldAccountsSchema,
   type PositionReply,
   positionReplySchema,
   type PullQuery,
@@ -30,7 +32,7 @@ export class SyncController {
     @CurrentCaller() caller: Caller,
     @Body({ schema: pushRequestSchema }) request: PushRequest,
   ): Promise<PushReply> {
-    return this.sync.push(caller.id, request);
+    return this.sync.push(caller, request);
   }
 
   @Get("pull")
@@ -39,7 +41,7 @@ export class SyncController {
     @CurrentCaller() caller: Caller,
     @Query({ schema: pullQuerySchema }) query: PullQuery,
   ): Promise<PullReply> {
-    return this.sync.pull(caller.id, query);
+    return this.sync.pull(caller, query);
   }
 
   @Get("positions/:id")
@@ -58,7 +60,9 @@ export class DeletedAccountsController {
   @Post()
   @HttpCode(200)
   @Replies(accountIdsSchema)
-  deletedAccounts(@Body({ schema: accountIdsSchema }) request: AccountIds): Promise<AccountIds> {
+  deletedAccounts(
+    @Body({ schema: heldAccountsSchema }) request: HeldAccounts,
+  ): Promise<AccountIds> {
     return this.sync.deletedAccounts(request);
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import {
+  type HeldAccounts,
   RECORD_KINDS,
   type RecordKind,
   type SyncChange,
@@ -95,10 +96,13 @@ export class SyncRepository {
     return changes;
   }
 
-  async deletedAmong(accountIds: string[]): Promise<string[]> {
+  async deletedAmong(accounts: HeldAccounts["accounts"]): Promise<string[]> {
     const deleted = await this.database.rows<{ id: string }>(
-      "SELECT id FROM deleted_accounts WHERE id = ANY ($1)",
-      [accountIds],
+      `SELECT id FROM json_to_recordset($1) AS held (id uuid, "createdAt" timestamptz)
+       WHERE EXISTS (SELECT FROM deleted_accounts WHERE id = held.id)
+         OR ("createdAt" < (SELECT created_before FROM unrecorded_deletions)
+           AND NOT EXISTS (SELECT FROM users WHERE id = held.id))`,
+      [JSON.stringify(accounts)],
     );
     return deleted.map(({ id }) => id);
   }

@@ -1,6 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import {
   type AccountIds,
+  type HeldAccounts,
   mergePushed,
   type PositionReply,
   positionReplySchema,
@@ -17,10 +18,12 @@ import {
   type SyncRecord,
   toPullReply,
 } from "@savana/core";
+import type { Caller } from "../access/access";
 import { Database } from "../database/database";
 import type { Sql } from "../database/sql";
 import { invalidInput } from "../http/refusal";
 import { MilestoneService } from "./milestone.service";
+import { SeenEdits } from "./seenEdits";
 import { SyncRepository } from "./sync.repository";
 
 function reject(kind: RecordKind, records: SyncRecord[], code: Rejection["code"]): Rejection[] {
@@ -33,12 +36,14 @@ export class SyncService {
     private readonly database: Database,
     private readonly repository: SyncRepository,
     private readonly milestones: MilestoneService,
+    private readonly seenEdits: SeenEdits,
   ) {}
 
-  async push(userId: string, request: PushRequest): Promise<PushReply> {
+  async push(caller: Caller, request: PushRequest): Promise<PushReply> {
     const push = readPush(request);
     if (!push) throw invalidInput({ records: "invalid" });
     const { records, rejected } = push;
+    records.notes = await this.seenEdits.withSeenTexts(caller, records.notes);
     const itemIds = Object.values(records)
       .flat()
       .flatMap(({ itemId }) => itemId ?? []);
@@ -48,20 +53,27 @@ export class SyncService {
     await this.database.transaction(async (sql) => {
       for (const kind of RECORD_KINDS) {
         const unknown = records[kind].filter((record) => !isKnown(record));
-        const taken = await this.store(sql, userId, kind, records[kind].filter(isKnown));
+        const taken = await this.store(sql, caller.id, kind, records[kind].filter(isKnown));
         rejected.push(...reject(kind, unknown, "unknown_item"), ...reject(kind, taken, "id_taken"));
       }
     });
-    await this.milestones.awardAfter(userId, records);
+    await this.milestones.awardAfter(caller.id, records);
     return { rejected };
   }
 
-  async pull(userId: string, query: PullQuery): Promise<PullReply> {
-    const latest = await this.repository.latestCursor(userId);
+  async pull(caller: Caller, query: PullQuery): Promise<PullReply> {
+    const latest = await this.repository.latestCursor(caller.id);
     const after = pullStart(query, latest);
     if (after === latest.version) return toPullReply([], query, latest);
-    const changes = await this.repository.changes(userId, after, latest.version, query.limit + 1);
-    return toPullReply(changes, query, latest);
+    const changes = await this.repository.changes(
+      caller.id,
+      after,
+      latest.version,
+      query.limit + 1,
+    );
+    const reply = toPullReply(changes, query, latest);
+    await this.seenEdits.recordPull(caller, reply.notes);
+    return reply;
   }
 
   async position(userId: string, itemId: string): Promise<PositionReply> {
@@ -69,8 +81,8 @@ export class SyncService {
     return positionReplySchema.parse({ playbackState: state ?? null });
   }
 
-  async deletedAccounts({ accountIds }: AccountIds): Promise<AccountIds> {
-    return { accountIds: await this.repository.deletedAmong(accountIds) };
+  async deletedAccounts({ accounts }: HeldAccounts): Promise<AccountIds> {
+    return { accountIds: await this.repository.deletedAmong(accounts) };
   }
 
   /** Merges records into the account's, and returns those whose ids belong to another account. */

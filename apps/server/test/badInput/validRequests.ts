@@ -55,7 +55,9 @@ function listenerExamples({ ids }: Scene): Examples {
         system: "android 34",
       },
     },
-    "POST /auth/deleted-accounts": { body: { accountIds: [ids.talk] } },
+    "POST /auth/deleted-accounts": {
+      body: { accounts: [{ id: ids.talk, createdAt: "2025-03-03T00:00:00.000Z" }] },
+    },
     "GET /sync/pull": { query: { since: 0, limit: 5 } },
     "POST /sync/push": {
       body: {

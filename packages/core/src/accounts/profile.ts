@@ -25,8 +25,15 @@ export const profileSchema = z.object({
   reminderTime: reminderTimeSchema.nullable(),
   wifiOnly: z.boolean(),
   createdAt: instantSchema,
+  /** When the name or a setting last changed. */
+  changedAt: instantSchema.nullable().default(null),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** True if a phone's copy has a change that the server's lacks, which means a restore lost it. */
+export function hasLostChange(onPhone: Profile, onServer: Profile): boolean {
+  return (onPhone.changedAt ?? "") > (onServer.changedAt ?? "");
+}
 
 export const DISPLAY_NAME_LIMITS = { min: 2, max: 40 };
 export const displayNameSchema = lineSchema(DISPLAY_NAME_LIMITS);
@@ -41,6 +48,10 @@ export function isNeutralName(displayName: string): boolean {
 /** A field that is left out stays as it is. A null `reminderTime` switches the reminder off. */
 export const profileChangesSchema = profileSchema
   .pick({ language: true, reminderTime: true, wifiOnly: true })
-  .extend({ displayName: displayNameSchema })
+  .extend({
+    displayName: displayNameSchema,
+    /** Sent only with a change that a restore lost, so that it keeps its first time. */
+    changedAt: instantSchema.nullable(),
+  })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;

@@ -1,5 +1,5 @@
 export * from "./deletedAccounts";
-export { textsSeenIn } from "./noteConflicts";
+export { textHash, textsSeenIn } from "./noteConflicts";
 export * from "./pull";
 export * from "./push";
 export * from "./records";

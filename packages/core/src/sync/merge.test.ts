@@ -86,7 +86,7 @@ describe("when two versions of a note meet", () => {
     expect(conflictCopy("notes", other, one)?.text).toBe(kept);
   });
 
-  test("an ordinary edit from a phone of release 1 makes no copy", () => {
+  test("an edit that release 1 stored makes no copy", () => {
     expect(conflictCopy("notes", first, { ...second, seenTexts: undefined })).toBeUndefined();
   });
 });

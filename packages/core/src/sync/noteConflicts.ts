@@ -2,7 +2,7 @@ import { mergeNotes } from "./merge";
 import { MOST_SEEN_TEXTS, type Note } from "./records";
 
 /** Eight hex digits: the 32-bit FNV-1a hash of the note's id and text. Stored, so never changed. */
-function textHash({ id, text }: Note): string {
+export function textHash({ id, text }: Note): string {
   let hash = 0x811c9dc5;
   for (const character of id + text) {
     hash = Math.imul(hash ^ (character.codePointAt(0) ?? 0), 0x01000193);
@@ -20,7 +20,7 @@ export function copyOfLosingText(held: Note, incoming: Note): Note | undefined {
   if (held.text === incoming.text) return undefined;
   const incomingWins = mergeNotes(held, incoming).text === incoming.text;
   const [winner, loser] = incomingWins ? [incoming, held] : [held, incoming];
-  // A phone of release 1 does not say what it has seen, and each of its edits would make a copy.
+  // Only a first version, or one that release 1 stored, has no `seenTexts`.
   const wasSeen = winner.seenTexts?.includes(textHash(loser)) ?? true;
   if (wasSeen || loser.deletedAt) return undefined;
 

@@ -1,4 +1,4 @@
-import type { CodeVerify } from "@savana/core";
+import type { CodeVerify, Profile } from "@savana/core";
 import type { i18n as I18n } from "i18next";
 import { z } from "zod";
 import type { Lifecycle, Secrets } from "../../device/device";
@@ -93,8 +93,8 @@ export class Account {
     await this.deps.sync.profile.exchange().catch(() => undefined);
   }
 
-  rename(displayName: string): Promise<void> {
-    return this.deps.sync.profile.exchange({ displayName });
+  async rename(displayName: string): Promise<void> {
+    await this.deps.sync.profile.exchange({ displayName });
   }
 
   /** Works offline too. What could not be sent stays queued until the account returns. */
@@ -102,44 +102,38 @@ export class Account {
     this.deps.player.stop();
     await this.deps.sync.sendBeforeLeaving();
     await this.leave();
-    this.resetAccountSettings();
   }
 
   async delete(): Promise<void> {
     const { api, owner, sync } = this.deps;
-    const accountId = owner.id.get();
     // With no connection this fails before anything is sent, so the outcome is not in doubt.
-    await sync.profile.exchange();
+    const profile = await sync.profile.exchange();
     try {
       await deleteAccount(api);
     } catch (error) {
-      const wasReplyLost = hasStatus(error, null) && (await this.isDeleted(accountId));
+      const wasReplyLost = hasStatus(error, null) && (await this.isDeleted(profile));
       if (!wasReplyLost) throw error;
     }
     await this.leave();
-    this.resetAccountSettings();
-    await owner.storage.erase(accountId);
+    await owner.storage.erase(profile.id);
   }
 
-  private async isDeleted(accountId: string): Promise<boolean> {
+  private async isDeleted(profile: Profile): Promise<boolean> {
     try {
-      return (await findDeletedAccounts(this.deps.api, [accountId])).includes(accountId);
+      return (await findDeletedAccounts(this.deps.api, [profile])).includes(profile.id);
     } catch {
       throw new ApiError(null, { code: "deletion_unconfirmed", message: "No reply came." });
     }
   }
 
-  /** They were the choice of the person who has left. The app's language stays. */
-  private resetAccountSettings(): void {
-    const { reminderTime, spokenLanguage, wifiOnly } = DEFAULT_SETTINGS;
-    this.deps.settings.setState({ reminderTime, spokenLanguage, wifiOnly });
-  }
-
   private async leave(): Promise<void> {
-    const { overlays, owner } = this.deps;
+    const { overlays, owner, settings } = this.deps;
     this.session?.end();
     await owner.changeToGuest();
     overlays.withdrawQuestion();
+    // These were the choice of the person who has left. The app's language stays.
+    const { reminderTime, spokenLanguage, wifiOnly } = DEFAULT_SETTINGS;
+    settings.setState({ reminderTime, spokenLanguage, wifiOnly });
   }
 
   private async onSessionLost(): Promise<void> {
@@ -152,7 +146,6 @@ export class Account {
 
   private onDeletedElsewhere(): void {
     const { i18n, owner } = this.deps;
-    if (owner.isGuest && this.wasSignedOut.get()) this.resetAccountSettings();
     this.wasSignedOut.set(false);
     this.wasDeleted.set(owner.isGuest);
     this.toastInForeground(i18n.t("account.deletedMessage"));

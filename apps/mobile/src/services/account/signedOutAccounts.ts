@@ -3,6 +3,7 @@ import type { Owner } from "../../stores/owner";
 import { TaskQueue } from "../../stores/taskQueue";
 import { findDeletedAccounts } from "../api/accountApi";
 import type { ApiClient } from "../api/apiClient";
+import { requireSameOwner } from "../api/apiError";
 import type { Connection } from "../connection";
 import type { Sync } from "../sync/sync";
 
@@ -33,17 +34,21 @@ export class SignedOutAccounts {
 
   private async askServer(): Promise<void> {
     const { api, owner, sync } = this.deps;
-    const askedIds = owner.otherAccounts().map(({ id }) => id);
-    if (askedIds.length === 0) return;
-    const deletedIds = await findDeletedAccounts(api, askedIds);
+    const { abortSignal } = owner;
+    const accounts = owner.otherAccounts();
+    if (accounts.length === 0) return;
+    const deletedIds = await findDeletedAccounts(api, accounts);
 
-    for (const { id, email } of owner.otherAccounts()) {
-      if (deletedIds.includes(id)) {
-        await owner.storage.erase(id);
+    // Read again, because a deletion made on this phone may have erased one meanwhile.
+    for (const account of owner.otherAccounts()) {
+      requireSameOwner(abortSignal);
+      if (deletedIds.includes(account.id)) {
+        await owner.storage.erase(account.id);
         this.onDeleted();
-      } else if (askedIds.includes(id) && email === owner.profile.get()?.email) {
+      } else if (account.email === owner.profile.get()?.email) {
         // The server was restored from a backup older than that account, so its owner joined again.
-        await owner.storage.takeOver(id);
+        sync.profile.inherit(account);
+        await owner.storage.takeOver(account.id);
         void sync.now();
       }
     }

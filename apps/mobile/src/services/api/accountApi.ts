@@ -42,7 +42,8 @@ export async function deleteAccount(api: ApiClient): Promise<void> {
   await api.request({ method: "delete", url: "/account" }, noContentSchema);
 }
 
-export async function findDeletedAccounts(api: ApiClient, accountIds: string[]): Promise<string[]> {
-  const request = { method: "post", url: "/auth/deleted-accounts", data: { accountIds } };
+export async function findDeletedAccounts(api: ApiClient, profiles: Profile[]): Promise<string[]> {
+  const accounts = profiles.map(({ id, createdAt }) => ({ id, createdAt }));
+  const request = { method: "post", url: "/auth/deleted-accounts", data: { accounts } };
   return (await api.request(request, accountIdsSchema)).accountIds;
 }

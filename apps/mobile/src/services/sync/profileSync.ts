@@ -1,4 +1,11 @@
-import { type ProfileChanges, profileChangesSchema, type SignInReply } from "@savana/core";
+import {
+  hasLostChange,
+  isNeutralName,
+  type Profile,
+  type ProfileChanges,
+  profileChangesSchema,
+  type SignInReply,
+} from "@savana/core";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Owner } from "../../stores/owner";
 import type { Settings, SettingsState } from "../../stores/settings";
@@ -6,7 +13,7 @@ import type { StoredValue } from "../../stores/storage/storedCollection";
 import { TaskQueue } from "../../stores/taskQueue";
 import { changeProfile, fetchProfile } from "../api/accountApi";
 import type { ApiClient } from "../api/apiClient";
-import { requireSameOwner, signInEnded } from "../api/apiError";
+import { hasCode, requireSameOwner, signInEnded } from "../api/apiError";
 
 const ACCOUNT_SETTINGS = ["language", "reminderTime", "wifiOnly"] as const;
 type AccountSettings = Pick<SettingsState, (typeof ACCOUNT_SETTINGS)[number]>;
@@ -53,8 +60,19 @@ export class ProfileSync {
     else if (reminderTime && !profile.reminderTime) this.unsent.set({ reminderTime });
   }
 
+  /** Takes a lost account's name and settings, wherever this account still has the defaults. */
+  inherit(lost: Profile): void {
+    this.settings.setState(({ reminderTime, wifiOnly }) => ({
+      reminderTime: reminderTime ?? lost.reminderTime,
+      wifiOnly: wifiOnly && lost.wifiOnly,
+    }));
+    if (!isNeutralName(this.owner.profile.get()?.displayName ?? "")) return;
+    // If this fails, the app asks for a name, as it does of any new account.
+    this.exchange({ displayName: lost.displayName }).catch(() => undefined);
+  }
+
   /** Sends `changes` and the unsent settings, if there are any, and stores the latest profile. */
-  exchange(changes: ProfileChanges = {}): Promise<void> {
+  exchange(changes: ProfileChanges = {}): Promise<Profile> {
     const { api, owner } = this;
     const { abortSignal } = owner;
     if (owner.isGuest) return Promise.reject(signInEnded());
@@ -63,14 +81,31 @@ export class ProfileSync {
       requireSameOwner(abortSignal);
       const sent: Record<string, unknown> = { ...this.unsent.get(), ...changes };
       const hasChanges = Object.keys(sent).length > 0;
-      const profile = await (hasChanges ? changeProfile(api, sent) : fetchProfile(api));
+      const latest = await this.fetchLatest();
+      const profile = hasChanges ? await changeProfile(api, sent) : latest;
       requireSameOwner(abortSignal);
 
       if (!shallow(profile, owner.profile.get())) owner.profile.set(profile);
       const newer = Object.entries(this.unsent.get()).filter(([name, now]) => now !== sent[name]);
       if (hasChanges) this.unsent.set(Object.fromEntries(newer));
       this.applySettings();
+      return profile;
     });
+  }
+
+  /** The server's profile. If a restore has set it back, this phone's copy is sent again. */
+  private async fetchLatest(): Promise<Profile> {
+    const fetched = await fetchProfile(this.api);
+    const held = this.owner.profile.get();
+    if (!held || !hasLostChange(held, fetched)) return fetched;
+
+    const settings = { ...accountSettingsIn(held), changedAt: held.changedAt };
+    try {
+      return await changeProfile(this.api, { ...settings, displayName: held.displayName });
+    } catch (error) {
+      if (!hasCode(error, "name_taken")) throw error;
+      return changeProfile(this.api, settings);
+    }
   }
 
   private accountSettings(): AccountSettings | null {

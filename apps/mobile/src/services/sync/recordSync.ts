@@ -35,8 +35,10 @@ export class RecordSync {
     private readonly owner: Owner,
     private readonly records: Records,
   ) {
-    this.since = owner.storage.value("since", z.string(), "0");
-    this.hasPulledAll = owner.storage.value("hasPulledAll", z.boolean(), false);
+    // How far one account has pulled says nothing of the account that its data moves into.
+    const neverMoved = { merge: <Value>(own: Value | undefined) => own };
+    this.since = owner.storage.value("since", z.string(), "0", neverMoved);
+    this.hasPulledAll = owner.storage.value("hasPulledAll", z.boolean(), false, neverMoved);
     this.pulledPositions = owner.storage.collection("pulledPositions", playbackStateSchema);
   }
 
