@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { TabBar } from "../components/navigation/TabBar";
 import { useServices } from "../hooks/useServices";
@@ -15,12 +15,11 @@ export function Tabs(): ReactNode {
       {Object.entries(TAB_SCREENS).map(([name, firstScreen]) => (
         <Tab.Screen key={name} name={`${name}Tab`}>
           {() => (
-            <Stack.Navigator
-              screenOptions={{ headerShown: false }}
-              // Screens start afresh after a sign-out, so the next person sees no search or filter.
-              screenLayout={({ children }) => <Fragment key={signOutCount}>{children}</Fragment>}
-            >
-              {stackScreens({ [name]: firstScreen, ...PAGE_SCREENS })}
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {/* Each tab starts afresh after a sign-out, so the next person sees no search. */}
+              <Stack.Group navigationKey={String(signOutCount)}>
+                {stackScreens({ [name]: firstScreen, ...PAGE_SCREENS })}
+              </Stack.Group>
             </Stack.Navigator>
           )}
         </Tab.Screen>
