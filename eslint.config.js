@@ -77,7 +77,8 @@ export default defineConfig(
     message: "Core imports no framework.",
   }),
   forbidImports([`${MOBILE}/{navigation,screens}/**`], NO_PHONE_ADAPTERS),
-  forbidImports([`${MOBILE}/{components,hooks}/**`], NO_PHONE_ADAPTERS, above("screens")),
+  forbidImports([`${MOBILE}/components/**`], NO_PHONE_ADAPTERS, above("screens")),
+  forbidImports([`${MOBILE}/hooks/**`], NO_PHONE_ADAPTERS, above("screens", "components")),
   forbidImports(
     [`${MOBILE}/{stores,services}/**`],
     NO_PHONE_ADAPTERS,

@@ -9,10 +9,9 @@ import type { i18n as I18n } from "i18next";
 import { createStore } from "zustand/vanilla";
 import { SCENES } from "../../constants/scenes";
 import type { AudioEvent } from "../../device/audio";
-import type { Device } from "../../device/device";
 import type { Player } from "../playback/player";
 import { type DraftDependencies, MeditationDraft } from "./meditationDraft";
-import { SittingTrack } from "./sittingTrack";
+import { type SittingDevice, SittingTrack } from "./sittingTrack";
 
 export const FIRST_PLAN: SittingPlan = { minutes: 10, intervalMinutes: 0, hasStartBell: true };
 
@@ -27,7 +26,7 @@ export interface SittingState {
 }
 
 export interface SittingDependencies extends DraftDependencies {
-  device: Device;
+  device: SittingDevice;
   i18n: I18n;
 }
 

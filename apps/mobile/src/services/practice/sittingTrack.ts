@@ -2,6 +2,8 @@ import { CLOSING_BELL_SEC, type SittingBlock, sittingBlocks, type SittingPlan } 
 import type { AudioEvent, AudioListener, LoadedTrack, Track } from "../../device/audio";
 import type { Device } from "../../device/device";
 
+export type SittingDevice = Pick<Device, "audio" | "files" | "newId" | "sittingAids">;
+
 const FOLDER = "sittings";
 
 type TrackDetails = Pick<Track, "title" | "artist" | "artwork" | "startSec">;
@@ -10,7 +12,7 @@ type TrackDetails = Pick<Track, "title" | "artist" | "artwork" | "startSec">;
 const leaveForLater = (): void => undefined;
 
 /** Removes the file and the notice of a sitting that a kill cut off. */
-export function clearLeftovers({ files, sittingAids }: Device): void {
+export function clearLeftovers({ files, sittingAids }: SittingDevice): void {
   sittingAids.cancelEndNotice();
   files
     .list(FOLDER)
@@ -29,7 +31,7 @@ export class SittingTrack {
   private isReleased = false;
 
   constructor(
-    private readonly device: Device,
+    private readonly device: SittingDevice,
     private readonly plan: SittingPlan,
     details: TrackDetails,
     private readonly listener: AudioListener,
