@@ -36,10 +36,7 @@ export class SyncedRecords<Kind extends RecordKind> {
     // Records were checked when they arrived. Checking years of them again would slow each start.
     const entrySchema = z.custom<SyncEntry<Kind>>((entry) => Boolean(Object(entry).record));
     this.entries = ownerStorage.collection(kind, entrySchema, {
-      merge: (accounts, guests) => ({
-        record: mergeRecords(kind, accounts?.record, guests.record),
-        sync: "queued",
-      }),
+      merge: (own, incoming) => this.mergeUnsent(own?.record, incoming.record),
     });
     this.store = this.entries.store;
   }
@@ -86,12 +83,19 @@ export class SyncedRecords<Kind extends RecordKind> {
       pulled.map((record) => {
         const local = this.entries.get(this.keyOf(record));
         if (local?.sync !== "queued") return { record, sync: "synced" };
-        // Merging here would lose one of the two. The server keeps both when this one is pushed.
-        if (conflictCopy(this.kind, record, local.record)) return local;
-        return { record: mergeRecords(this.kind, record, local.record), sync: "queued" };
+        return this.mergeUnsent(record, local.record);
       }),
     );
     for (const record of pulled) this.pulled.emit(record);
+  }
+
+  /** If merging would lose one of the two, the unsent one stays. The server then keeps both. */
+  private mergeUnsent(
+    known: SyncRecords[Kind] | undefined,
+    unsent: SyncRecords[Kind],
+  ): SyncEntry<Kind> {
+    const isConflict = conflictCopy(this.kind, known, unsent) !== undefined;
+    return { record: isConflict ? unsent : mergeRecords(this.kind, known, unsent), sync: "queued" };
   }
 
   private keyOf(record: SyncRecords[Kind]): string {

@@ -1,4 +1,4 @@
-import { requestsTo } from "../support/network";
+import { divert, requestsTo, SERVER_FAULT } from "../support/network";
 import { signIn } from "../support/signIn";
 import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
@@ -112,4 +112,28 @@ describe("someone who joined after the backup joins again", () => {
     const { phone, email } = await joinAgainAfter(changeProfile);
     expect(phone.server.findMember(email)).toMatchObject(CHANGES);
   });
+});
+
+test("two phones that join again keep the words that each wrote on one note", async () => {
+  const phone = await startPhone();
+  phone.server.reply("POST /auth/deleted-accounts", { accountIds: [] });
+  const restore = phone.server.backUp();
+  const { email } = await signIn(phone);
+  const note = writeNote(phone, phone.server.addItem(), "first");
+  await pass(2);
+  const other = await secondPhoneOf(phone);
+  restore();
+  rewriteNote(other, note, "on the other");
+  await pass(1);
+  rewriteNote(phone, note, "on one");
+  await pass(2);
+  await signIn(phone, { email });
+
+  // Its pull then ends before it moves the lost account's notes over.
+  const mend = divert(other, "/auth/deleted-accounts", async () => SERVER_FAULT);
+  await signIn(other, { email });
+  mend();
+  await reopen(other);
+
+  expect(noteTexts(other)).toEqual(["on one", "on the other"]);
 });

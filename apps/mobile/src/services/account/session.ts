@@ -1,21 +1,13 @@
 import { type Tokens, tokensSchema } from "@savana/core";
 import { z } from "zod";
 import type { Secrets } from "../../device/device";
+import { parseJson } from "../../stores/storage/cachedStorage";
 import { refreshTokens, revokeTokens } from "../api/accountApi";
 import type { ApiClient, Credentials } from "../api/apiClient";
 import { hasStatus, requireSameOwner, signInEnded } from "../api/apiError";
 
 const KEY = "tokens";
 const storedSchema = tokensSchema.extend({ accountId: z.string() });
-
-/** Damaged tokens count as none, so that the person is asked to sign in again. */
-function readTokens(json: string | null): z.infer<typeof storedSchema> | null {
-  try {
-    return storedSchema.parse(JSON.parse(json ?? ""));
-  } catch {
-    return null;
-  }
-}
 
 export function storeTokens(secrets: Secrets, accountId: string, tokens: Tokens): Promise<void> {
   return secrets.set(KEY, JSON.stringify(storedSchema.parse({ ...tokens, accountId })));
@@ -65,7 +57,7 @@ export class Session implements Credentials {
     if (this.tokens) return this.tokens;
     const json = await this.deps.secrets.get(KEY);
     requireSameOwner(this.deps.abortSignal);
-    const stored = readTokens(json);
+    const stored = storedSchema.safeParse(parseJson(json)).data;
     if (stored?.accountId !== this.deps.accountId) return this.lose();
     return (this.tokens ??= stored);
   }

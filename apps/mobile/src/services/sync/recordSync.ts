@@ -61,8 +61,8 @@ export class RecordSync {
     if (count === PUSH_BATCH_SIZE) await this.push(abortSignal);
   }
 
-  /** Resolves with whether the server had been restored, which queues every record again. */
-  async pull(abortSignal: AbortSignal): Promise<{ wasRestored: boolean }> {
+  /** After a restore of the server, this also sends every record again. */
+  async pull(abortSignal: AbortSignal): Promise<void> {
     const page = await pullRecords(this.api, this.since.get());
     requireSameOwner(abortSignal);
     if (page.wasRestored) for (const kind of RECORD_KINDS) this.records[kind].queueAll();
@@ -74,7 +74,7 @@ export class RecordSync {
     if (!page.hasMore) this.finishPull();
     this.since.set(page.since);
     if (page.hasMore) await this.pull(abortSignal);
-    return page;
+    if (page.wasRestored) await this.push(abortSignal);
   }
 
   private finishPull(): void {

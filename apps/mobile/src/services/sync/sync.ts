@@ -130,10 +130,7 @@ export class Sync {
     this.status.setState("syncing");
     try {
       await recordSync.push(abortSignal);
-      if (round.records) {
-        const { wasRestored } = await recordSync.pull(abortSignal);
-        if (wasRestored) this.schedule?.now({ records: true });
-      }
+      if (round.records) await recordSync.pull(abortSignal);
       if (round.profile || this.profile.unsentCount > 0) await this.profile.exchange();
     } catch (error) {
       if (!abortSignal.aborted) this.status.setState("failed");

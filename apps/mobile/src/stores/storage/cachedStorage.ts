@@ -7,7 +7,7 @@ export type StoredEntry = [key: string, json: string];
 const KEYS_PER_READ = 200;
 
 /** Undefined for text that is missing or damaged. */
-export function parseJson(json: string | undefined): unknown {
+export function parseJson(json: string | null | undefined): unknown {
   try {
     return JSON.parse(json ?? "");
   } catch {

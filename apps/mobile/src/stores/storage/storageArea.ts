@@ -4,11 +4,14 @@ import { sliceOf } from "../slice";
 import { type CachedStorage, parseJson } from "./cachedStorage";
 import { type ByKey, type StoredCollection, StoredValue } from "./storedCollection";
 
+/** What an account keeps when another owner's value moves into it. Undefined stores nothing. */
+type Merge<Value> = (own: Value | undefined, incoming: Value) => Value | undefined;
+
 interface CollectionOptions<Value> {
-  /** What an account keeps when the guest's value moves into it. By default the guest's wins. */
-  merge?(accounts: Value | undefined, guests: Value): Value | undefined;
+  merge?: Merge<Value>;
 }
 
+type Collections = ByKey<ByKey<unknown>>;
 type Definition = CollectionOptions<unknown> & { schema: z.ZodType };
 
 const EMPTY = {};
@@ -18,7 +21,7 @@ const EMPTY = {};
  * holds every collection, so that a change of owner replaces them all at once.
  */
 export class StorageArea {
-  readonly store = createStore<ByKey<ByKey<unknown>>>(() => ({}));
+  readonly store = createStore<Collections>(() => ({}));
   private readonly definitions = new Map<string, Definition>();
 
   constructor(
@@ -32,7 +35,7 @@ export class StorageArea {
     options: CollectionOptions<NoInfer<Value>> = {},
   ): StoredCollection<Value> {
     if (this.definitions.has(name)) throw new Error(`The collection ${name} is declared twice.`);
-    this.definitions.set(name, { schema, ...options });
+    this.definitions.set(name, { schema, ...options } as Definition);
     this.store.setState({ [name]: this.read(name, schema) });
 
     const store = sliceOf(this.store, (state) => (state[name] ?? EMPTY) as ByKey<Value>);
@@ -60,29 +63,19 @@ export class StorageArea {
   }
 
   switchTo(ownerId: string): void {
-    this.load(ownerId, EMPTY);
+    this.ownerId = ownerId;
+    this.store.setState(this.readAll(ownerId));
   }
 
-  /** Switches to another owner, and merges the present owner's data into theirs. */
+  /** Switches to another owner, taking the present data along. Without a `merge`, that data wins. */
   mergeInto(ownerId: string): void {
-    this.load(ownerId, this.store.getState());
+    this.ownerId = ownerId;
+    this.merge(this.readAll(ownerId), this.store.getState(), (_own, incoming) => incoming);
   }
 
-  /** Moves another owner's data to the present one, whose values win where there is no `merge`. */
+  /** Moves another owner's data to the present one. Without a `merge`, the present data wins. */
   async takeOver(ownerId: string): Promise<void> {
-    for (const [name, { schema, merge }] of this.definitions) {
-      const own = this.store.getState()[name];
-      const merged = Object.entries(this.read(name, schema, ownerId)).map(
-        ([key, value]): [string, unknown] => [
-          key,
-          merge ? merge(own?.[key], value) : (own?.[key] ?? value),
-        ],
-      );
-      this.put(
-        name,
-        merged.filter(([, value]) => value !== undefined),
-      );
-    }
+    this.merge(this.store.getState(), this.readAll(ownerId), (own, incoming) => own ?? incoming);
     await this.whenSaved();
     await this.erase(ownerId);
   }
@@ -101,18 +94,16 @@ export class StorageArea {
     return this.whenSaved();
   }
 
-  private load(ownerId: string, toMerge: ByKey<ByKey<unknown>>): void {
-    this.ownerId = ownerId;
-    const state: Record<string, ByKey<unknown>> = {};
-    for (const [name, { schema, merge }] of this.definitions) {
-      const stored = this.read(name, schema);
-      const merged = Object.entries(toMerge[name] ?? EMPTY)
-        .map(([key, value]): [string, unknown] => [key, merge ? merge(stored[key], value) : value])
+  private merge(own: Collections, incoming: Collections, byDefault: Merge<unknown>): void {
+    const state = { ...own };
+    for (const [name, { merge = byDefault }] of this.definitions) {
+      const merged = Object.entries(incoming[name] ?? EMPTY)
+        .map(([key, value]): [string, unknown] => [key, merge(own[name]?.[key], value)])
         .filter(([, value]) => value !== undefined);
       this.write(name, merged);
-      state[name] = { ...stored, ...Object.fromEntries(merged) };
+      state[name] = { ...own[name], ...Object.fromEntries(merged) };
     }
-    this.store.setState(state, true);
+    this.store.setState(state);
   }
 
   private put(name: string, entries: [string, unknown][]): void {
@@ -129,6 +120,15 @@ export class StorageArea {
     for (const key of keys) delete values[key];
     this.storage.remove(keys.map((key) => this.prefixOf(name) + key));
     this.store.setState({ [name]: values });
+  }
+
+  private readAll(ownerId: string): Collections {
+    return Object.fromEntries(
+      Array.from(this.definitions, ([name, { schema }]) => [
+        name,
+        this.read(name, schema, ownerId),
+      ]),
+    );
   }
 
   /** A value that fails its schema stays on the disk, in case a later release can read it. */
