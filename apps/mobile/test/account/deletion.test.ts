@@ -3,6 +3,7 @@ import { signIn } from "../support/signIn";
 import { pass } from "../support/time";
 import { aMember, noteTexts, reopen, secondPhoneOf, toastOn, writeNote } from "./support";
 
+const UNCONFIRMED = { code: "deletion_unconfirmed" };
 const lost = () => Promise.reject(new Error("Lost on the way"));
 
 /** A member, on a server that tells her phones once her account has gone. */
@@ -54,6 +55,14 @@ test("a deletion whose reply was lost succeeds", async () => {
   expect(tracesOf(member, phone)).toEqual([]);
 });
 
+test("a deletion that outlasts the app's wait is not reported as failed", async () => {
+  const { phone } = await aDeletableMember();
+  divertDeletion(phone, () => new Promise(() => undefined));
+  const outcome = phone.services.account.delete().catch((error) => error);
+  await pass(15);
+  expect(await outcome).toMatchObject(UNCONFIRMED);
+});
+
 describe("when the network goes just as the deletion arrives", () => {
   async function deleteAndLoseNetwork(phone) {
     divertDeletion(phone, async (request) => {
@@ -66,7 +75,7 @@ describe("when the network goes just as the deletion arrives", () => {
 
   test("the outcome is reported as unknown", async () => {
     const { phone } = await memberWithHistory();
-    expect(await deleteAndLoseNetwork(phone)).toMatchObject({ code: "deletion_unconfirmed" });
+    expect(await deleteAndLoseNetwork(phone)).toMatchObject(UNCONFIRMED);
   });
 
   test("the phone erases the account once it is back online", async () => {
@@ -93,7 +102,7 @@ test("a deletion that a kill cut short is finished at the next start", async () 
 test("a deletion that never arrived erases nothing when the sign-in ends later", async () => {
   const { phone, member, talk } = await aDeletableMember();
   divertDeletion(phone, lost);
-  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
+  await expect(phone.services.account.delete()).rejects.toMatchObject(UNCONFIRMED);
   await reopen(phone);
   phone.server.endSignIns();
   writeNote(phone, talk, "unsent");
@@ -114,7 +123,7 @@ test("a Wi-Fi login page is not taken for a deleted account", async () => {
   const { phone, talk } = await aDeletableMember();
   writeNote(phone, talk, "kept");
   divertDeletion(phone, async () => WIFI_LOGIN_PAGE);
-  await expect(phone.services.account.delete()).rejects.toMatchObject({ code: "unreachable" });
+  await expect(phone.services.account.delete()).rejects.toMatchObject(UNCONFIRMED);
   expect(noteTexts(phone)).toEqual(["kept"]);
 });
 

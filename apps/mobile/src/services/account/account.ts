@@ -111,19 +111,18 @@ export class Account {
     try {
       await deleteAccount(api);
     } catch (error) {
-      const wasReplyLost = hasStatus(error, null) && (await this.isDeleted(profile));
-      if (!wasReplyLost) throw error;
+      if (!hasStatus(error, null)) throw error;
+      await this.requireDeleted(profile);
     }
     await this.leave();
     await owner.storage.erase(profile.id);
   }
 
-  private async isDeleted(profile: Profile): Promise<boolean> {
-    try {
-      return (await findDeletedAccounts(this.deps.api, [profile])).includes(profile.id);
-    } catch {
-      throw new ApiError(null, { code: "deletion_unconfirmed", message: "No reply came." });
-    }
+  /** A deletion that got no reply may still be under way, so it is never reported as failed. */
+  private async requireDeleted(profile: Profile): Promise<void> {
+    const deletedIds = await findDeletedAccounts(this.deps.api, [profile]).catch(() => []);
+    if (deletedIds.length > 0) return;
+    throw new ApiError(null, { code: "deletion_unconfirmed", message: "No reply came." });
   }
 
   private async leave(): Promise<void> {
