@@ -1,3 +1,4 @@
+import { NEUTRAL_NAMES } from "@savana/core";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { divert, requestsTo, SERVER_FAULT } from "../support/network";
 import { openTab, press, settle, showApp, type } from "../support/screens";
@@ -136,6 +137,22 @@ test("Settings says what is waiting, until it has been sent", async () => {
   expect(screen.getByText("Saved to your account")).toBeOnTheScreen();
 });
 
+test("Settings does not call a note saved when the server refused it", async () => {
+  const { phone } = await aMember();
+  writeNote(phone, { id: phone.services.device.newId() }, "on a talk that a restore lost");
+  await openSettings(phone);
+  await settle(undefined, 2);
+  expect(screen.getByText("Partly saved to your account")).toBeOnTheScreen();
+});
+
+test("the default name follows the app's language", async () => {
+  const phone = await startPhone();
+  await signIn(phone, phone.server.addMember({ displayName: NEUTRAL_NAMES.en }));
+  await openTab(phone, "Me");
+  await settle(() => phone.services.settings.setState({ language: "si" }));
+  expect(screen.getByText(NEUTRAL_NAMES.si)).toBeOnTheScreen();
+});
+
 test("a failed first pull is not shown as having no notes", async () => {
   const phone = await startPhone();
   const mend = divert(phone, "/sync/pull", async () => SERVER_FAULT);
@@ -151,8 +168,10 @@ test("a failed first pull is not shown as having no notes", async () => {
 test("signing out leaves no search in the Library", async () => {
   const { phone } = await aMember();
   await openTab(phone, "Library");
-  await settle(() => fireEvent.changeText(screen.getByRole("searchbox"), "grief"));
+  await press("Search");
+  await type("Talks, teachers, series", "grief");
   await settle(() => phone.services.account.signOut());
+  await press("Search");
   expect(screen.getByRole("searchbox")).toHaveDisplayValue("");
 });
 

@@ -3,6 +3,7 @@ import { isNeutralName } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../hooks/account/useProfile";
+import { authorName } from "../../services/community/authorName";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { SignInInvitation } from "./SignInInvitation";
@@ -18,7 +19,7 @@ export function AccountCard(): ReactNode {
       {profile ? (
         <ListRow
           icon="account-circle-outline"
-          label={profile.displayName}
+          label={authorName(profile, t)}
           hint={needsName ? t("account.addName") : profile.email}
           onPress={() => navigation.navigate(needsName ? "DisplayName" : "Settings")}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../hooks/account/useProfile";
+import { authorName } from "../../services/community/authorName";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
@@ -24,7 +25,7 @@ export function AccountSettings(): ReactNode {
     <RowGroup title={t("account.title")}>
       <ListRow
         icon="account-circle-outline"
-        label={profile.displayName}
+        label={authorName(profile, t)}
         hint={profile.email}
         trailing={<Icon name="pencil-outline" tone="muted" label={t("account.changeName")} />}
         onPress={() => navigation.navigate("DisplayName")}

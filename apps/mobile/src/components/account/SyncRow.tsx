@@ -13,6 +13,13 @@ import { useColors } from "../../hooks/useTheme";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 
+const ICONS = {
+  saved: "cloud-check-outline",
+  partlySaved: "cloud-alert-outline",
+  waiting: "cloud-clock-outline",
+  waitingForConnection: "cloud-clock-outline",
+} as const;
+
 function useLastSynced(): string {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -33,7 +40,9 @@ export function SyncRow(): ReactNode {
   const isOnline = useIsOnline();
   const lastSynced = useLastSynced();
   const { waitingNotes, waitingOthers, refused } = useUnsynced();
-  const isWaiting = waitingNotes + waitingOthers > 0;
+  const waiting = isOnline ? "waiting" : "waitingForConnection";
+  const saved = refused > 0 ? "partlySaved" : "saved";
+  const state = waitingNotes + waitingOthers > 0 ? waiting : saved;
 
   const lines = [
     waitingNotes > 0 && t("sync.waitingNotes", { count: waitingNotes }),
@@ -48,11 +57,10 @@ export function SyncRow(): ReactNode {
     else if (sync.status.getState() === "failed") overlays.toast(t("errors.unavailable"));
   }
 
-  const waitingLabel = isOnline ? t("sync.waiting") : t("sync.waitingForConnection");
   return (
     <ListRow
-      icon={isWaiting ? "cloud-clock-outline" : "cloud-check-outline"}
-      label={isWaiting ? waitingLabel : t("sync.saved")}
+      icon={ICONS[state]}
+      label={t(`sync.${state}`)}
       hint={lines.filter(Boolean).join("\n")}
       trailing={
         status === "syncing" ? (

@@ -1,6 +1,8 @@
 import type { Author } from "@savana/core";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { authorName } from "../../services/community/authorName";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 
@@ -20,7 +22,8 @@ interface AvatarProps {
 
 /** A member's first letter, on a colour that never changes. */
 export function Avatar({ author, size = "regular" }: AvatarProps): ReactNode {
-  const [initial = ""] = Array.from(author.displayName);
+  const { t } = useTranslation();
+  const [initial = ""] = Array.from(authorName(author, t));
   return (
     <View
       aria-hidden

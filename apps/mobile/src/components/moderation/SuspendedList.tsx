@@ -6,6 +6,7 @@ import { useModerationList } from "../../hooks/moderation/useModerationList";
 import { useLiftSuspension } from "../../hooks/moderation/useModeratorActions";
 import { useLanguage } from "../../hooks/useLanguage";
 import { fetchSuspended } from "../../services/api/moderationApi";
+import { authorName } from "../../services/community/authorName";
 import { moderationKeys } from "../../services/moderation/queryKeys";
 import { suspensionWording } from "../../services/moderation/suspensions";
 import { PagedList } from "../common/PagedList";
@@ -24,7 +25,7 @@ function SuspendedCard({ member }: { member: SuspendedMember }): ReactNode {
       detail={suspensionWording(member.suspendedUntil, language, t)}
       action={{
         label: t("suspensions.lift"),
-        spokenLabel: `${t("suspensions.lift")}: ${member.displayName}`,
+        spokenLabel: `${t("suspensions.lift")}: ${authorName(member, t)}`,
         disabled: !canAct,
         onPress: () => liftSuspension(member),
       }}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Comment, Post, Target } from "@savana/core";
 import { useTranslation } from "react-i18next";
+import { authorName } from "../../services/community/authorName";
 import { refusalMessage } from "../../services/community/refusalMessage";
 import { useProfile } from "../account/useProfile";
 import { useRequireAccount } from "../account/useRequireAccount";
@@ -58,7 +59,7 @@ export function useMenuActions(
   if (!isOwn && author.id !== null) {
     const member = { ...author, id: author.id };
     actions.push({
-      label: t("community.block", { name: member.displayName }),
+      label: t("community.block", { name: authorName(member, t) }),
       icon: "account-cancel-outline",
       onPress: () => blockMember(member, onBlocked),
     });

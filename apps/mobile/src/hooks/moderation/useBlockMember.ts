@@ -1,5 +1,6 @@
 import type { Member } from "@savana/core";
 import { useTranslation } from "react-i18next";
+import { authorName } from "../../services/community/authorName";
 import { useRequireAccount } from "../account/useRequireAccount";
 import { useServices } from "../useServices";
 import { useAttempt } from "./useAttempt";
@@ -10,9 +11,10 @@ export function useBlockMember(): (member: Member, onBlocked?: () => void) => vo
   const requireAccount = useRequireAccount();
   const attempt = useAttempt();
 
-  async function block({ id, displayName: name }: Member, onBlocked?: () => void): Promise<void> {
+  async function block(member: Member, onBlocked?: () => void): Promise<void> {
     // A guest may have signed in as the very member.
-    if (id === owner.id.get()) return;
+    if (member.id === owner.id.get()) return;
+    const name = authorName(member, t);
     const isBlocked = await attempt({
       question: {
         title: t("blocks.question", { name }),
@@ -20,7 +22,7 @@ export function useBlockMember(): (member: Member, onBlocked?: () => void) => vo
         confirmLabel: t("blocks.block"),
         isDestructive: true,
       },
-      work: () => community.moderation.blocks.add(id),
+      work: () => community.moderation.blocks.add(member.id),
       doneMessage: t("blocks.blocked", { name }),
     });
     if (isBlocked) onBlocked?.();

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { maySuspend, type Member, type Profile } from "@savana/core";
 import { useTranslation } from "react-i18next";
 import { ACTION_ICONS } from "../../constants/moderationIcons";
+import { authorName } from "../../services/community/authorName";
 import type { SeenItem } from "../../services/moderation/decisions";
 import { isModerator } from "../../services/moderation/moderation";
 import { useProfile } from "../account/useProfile";
@@ -15,16 +16,18 @@ export function useLiftSuspension(): (member: Member) => void {
   const { t } = useTranslation();
   const { suspensions } = useServices().community.moderation;
   const attempt = useAttempt();
-  return ({ id, displayName: name }) =>
+  return (member) => {
+    const name = authorName(member, t);
     void attempt({
       question: {
         title: t("suspensions.liftQuestion"),
         message: t("suspensions.liftHint", { name }),
         confirmLabel: t("suspensions.lift"),
       },
-      work: () => suspensions.lift(id),
+      work: () => suspensions.lift(member.id),
       doneMessage: t("suspensions.lifted", { name }),
     });
+  };
 }
 
 /** The feed does not say who is a moderator, so there the server has the last word. */
@@ -48,7 +51,7 @@ export function useModeratorActions(item: SeenItem): Action[] {
   const member = suspendableAuthor(item, profile);
   if (member) {
     actions.push({
-      label: t("suspensions.suspendMember", { name: member.displayName }),
+      label: t("suspensions.suspendMember", { name: authorName(member, t) }),
       icon: ACTION_ICONS.suspend,
       onPress: () =>
         navigation.navigate("Suspend", {

@@ -1,3 +1,5 @@
+import { NEUTRAL_NAMES } from "@savana/core";
+
 export const account = {
   title: "Account",
   signIn: "Sign in",
@@ -16,6 +18,7 @@ export const account = {
   nameHeading: "What shall we call you?",
   nameMessage: "Others see this name beside what you share. They never see your e-mail address.",
   nameLater: "Later",
+  neutralName: NEUTRAL_NAMES.en,
   addName: "Add your name",
   changeName: "Change your name",
   blockedMembers: "Blocked members",
@@ -42,7 +45,7 @@ export const signIn = {
   sentAgain: "A new code is on its way.",
   changeAddress: "Use another address",
   deletion_unconfirmed:
-    "The connection was lost, so we do not know yet whether your account was deleted. If it was, this phone will tell you when it is back online.",
+    "No reply came, so we do not know yet whether your account was deleted. If it was, this phone will tell you when it next connects.",
   wrong_code: "That code is not right, or it has expired. Please try again.",
   mail_unavailable: "We could not send the e-mail just now. Please try again in a moment.",
 };
@@ -50,6 +53,7 @@ export const signIn = {
 export const sync = {
   notLoadedHint: "Any that are in your account will appear here when it can be reached.",
   saved: "Saved to your account",
+  partlySaved: "Partly saved to your account",
   waiting: "Waiting to be sent",
   waitingForConnection: "Waiting for a connection",
   waitingNotes_one: "{{count}} note",

@@ -1,3 +1,4 @@
+import { NEUTRAL_NAMES } from "@savana/core";
 import type * as english from "../en/account";
 
 export const account: typeof english.account = {
@@ -17,6 +18,7 @@ export const account: typeof english.account = {
   nameHeading: "අපි ඔබ අමතන්නේ කෙසේද?",
   nameMessage: "ඔබ බෙදාගන්නා දේ සමඟ අන් අයට පෙනෙන්නේ මේ නමයි. ඔබේ වි-තැපැල් ලිපිනය ඔවුන්ට නොපෙනේ.",
   nameLater: "පසුව",
+  neutralName: NEUTRAL_NAMES.si,
   addName: "ඔබේ නම එක් කරන්න",
   changeName: "නම වෙනස් කරන්න",
   blockedMembers: "අවහිර කළ සාමාජිකයෝ",
@@ -43,7 +45,7 @@ export const signIn: typeof english.signIn = {
   sentAgain: "අලුත් කේතයක් එවා ඇත.",
   changeAddress: "වෙනත් ලිපිනයක් යොදන්න",
   deletion_unconfirmed:
-    "සම්බන්ධතාව බිඳුණු නිසා ගිණුම මැකුණාදැයි තවම නොදනිමු. එය මැකී ඇත්නම්, අන්තර්ජාලය ලැබුණු විට ඔබට දන්වන්නෙමු.",
+    "පිළිතුරක් නොලැබුණු නිසා ගිණුම මැකුණාදැයි තවම නොදනිමු. එය මැකී ඇත්නම්, නැවත සම්බන්ධ වූ විට ඔබට දන්වන්නෙමු.",
   wrong_code: "එම කේතය වැරදියි, නැතහොත් කල් ඉකුත් වී ඇත. කරුණාකර නැවත උත්සාහ කරන්න.",
   mail_unavailable: "දැන් වි-තැපෑල යැවිය නොහැකි විය. මඳ වේලාවකින් නැවත උත්සාහ කරන්න.",
 };
@@ -51,6 +53,7 @@ export const signIn: typeof english.signIn = {
 export const sync: typeof english.sync = {
   notLoadedHint: "ඔබේ ගිණුමට සම්බන්ධ වූ විට, එහි ඇති දේ මෙහි පෙනේවි.",
   saved: "ගිණුමේ සුරැකී ඇත",
+  partlySaved: "ගිණුමේ සුරැකී ඇත්තේ කොටසක් පමණි",
   waiting: "යැවීමට ඉතිරිව ඇත",
   waitingForConnection: "අන්තර්ජාලය ලැබුණු විට යැවේ",
   waitingNotes_one: "සටහන් {{count}}ක්",

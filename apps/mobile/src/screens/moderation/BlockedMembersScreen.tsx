@@ -14,6 +14,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { fetchBlocked } from "../../services/api/moderationApi";
+import { authorName } from "../../services/community/authorName";
 import { moderationKeys } from "../../services/moderation/queryKeys";
 
 function BlockedCard({ member }: { member: BlockedMember }): ReactNode {
@@ -22,7 +23,7 @@ function BlockedCard({ member }: { member: BlockedMember }): ReactNode {
   const language = useLanguage();
   const isOnline = useIsOnline();
   const attempt = useAttempt();
-  const name = member.displayName;
+  const name = authorName(member, t);
   const unblock = (): void =>
     void attempt({
       question: { title: t("blocks.unblockQuestion", { name }), confirmLabel: t("blocks.unblock") },

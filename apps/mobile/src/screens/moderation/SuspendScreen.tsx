@@ -21,6 +21,7 @@ import { DecisionReasons } from "../../components/moderation/DecisionReasons";
 import { FormFooter } from "../../components/moderation/FormFooter";
 import { useServices } from "../../hooks/useServices";
 import { hasStatus } from "../../services/api/apiError";
+import { authorName } from "../../services/community/authorName";
 import { refusalMessage } from "../../services/community/refusalMessage";
 
 function problemOf(error: Error, i18n: I18n): string {
@@ -39,7 +40,7 @@ export function SuspendScreen({
   const [reason, setReason] = useState<DecisionReason>();
   const { mutate, isPending, error } = useMutation({
     mutationFn: (suspension: NewSuspension) => community.moderation.suspensions.begin(suspension),
-    onSuccess: () => overlays.toast(t("suspensions.begun", { name: member.displayName })),
+    onSuccess: () => overlays.toast(t("suspensions.begun", { name: authorName(member, t) })),
   });
 
   function suspend(): void {
@@ -55,7 +56,7 @@ export function SuspendScreen({
         <View className="flex-row items-center gap-3">
           <Avatar author={member} />
           <Text variant="heading" className="flex-1">
-            {member.displayName}
+            {authorName(member, t)}
           </Text>
         </View>
         <View role="radiogroup" aria-label={t("suspensions.length")} className="gap-2">

@@ -1,6 +1,8 @@
-import type { Author } from "@savana/core";
+import { type Author, isNeutralName } from "@savana/core";
 import type { TFunction } from "i18next";
 
-export function authorName(author: Author, t: TFunction): string {
-  return author.id === null ? t("community.formerMember") : author.displayName;
+/** A name that the member did not choose is shown in the reader's language. */
+export function authorName(author: Pick<Author, "id" | "displayName">, t: TFunction): string {
+  if (author.id === null) return t("community.formerMember");
+  return isNeutralName(author.displayName) ? t("account.neutralName") : author.displayName;
 }
