@@ -2,8 +2,9 @@ import { RECORD_KINDS, recordKey } from "@savana/core";
 import fc from "fast-check";
 import { loggedSec, offeredSecs } from "../support/listening";
 import { signIn } from "../support/signIn";
+import { startPhone } from "../support/testPhone";
 import { pass } from "../support/time";
-import { aMember, noteTexts, reopen, rewriteNote, secondPhoneOf, writeNote } from "./support";
+import { noteTexts, reopen, rewriteNote, secondPhoneOf, writeNote } from "./support";
 
 const lost = () => Promise.reject(new Error("Lost on the way"));
 
@@ -40,7 +41,9 @@ function changeNote({ phone, amount, texts }, textOf) {
   rewriteNote(phone, note, textOf());
 }
 
-function talkWithRoom({ phone, talks }) {
+async function chooseTalk({ phone, talks }) {
+  // A talk stops when the phone finds that its sign-in has ended, so it finds that out first.
+  await phone.services.account.refreshProfile();
   if (talks.length === 0 || talks.at(-1).stretchCount + 2 > STRETCHES_A_TALK) {
     talks.push({ item: phone.server.addItem(), stretchCount: 0, wantedSecs: [] });
   }
@@ -75,7 +78,7 @@ const ACTIONS = {
   },
   deleteNote: (turn) => changeNote(turn, () => ""),
   async resume(turn) {
-    const talk = talkWithRoom(turn);
+    const talk = await chooseTalk(turn);
     turn.player.play(talk.item);
     // Another phone's position may arrive in these first seconds, and move the talk.
     await hear(turn, talk, 20);
@@ -84,14 +87,14 @@ const ACTIONS = {
     turn.player.pause();
   },
   async playLink(turn) {
-    const talk = talkWithRoom(turn);
+    const talk = await chooseTalk(turn);
     turn.player.cueAt(talk.item, turn.amount * 100);
     turn.player.play(talk.item);
     await hear(turn, talk, turn.amount * 2);
     turn.player.pause();
   },
   async seekThenSlip(turn) {
-    const talk = talkWithRoom(turn);
+    const talk = await chooseTalk(turn);
     turn.player.play(talk.item, turn.amount * 100);
     await hear(turn, talk, LONG_STRETCH_SEC);
     turn.player.seek(talk.item, 3000 - turn.amount * 100);
@@ -102,6 +105,7 @@ const ACTIONS = {
     if (phone.services.owner.isGuest) return signInLater(phone, member);
     await Promise.all([phone.services.account.signOut(), pass(5)]);
   },
+  endSignIns: ({ phone }) => phone.server.endSignIns(),
   backUp: ({ phone, backups }) => backups.push(phone.server.backUp()),
   restore: ({ backups, amount }) => backups[amount % backups.length](),
   sit({ phone: { services }, amount, totals }) {
@@ -147,7 +151,10 @@ function recordsOn({ services }) {
 }
 
 async function play(steps, faults) {
-  const { phone: first, member } = await aMember();
+  const first = await startPhone();
+  first.server.reply("POST /auth/deleted-accounts", { accountIds: [] });
+  const backupWithoutAccount = first.server.backUp();
+  const member = { email: (await signIn(first)).email };
   const phones = [first, await secondPhoneOf(first), await secondPhoneOf(first)];
   const book = first.server.addItem({ kind: "book" });
   const world = {
@@ -157,7 +164,7 @@ async function play(steps, faults) {
     talks: [],
     texts: { count: 0, wanted: new Set() },
     totals: { listenedSec: 0, resumeCount: 0, satSec: 0 },
-    backups: [first.server.backUp()],
+    backups: [backupWithoutAccount, first.server.backUp()],
   };
   for (const phone of phones) {
     phone.wire = (request) => {
@@ -172,7 +179,10 @@ async function play(steps, faults) {
   }
   faults.length = 0;
   await pass(30);
-  for (const phone of phones) if (phone.services.owner.isGuest) await signInLater(phone, member);
+  for (const phone of phones) {
+    await reopen(phone);
+    if (phone.services.owner.isGuest) await signInLater(phone, member);
+  }
   for (const phone of [...phones, ...phones]) await reopen(phone);
   jest.clearAllTimers();
   return world;
