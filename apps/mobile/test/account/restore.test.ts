@@ -86,12 +86,12 @@ describe("a name and settings that were changed after the backup", () => {
 });
 
 describe("someone who joined after the backup joins again", () => {
-  async function joinAgainAfter(use) {
+  async function joinAgainAfter(act) {
     const phone = await startPhone();
     phone.server.reply("POST /auth/deleted-accounts", { accountIds: [] });
     const restore = phone.server.backUp();
     const { email } = await signIn(phone);
-    await use(phone);
+    await act(phone);
     await pass(2);
     restore();
     await reopen(phone);
