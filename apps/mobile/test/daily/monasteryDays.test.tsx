@@ -3,7 +3,7 @@ import { press, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
 
 // The tests' clock stands on Thursday 7 January 2027.
-async function phoneWithPoyaOn(heldOn) {
+async function phoneWithPoyaOn(heldOn, fields) {
   const phone = await startPhone();
   const day = {
     id: "00000000-0000-4000-8000-00000000d001",
@@ -14,6 +14,7 @@ async function phoneWithPoyaOn(heldOn) {
     descriptionSi: null,
     descriptionEn: "Sil programme from 6:00\nPlease wear white.",
     item: phone.server.addItem({ kind: "short_talk", titleEn: "The Eight Precepts" }),
+    ...fields,
   };
   phone.server.reply("GET /days", { items: [day], nextCursor: null });
   return phone;
@@ -49,4 +50,14 @@ test("a saved day is announced with no network", async () => {
   phone.setNetwork("none");
   await showApp(phone);
   expect(screen.getByText("Duruthu Poya is tomorrow")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Duruthu Poya", true],
+  ["Day of practice", false],
+])("My days marks %s in its calendar", async (titleEn, isPoya) => {
+  await showApp(await phoneWithPoyaOn("2027-01-22", { titleEn, isPoya }));
+  await press("Me", "tab");
+  await press("My days");
+  expect(await screen.findByLabelText(`22 January, ${titleEn}`)).toBeOnTheScreen();
 });

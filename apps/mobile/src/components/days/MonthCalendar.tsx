@@ -1,4 +1,12 @@
-import { formatDate, localDay, practiceOn, practiceSeconds, toMinutes } from "@savana/core";
+import {
+  formatDate,
+  inLanguage,
+  localDay,
+  type MonasteryDay,
+  practiceOn,
+  practiceSeconds,
+  toMinutes,
+} from "@savana/core";
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +27,8 @@ interface MonthCalendarProps {
   /** The selected day. Its month is shown. */
   day: string;
   today: string;
-  poyaDays: string[];
+  /** Those in the month that is shown. */
+  monasteryDays: MonasteryDay[];
   onSelect(day: string): void;
 }
 
@@ -39,13 +48,13 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
     practiceSeconds(practiceOn(days, date)),
   );
   const isSelected = date === calendar.day;
-  const isPoya = calendar.poyaDays.includes(date);
+  const held = calendar.monasteryDays.filter(({ heldOn }) => heldOn === date);
   const resting = seconds > 0 ? ({ fill: "bg-selected", tone: "accentText" } as const) : null;
   const look = isSelected ? ({ fill: "bg-accent", tone: "onAccent" } as const) : resting;
   const spoken = [
     formatDate(date, language, "dayAndMonth"),
     seconds > 0 && t("practice.minutes", { count: toMinutes(seconds) }),
-    isPoya && t("myDays.poya"),
+    ...held.map((each) => inLanguage(each, "title", language)),
   ];
   return (
     <Touchable
@@ -63,20 +72,29 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
         >
           {formatDate(date, language, "day")}
         </Text>
-        {isPoya && <PoyaDot className="absolute -right-0.5 -top-0.5" />}
+        {held.length > 0 && (
+          <DayMark
+            isPoya={held.some(({ isPoya }) => isPoya)}
+            className="absolute -right-0.5 -top-0.5"
+          />
+        )}
       </View>
     </Touchable>
   );
 }
 
-function PoyaDot({ className = "" }: { className?: string }): ReactNode {
-  return <View className={`h-3 w-3 rounded-full border-2 border-night bg-accent ${className}`} />;
+/** A full moon for a Poya day, and a diamond for any other day at the monastery. */
+function DayMark({ isPoya, className = "" }: { isPoya: boolean; className?: string }): ReactNode {
+  const shape = isPoya
+    ? "h-3 w-3 rounded-full border-2 border-night bg-accent"
+    : "m-0.5 h-2 w-2 rotate-45 bg-accentText";
+  return <View className={`${shape} ${className}`} />;
 }
 
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { day, today, poyaDays, onSelect } = props;
+  const { day, today, monasteryDays, onSelect } = props;
   const weeks = weeksOf(day);
 
   function turnMonth(by: number): void {
@@ -126,14 +144,14 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           )}
         </View>
       ))}
-      {poyaDays.length > 0 && (
-        <View className="flex-row items-center justify-center gap-1.5 pb-1">
-          <PoyaDot />
-          <Text variant="caption" tone="muted">
-            {t("myDays.poya")}
+      {monasteryDays.map((held) => (
+        <View key={held.id} className="flex-row items-center gap-2 px-3 pb-1">
+          <DayMark isPoya={held.isPoya} />
+          <Text variant="caption" tone="muted" className="flex-1">
+            {`${formatDate(held.heldOn, language, "dayAndMonth")} · ${inLanguage(held, "title", language)}`}
           </Text>
         </View>
-      )}
+      ))}
     </Card>
   );
 }

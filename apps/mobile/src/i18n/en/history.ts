@@ -15,7 +15,6 @@ export const myDays = {
   yesterday: "Yesterday",
   earlierMonth: "Earlier month",
   laterMonth: "Later month",
-  poya: "Poya day",
   heard: "Heard {{count}} min",
   sat: "Meditated {{count}} min",
   sitting: "Sitting",

@@ -17,7 +17,6 @@ export const myDays: typeof english.myDays = {
   yesterday: "ඊයේ",
   earlierMonth: "පෙර මාසය",
   laterMonth: "ඊළඟ මාසය",
-  poya: "පොහොය දිනය",
   heard: "විනාඩි {{count}}ක් ඇසුවා",
   sat: "විනාඩි {{count}}ක් භාවනා කළා",
   sitting: "භාවනා වාරය",

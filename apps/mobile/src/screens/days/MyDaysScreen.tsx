@@ -27,9 +27,7 @@ function Month(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const month = day.slice(0, "YYYY-MM".length);
   const monthEntries = useMonthHistory(month);
-  const poyaDays = useMonasteryDays()
-    .filter(({ heldOn, isPoya }) => isPoya && heldOn.startsWith(month))
-    .map(({ heldOn }) => heldOn);
+  const monasteryDays = useMonasteryDays().filter(({ heldOn }) => heldOn.startsWith(month));
   const isAwaitingPull = useIsAwaitingPull();
   const entries = useMemo(
     () => monthEntries.filter((entry) => entry.day <= day),
@@ -46,7 +44,9 @@ function Month(): ReactNode {
     <>
       <HistoryList
         entries={entries}
-        header={<MonthCalendar day={day} today={today} poyaDays={poyaDays} onSelect={setDay} />}
+        header={
+          <MonthCalendar day={day} today={today} monasteryDays={monasteryDays} onSelect={setDay} />
+        }
         afterFirstDay={
           <Button variant="soft" size="small" className="mx-gutter mt-2" {...addSitting} />
         }
