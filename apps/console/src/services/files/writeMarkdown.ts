@@ -6,9 +6,12 @@ import { type Handle, toMarkdown } from "mdast-util-to-markdown";
 const ESCAPED_NUMBER = /^(\d+)\\([.)] )/;
 const LIST_MARKER = /^(-|\d+[.)]) /;
 
-/** The Reader keeps a plain line end, but one would end a table's row or a heading. */
-const writeBreak: Handle = (_node, _parent, { stack }) =>
-  stack.includes("tableCell") || stack.includes("headingAtx") ? "&#10;" : "\n";
+/** The Reader keeps a plain line end. One would end a row or a "#" heading, and two any heading. */
+const writeBreak: Handle = (_node, _parent, { stack }, { before }) => {
+  if (stack.includes("tableCell")) return "&#10;";
+  if (stack.includes("headingAtx")) return " ";
+  return stack.includes("headingSetext") && before === "\n" ? "" : "\n";
+};
 
 /**
  * A numbered item's text starts with its label. "21." becomes the item's marker. Markdown has no

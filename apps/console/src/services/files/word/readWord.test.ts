@@ -185,6 +185,11 @@ describe("a heading", () => {
     );
   });
 
+  test("stays whole when it has a blank line in it", async () => {
+    const heading = large(`One${BREAK}${BREAK}Giving`, 36);
+    expect(await preview(heading + plain("Text"))).toContain("<h1>One\nGiving</h1>");
+  });
+
   test("does not come from a bold line of the usual size", async () => {
     expect(await read(paragraph(run("Note", BOLD)) + plain("Text"))).toBe("**Note**\n\nText");
   });
