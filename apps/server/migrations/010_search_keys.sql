@@ -16,3 +16,5 @@ CREATE INDEX content_by_description_key ON content_items
   USING gin (search_description_key gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX content_by_speaker ON content_items (speaker, listed_at DESC, id DESC)
   INCLUDE (kind, series_id) WHERE status = 'published';
+CREATE INDEX content_by_length ON content_items
+  (kind, coalesce(duration_sec, reading_minutes * 60, 0), id) WHERE status = 'published';

@@ -1,6 +1,7 @@
 import { type ContentFilter, LENGTH_MINUTES, parseSearch } from "@savana/core";
 import type { SqlValues } from "../database/sql";
 
+/** The index content_by_length holds this expression. */
 const LENGTH_SEC = "coalesce(duration_sec, reading_minutes * 60, 0)";
 
 /** More than any title's length, so that the length only decides between equal ranks. */
