@@ -47,6 +47,24 @@ test("teachers and series come first", async () => {
   expect(headings()).toEqual(["Teachers", "Series", "Short Talks"]);
 });
 
+test.each([
+  ["teacher", "sumedah", "Ven. Sumedha"],
+  ["series", "rains retret", "Rains retreat"],
+])("a misspelt %s is a near match", async (_what, query, name) => {
+  const phone = await startPhone();
+  const series = {
+    ...phone.server.addSeries({ titleEn: "Rains retreat" }),
+    speaker: null,
+    count: 4,
+  };
+  replyWithFacets(phone, { teachers: [aTeacher("Ven. Sumedha")], series: [series] });
+  phone.server.reply("GET /content-search", { groups: [], nearMatches: [] });
+  await openSearch(phone);
+  await search(query);
+  expect(headings()).toEqual(["Near matches"]);
+  expect(screen.getByText(name)).toBeOnTheScreen();
+});
+
 test("a group's pill lists all its matches", async () => {
   const phone = await findingShortTalk();
   phone.server.addItem({ kind: "short_talk", titleEn: "The poisoned arrow" });

@@ -23,7 +23,7 @@ interface Section {
 }
 
 function FoundItem({ item }: { item: ContentSummary }): ReactNode {
-  return <ItemRow item={item} byline={item.seriesId ? "seriesTitle" : "speaker"} />;
+  return <ItemRow item={item} byline={item.seriesId ? "series" : "teacher"} />;
 }
 
 function useSections({ teachers, series, groups }: Found): Section[] {
@@ -68,18 +68,20 @@ function NoMatches(): ReactNode {
   );
 }
 
-function NearMatches({ items }: { items: ContentSummary[] }): ReactNode {
+function NearMatches({ found }: { found: Found }): ReactNode {
   const { t } = useTranslation();
-  if (items.length === 0) return <NoMatches />;
+  const rows = [
+    ...useSections(found).flatMap((section) => section.rows.slice(0, ITEMS_PER_SEARCH_GROUP)),
+    ...found.nearMatches.map((item) => <FoundItem key={item.id} item={item} />),
+  ];
+  if (rows.length === 0) return <NoMatches />;
   return (
     <>
       <SectionHeading title={t("search.nearMatches")} />
       <Text variant="secondary" tone="muted" className="px-gutter pb-2">
         {t("search.nearMatchesHint")}
       </Text>
-      {items.map((item) => (
-        <FoundItem key={item.id} item={item} />
-      ))}
+      {rows}
     </>
   );
 }
@@ -124,9 +126,7 @@ function Matches({ found, query }: { found: Found; query: string }): ReactNode {
         {open?.kind ? (
           <MatchesOfKind kind={open.kind} query={query} />
         ) : (
-          <Page>
-            {total > 0 ? (open?.rows ?? overview) : <NearMatches items={found.nearMatches} />}
-          </Page>
+          <Page>{open?.rows ?? overview}</Page>
         )}
       </Fragment>
     </>
@@ -140,7 +140,13 @@ export function SearchResultList({ query }: { query: string }): ReactNode {
     return <Page>{error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonRows />}</Page>;
   return (
     <View aria-busy={isLoading} className="flex-1" style={{ opacity: isLoading ? 0.5 : 1 }}>
-      <Matches found={found} query={query} />
+      {found.groups.length > 0 ? (
+        <Matches found={found} query={query} />
+      ) : (
+        <Page key={query}>
+          <NearMatches found={found} />
+        </Page>
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  nearestItems,
   searchEntry,
   searchItems,
   type SearchResults,
@@ -14,6 +15,7 @@ import { useIsOnline } from "../useIsOnline";
 import { useServices } from "../useServices";
 import { useFacets } from "./useFacets";
 
+/** When there are no groups, the teachers and series are near matches too. */
 export interface Found extends SearchResults {
   teachers: Teacher[];
   series: SeriesSummary[];
@@ -51,10 +53,11 @@ export function useSearch(query: string): Search {
 
   // Teachers and series are few, so the phone holds them all and searches them itself.
   const { teachers = [], series = [] } = useFacets({}).facets ?? {};
+  const find = results?.groups.length ? searchItems : nearestItems;
   const found = results && {
     ...results,
-    teachers: searchItems(teachers, query, ({ nameSi, nameEn }) => searchEntry([nameSi, nameEn])),
-    series: searchItems(series, query, ({ titleSi, titleEn }) => searchEntry([titleSi, titleEn])),
+    teachers: find(teachers, query, ({ nameSi, nameEn }) => searchEntry([nameSi, nameEn])),
+    series: find(series, query, ({ titleSi, titleEn }) => searchEntry([titleSi, titleEn])),
   };
   return { found, isLoading, error: isOnline ? error : null, retry: refetch };
 }

@@ -82,5 +82,5 @@ export const search = {
   recent: "Recent searches",
   clearRecent: "Clear",
   nearMatches: "Near matches",
-  nearMatchesHint: "Nothing matches exactly. These titles come closest.",
+  nearMatchesHint: "Nothing matches exactly. These come closest.",
 };

@@ -83,5 +83,5 @@ export const search: typeof english.search = {
   recent: "මෑතකදී සෙවූ දේ",
   clearRecent: "මකන්න",
   nearMatches: "ආසන්න ගැළපීම්",
-  nearMatchesHint: "හරියටම ගැළපෙන කිසිවක් නැත. වඩාත්ම සමාන මාතෘකා මේවාය.",
+  nearMatchesHint: "හරියටම ගැළපෙන කිසිවක් නැත. වඩාත්ම සමාන දේ මේවාය.",
 };
