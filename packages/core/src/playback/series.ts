@@ -1,9 +1,8 @@
-import { type ContentSummary, isAudioKind, type Series } from "../content/schemas";
+import { type ContentSummary, isAudioKind } from "../content/schemas";
 import type { PlaybackState } from "../sync/records";
 
-/** Counted among what is published, so that it never passes the total. 0 when it is not known. */
-export function numberInSeries(series: Series | undefined, itemId: string): number {
-  return (series?.items ?? []).findIndex((item) => item.id === itemId) + 1;
+export function hasOneTeacher(items: ContentSummary[]): boolean {
+  return new Set(items.map((item) => item.speaker)).size === 1;
 }
 
 export interface SeriesProgress {

@@ -8,7 +8,7 @@ import { ErrorState } from "../common/ErrorState";
 import { SectionHeading } from "../common/SectionHeading";
 import { SkeletonRows } from "../common/SkeletonRows";
 import { ItemRow } from "../library/ItemRow";
-import { NothingPublished } from "../library/NothingPublished";
+import { EmptyLibrary } from "../library/EmptyLibrary";
 import { DownloadedItems } from "./DownloadedItems";
 
 const ROWS_SHOWN = 4;
@@ -16,7 +16,7 @@ const ROWS_SHOWN = 4;
 function NewestRows({ list }: { list: PagedItems<ContentSummary> }): ReactNode {
   if (!list.items && list.error) return <ErrorState error={list.error} onRetry={list.refresh} />;
   if (!list.items) return <SkeletonRows count={ROWS_SHOWN} />;
-  if (list.items.length === 0) return <NothingPublished onCheckAgain={list.refresh} />;
+  if (list.items.length === 0) return <EmptyLibrary onCheckAgain={list.refresh} />;
   return list.items.slice(0, ROWS_SHOWN).map((item) => <ItemRow key={item.id} item={item} />);
 }
 

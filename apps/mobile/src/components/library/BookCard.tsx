@@ -10,7 +10,6 @@ import { Scene } from "../common/Scene";
 import { Text } from "../common/Text";
 import { Theme } from "../common/Theme";
 import { Touchable } from "../common/Touchable";
-import { DownloadBadge } from "../downloads/DownloadBadge";
 import { Cover } from "./Cover";
 import { ItemFacts } from "./ItemFacts";
 
@@ -74,10 +73,7 @@ export function BookCard({
           {title}
         </Text>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-1">
-        <ItemFacts item={book} date="" />
-        <DownloadBadge item={book} />
-      </View>
+      <ItemFacts item={book} />
     </Touchable>
   );
 }

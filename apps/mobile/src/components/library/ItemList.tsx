@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import type { ScrollViewProps } from "react-native";
 import { type Filters, type Scope, useFilters } from "../../hooks/library/useFilters";
 import { useLibrary } from "../../hooks/library/useLibrary";
-import { useIsOnline } from "../../hooks/useIsOnline";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { EmptyState } from "../common/EmptyState";
 import { OfflineBanner } from "../common/OfflineBanner";
@@ -13,12 +12,10 @@ import { Subheading } from "../common/SectionHeading";
 import { BookCard } from "./BookCard";
 import { FilterBar } from "./FilterBar";
 import { ItemRow } from "./ItemRow";
-import { NothingDownloaded } from "./NothingDownloaded";
-import { NothingPublished } from "./NothingPublished";
+import { EmptyLibrary } from "./EmptyLibrary";
 
 function NoItems({ filters, onRefresh }: { filters: Filters; onRefresh(): unknown }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   if (filters.hasChoices) {
     return (
       <EmptyState
@@ -29,8 +26,7 @@ function NoItems({ filters, onRefresh }: { filters: Filters; onRefresh(): unknow
       />
     );
   }
-  if (!isOnline) return <NothingDownloaded kind={filters.filter.kind} />;
-  return <NothingPublished onCheckAgain={onRefresh} />;
+  return <EmptyLibrary kind={filters.filter.kind} onCheckAgain={onRefresh} />;
 }
 
 interface ItemListProps extends Pick<ScrollViewProps, "onScroll"> {
@@ -57,7 +53,7 @@ export function ItemList({ scope, header, onScroll }: ItemListProps): ReactNode 
     return (
       <>
         {hasYearHeadings && startsYear && <Subheading title={String(yearOf(item))} />}
-        <ItemRow item={item} byline="seriesTitle" />
+        <ItemRow item={item} byline="series" />
       </>
     );
   }

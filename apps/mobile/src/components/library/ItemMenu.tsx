@@ -22,7 +22,7 @@ function ItemMenu({ item, onClose, onOpenDownload }: ItemMenuProps): ReactNode {
   const { t } = useTranslation();
   const share = useShareTalk(item);
   const download = useDownloadAction(item, onOpenDownload);
-  const nameActions = useNameActions(item);
+  const nameActions = Object.values(useNameActions(item));
   const talkActions = [
     ...useQueueActions(item),
     download,

@@ -2,103 +2,93 @@ import { type ContentSummary, formatDate, inLanguage, isAudioKind, listedAt } fr
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { type NameActions, useNameActions } from "../../hooks/library/useNameActions";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { DownloadBadge } from "../downloads/DownloadBadge";
-import { FavouriteMark } from "../favourites/FavouriteButton";
 import { ItemFacts } from "./ItemFacts";
 import { ItemMenuButton } from "./ItemMenu";
+import { RowLink } from "./NameLinks";
 import { PlayItemButton } from "./PlayItemButton";
 import { hasDateTile, RowPicture } from "./RowPicture";
 
-export interface ItemRowProps {
+interface ItemRowProps {
   item: ContentSummary;
-  /** In place of opening the item's page. */
+  /** In place of opening the item's page. Such a row leads nowhere else, so its name is no link. */
   onPress?(): void;
   /** Before the picture, such as a handle to drag. */
   leading?: ReactNode;
-  /** Its number on its series' page, in place of the picture and the byline. */
-  number?: number;
-  /** Which name stands before the part number. */
-  byline?: "speaker" | "seriesTitle";
-  /** In place of all that is under the title. */
+  /** Shows the part number in place of the picture. */
+  isNumbered?: boolean;
+  /** Which name the row shows. */
+  byline?: keyof NameActions | null;
+  /** In place of the facts and the name. */
   details?: ReactNode;
-  /** In place of the downloaded mark. */
-  badge?: ReactNode;
   /** In place of the menu and the play button. */
   trailing?: ReactNode;
 }
 
-/** A long name is cut short, so that the part number stays on its line. */
-function Byline({ name, part }: { name: string; part: number | null }): ReactNode {
-  const { t } = useTranslation();
-  const isTextLarge = useIsTextLarge();
+function RowButtons({ item }: { item: ContentSummary }): ReactNode {
   return (
-    <View className={isTextLarge ? "flex-row flex-wrap" : "flex-row"}>
-      <Text variant="secondary" tone="muted" numberOfLines={isTextLarge ? 2 : 1} className="shrink">
-        {name}
-      </Text>
-      {part !== null && (
-        <Text variant="secondary" tone="muted" className="shrink-0">
-          {` · ${t("library.part", { number: part })}`}
-        </Text>
-      )}
-    </View>
+    <>
+      <ItemMenuButton item={item} />
+      {isAudioKind(item.kind) && <PlayItemButton item={item} />}
+    </>
   );
 }
 
-/** The row of every list of talks and texts. */
-export function ItemRow(props: ItemRowProps): ReactNode {
-  const { item, onPress, leading, number, byline = "speaker", details, badge, trailing } = props;
+/** The row of every list. A linked name shares a line with the buttons, under a full-width title. */
+export function ItemRow({
+  item,
+  onPress,
+  leading,
+  isNumbered,
+  details,
+  byline = details ? null : "teacher",
+  trailing = <RowButtons item={item} />,
+}: ItemRowProps): ReactNode {
+  const { t } = useTranslation();
   const language = useLanguage();
   const openItem = useOpenItem();
-  const hasPicture = !useIsTextLarge() && number === undefined;
-  const name = number === undefined ? inLanguage(item, byline, language) : "";
-  const datePattern = hasPicture && hasDateTile(item) ? "year" : "shortDate";
-  const isPlayable = isAudioKind(item.kind);
-  // Two buttons fit beside the two lines under the title, which leaves the title the whole width.
-  const isTitleWide = name !== "" && isPlayable && !details && trailing === undefined;
+  const names = useNameActions(item);
+  const hasPicture = !useIsTextLarge();
+
+  const name = byline && names[byline];
+  const link = !onPress && name;
+  const number = item.seriesPosition;
+  const isDateOnTile = hasPicture && hasDateTile(item);
+  const facts = [
+    name && !link ? name.label : "",
+    number && !(hasPicture && isNumbered) ? t("library.part", { number }) : "",
+    formatDate(listedAt(item), language, isDateOnTile ? "year" : "shortDate"),
+  ];
 
   return (
-    <View className="flex-row items-center pl-gutter pr-3">
-      {leading}
-      <Touchable
-        onPress={onPress ?? (() => openItem(item))}
-        // Reversed, so that a screen reader says the title before the date on the tile.
-        className="flex-1 flex-row-reverse items-center gap-3 pb-1 pt-2.5"
-      >
-        <View className="flex-1">
-          <Text strong numberOfLines={3}>
-            {inLanguage(item, "title", language)}
-          </Text>
-          {details ?? (
-            <View className={isTitleWide ? "pr-[84px] pt-0.5" : ""}>
-              {name !== "" && <Byline name={name} part={item.seriesPosition} />}
-              <View className="flex-row flex-wrap items-center gap-x-1">
-                <ItemFacts item={item} date={formatDate(listedAt(item), language, datePattern)} />
-                <FavouriteMark itemId={item.id} />
-                {badge ?? <DownloadBadge item={item} />}
-              </View>
-            </View>
-          )}
+    <View className={`ml-gutter mr-3 ${byline ? "border-b border-line" : ""}`}>
+      <View className="flex-row items-center">
+        {leading}
+        <Touchable
+          onPress={onPress ?? (() => openItem(item))}
+          // Reversed, so that a screen reader says the title before the date on the tile.
+          className={`flex-1 flex-row-reverse items-center gap-3 ${link ? "pt-2.5" : "py-2"}`}
+        >
+          <View className="flex-1">
+            <Text strong numberOfLines={3}>
+              {inLanguage(item, "title", language)}
+            </Text>
+            {details ?? <ItemFacts item={item} facts={facts} />}
+          </View>
+          {hasPicture && <RowPicture item={item} isNumbered={isNumbered} />}
+        </Touchable>
+        {!link && trailing}
+      </View>
+      {link && (
+        <View className="flex-row items-center pb-1">
+          <RowLink {...link} />
+          {trailing}
         </View>
-        {hasPicture && <RowPicture item={item} />}
-        {number !== undefined && (
-          <Text strong tone="accentText" className="min-w-5 text-center">
-            {String(number)}
-          </Text>
-        )}
-      </Touchable>
-      {trailing === undefined ? (
-        <View className={`flex-row ${isTitleWide ? "absolute bottom-0 right-3" : ""}`}>
-          <ItemMenuButton item={item} />
-          {isPlayable && <PlayItemButton item={item} />}
-        </View>
-      ) : (
-        trailing
       )}
     </View>
   );

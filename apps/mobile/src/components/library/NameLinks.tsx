@@ -1,12 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ContentItem, type ContentSummary, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import type { Action } from "../../hooks/action";
+import { useNameActions } from "../../hooks/library/useNameActions";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Icon } from "../common/Icon";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+
+/** The name at the foot of a row. It is plainer than the other links, since every row has one. */
+export function RowLink({ label, onPress }: Action): ReactNode {
+  return (
+    <Touchable
+      role="link"
+      onPress={onPress}
+      className="mr-auto min-h-target min-w-target shrink justify-center"
+    >
+      <Text variant="secondary" tone="accentText">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface TeacherLinkProps {
   item: ContentSummary;
@@ -16,36 +33,30 @@ interface TeacherLinkProps {
 
 /** An item's teacher, leading to their page. */
 export function TeacherLink({ item, isInline }: TeacherLinkProps): ReactNode {
-  const language = useLanguage();
-  const navigation = useNavigation();
-  if (item.speaker === "") return null;
+  const { teacher } = useNameActions(item);
+  if (!teacher) return null;
   return (
     <Touchable
       role="link"
-      onPress={() => navigation.navigate("Teacher", { speaker: item.speaker, kind: item.kind })}
+      onPress={teacher.onPress}
       className={`min-h-target max-w-full flex-row items-center self-start ${isInline ? "-my-3" : ""}`}
     >
       <Text variant="secondary" strong tone="accentText" className="shrink">
-        {inLanguage(item, "speaker", language)}
+        {teacher.label}
       </Text>
       <Icon name="chevron-right" size={18} tone="accentText" />
     </Touchable>
   );
 }
 
-export function TeacherLinks({ items }: { items: ContentSummary[] }): ReactNode {
-  const itemsBySpeaker = new Map(items.map((item) => [item.speaker, item]));
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-3">
-      {Array.from(itemsBySpeaker, ([speaker, item]) => (
-        <TeacherLink key={speaker} item={item} />
-      ))}
-    </ScrollView>
-  );
-}
-
 /** An item's topics, each leading to all that is filed under it. */
-export function TopicLinks({ item }: { item: ContentItem }): ReactNode {
+export function TopicLinks({
+  item,
+  isOnTint,
+}: {
+  item: ContentItem;
+  isOnTint?: boolean;
+}): ReactNode {
   const language = useLanguage();
   const navigation = useNavigation();
   return (
@@ -55,6 +66,7 @@ export function TopicLinks({ item }: { item: ContentItem }): ReactNode {
           key={topic.name}
           role="button"
           icon="tag-outline"
+          isOnTint={isOnTint}
           label={inLanguage(topic, "name", language)}
           onPress={() => navigation.navigate("TopicOrYear", { topic, kind: item.kind })}
         />

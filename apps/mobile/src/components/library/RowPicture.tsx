@@ -27,7 +27,24 @@ function DateTile({ item }: { item: ContentSummary }): ReactNode {
   );
 }
 
-export function RowPicture({ item }: { item: ContentSummary }): ReactNode {
+function NumberTile({ item }: { item: ContentSummary }): ReactNode {
+  return (
+    <View className="h-14 w-14 items-center justify-center rounded-thumbnail bg-soft">
+      <Text variant="heading" tone="accentText" allowFontScaling={false}>
+        {String(item.seriesPosition)}
+      </Text>
+    </View>
+  );
+}
+
+export function RowPicture({
+  item,
+  isNumbered,
+}: {
+  item: ContentSummary;
+  isNumbered?: boolean;
+}): ReactNode {
+  if (isNumbered) return <NumberTile item={item} />;
   if (hasDateTile(item)) return <DateTile item={item} />;
   const shape = item.kind === "book" ? "mx-2 w-10 rounded" : "w-14 rounded-thumbnail";
   return <Cover item={item} className={`h-14 ${shape}`} />;

@@ -1,4 +1,4 @@
-import { inLanguage, sceneFor, type Series, toMinutes } from "@savana/core";
+import { hasOneTeacher, inLanguage, sceneFor, type Series, toMinutes } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,7 +13,7 @@ import { Scene } from "../common/Scene";
 import { Text } from "../common/Text";
 import { DownloadSeriesButton } from "../downloads/DownloadSeriesButton";
 import { Cover } from "../library/Cover";
-import { TeacherLinks } from "../library/NameLinks";
+import { TeacherLink } from "../library/NameLinks";
 import { KeepPlayingRow } from "../player/KeepPlayingRow";
 import { QueueNextPartsButton } from "../upNext/QueueNextPartsButton";
 
@@ -37,6 +37,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
   const { player } = useServices().playback;
   const { talkCount, finishedCount, totalSec, heardSec, next } = useSeriesProgress(series);
   const description = inLanguage(series, "description", language);
+  const [firstPart] = series.items;
 
   return (
     <View className="gap-3 px-gutter pb-3">
@@ -50,7 +51,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
           {inLanguage(series, "title", language)}
         </Text>
         {description !== "" && <Text tone="muted">{description}</Text>}
-        <TeacherLinks items={series.items} />
+        {firstPart && hasOneTeacher(series.items) && <TeacherLink item={firstPart} />}
       </View>
       {talkCount > 0 && (
         <View className="gap-1.5">

@@ -1,11 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  type ContentSummary,
-  formatDate,
-  inLanguage,
-  listedAt,
-  numberInSeries,
-} from "@savana/core";
+import { type ContentSummary, formatDate, inLanguage, listedAt } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -23,13 +17,14 @@ function SeriesLink({ item, seriesId }: { item: ContentSummary; seriesId: string
   const language = useLanguage();
   const navigation = useNavigation();
   const { data: series } = useSeries(seriesId);
-  const number = numberInSeries(series, item.id);
+  // The series' own copy of the part, since a saved item may be from before a reordering.
+  const number = series?.items.find(({ id }) => id === item.id)?.seriesPosition;
   const label =
-    series && number > 0
+    series && number
       ? t(item.kind === "meditation" ? "series.partOf" : "series.talkOf", {
           series: inLanguage(series, "title", language),
           number,
-          total: series.items.length,
+          total: series.items.at(-1)?.seriesPosition,
         })
       : inLanguage(item, "seriesTitle", language) || t("series.title");
   return (

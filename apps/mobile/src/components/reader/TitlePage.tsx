@@ -2,6 +2,7 @@ import { type ContentItem, inLanguage } from "@savana/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useReaderLook } from "../../hooks/reader/useReaderLook";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { Text } from "../common/Text";
 import { Cover } from "../library/Cover";
@@ -9,12 +10,13 @@ import { TeacherLink, TopicLinks } from "../library/NameLinks";
 
 export function TitlePage({ item }: { item: ContentItem }): ReactNode {
   const language = useLanguage();
-  const { ink, quiet, ruleColor } = useReaderLook();
+  const isTextLarge = useIsTextLarge();
+  const { ink, page, quiet, ruleColor } = useReaderLook();
   const description = inLanguage(item, "description", language);
   return (
     <View className="gap-3 border-b py-5" style={{ borderColor: ruleColor }}>
       <View className="flex-row items-center gap-4">
-        <Cover item={item} className="h-20 w-20 rounded-control" />
+        {!isTextLarge && <Cover item={item} className="h-20 w-20 rounded-control" />}
         <View className="flex-1">
           <Text variant="heading" tone={ink}>
             {inLanguage(item, "title", language)}
@@ -27,7 +29,7 @@ export function TitlePage({ item }: { item: ContentItem }): ReactNode {
           {description}
         </Text>
       )}
-      {item.topicLabels.length > 0 && <TopicLinks item={item} />}
+      {item.topicLabels.length > 0 && <TopicLinks item={item} isOnTint={page === "sepiaPage"} />}
     </View>
   );
 }

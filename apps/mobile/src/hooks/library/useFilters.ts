@@ -45,8 +45,6 @@ function useFilterGroups(scope: Scope): FilterGroup[] {
   const languages = isAudioKind(scope.kind) ? SPOKEN_LANGUAGES : [];
 
   const groups: FilterGroup[] = [
-    { field: "topic", options: named(facets?.topics) },
-    { field: "speaker", options: named(facets?.teachers) },
     {
       field: "length",
       options: lengths.map((value) => ({ value, label: t(`filter.lengths.${value}`) })),
@@ -59,6 +57,9 @@ function useFilterGroups(scope: Scope): FilterGroup[] {
       field: "order",
       options: ORDERS.map((value) => ({ value, label: t(`filter.orders.${value}`) })),
     },
+    // These are last because an archive has dozens of each.
+    { field: "topic", options: named(facets?.topics) },
+    { field: "speaker", options: named(facets?.teachers) },
   ];
   return groups.filter(({ field, options }) => options.length > 0 && !scope[field]);
 }

@@ -4,26 +4,28 @@ import { useTranslation } from "react-i18next";
 import type { Action } from "../action";
 import { useLanguage } from "../useLanguage";
 
-/** The ways to an item's teacher and series from its menu. A row's own lines are too small to tap. */
-export function useNameActions(item: ContentSummary): Action[] {
+export type NameActions = Partial<Record<"teacher" | "series", Action>>;
+
+/** The ways to the pages of an item's teacher and series, labelled with their names. */
+export function useNameActions(item: ContentSummary): NameActions {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const { kind, speaker, seriesId } = item;
-  const actions: Action[] = [];
+  const actions: NameActions = {};
   if (speaker) {
-    actions.push({
+    actions.teacher = {
       icon: "account-voice",
       label: inLanguage(item, "speaker", language),
       onPress: () => navigation.navigate("Teacher", { speaker, kind }),
-    });
+    };
   }
   if (seriesId) {
-    actions.push({
+    actions.series = {
       icon: "format-list-numbered",
       label: inLanguage(item, "seriesTitle", language) || t("series.title"),
       onPress: () => navigation.navigate("Series", { seriesId }),
-    });
+    };
   }
   return actions;
 }

@@ -53,7 +53,7 @@ export function HomeScreen(): ReactNode {
         <ContinueShelf talks={othersUnderWay} />
         {otherNextParts.length > 0 && <SectionHeading title={t("home.nextInSeries")} />}
         {otherNextParts.map((part) => (
-          <ItemRow key={part.id} item={part} byline="seriesTitle" />
+          <ItemRow key={part.id} item={part} byline="series" />
         ))}
         <UpNextPreview />
         <ContinueReading />

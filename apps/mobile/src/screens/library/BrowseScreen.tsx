@@ -8,11 +8,9 @@ import { PageHeader } from "../../components/common/PageHeader";
 import { RoundIcon } from "../../components/common/RoundIcon";
 import { Screen } from "../../components/common/Screen";
 import { BrowseRow, SeriesRow, TeacherRow } from "../../components/library/BrowseRows";
-import { NothingDownloaded } from "../../components/library/NothingDownloaded";
-import { NothingPublished } from "../../components/library/NothingPublished";
+import { EmptyLibrary } from "../../components/library/EmptyLibrary";
 import { useCountLabel } from "../../hooks/library/useCountLabel";
 import { useFacets } from "../../hooks/library/useFacets";
-import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLanguage } from "../../hooks/useLanguage";
 import { wholeList } from "../../hooks/usePagedQuery";
 
@@ -28,7 +26,6 @@ export function BrowseScreen({ route }: StaticScreenProps<BrowseParams>): ReactN
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const countLabel = useCountLabel();
   const { facets, error, refresh } = useFacets({ kind, speaker });
 
@@ -37,7 +34,7 @@ export function BrowseScreen({ route }: StaticScreenProps<BrowseParams>): ReactN
       <PagedList
         list={wholeList(rows, refresh, error)}
         ListHeaderComponent={<OfflineBanner message={t("library.offline")} />}
-        empty={isOnline ? <NothingPublished onCheckAgain={refresh} /> : <NothingDownloaded />}
+        empty={<EmptyLibrary kind={kind} onCheckAgain={refresh} />}
         renderItem={({ item }) => draw(item)}
       />
     );

@@ -11,18 +11,18 @@ import { SkeletonRows } from "../../components/common/SkeletonRows";
 import { Text } from "../../components/common/Text";
 import { ItemList } from "../../components/library/ItemList";
 import { KindPills } from "../../components/library/KindPills";
-import { NothingDownloaded } from "../../components/library/NothingDownloaded";
-import { NothingPublished } from "../../components/library/NothingPublished";
+import { EmptyLibrary } from "../../components/library/EmptyLibrary";
 import { PillRow } from "../../components/library/PillRow";
 import { SeriesShelf } from "../../components/library/SeriesShelf";
 import { TeacherInitial } from "../../components/library/TeacherInitial";
 import { useCountLabel } from "../../hooks/library/useCountLabel";
 import { useFacets } from "../../hooks/library/useFacets";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 
 /** Past this, the large name has scrolled away and the page's header shows it. */
 const NAME_HEIGHT = 70;
+const LONG_NAME_LENGTH = 16;
 
 interface TeachingsProps {
   teacher: Teacher;
@@ -44,15 +44,17 @@ function useSummary({ kinds, series, years }: Partial<Facets> = {}): string {
 
 function Introduction({ teacher, kind }: TeachingsProps): ReactNode {
   const language = useLanguage();
+  const isTextLarge = useIsTextLarge();
+  const name = inLanguage(teacher, "name", language);
   const summary = useSummary(useFacets({ speaker: teacher.name, kind }).facets);
   const description = inLanguage(teacher, "description", language);
   return (
     <View className="gap-3 bg-faint px-gutter pb-4">
       <View className="flex-row items-center gap-3.5">
-        <TeacherInitial teacher={teacher} className="h-[72px] w-[72px]" />
+        {!isTextLarge && <TeacherInitial teacher={teacher} className="h-[72px] w-[72px]" />}
         <View className="flex-1">
-          <Text variant={language === "si" ? "heading" : "display"} role="heading">
-            {inLanguage(teacher, "name", language)}
+          <Text variant={name.length > LONG_NAME_LENGTH ? "heading" : "display"} role="heading">
+            {name}
           </Text>
           <Text variant="secondary" tone="muted">
             {summary}
@@ -100,7 +102,6 @@ export function TeacherScreen({
   route,
 }: StaticScreenProps<{ speaker: string; kind?: ContentKind }>): ReactNode {
   const language = useLanguage();
-  const isOnline = useIsOnline();
   const [isNameHidden, setIsNameHidden] = useState(false);
   const { facets, error, refresh } = useFacets({ speaker: route.params.speaker });
   const teacher = facets?.teachers[0];
@@ -111,7 +112,7 @@ export function TeacherScreen({
       return <Teachings key={kind} teacher={teacher} kind={kind} onNameHidden={setIsNameHidden} />;
     if (error) return <ErrorState error={error} onRetry={refresh} />;
     if (!facets) return <SkeletonRows />;
-    return isOnline ? <NothingPublished onCheckAgain={refresh} /> : <NothingDownloaded />;
+    return <EmptyLibrary kind={kind} onCheckAgain={refresh} />;
   }
 
   return (

@@ -8,7 +8,7 @@ import { Screen } from "../../components/common/Screen";
 import { SectionHeading } from "../../components/common/SectionHeading";
 import { TabHeader } from "../../components/common/TabHeader";
 import { ItemRow } from "../../components/library/ItemRow";
-import { NothingPublished } from "../../components/library/NothingPublished";
+import { EmptyLibrary } from "../../components/library/EmptyLibrary";
 import { TimerCard } from "../../components/meditation/TimerCard";
 import { useLibrary } from "../../hooks/library/useLibrary";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -19,7 +19,7 @@ export function MeditateScreen(): ReactNode {
   const { sittingAids } = useServices().device;
   const sessions = useLibrary({ kind: "meditation" });
   const empty = useIsOnline() ? (
-    <NothingPublished onCheckAgain={sessions.refresh} />
+    <EmptyLibrary onCheckAgain={sessions.refresh} />
   ) : (
     <EmptyState
       scene="lotus"
