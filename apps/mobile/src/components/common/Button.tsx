@@ -47,7 +47,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled}
       onPress={() => !isBusy && onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-control py-2 ${SIZES[size]} ${fill} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control py-2 ${SIZES[size]} ${fill} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[tone]} />
