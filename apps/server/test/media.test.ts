@@ -134,7 +134,7 @@ function testMedia(start) {
 
   test("lets only the listener's own cache keep a file", async () => {
     const { headers } = await fetch(await addAudio());
-    expect(headers.get("cache-control")).toBe("private, max-age=31536000, immutable");
+    expect(headers.get("cache-control")).toBe("max-age=31536000, private, immutable");
   });
 
   test.each([

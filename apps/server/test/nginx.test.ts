@@ -10,11 +10,8 @@ import { startInstance, startTestServer } from "./support/testServer";
 
 const { url, database, settings } = await startTestServer();
 
-async function nginxBefore(instanceUrl) {
-  const nginx = await startNginx({
-    instanceUrls: [instanceUrl],
-    mediaDirectory: settings.mediaDirectory,
-  });
+async function nginxBefore(instanceUrl, mediaDirectory = settings.mediaDirectory) {
+  const nginx = await startNginx({ instanceUrls: [instanceUrl], mediaDirectory });
   onTestFinished(() => nginx.stop());
   return nginx;
 }
@@ -42,6 +39,12 @@ describe.runIf(HAS_NGINX)("the shipped nginx configuration", () => {
     const nginx = await nginxBefore(await instance.getUrl());
     const { headers } = await fetch(nginx.url + (await addRecording(10)), { headers: { origin } });
     expect(headers.get("access-control-allow-origin")).toBe(origin);
+  });
+
+  test("lets no phone reuse its failure to find a file", async () => {
+    const nginx = await nginxBefore(url, path.join(settings.mediaDirectory, "elsewhere"));
+    const { status, headers } = await fetch(nginx.url + (await addRecording(10)));
+    expect([status, headers.get("cache-control")]).toEqual([404, "private, no-cache"]);
   });
 
   test("answers while one worker holds 1,000 open requests", async () => {
