@@ -71,14 +71,11 @@ CREATE TABLE pinned_post (
   post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE
 );
 
--- Apart from `posts`, so that a reaction does not rewrite the search index. The server fills it
--- when it starts.
-CREATE TABLE post_search_keys (
-  post_id uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
-  key text COLLATE "C" NOT NULL
-);
+-- The server fills the key when it starts. Spare room in each page lets a reaction update a post
+-- without rewriting its entries in the search index.
+ALTER TABLE posts ADD COLUMN search_key text COLLATE "C" NOT NULL DEFAULT '', SET (fillfactor = 80);
 
-CREATE INDEX posts_by_search_key ON post_search_keys USING gin (key gin_trgm_ops)
+CREATE INDEX posts_by_search_key ON posts USING gin (search_key gin_trgm_ops)
   WITH (fastupdate = off);
 
 CREATE INDEX posts_by_moment ON posts (linked_item_id, coalesce(linked_position_sec, 2147483647), id)

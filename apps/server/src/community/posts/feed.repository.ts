@@ -80,11 +80,7 @@ function filtersOf(query: PostsQuery, values: SqlValues): string[] {
   if (following) filters.push(IS_FOLLOWED);
   if (answered) filters.push(IS_ANSWERED);
   if (linkedItemId) filters.push(`post.linked_item_id = ${values.add(linkedItemId)}`);
-  if (q) {
-    filters.push(
-      `post.id IN (SELECT post_id FROM post_search_keys WHERE ${keyMatches("key", q, values)})`,
-    );
-  }
+  if (q) filters.push(keyMatches("post.search_key", q, values));
   return filters;
 }
 

@@ -15,16 +15,19 @@ import { Database } from "../../database/database";
 import type { Sql } from "../../database/sql";
 import { waitingWhileReported } from "../communitySql";
 
+export function postSearchKey({ title, body }: Pick<Post, "title" | "body">): string {
+  return `${searchKey([title])} ${wordsKey([body])}`;
+}
+
 export async function writePostSearchKeys(sql: Sql, ids: string[]): Promise<void> {
   const posts = await sql.rows<Pick<Post, "id" | "title" | "body">>(
     "SELECT id, title, body FROM posts WHERE id = ANY ($1)",
     [ids],
   );
-  const keys = posts.map(({ title, body }) => `${searchKey([title])} ${wordsKey([body])}`);
   await sql.run(
-    `INSERT INTO post_search_keys (post_id, key) SELECT * FROM unnest($1::uuid[], $2::text[])
-     ON CONFLICT (post_id) DO UPDATE SET key = excluded.key`,
-    [posts.map(({ id }) => id), keys],
+    `UPDATE posts SET search_key = made.key
+     FROM unnest($1::uuid[], $2::text[]) AS made (id, key) WHERE posts.id = made.id`,
+    [posts.map(({ id }) => id), posts.map(postSearchKey)],
   );
 }
 
