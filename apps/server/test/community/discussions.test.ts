@@ -103,6 +103,12 @@ describe("a discussion", () => {
   });
 });
 
+test("following a discussion survives a first read mark sent at the same time", async () => {
+  const following = reader.put(`/posts/${post.id}/subscription`, { subscription: "following" });
+  await Promise.all([following, markRead()]);
+  expect((await openPost(reader, post)).subscription).toBe("following");
+});
+
 describe("new comments", () => {
   test("are none before the first visit", async () => {
     await addComments(3);

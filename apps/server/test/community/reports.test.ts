@@ -164,6 +164,13 @@ describe("a reported text", () => {
     expect(items.some(({ action }) => action === "close")).toBe(isListed);
   });
 
+  test("whose case two moderators close at once is closed once", async () => {
+    await reportedAndDeleted();
+    const moderators = [moderator, await member("moderator")];
+    const replies = await Promise.all(moderators.map((each) => decide(each, "close", post)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 404]);
+  });
+
   test("has a case exactly when its report beat the deletion", async () => {
     const [{ status }] = await Promise.all([
       report(reporters[0], post),
