@@ -92,6 +92,13 @@ describe("the inbox", () => {
     expect(screen.getByText("“Harsh words.”")).toBeOnTheScreen();
   });
 
+  test("quotes a long text up to its last whole word", async () => {
+    const excerpt = "සතිය ".repeat(15) + "භාවනා";
+    const target = { targetType: "post", targetId: randomUUID(), excerpt, canOpen: false };
+    await openInbox({ kind: "remove", decision: { reason: "unkind", target } });
+    expect(screen.getByText(/සතිය…”$/)).toBeOnTheScreen();
+  });
+
   test("badges the monastery", async () => {
     await openInbox(saying("Kind words."));
     expect(screen.getByText("Monastery")).toBeOnTheScreen();

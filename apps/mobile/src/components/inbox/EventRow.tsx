@@ -18,7 +18,7 @@ interface EventRowProps {
   children: ReactNode;
 }
 
-/** Something that happened: a picture, a line that says what and when, and the words under it. */
+/** Something that happened: a picture, what and when, and the words concerned. */
 export function EventRow({
   picture,
   headline,
@@ -38,10 +38,10 @@ export function EventRow({
             {headline}
           </Text>
           {badge}
-          <View className="ml-auto flex-row items-center gap-1">
-            <WrittenAt createdAt={createdAt} isShort />
-            {isNew && <Icon name="circle" size={10} tone="danger" label={t("inbox.new")} />}
-          </View>
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          <WrittenAt createdAt={createdAt} />
+          {isNew && <Icon name="circle" size={10} tone="danger" label={t("inbox.new")} />}
         </View>
         {children}
       </View>

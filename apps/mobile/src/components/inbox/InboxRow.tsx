@@ -21,8 +21,10 @@ function EntryPicture({ entry: { kind, comment } }: { entry: InboxEntry }): Reac
   return <RoundIcon name={ACTION_ICONS[kind]} />;
 }
 
+/** A word that was cut is dropped, because a Sinhala letter without its sign reads as another. */
 function quoted(excerpt: string): string {
-  return countCharacters(excerpt) < EXCERPT_LENGTH ? `“${excerpt}”` : `“${excerpt}…”`;
+  const isWhole = countCharacters(excerpt) < EXCERPT_LENGTH;
+  return isWhole ? `“${excerpt}”` : `“${excerpt.replace(/\s\S*$/, "")}…”`;
 }
 
 function DecisionLines({ decision: { reason, target } }: { decision: InboxDecision }): ReactNode {
