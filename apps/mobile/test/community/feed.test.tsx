@@ -91,6 +91,13 @@ test("a search keeps to the chosen filter", async () => {
   expect(await screen.findByText("සතිය true")).toBeOnTheScreen();
 });
 
+test("Android's back button closes the search", async () => {
+  const { phone } = await openFeed();
+  await press("Search reflections");
+  await settle(() => phone.pressBack());
+  expect(screen.getByRole("button", { name: "Search reflections" })).toBeOnTheScreen();
+});
+
 describe("a post that arrives while the feed is open", () => {
   let phone, writer, post;
   beforeEach(async () => {

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { EmptyState } from "../../components/common/EmptyState";
@@ -13,6 +13,7 @@ import { Feed, type FeedView } from "../../components/community/Feed";
 import { GuidelinesSheet } from "../../components/community/GuidelinesSheet";
 import { InboxButton } from "../../components/community/InboxButton";
 import { useProfile } from "../../hooks/account/useProfile";
+import { useServices } from "../../hooks/useServices";
 import { useSettledValue } from "../../hooks/useSettledValue";
 
 const VIEWS: FeedView[] = ["all", "following", "mine", "answered"];
@@ -20,12 +21,19 @@ const VIEWS: FeedView[] = ["all", "following", "mine", "answered"];
 export function CommunityScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { lifecycle } = useServices().device;
   const isGuest = useProfile() === null;
   const [view, setView] = useState<FeedView>("all");
   const [isShowingGuidelines, setIsShowingGuidelines] = useState(false);
   /** Null while the search field is closed. */
   const [typed, setTyped] = useState<string | null>(null);
   const search = useSettledValue(typed?.trim() ?? "");
+  const isSearchShown = useIsFocused() && typed !== null;
+
+  useEffect(
+    () => (isSearchShown ? lifecycle.onBackPress(() => setTyped(null)) : undefined),
+    [isSearchShown, lifecycle],
+  );
 
   return (
     <Screen background="grouped">
