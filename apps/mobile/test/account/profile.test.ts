@@ -45,6 +45,13 @@ test("signing out leaves the next person's downloads on Wi-Fi only", async () =>
   expect(settingsOn(phone).wifiOnly).toBe(true);
 });
 
+test("signing out switches saving data back on for the next person", async () => {
+  const { phone } = await aMember();
+  phone.services.settings.setState({ saveData: false });
+  await phone.services.account.signOut();
+  expect(phone.services.settings.getState().saveData).toBe(true);
+});
+
 test("the reminder of someone whose sign-in ended does not pass to the next account", async () => {
   const { phone } = await aMember();
   choose(phone);

@@ -131,8 +131,8 @@ export class Account {
     await owner.changeToGuest();
     overlays.withdrawQuestion();
     // These were the choice of the person who has left. The app's language stays.
-    const { reminderTime, spokenLanguage, wifiOnly } = DEFAULT_SETTINGS;
-    settings.setState({ reminderTime, spokenLanguage, wifiOnly });
+    const { reminderTime, saveData, spokenLanguage, wifiOnly } = DEFAULT_SETTINGS;
+    settings.setState({ reminderTime, saveData, spokenLanguage, wifiOnly });
   }
 
   private async onSessionLost(): Promise<void> {
