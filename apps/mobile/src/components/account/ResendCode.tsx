@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSecondsUntil } from "../../hooks/account/useSecondsUntil";
 import { useServices } from "../../hooks/useServices";
@@ -14,15 +14,11 @@ const WAIT_MS = 60_000;
 export function ResendCode({ first }: { first: SentCode }): ReactNode {
   const { t } = useTranslation();
   const { account, overlays } = useServices();
-  const [sentAtMs, setSentAtMs] = useState(first.sentAtMs);
-  const secondsLeft = useSecondsUntil(sentAtMs + WAIT_MS);
   const request = useMutation({
     mutationFn: () => account.codes.send(first.email),
-    onSuccess: (sent) => {
-      setSentAtMs(sent.sentAtMs);
-      overlays.toast(t("signIn.sentAgain"));
-    },
+    onSuccess: () => overlays.toast(t("signIn.sentAgain")),
   });
+  const secondsLeft = useSecondsUntil((request.data ?? first).sentAtMs + WAIT_MS);
 
   if (secondsLeft > 0) {
     return (

@@ -1,8 +1,10 @@
-import { formatClock, inLanguage, type Language } from "@savana/core";
+import { formatClock, inLanguage, type Language, type Note } from "@savana/core";
 import type { NoteGroup } from "./noteGroups";
-import type { NoteAnchor } from "./notes";
 
-export function talkTitleOf(note: NoteAnchor, language: Language): string {
+export function talkTitleOf(
+  note: Pick<Note, "itemTitleSi" | "itemTitleEn">,
+  language: Language,
+): string {
   const { itemTitleSi = null, itemTitleEn = null } = note;
   return inLanguage({ itemTitleSi, itemTitleEn }, "itemTitle", language);
 }

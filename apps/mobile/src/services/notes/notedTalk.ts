@@ -1,10 +1,12 @@
 import type { ContentSummary } from "@savana/core";
-import type { FetchQueryOptions } from "@tanstack/react-query";
+import type { FetchQueryOptions, QueryClient } from "@tanstack/react-query";
 import type { ApiClient } from "../api/apiClient";
 import { unreachable } from "../api/apiError";
 import { fetchContentItem } from "../api/contentApi";
+import type { Connection } from "../connection";
+import type { Downloads } from "../downloads/downloads";
+import type { Playback } from "../playback/playback";
 import { isSounding } from "../playback/playerState";
-import type { Services } from "../services";
 
 const FRESH_MS = 10 * 60_000;
 
@@ -17,9 +19,17 @@ export function notedTalkQuery(api: ApiClient, itemId: string): FetchQueryOption
   };
 }
 
+interface Dependencies {
+  api: ApiClient;
+  connection: Connection;
+  downloads: Downloads;
+  playback: Playback;
+  queryClient: QueryClient;
+}
+
 /** Fails when the talk cannot be heard now, so that a tap on its note disturbs nothing. */
 export async function findPlayableTalk(
-  { api, connection, downloads, playback, queryClient }: Services,
+  { api, connection, downloads, playback, queryClient }: Dependencies,
   itemId: string,
 ): Promise<ContentSummary> {
   const { item, status } = playback.player.store.getState();

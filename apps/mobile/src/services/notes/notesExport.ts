@@ -13,6 +13,7 @@ import type { Settings } from "../../stores/settings";
 import type { ApiClient } from "../api/apiClient";
 import { fetchItemsById } from "../api/contentApi";
 import { groupByTalk, type NoteGroup } from "./noteGroups";
+import { talkTitleOf } from "./noteText";
 
 const PATH = "exports/savana-notes.txt";
 // Without it, some text viewers guess another encoding and garble the Sinhala.
@@ -57,14 +58,13 @@ export class NotesExport {
   private section({ newest, notes }: NoteGroup, talk: ContentSummary | undefined): string {
     const { api, i18n, settings } = this.deps;
     const { language } = settings.getState();
-    const { itemTitleSi = null, itemTitleEn = null } = newest;
     const heading = talk
       ? [
           inLanguage(talk, "title", language),
           inLanguage(talk, "speaker", language),
           formatDate(listedAt(talk), language),
         ]
-      : [inLanguage({ itemTitleSi, itemTitleEn }, "itemTitle", language)];
+      : [talkTitleOf(newest, language)];
     const entries = notes.map(({ itemId, positionSec, createdAt, text }) => [
       i18n.t("notesExport.moment", {
         time: formatClock(positionSec),

@@ -22,7 +22,7 @@ const SYNC_STATUSES = ["synced", "queued", "rejected"];
 const SETTINGS = ["hasOnboarded", "language", "wifiOnly", "reminderTime"];
 const RENAMED: Record<string, string> = { heir: "mergeTarget" };
 // Release 1 pulled past kinds of record that it did not know, so its cursor is dropped.
-const DROPPED = ["since"];
+const DROPPED = ["since", "deleting"];
 
 function namedRecord(fields: string, key: string, [status, ...values]: unknown[]): string {
   const named = fields
