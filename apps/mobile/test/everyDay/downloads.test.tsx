@@ -28,6 +28,13 @@ test("a downloaded part stands under its series' name offline", async () => {
   expect(screen.getByRole("heading", { name: "Rains retreat" })).toBeVisible();
 });
 
+test("a part that was downloaded without its series' name learns it", async () => {
+  const { phone, talk } = await withDownload({ seriesId: crypto.randomUUID(), seriesPosition: 1 });
+  phone.server.addItem({ ...talk, seriesTitleEn: "Rains retreat" });
+  await openDownloads(phone);
+  expect(await screen.findByRole("heading", { name: "Rains retreat" })).toBeVisible();
+});
+
 test("Remove finished keeps favourites and unheard talks", async () => {
   const { phone, link, talk: unheard } = await withDownload();
   const { downloads, favourites, playback } = phone.services;

@@ -1,4 +1,4 @@
-import { inLanguage } from "@savana/core";
+import { type ContentSummary, inLanguage } from "@savana/core";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,15 +14,22 @@ import { StorageCard } from "../../components/downloads/StorageCard";
 import { useDeleteDownloads } from "../../hooks/downloads/useDownloadActions";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useOpenLibrary } from "../../hooks/library/useOpenLibrary";
+import { useTalkCheck } from "../../hooks/listening/useTalkCheck";
 import { useLanguage } from "../../hooks/useLanguage";
 import { type DownloadGroup, groupDownloads } from "../../services/downloads/downloadGroups";
 
+/** A part downloaded by release 1.0.0 has no series name, until the check brings it. */
+function SeriesHeading({ part }: { part: ContentSummary }): ReactNode {
+  const { t } = useTranslation();
+  useTalkCheck(part.id);
+  return <Subheading title={inLanguage(part, "seriesTitle", useLanguage()) || t("series.title")} />;
+}
+
 function GroupHeading({ group: { key, items } }: { group: DownloadGroup }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   if (key === "unfinished" || key === "other")
     return <Subheading title={t(`downloads.groups.${key}`)} />;
-  return items[0] && <Subheading title={inLanguage(items[0], "seriesTitle", language)} />;
+  return items[0] && <SeriesHeading part={items[0]} />;
 }
 
 export function DownloadsScreen(): ReactNode {
