@@ -28,9 +28,9 @@ export function Greeting({ hour, isNight }: { hour: number; isNight: boolean }):
       >
         {t(`home.${partOfDay(hour)}`)}
       </Text>
-      <View className="items-start px-gutter pb-16" style={{ minHeight: width / 2 }}>
-        {/* A scene's top quarter is sky. Only that lies behind the greeting, however tall it is. */}
-        <View className="absolute inset-x-0" style={{ top: -width / 4, height: width }}>
+      <View className="items-start px-gutter pb-16" style={{ minHeight: width * 0.42 }}>
+        {/* A scene's top is sky. Only that lies behind the greeting, however tall it is. */}
+        <View className="absolute inset-x-0" style={{ top: -width * 0.3, height: width }}>
           <Scene name={isNight ? "moon" : "dawn"} className="flex-1" />
         </View>
         <StreakPill />

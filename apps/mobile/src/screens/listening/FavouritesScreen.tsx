@@ -8,6 +8,7 @@ import { PageHeader } from "../../components/common/PageHeader";
 import { Screen } from "../../components/common/Screen";
 import { ItemRow } from "../../components/library/ItemRow";
 import { NothingDownloaded } from "../../components/library/NothingDownloaded";
+import { ShortDetails } from "../../components/library/ShortDetails";
 import { useIsAwaitingPull } from "../../hooks/account/useProfile";
 import { useAvailableItems } from "../../hooks/downloads/useDownloads";
 import { useItemsById } from "../../hooks/library/useItemsById";
@@ -49,7 +50,7 @@ export function FavouritesScreen(): ReactNode {
         list={wholeList(isUnknown ? undefined : available, refreshAll, error)}
         empty={ids.length > 0 && !isOnline ? <NothingDownloaded /> : <NoFavourites />}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ItemRow item={item} />}
+        renderItem={({ item }) => <ItemRow item={item} details={<ShortDetails item={item} />} />}
       />
     </Screen>
   );
