@@ -10,6 +10,7 @@ import { useServices } from "../../hooks/useServices";
 import { Icon, type IconName } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
+import { Facts } from "../library/ItemFacts";
 import { ItemRow } from "../library/ItemRow";
 
 interface IconRowProps {
@@ -43,18 +44,9 @@ export function HeardRow({ item, seconds }: { item: ContentSummary; seconds: num
   const { isUnderWay, label } = useTalkProgress(item);
   const facts = [
     t(item.kind === "meditation" ? "myDays.sat" : "myDays.heard", { count: toMinutes(seconds) }),
-    isUnderWay && label,
+    isUnderWay ? label : "",
   ];
-  return (
-    <ItemRow
-      item={item}
-      details={
-        <Text variant="secondary" tone="muted">
-          {facts.filter(Boolean).join(" · ")}
-        </Text>
-      }
-    />
-  );
+  return <ItemRow item={item} details={<Facts item={item} facts={facts} />} />;
 }
 
 interface UnknownTalkRowProps extends Pick<ItemsById, "status"> {

@@ -17,7 +17,7 @@ interface ItemFactsProps {
 }
 
 /** A line breaks only between two facts, and the marks stay with the last. */
-function Facts({
+export function Facts({
   item,
   facts = [],
   finishedLabel,

@@ -58,7 +58,7 @@ export function ItemRow({
   const name = byline && names[byline];
   const link = !onPress && name;
   const number = item.seriesPosition;
-  const isDateOnTile = hasPicture && hasDateTile(item);
+  const isDateOnTile = hasPicture && !details && hasDateTile(item);
   const facts = [
     name && !link ? name.label : "",
     number && !(hasPicture && isNumbered) ? t("library.part", { number }) : "",
@@ -80,7 +80,7 @@ export function ItemRow({
             </Text>
             {details ?? <ItemFacts item={item} facts={facts} />}
           </View>
-          {hasPicture && <RowPicture item={item} isNumbered={isNumbered} />}
+          {hasPicture && <RowPicture item={item} isNumbered={isNumbered} isDated={isDateOnTile} />}
         </Touchable>
         {!link && trailing}
       </View>

@@ -37,15 +37,15 @@ function NumberTile({ item }: { item: ContentSummary }): ReactNode {
   );
 }
 
-export function RowPicture({
-  item,
-  isNumbered,
-}: {
+interface RowPictureProps {
   item: ContentSummary;
   isNumbered?: boolean;
-}): ReactNode {
+  isDated: boolean;
+}
+
+export function RowPicture({ item, isNumbered, isDated }: RowPictureProps): ReactNode {
   if (isNumbered) return <NumberTile item={item} />;
-  if (hasDateTile(item)) return <DateTile item={item} />;
+  if (isDated) return <DateTile item={item} />;
   const shape = item.kind === "book" ? "mx-2 w-10 rounded" : "w-14 rounded-thumbnail";
   return <Cover item={item} className={`h-14 ${shape}`} />;
 }
