@@ -90,13 +90,13 @@ for (const options of PHONES_PHOTOGRAPHED) {
 
   test(`series, Up next and Continue listening ${size}`, async ({ openPhone }) => {
     const phone = await openPhone(options);
-    const { t, page } = phone;
+    const { t } = phone;
     const menus = phone.control("button", new RegExp(`^${t("common.more")}: `));
     await listenTo(phone, caringForParents, 1500);
     await listenTo(phone, mindfulnessOfBreathing, 747);
     await phone.press(t("upNext.title"));
     await phone.photograph("listening-up-next-empty");
-    await page.keyboard.press("Escape");
+    await phone.press(t("common.back"));
 
     await phone.control("link", /3/).click();
     await menus.first().click();
@@ -112,7 +112,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.press(`${t("upNext.title")}: 2`);
     await phone.text(t("upNext.added")).waitFor({ state: "hidden" });
     await phone.photograph("listening-up-next");
-    await page.keyboard.press("Escape");
+    await phone.press(t("common.back"));
 
     await phone.openLink("savana://home");
     await phone.press(t("common.seeAll", { title: t("home.continueListening") }));
