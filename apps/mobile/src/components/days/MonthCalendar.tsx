@@ -73,10 +73,7 @@ function DayCell({ date, ...calendar }: MonthCalendarProps & { date: string }): 
           {formatDate(date, language, "day")}
         </Text>
         {held.length > 0 && (
-          <DayMark
-            isPoya={held.some(({ isPoya }) => isPoya)}
-            className="absolute -right-0.5 -top-0.5"
-          />
+          <DayMark isPoya={held.some(({ isPoya }) => isPoya)} className="absolute -bottom-1.5" />
         )}
       </View>
     </Touchable>
