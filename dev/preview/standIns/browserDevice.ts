@@ -35,7 +35,9 @@ export function createBrowserDevice(): Device {
     crashes: browserCrashes,
     appVersion: app.version,
     newId: () => crypto.randomUUID(),
-    setTheme: () => undefined,
+    setTheme(choice) {
+      document.documentElement.style.colorScheme = choice === "system" ? "light dark" : choice;
+    },
     keepDisplayOn: () => () => undefined,
     tapLightly: () => undefined,
     shareText: async (text) => void window.prompt("A phone would now offer to share this:", text),

@@ -10,7 +10,7 @@ function Wheel({ time, onChange }: TimeWheelProps): ReactNode {
       type="time"
       defaultValue={time.toTimeString().slice(0, 5)}
       onChange={({ target }) => target.value && onChange(asDate(target.value))}
-      style={{ font: "32px Inter_400Regular", border: 0, margin: 24 }}
+      style={{ font: "32px Inter_400Regular", color: "FieldText", border: 0, margin: 24 }}
     />
   );
 }

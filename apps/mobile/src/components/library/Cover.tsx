@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SCENES } from "../../constants/scenes";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useServices } from "../../hooks/useServices";
+import { useIsDark } from "../../hooks/useTheme";
 
 interface CoverProps {
   item: Pictured;
@@ -21,6 +22,7 @@ export function Cover({ item, isLarge, className }: CoverProps): ReactNode {
   const sizedKey = coverKey && !isLarge ? smallCopyKey(coverKey) : coverKey;
   const url = useDownloads(() => downloads.coverUrl({ id: item.id, coverKey: sizedKey }));
   const { picture } = SCENES[scene];
+  const isDimmed = useIsDark() && isLarge;
   return (
     <View aria-hidden className={`overflow-hidden bg-soft ${className}`}>
       <Image
@@ -30,6 +32,7 @@ export function Cover({ item, isLarge, className }: CoverProps): ReactNode {
         recyclingKey={item.id}
         style={StyleSheet.absoluteFill}
       />
+      {isDimmed && <View className="absolute inset-0 bg-scrim/30" />}
     </View>
   );
 }

@@ -2,8 +2,7 @@ export const downloadOutlook = {
   open: "The screen stays on while Savana downloads",
   playing: "Downloads go on while this plays, also with the screen off",
   waiting: "With Savana open, these start as soon as the network allows",
-  otherwise:
-    "At other times your phone decides when they go on. That can take hours, or wait until you open Savana.",
+  otherwise: "Otherwise they may wait for hours, or until you open Savana.",
 };
 
 export const news = {

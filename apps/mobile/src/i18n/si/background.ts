@@ -3,9 +3,8 @@ import type * as english from "../en/background";
 export const downloadOutlook: typeof english.downloadOutlook = {
   open: "බාගත වන තුරු තිරය දැල්වී පවතී",
   playing: "මෙය වාදනය වන තුරු, තිරය නිවුණත් බාගත වේ",
-  waiting: "සවන විවෘතව ඇත්නම්, සුදුසු සම්බන්ධතාවක් ලැබුණු විගස බාගත වේ",
-  otherwise:
-    "අනෙක් වේලාවල බාගත වන්නේ දුරකථනය ඉඩ දෙන විට පමණි. ඊට පැය කිහිපයක් ගත වීමට හෝ සවන විවෘත කරන තුරු නැවතී තිබීමට ඉඩ ඇත.",
+  waiting: "සවන විවෘත නම්, ජාලය ලැබුණු විගස බාගත වේ",
+  otherwise: "නැතිනම් පැය ගණනක්, හෝ සවන විවෘත කරන තුරු, ප්‍රමාද විය හැක.",
 };
 
 export const news: typeof english.news = {

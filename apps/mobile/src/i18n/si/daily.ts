@@ -78,7 +78,7 @@ export const widgets: typeof english.widgets = {
 
 export const theme: typeof english.theme = {
   title: "පෙනුම",
-  system: "දුරකථනයට අනුව",
+  system: "ස්වයංක්‍රීය",
   light: "සුදු",
   dark: "අඳුරු",
 };
