@@ -15,6 +15,8 @@ test.each([
   ["with two kombuwas for ෛ", "ම\u0DD9\u0DD9ත්\u200Dරී", "මෛත්\u200Dරී භාවනාව"],
   ["in Latin letters", "maithree bhawanawa", "මෛත්\u200Dරී භාවනා"],
   ["with a compound split", "dhamma chakka", "ධම්මචක්කප්පවත්තන"],
+  ["with m for ṃ within a word", "samyutta", "සංයුත්ත නිකාය"],
+  ["with m for ṃ at the end of a word", "buddham saranam gacchami", "Buddhaṃ saraṇaṃ gacchāmi"],
   ["with words joined", "mahamangala", "මහා මංගල සූත්\u200Dරය"],
   ["in another order and letter case", "BREATHING mindfulness", "Mindfulness of Breathing"],
 ])("finds a title typed %s", (_how, query, title) => {

@@ -8,8 +8,8 @@ const LATIN_FOLDS: [RegExp, string][] = [
   [/oo/g, "u"],
   [/ae/g, "a"],
   [/([kgcjtdpbs])h+/g, "$1"],
-  [/gn|ny/g, "n"],
   [/m(?=[kgcjtdsvy])/g, "n"],
+  [/gn|ny/g, "n"],
   [/([a-z])\1+/g, "$1"],
   [/sutra(ya)?/g, "suta"],
   // The marks keep 10 from matching inside 110.
@@ -78,6 +78,11 @@ export interface Search {
   phrases: string[];
 }
 
+/** A final m may stand for Pali's ṃ, which folds to n. */
+function spellingsOf(term: string): string[] {
+  return term.endsWith("m") ? [term, term.replace(/m$/, "n")] : [term];
+}
+
 export function parseSearch(query: string): Search {
   const latin = toLatin(query);
   // A Sinhala consonant carries an "a" only until its vowel sign is typed.
@@ -90,7 +95,7 @@ export function parseSearch(query: string): Search {
   const lastIndex = terms.length - 1;
   const phraseStart = foldedWords(query).slice(0, lastIndex).join("");
   return {
-    terms: terms.map((term, index) => (index === lastIndex ? lastSpellings : [term])),
+    terms: terms.map((term, index) => (index === lastIndex ? lastSpellings : spellingsOf(term))),
     phrases: lastSpellings.map((spelling) => phraseStart + spelling),
   };
 }
