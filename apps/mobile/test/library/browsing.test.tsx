@@ -195,6 +195,27 @@ test.each([
   expect(screen.getByText(label)).toBeOnTheScreen();
 });
 
+describe("once the list is scrolled", () => {
+  beforeEach(async () => {
+    await openLibrary([{}]);
+    const nativeEvent = {
+      contentOffset: { x: 0, y: 300 },
+      contentSize: { width: 390, height: 2000 },
+      layoutMeasurement: { width: 390, height: 600 },
+    };
+    await settle(() => fireEvent.scroll(screen.getByText("Filter"), { nativeEvent }));
+  });
+
+  test("the header gives up its search bar", () => {
+    expect(screen.queryByText("Talks, teachers, series")).toBeNull();
+  });
+
+  test("another tab starts with the search bar again", async () => {
+    await press("Books", "tab");
+    expect(screen.getByText("Talks, teachers, series")).toBeOnTheScreen();
+  });
+});
+
 describe("a list at its end", () => {
   async function cursorsAskedAfter(action) {
     const phone = await openLibrary(Array.from({ length: 100 }, () => ({})));

@@ -28,7 +28,10 @@ export function LibraryScreen({
       <UnderlineTabs
         tabs={CONTENT_KINDS.map((key) => ({ key, label: t(`library.kinds.${key}`) }))}
         selected={kind}
-        onSelect={(selected) => navigation.dispatch(CommonActions.setParams({ kind: selected }))}
+        onSelect={(selected) => {
+          navigation.dispatch(CommonActions.setParams({ kind: selected }));
+          setIsScrolled(false);
+        }}
       />
       <ItemList
         key={kind}
