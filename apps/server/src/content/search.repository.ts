@@ -20,6 +20,7 @@ export class SearchRepository {
 
   async groups(query: string): Promise<SearchResults["groups"]> {
     const values = new SqlValues();
+    // The LIMIT drops no row. It tells the planner that few are left to join.
     const rows = await this.database.rows<ContentSummary & { count: number }>(
       `WITH matches AS (
          SELECT id, kind, ${searchRank(query, values)} AS rank
