@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useCountLabel } from "../../hooks/library/useCountLabel";
 import type { Filters } from "../../hooks/library/useFilters";
 import { useLibraryCount } from "../../hooks/library/useLibrary";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Pill } from "../common/Pill";
 import { Text } from "../common/Text";
 import { FilterSheet } from "./FilterSheet";
@@ -38,10 +39,13 @@ function ChosenFilters({ filters: { filter, groups, change } }: { filters: Filte
 export function FilterBar({ filters }: { filters: Filters }): ReactNode {
   const { t } = useTranslation();
   const countLabel = useCountLabel();
+  const isTextLarge = useIsTextLarge();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { filter } = filters;
   const count = useLibraryCount(filter);
   const matches = count === undefined ? undefined : countLabel(filter.kind, count);
+  // The sheet has this choice too, and with large text the pill would take a line from the list.
+  const hasUnheardPill = isTextLarge ? filter.isUnheard : isAudioKind(filter.kind);
 
   return (
     <View className="px-gutter pt-1">
@@ -50,7 +54,7 @@ export function FilterBar({ filters }: { filters: Filters }): ReactNode {
           {matches}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
-          {isAudioKind(filter.kind) && (
+          {hasUnheardPill && (
             <Pill
               role="checkbox"
               isTight
