@@ -29,8 +29,8 @@ function DateTile({ item }: { item: ContentSummary }): ReactNode {
 
 function NumberTile({ item }: { item: ContentSummary }): ReactNode {
   return (
-    <View className="h-14 w-14 items-center justify-center rounded-thumbnail bg-soft">
-      <Text variant="heading" tone="accentText" allowFontScaling={false}>
+    <View className="h-9 w-9 items-center justify-center rounded-thumbnail bg-control">
+      <Text strong allowFontScaling={false}>
         {String(item.seriesPosition)}
       </Text>
     </View>
