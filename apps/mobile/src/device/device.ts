@@ -44,6 +44,12 @@ export interface Lifecycle {
   onLink(listener: (url: string, startedApp?: boolean) => void): Unsubscribe;
 }
 
+/** Runs `action` now if the app is open, and each time it opens. A background start is neither. */
+export function whenOpened(lifecycle: Lifecycle, action: () => void): void {
+  if (lifecycle.isForeground()) action();
+  lifecycle.onForegroundChange((isForeground) => isForeground && action());
+}
+
 /** Everything that only a phone has. The entry point hands one to `createApp`. */
 export interface Device {
   audio: AudioEngine;

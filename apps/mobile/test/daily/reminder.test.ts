@@ -84,3 +84,11 @@ test("a reminder that the phone fails to set is reported", async () => {
   await pass();
   expect(reminder.problem.getState()).toBe("failed");
 });
+
+test("a background start does not move a reminder that is late to tomorrow", async () => {
+  const { phone } = await switchedOn();
+  const schedule = jest.spyOn(phone.reminders, "schedule");
+  phone.setForeground(false);
+  await phone.restart();
+  expect(schedule).not.toHaveBeenCalled();
+});

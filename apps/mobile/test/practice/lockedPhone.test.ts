@@ -28,3 +28,24 @@ test("after a call the backup notice moves to the sitting's new end", async () =
   await pass();
   expect(sittingAids.noticeAtMs).toBe(Date.now() + (500 + CLOSING_BELL_SEC) * 1000);
 });
+
+describe("when the app is killed in mid-sitting and the background task starts it", () => {
+  async function startedInBackground() {
+    const phone = await beginTenMinutes();
+    phone.setForeground(false);
+    await pass(100);
+    await phone.restart();
+    return phone;
+  }
+
+  test("the backup notice stays", async () => {
+    const { sittingAids } = await startedInBackground();
+    expect(sittingAids.noticeAtMs).toBe(Date.now() + (500 + CLOSING_BELL_SEC) * 1000);
+  });
+
+  test("opening the app cancels the notice", async () => {
+    const phone = await startedInBackground();
+    phone.setForeground(true);
+    expect(phone.sittingAids.noticeAtMs).toBeNull();
+  });
+});

@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import type { i18n as I18n } from "i18next";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Device } from "../../device/device";
+import { type Device, whenOpened } from "../../device/device";
 import type { Reminders, ReminderWords } from "../../device/reminders";
 import type { Settings } from "../../stores/settings";
 import type { StorageArea } from "../../stores/storage/storageArea";
@@ -33,12 +33,11 @@ export class Reminder {
     this.lastTime = phoneStorage.value("lastReminderTime", reminderTimeSchema, "06:00");
     this.hasAsked = phoneStorage.value("hasAskedToRemind", z.boolean(), false);
 
-    this.update();
     settings.subscribe(({ reminderTime, language }, before) => {
       if (reminderTime !== before.reminderTime || language !== before.language) this.update();
     });
     // The permission or the time zone may have changed while the app was away.
-    device.lifecycle.onForegroundChange((isForeground) => isForeground && this.update());
+    whenOpened(device.lifecycle, () => this.update());
   }
 
   async switchOn(): Promise<void> {

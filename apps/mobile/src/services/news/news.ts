@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { Device } from "../../device/device";
+import { type Device, whenOpened } from "../../device/device";
 import type { Overlays } from "../../stores/overlays";
 import type { StoredValue } from "../../stores/storage/storedCollection";
 import { type HeadlineDependencies, Headlines, NEWS_KINDS, type NewsKind } from "./headlines";
@@ -30,13 +30,13 @@ export class News {
       talks: deps.phoneStorage.value("acceptsTalkNews", answerSchema, null),
     };
 
-    const { lifecycle } = deps.device;
-    if (lifecycle.isForeground()) this.onAppOpened();
-    lifecycle.onForegroundChange((isForeground) => {
-      // Home shows new talks, so those published before the app was left are not news.
-      this.headlines.markTalksSeen();
-      if (isForeground) this.onAppOpened();
+    const { lifecycle, newsNotices } = deps.device;
+    whenOpened(lifecycle, () => {
+      void this.checkPermission();
+      void newsNotices.dismiss();
     });
+    // Home shows new talks, so those published before the app was left are not news.
+    lifecycle.onForegroundChange(() => this.headlines.markTalksSeen());
   }
 
   get acceptedKinds(): NewsKind[] {
@@ -84,11 +84,6 @@ export class News {
       body: others.map(({ text }) => text).join("\n"),
       link: first.link,
     });
-  }
-
-  private onAppOpened(): void {
-    void this.checkPermission();
-    void this.deps.device.newsNotices.dismiss();
   }
 
   private async checkPermission(): Promise<void> {

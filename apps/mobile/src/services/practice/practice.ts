@@ -4,6 +4,7 @@ import {
   type SittingPlan,
   sittingPlanSchema,
 } from "@savana/core";
+import { whenOpened } from "../../device/device";
 import type { ReadableStore } from "../../stores/slice";
 import type { StorageArea } from "../../stores/storage/storageArea";
 import type { StoredValue } from "../../stores/storage/storedCollection";
@@ -38,6 +39,10 @@ export class Practice {
     this.guidedDraft = new MeditationDraft(deps, "guidedSession", 1);
     recordGuidedSessions(this.guidedDraft, player, clock);
     clearLeftovers(device);
+    // After a kill someone may still be sitting, so the notice stays until they open the app.
+    whenOpened(device.lifecycle, () => {
+      if (!this.sitting.isUnderWay) device.sittingAids.cancelEndNotice();
+    });
   }
 
   /** If the sign-in ends during a sitting, it goes on as the guest's, and merges at the next sign-in. */

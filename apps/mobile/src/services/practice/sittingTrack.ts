@@ -2,7 +2,7 @@ import { CLOSING_BELL_SEC, type SittingBlock, sittingBlocks, type SittingPlan } 
 import type { AudioEvent, AudioListener, LoadedTrack, Track } from "../../device/audio";
 import type { Device } from "../../device/device";
 
-export type SittingDevice = Pick<Device, "audio" | "files" | "newId" | "sittingAids">;
+export type SittingDevice = Pick<Device, "audio" | "files" | "lifecycle" | "newId" | "sittingAids">;
 
 const FOLDER = "sittings";
 
@@ -11,9 +11,8 @@ type TrackDetails = Pick<Track, "title" | "artist" | "artwork" | "startSec">;
 // A file that cannot be removed now is removed at the next start.
 const leaveForLater = (): void => undefined;
 
-/** Removes the file and the notice of a sitting that a kill cut off. */
-export function clearLeftovers({ files, sittingAids }: SittingDevice): void {
-  sittingAids.cancelEndNotice();
+/** Removes the file of a sitting that a kill cut off. */
+export function clearLeftovers({ files }: SittingDevice): void {
   files
     .list(FOLDER)
     .then((paths) => Promise.all(paths.map((path) => files.remove(path))))
