@@ -3,7 +3,7 @@ import { render, screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
-import { createPhonePictures } from "../../src/device/phone/phonePictures";
+import { phonePictures } from "../../src/device/phone/phonePictures";
 import { createPhoneReminders } from "../../src/device/phone/phoneReminders";
 import { asDate } from "../../src/services/daily/reminder";
 
@@ -96,7 +96,7 @@ test.each([
   ["Android", "file:///cache/quote.png"],
 ])("the picture that %s takes is shared by its file address", async (_, captured) => {
   captureRef.mockResolvedValue(captured);
-  await createPhonePictures().share({}, "Share");
+  await phonePictures.share({}, "Share");
   expect(shareAsync.mock.lastCall).toMatchObject([
     "file:///cache/quote.png",
     { mimeType: "image/png" },

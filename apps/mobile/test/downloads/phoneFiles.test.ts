@@ -1,10 +1,9 @@
 // These run on expo-file-system's own in-memory model of its native half.
 import { File, Paths } from "expo-file-system";
-import { createPhoneFiles } from "../../src/device/phone/phoneFiles";
+import { phoneFiles as files } from "../../src/device/phone/phoneFiles";
 
 jest.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => 7000 }));
 
-const files = createPhoneFiles();
 const write = (path, text) => files.append(path, new Uint8Array(Buffer.from(text)));
 
 afterEach(() => jest.restoreAllMocks());

@@ -10,11 +10,11 @@ import type { Widgets } from "../widgets";
 import { createPhoneAudio } from "./audio/phoneAudio";
 import { phoneBackgroundTask } from "./phoneBackgroundTask";
 import { phoneCrashes } from "./phoneCrashes";
-import { createPhoneFiles } from "./phoneFiles";
+import { phoneFiles } from "./phoneFiles";
 import { phoneLifecycle } from "./phoneLifecycle";
 import { createPhoneNetwork } from "./phoneNetwork";
 import { phoneNewsNotices } from "./phoneNewsNotices";
-import { createPhonePictures } from "./phonePictures";
+import { phonePictures } from "./phonePictures";
 import { createPhoneReminders } from "./phoneReminders";
 import { phoneSecrets } from "./phoneSecrets";
 import { createPhoneSittingAids } from "./phoneSittingAids";
@@ -30,7 +30,7 @@ export function createPhoneDevice(widgets: Widgets): Device {
     audio: createPhoneAudio(phoneLifecycle),
     storage: AsyncStorage,
     secrets: phoneSecrets,
-    files: createPhoneFiles(),
+    files: phoneFiles,
     network: createPhoneNetwork(),
     lifecycle: phoneLifecycle,
     sittingAids: createPhoneSittingAids(),
@@ -38,7 +38,7 @@ export function createPhoneDevice(widgets: Widgets): Device {
     backgroundTask: phoneBackgroundTask,
     newsNotices: phoneNewsNotices,
     widgets,
-    pictures: createPhonePictures(),
+    pictures: phonePictures,
     crashes: phoneCrashes,
     appVersion: Constants.expoConfig?.version ?? "0",
     newId: randomUUID,
