@@ -9,7 +9,6 @@ import { WrittenAt } from "../community/WrittenAt";
 interface EventRowProps {
   picture: ReactNode;
   headline: string;
-  /** Follows the headline. */
   badge?: ReactNode;
   createdAt: string;
   isNew?: boolean;
@@ -33,13 +32,11 @@ export function EventRow({
     <View className={`flex-row gap-3 px-gutter py-3 ${isNew ? "bg-faint" : "bg-transparent"}`}>
       {picture}
       <View className="flex-1 gap-0.5">
+        <Text variant="secondary" strong>
+          {headline}
+        </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="secondary" strong className="shrink">
-            {headline}
-          </Text>
           {badge}
-        </View>
-        <View className="flex-row items-center gap-1.5">
           <WrittenAt createdAt={createdAt} />
           {isNew && <Icon name="circle" size={10} tone="danger" label={t("inbox.new")} />}
         </View>
