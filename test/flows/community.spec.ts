@@ -69,6 +69,18 @@ test("Latest goes to the last of 5,000 comments", async ({ openPhone, stack }) =
   await expect(phone.control("button", "Latest")).toBeHidden();
 });
 
+test("a comment sent from the middle of 5,000 is shown at their end", async ({
+  openPhone,
+  stack,
+}) => {
+  const phone = await openLongDiscussion(openPhone, stack);
+  await phone.control("textbox", "Write a kind comment").fill("So did I.");
+  await phone.press("Send");
+  await phone.press("I agree");
+  await expect(phone.text("Comment 5000")).toBeInViewport();
+  await expect(phone.text("So did I.")).toBeInViewport();
+});
+
 test("a tap in the inbox scrolls to a reply at the end of a long discussion", async ({
   openPhone,
   stack,

@@ -56,7 +56,11 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
   const canRespond = useCanRespond() && isOpen;
 
   // The list reports what is on the screen only when the indexes change, and not the comments.
-  useEffect(() => scrolling.ref.current?.recomputeViewableItems(), [scrolling.ref, list.items]);
+  // Until the next frame it holds the old indexes, and throws if the comments have become fewer.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scrolling.ref.current?.recomputeViewableItems());
+    return () => cancelAnimationFrame(frame);
+  }, [scrolling.ref, list.items]);
 
   function reply(comment: Comment): void {
     comments.answer(post.id, comment);
