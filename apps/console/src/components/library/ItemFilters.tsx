@@ -100,7 +100,7 @@ export function ItemFilters(): ReactElement {
           options={years.map(String).map((year) => ({ value: year, text: year }))}
         />
       </div>
-      <div className="flex flex-wrap justify-between gap-2">
+      <div className="flex justify-between gap-2 max-sm:overflow-x-auto max-sm:*:shrink-0 sm:flex-wrap">
         <Choices
           look="pills"
           label={t("library.status")}
