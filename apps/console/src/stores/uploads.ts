@@ -1,4 +1,4 @@
-import { type EditorItem, MOST_RECORDING_BYTES } from "@savana/core";
+import { type EditorItem, MAX_RECORDING_BYTES } from "@savana/core";
 import { create } from "zustand";
 import { changeItem } from "../services/api/itemsApi";
 import { isDiskFull, sendRecording, type UploadTarget } from "../services/api/uploadApi";
@@ -83,7 +83,7 @@ async function sendNext(): Promise<void> {
 function firstStateOf(file: File): QueuedUpload["state"] {
   if (!isRecording(file)) return "notAudio";
   if (file instanceof UnreadableFile) return "unreadable";
-  return file.size > MOST_RECORDING_BYTES ? "tooLarge" : "waiting";
+  return file.size > MAX_RECORDING_BYTES ? "tooLarge" : "waiting";
 }
 
 export function addUploads(files: File[], target: UploadTarget): void {

@@ -9,7 +9,7 @@ declare module "fastify" {
 }
 
 /** Room for the longest book in both languages, at three bytes a Sinhala letter. */
-export const MOST_TEXT_BYTES = 16 * 1024 * 1024;
+export const MAX_TEXT_BYTES = 16 * 1024 * 1024;
 
 /** Lets an editor send this route more than Fastify's 1 MB. */
 export function LargeBody(bytes: number): MethodDecorator {

@@ -4,7 +4,7 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile, rm, stat, utimes, writeFile } from "node:fs/promises";
 import { createServer as createHttpServer } from "node:http";
 import path from "node:path";
-import { MOST_RECORDING_BYTES } from "@savana/core";
+import { MAX_RECORDING_BYTES } from "@savana/core";
 import { afterEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { createServer } from "../../src/createServer";
 import { HousekeepingJob } from "../../src/editor/housekeeping.job";
@@ -92,7 +92,7 @@ test("an upload cut halfway goes on from where it stopped", async () => {
 });
 
 test("refuses a file over 2 GB before any of it is sent", async () => {
-  expect((await uploader.start(MOST_RECORDING_BYTES + 1)).status).toBe(413);
+  expect((await uploader.start(MAX_RECORDING_BYTES + 1)).status).toBe(413);
 });
 
 test("refuses a file that the disk has no room for", async () => {

@@ -17,9 +17,9 @@ import { recordingSchema } from "./recordings";
 
 export const DESCRIPTION_MAX = 5000;
 export const BODY_MAX = 2_000_000;
-export const MOST_TOPICS = 20;
-export const MOST_COVER_BYTES = 20 * 1024 * 1024;
-export const MOST_ITEMS_AT_ONCE = 100;
+export const MAX_TOPICS = 20;
+export const MAX_COVER_BYTES = 20 * 1024 * 1024;
+export const MAX_ITEMS_AT_ONCE = 100;
 
 /** What an editor fills in. */
 export const itemFieldsSchema = z.object({
@@ -31,7 +31,7 @@ export const itemFieldsSchema = z.object({
   bodySi: translationSchema(BODY_MAX),
   bodyEn: translationSchema(BODY_MAX),
   speaker: lineSchema({ min: 0, max: NAME_MAX }),
-  topics: listSchema(lineSchema({ min: 1, max: NAME_MAX }), MOST_TOPICS).overwrite((topics) => [
+  topics: listSchema(lineSchema({ min: 1, max: NAME_MAX }), MAX_TOPICS).overwrite((topics) => [
     ...new Set(topics),
   ]),
   givenOn: daySchema.nullable(),
@@ -140,7 +140,7 @@ export type EditorQuery = z.infer<typeof editorQuerySchema>;
 export const bulkChangeSchema = z.object({
   items: listSchema(
     z.object({ id: idSchema, version: versionSchema.optional() }),
-    MOST_ITEMS_AT_ONCE,
+    MAX_ITEMS_AT_ONCE,
   ),
   speaker: lineSchema({ min: 1, max: NAME_MAX }).optional(),
   addTopic: lineSchema({ min: 1, max: NAME_MAX }).optional(),

@@ -7,7 +7,7 @@ import { isUnreadableSinhala } from "./oldFonts";
 
 export const QUOTE_TEXT_MAX = 1000;
 export const QUOTE_SOURCE_MAX = 200;
-export const MOST_QUOTES_AT_ONCE = 1000;
+export const MAX_QUOTES_AT_ONCE = 1000;
 
 export const quoteFieldsSchema = z
   .object({
@@ -39,11 +39,11 @@ export const quoteMonthSchema = z.object({
 export type QuoteMonth = z.infer<typeof quoteMonthSchema>;
 
 export const quoteDaysSchema = z.object({
-  days: listSchema(daySchema, MOST_QUOTES_AT_ONCE),
+  days: listSchema(daySchema, MAX_QUOTES_AT_ONCE),
 });
 export type QuoteDays = z.infer<typeof quoteDaysSchema>;
 
 export const quoteImportSchema = z.object({
-  quotes: listSchema(quoteFieldsSchema, MOST_QUOTES_AT_ONCE),
+  quotes: listSchema(quoteFieldsSchema, MAX_QUOTES_AT_ONCE),
 });
 export type QuoteImport = z.infer<typeof quoteImportSchema>;

@@ -3,7 +3,7 @@ import { idSchema } from "../api/values";
 import { contentKindSchema } from "../content/schemas";
 import { textSchema } from "../text/text";
 
-export const MOST_RECORDING_BYTES = 2 * 1024 ** 3;
+export const MAX_RECORDING_BYTES = 2 * 1024 ** 3;
 
 const conversionFailureSchema = z.enum([
   "not_audio",

@@ -9,7 +9,7 @@ import {
   type EditorPage,
   type EditorQuery,
   type ItemChange,
-  MOST_COVER_BYTES,
+  MAX_COVER_BYTES,
   type Page,
 } from "@savana/core";
 import { Problem, statusOf } from "./apiError";
@@ -63,7 +63,7 @@ export async function retryConversion(id: string): Promise<void> {
 }
 
 export async function setCover(owner: CoverOwner, id: string, picture: File): Promise<void> {
-  if (picture.size > MOST_COVER_BYTES || !picture.type.startsWith("image/")) {
+  if (picture.size > MAX_COVER_BYTES || !picture.type.startsWith("image/")) {
     throw new Problem("bad_cover");
   }
   try {

@@ -1,6 +1,6 @@
 import { Problem } from "../api/apiError";
 
-const MOST_FILE_BYTES = 50 * 1024 * 1024;
+const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
 /** In lower case and with its dot, such as ".docx". */
 export function extensionOf(file: File): string {
@@ -8,7 +8,7 @@ export function extensionOf(file: File): string {
 }
 
 export function readBytes(file: File): Promise<ArrayBuffer> {
-  if (file.size > MOST_FILE_BYTES) throw new Problem("file_too_large");
+  if (file.size > MAX_FILE_BYTES) throw new Problem("file_too_large");
   return file.arrayBuffer();
 }
 

@@ -3,7 +3,7 @@ import {
   datesInName,
   dayInName,
   inLanguage,
-  MOST_ITEMS_AT_ONCE,
+  MAX_ITEMS_AT_ONCE,
   provenOrder,
   readDay,
   type SkipReason,
@@ -63,7 +63,7 @@ export async function changeMany(
   let doneCount = 0;
 
   while (waiting.length > 0 && !signal.aborted) {
-    const batch = waiting.splice(0, MOST_ITEMS_AT_ONCE);
+    const batch = waiting.splice(0, MAX_ITEMS_AT_ONCE);
     const result = await changeItems(batch, change);
     skipped.push(...result.skipped);
     doneCount += batch.length - result.skipped.length;

@@ -1,4 +1,4 @@
-import { hasSinhalaLetters, MOST_QUOTES_AT_ONCE, type QuoteFields } from "@savana/core";
+import { hasSinhalaLetters, MAX_QUOTES_AT_ONCE, type QuoteFields } from "@savana/core";
 import { Problem } from "../api/apiError";
 import { readSheet, type SheetRow } from "../sheets/readSheet";
 
@@ -51,6 +51,6 @@ function quoteCells({ cells }: SheetRow<Column>): QuoteRow["cells"] {
 
 export async function readQuoteSheet(file: File): Promise<QuoteRow[]> {
   const rows = await readSheet(file, findColumns, "no_headings");
-  if (rows.length > MOST_QUOTES_AT_ONCE) throw new Problem("too_many_rows");
+  if (rows.length > MAX_QUOTES_AT_ONCE) throw new Problem("too_many_rows");
   return rows.map((row) => ({ ...row, cells: quoteCells(row) }));
 }

@@ -11,7 +11,7 @@ import {
 import { Access } from "../../access/access";
 import { Replies } from "../../http/openApi";
 import { ItemListRepository } from "../items/itemList.repository";
-import { LargeBody, MOST_TEXT_BYTES } from "../largeBodies";
+import { LargeBody, MAX_TEXT_BYTES } from "../largeBodies";
 import { CatalogueService } from "./catalogue.service";
 
 @Controller("editor/catalogue")
@@ -32,7 +32,7 @@ export class CatalogueController {
   }
 
   @Patch()
-  @LargeBody(MOST_TEXT_BYTES)
+  @LargeBody(MAX_TEXT_BYTES)
   @HttpCode(204)
   import(@Body({ schema: catalogueImportSchema }) { changes }: CatalogueImport): Promise<void> {
     return this.catalogue.import(changes);

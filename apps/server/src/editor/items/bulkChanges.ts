@@ -3,7 +3,7 @@ import {
   type BulkChange,
   type BulkResult,
   isAudioKind,
-  MOST_TOPICS,
+  MAX_TOPICS,
   type SkipReason,
 } from "@savana/core";
 import { Refusal } from "../../http/refusal";
@@ -31,7 +31,7 @@ export class BulkChanges {
     try {
       const item = await this.items.item(id);
       const topics = addTopic ? [...new Set([...item.topics, addTopic])] : item.topics;
-      if (topics.length > MOST_TOPICS) return ["topics"];
+      if (topics.length > MAX_TOPICS) return ["topics"];
       if (change.kind && isAudioKind(change.kind) !== isAudioKind(item.kind)) return ["kind"];
       if (change.spokenLanguage && !isAudioKind(item.kind)) return ["notAudio"];
       if (change.scheduledFor && item.status === "published") return ["alreadyPublished"];

@@ -12,14 +12,14 @@ import {
   editorQuerySchema,
   type ItemChange,
   itemChangeSchema,
-  MOST_COVER_BYTES,
+  MAX_COVER_BYTES,
   type NewItem,
   newItemSchema,
 } from "@savana/core";
 import { Access } from "../../access/access";
 import { Replies } from "../../http/openApi";
 import { IdParam } from "../../http/validation";
-import { LargeBody, MOST_TEXT_BYTES } from "../largeBodies";
+import { LargeBody, MAX_TEXT_BYTES } from "../largeBodies";
 import { BulkChanges } from "./bulkChanges";
 import { ItemsService } from "./items.service";
 import { resizeCover } from "./resizeCover";
@@ -45,14 +45,14 @@ export class ItemsController {
   }
 
   @Post()
-  @LargeBody(MOST_TEXT_BYTES)
+  @LargeBody(MAX_TEXT_BYTES)
   @Replies(editorItemSchema)
   create(@Body({ schema: newItemSchema }) item: NewItem): Promise<EditorItem> {
     return this.items.create(item);
   }
 
   @Patch(":id")
-  @LargeBody(MOST_TEXT_BYTES)
+  @LargeBody(MAX_TEXT_BYTES)
   @Replies(editorItemSchema)
   update(
     @IdParam() id: string,
@@ -75,7 +75,7 @@ export class ItemsController {
 
   /** The body is the picture's bytes. */
   @Put(":id/cover")
-  @LargeBody(MOST_COVER_BYTES)
+  @LargeBody(MAX_COVER_BYTES)
   @HttpCode(204)
   async setCover(@IdParam() id: string, @Body() picture: unknown): Promise<void> {
     await this.items.setCover(id, await resizeCover(picture));

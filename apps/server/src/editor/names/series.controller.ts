@@ -1,7 +1,7 @@
 import { Body, Controller, Delete, HttpCode, Post, Put } from "@nestjs/common";
 import {
   idSchema,
-  MOST_COVER_BYTES,
+  MAX_COVER_BYTES,
   type SeriesChange,
   seriesChangeSchema,
   type SeriesFields,
@@ -52,7 +52,7 @@ export class SeriesController {
 
   /** The body is the picture's bytes. */
   @Put(":id/cover")
-  @LargeBody(MOST_COVER_BYTES)
+  @LargeBody(MAX_COVER_BYTES)
   @HttpCode(204)
   async setCover(@IdParam() id: string, @Body() picture: unknown): Promise<void> {
     const file = await storeMedia(this.settings.mediaDirectory, "jpg", await resizeCover(picture));

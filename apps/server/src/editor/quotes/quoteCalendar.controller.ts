@@ -18,7 +18,7 @@ import {
 import { Access } from "../../access/access";
 import { Replies } from "../../http/openApi";
 import { IdParam } from "../../http/validation";
-import { LargeBody, MOST_TEXT_BYTES } from "../largeBodies";
+import { LargeBody, MAX_TEXT_BYTES } from "../largeBodies";
 import { QuoteCalendarRepository } from "./quoteCalendar.repository";
 
 @Controller("editor/quotes")
@@ -62,7 +62,7 @@ export class QuoteCalendarController {
   }
 
   @Post("import")
-  @LargeBody(MOST_TEXT_BYTES)
+  @LargeBody(MAX_TEXT_BYTES)
   @HttpCode(204)
   import(@Body({ schema: quoteImportSchema }) { quotes }: QuoteImport): Promise<void> {
     return this.calendar.addAll(quotes);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readdir, rm, stat, statfs } from "node:fs/promises";
 import path from "node:path";
 import { Injectable } from "@nestjs/common";
-import { MOST_RECORDING_BYTES } from "@savana/core";
+import { MAX_RECORDING_BYTES } from "@savana/core";
 import { FileStore } from "@tus/file-store";
 import { Server } from "@tus/server";
 import type { FastifyReply } from "fastify";
@@ -31,7 +31,7 @@ export class Uploads {
     this.server = new Server({
       path: "/editor/uploads",
       datastore: this.store,
-      maxSize: MOST_RECORDING_BYTES,
+      maxSize: MAX_RECORDING_BYTES,
       namingFunction: () => randomUUID(),
       relativeLocation: true,
       allowedOrigins: [],
