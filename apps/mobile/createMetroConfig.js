@@ -5,6 +5,10 @@ const { withNativeWind } = require("nativewind/metro");
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
+  // React Native's own default, which Expo turns off: a module runs when it is first used.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
   config.resolver.sourceExts.push("svg");
   return withNativeWind(config, { input: require.resolve("./global.css"), inlineRem: 16 });
