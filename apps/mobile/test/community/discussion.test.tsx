@@ -80,6 +80,13 @@ describe("a discussion of 140 comments, of which four are new,", () => {
     expect(screen.getByText("Comment 139")).toBeOnTheScreen();
   });
 
+  test("stops offering a new one that was removed meanwhile", async () => {
+    await see([...numbered(137, 139), ...numbered(135, 135)]);
+    phone.server.reply("GET /posts/:id/comments", aDiscussion(numbered(135, 136)));
+    await press("Next new");
+    expect(screen.queryByText("Next new")).toBeNull();
+  });
+
   test("offers the next new one as soon as old comments follow a new reply", async () => {
     await see([...numbered(137, 137), ...numbered(135, 136)]);
     expect(screen.getByRole("button", { name: "Next new" })).toBeOnTheScreen();

@@ -74,7 +74,7 @@ export function PostDiscussion({ post, commentId }: { post: Post; commentId?: st
 
   function showSent(comment: Comment): void {
     Keyboard.dismiss();
-    visit.goTo(comment.id);
+    visit.goTo(comment);
   }
 
   function drawComment({ item: comment }: { item: Comment }): ReactElement {

@@ -1,7 +1,7 @@
 import type { Comment, Post } from "@savana/core";
 import { useState } from "react";
 import { type Discussion, useDiscussion } from "./useDiscussion";
-import { type NewComments, useNewComments } from "./useNewComments";
+import { type NewComments, type NumberedComment, useNewComments } from "./useNewComments";
 
 interface ScrollTarget {
   id: string;
@@ -16,7 +16,7 @@ interface DiscussionVisit {
   isTargetGone: boolean;
   /** What the floating button offers, if anything. */
   shortcut: { name: "nextNew" | "latest"; go(): void } | undefined;
-  goTo(commentId: string): void;
+  goTo(comment: NumberedComment): void;
   showEarlier(): void;
   setOnScreen(comments: Comment[]): void;
 }
@@ -32,17 +32,21 @@ export function useDiscussionVisit(post: Post, commentId: string | undefined): D
   const [target, setTarget] = useState<ScrollTarget | null | undefined>(
     commentId ? { id: commentId, isHighlighted: true } : undefined,
   );
-  const { firstId, nextUnseenId } = newComments;
+  const { firstId, nextUnseen } = newComments;
   if (target === undefined && newComments.isKnown)
     setTarget(firstId ? { id: firstId, isHighlighted: false } : null);
   const { items = [], hasMore } = discussion.list;
   const isListed = (id: string): boolean =>
     items.some((each) => each.id === id && each.status !== "deleted");
 
-  function goTo(id: string): void {
-    const choose = (): void => setTarget({ id, isHighlighted: true });
-    if (isListed(id)) choose();
-    else discussion.jump(id, choose);
+  function goTo(comment: NumberedComment): void {
+    const choose = (): void => {
+      setTarget({ id: comment.id, isHighlighted: true });
+      // It may have been removed meanwhile, and would then be offered for ever.
+      newComments.markSeen([comment]);
+    };
+    if (isListed(comment.id)) choose();
+    else discussion.jump(comment.id, choose);
   }
 
   function scrollToLast(comments: Comment[]): void {
@@ -60,8 +64,8 @@ export function useDiscussionVisit(post: Post, commentId: string | undefined): D
     const lowest = onScreen.at(-1);
     const isAtEnd = !hasMore && lowest?.id === items.at(-1)?.id;
     const isAboveOld = lowest !== undefined && !newComments.isNew(lowest);
-    if (nextUnseenId && (isAtEnd || isAboveOld)) {
-      return { name: "nextNew", go: () => goTo(nextUnseenId) };
+    if (nextUnseen && (isAtEnd || isAboveOld)) {
+      return { name: "nextNew", go: () => goTo(nextUnseen) };
     }
     if (isAtEnd) return undefined;
     return {

@@ -8,18 +8,20 @@ import { useServices } from "../useServices";
 
 const SAVE_DELAY_MS = 2000;
 
+export type NumberedComment = Pick<Comment, "id" | "number">;
+
 export interface NewComments {
   isKnown: boolean;
   count: number;
   firstId: string | undefined;
   /** The oldest that has not been on the screen yet. */
-  nextUnseenId: string | undefined;
+  nextUnseen: NumberedComment | undefined;
   isNew(comment: Comment): boolean;
-  markSeen(comments: Comment[]): void;
+  markSeen(comments: NumberedComment[]): void;
   markAllRead(): void;
 }
 
-function numbersOf(comments: Pick<Comment, "number">[]): number[] {
+function numbersOf(comments: NumberedComment[]): number[] {
   return comments.map(({ number }) => number);
 }
 
@@ -64,7 +66,7 @@ export function useNewComments(post: Post, since: number | null): NewComments {
   }, [readUpTo, isKnown]);
   useEffect(() => () => save(), []);
 
-  function markSeen(comments: Pick<Comment, "number">[]): void {
+  function markSeen(comments: NumberedComment[]): void {
     setSeenNumbers((seen) => new Set([...seen, ...numbersOf(comments)]));
   }
 
@@ -72,7 +74,7 @@ export function useNewComments(post: Post, since: number | null): NewComments {
     isKnown,
     count: listed.length,
     firstId: listed[0]?.id,
-    nextUnseenId: nextUnseen?.id,
+    nextUnseen,
     isNew: ({ number, author }) => since !== null && number > since && author.id !== readerId,
     markSeen,
     markAllRead() {

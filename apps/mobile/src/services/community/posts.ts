@@ -1,11 +1,4 @@
-import {
-  type Page,
-  type Post,
-  postSchema,
-  type PostsQuery,
-  type Subscription,
-  withReaction,
-} from "@savana/core";
+import { type Page, type Post, postSchema, type PostsQuery, type Subscription } from "@savana/core";
 import type { ApiClient } from "../api/apiClient";
 import { hasStatus, ignoreNotFound } from "../api/apiError";
 import {
