@@ -41,12 +41,22 @@ CREATE TABLE comment_sadhus (
 
 CREATE INDEX sadhus_by_comment ON comment_sadhus (comment_id, created_at, user_id);
 
--- A talk's Sadhu counts, as they were last published.
+-- A talk's Sadhu counts, as they were last counted.
 CREATE TABLE sadhu_counts (
   item_id uuid PRIMARY KEY REFERENCES content_items ON DELETE CASCADE,
   counts json NOT NULL,
-  counted_on date NOT NULL DEFAULT current_date
+  counted_at timestamptz NOT NULL DEFAULT now()
 );
+
+CREATE FUNCTION clear_sadhu_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM sadhu_counts;
+  RETURN NULL;
+END $$;
+
+-- A suspended or deleted member stops counting at once.
+CREATE TRIGGER clear_sadhu_counts AFTER UPDATE OF suspended_until OR DELETE ON users
+  FOR EACH STATEMENT EXECUTE FUNCTION clear_sadhu_counts();
 
 -- How far a member has read a post's comments, and whether they follow them.
 CREATE TABLE post_visits (

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { sendRaw } from "./badInput/rawRequest";
 import { setScene } from "./badInput/scene";
 import { validRequest } from "./badInput/validRequests";
@@ -16,7 +16,8 @@ const mark = (account, talk, fields) =>
 const countsOf = async (talk) => (await guest.get(`/content/${talk.id}/sadhu`)).body;
 const suspend = ({ id }) =>
   database.run("UPDATE users SET suspended_until = '2999-01-01' WHERE id = $1", [id]);
-const passDay = () => database.run("UPDATE sadhu_counts SET counted_on = counted_on - 1");
+const passMinute = () =>
+  database.run("UPDATE sadhu_counts SET counted_at = counted_at - interval '1 minute'");
 
 /** A talk that this many members marked at 01:35, all at once. */
 async function talkMarkedBy(count, fields) {
@@ -50,38 +51,35 @@ test("counts appear as soon as a third member has marked the talk", async () => 
   expect((await countsOf(talk)).counts).toHaveLength(1);
 });
 
-describe.each([
+test.each([
   ["a new mark", 5, async (_account, talk) => mark(await member(), talk)],
   [
     "a removed mark",
     3,
     (account, talk) => mark(account, talk, { isMarked: false, updatedAt: at(1) }),
   ],
-  ["a deleted account", 3, (account) => account.delete("/account")],
-  ["a suspension", 3, suspend],
-])("%s", (_name, count, change) => {
-  let talk, members;
-  beforeEach(async () => {
-    ({ talk, members } = await talkMarkedBy(4));
-    await countsOf(talk);
-    await change(members[0], talk);
-  });
+])("%s turns a count of 4 into %i within a minute", async (_name, count, change) => {
+  const { talk, members } = await talkMarkedBy(4);
+  await countsOf(talk);
+  await change(members[0], talk);
+  await passMinute();
+  expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count }] });
+});
 
-  test("cannot be found by comparing one day's replies", async () => {
-    expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count: 4 }] });
-  });
-
-  test(`turns a count of 4 into ${count} the next day`, async () => {
-    await passDay();
-    expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count }] });
-  });
+test.each([
+  ["deleted", (account) => account.delete("/account")],
+  ["suspended", suspend],
+])("a %s member stops counting at once", async (_name, change) => {
+  const { talk, members } = await talkMarkedBy(4);
+  await countsOf(talk);
+  await change(members[0]);
+  expect(await countsOf(talk)).toEqual({ counts: [{ fromSec: 90, count: 3 }] });
 });
 
 test("counts go when only two members are left", async () => {
   const { talk, members } = await talkMarkedBy(3);
   await countsOf(talk);
   await suspend(members[0]);
-  await passDay();
   expect(await countsOf(talk)).toEqual({ counts: [] });
 });
 

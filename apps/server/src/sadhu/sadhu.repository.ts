@@ -9,17 +9,14 @@ const JOIN_PUBLISHED_TALK = `
 export class SadhuRepository {
   constructor(private readonly database: Database) {}
 
-  /**
-   * Counts change once a day. If they followed each mark or suspension, comparing two replies would
-   * show that member's moments, and when they listened.
-   */
+  /** Counting reads all of a talk's marks, so its result is reused for a minute. */
   async counts(itemId: string): Promise<SadhuCounts> {
-    const todays = await this.database.firstRow<SadhuCounts>(
+    const recent = await this.database.firstRow<SadhuCounts>(
       `SELECT counts FROM sadhu_counts ${JOIN_PUBLISHED_TALK}
-       WHERE item_id = $1 AND counted_on = current_date`,
+       WHERE item_id = $1 AND counted_at > now() - interval '1 minute'`,
       [itemId, TALK_KINDS],
     );
-    return todays ?? (await this.recount(itemId)) ?? { counts: [] };
+    return recent ?? (await this.recount(itemId)) ?? { counts: [] };
   }
 
   /** Stores and gives nothing while too few members have marked the talk. */
@@ -34,7 +31,7 @@ export class SadhuRepository {
        SELECT $1, json_agg(span ORDER BY "fromSec")
        FROM (SELECT half_minute * $3 AS "fromSec", count(*) FROM marks GROUP BY half_minute) span
        HAVING (SELECT count(DISTINCT user_id) FROM marks) >= $4
-       ON CONFLICT (item_id) DO UPDATE SET counts = excluded.counts, counted_on = current_date
+       ON CONFLICT (item_id) DO UPDATE SET counts = excluded.counts, counted_at = now()
        RETURNING counts`,
       [itemId, TALK_KINDS, SADHU_SPAN_SEC, FEWEST_SADHU_MEMBERS],
     );
