@@ -129,7 +129,7 @@ export function Combobox({
             role="option"
             aria-selected={suggestion === active}
             onClick={() => choose(suggestion)}
-            className="flex min-h-target shrink-0 cursor-pointer flex-wrap content-center items-center gap-x-2 rounded-thumbnail px-3 py-2 hover:bg-grouped aria-selected:bg-soft"
+            className="flex min-h-target cursor-pointer flex-wrap content-center items-center gap-x-2 rounded-thumbnail px-3 py-2 hover:bg-grouped aria-selected:bg-soft"
           >
             {suggestion.content}
           </li>
