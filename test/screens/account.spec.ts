@@ -48,7 +48,11 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("account-08-settings");
 
     await setAirplaneMode(phone, true);
-    await page.getByRole("switch").first().click();
+    await page
+      .getByRole("switch", { name: t("downloads.wifiOnly") })
+      .first()
+      .click();
+    await phone.text(t("sync.waitingForConnection")).waitFor();
     await lastRow.scrollIntoViewIfNeeded();
     await phone.photograph("account-09-waiting");
     await phone.press(t("account.signOut"));

@@ -73,7 +73,7 @@ export const deleteAccount = {
   title: "Delete account",
   heading: "Before you go",
   goesTitle: "What is deleted",
-  goes: "Your profile, notes, places in talks and books, listening and meditation history, streak, milestones and reactions.",
+  goes: "Your profile, notes, Sadhu marks, favourites, places in talks and books, listening and meditation history, streak, milestones and reactions.",
   staysTitle: "What stays",
   stays:
     "Your posts and comments stay, under the name “Former member”. Downloads stay on this phone.",

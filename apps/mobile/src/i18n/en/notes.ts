@@ -38,7 +38,7 @@ export const notes = {
   conflictCopy:
     "Another version. This note was changed on two phones, so these words were kept too.",
   noneOnTalk: "No notes on this talk yet",
-  howToAdd: "While you listen, tap “Add note” to keep a thought with that moment of the talk.",
+  howToAdd: "While you listen, tap “Note” to keep a thought with that moment of the talk.",
   findTalk: "Find a talk",
   guestTitle: "Keep what you learn",
   guestHint: "Sign in to write notes as you listen. Other members cannot see them.",
