@@ -155,8 +155,10 @@ async function play(steps, faults) {
   first.server.reply("POST /auth/deleted-accounts", { accountIds: [] });
   const backupWithoutAccount = first.server.backUp();
   const member = { email: (await signIn(first)).email };
-  const phones = [first, await secondPhoneOf(first), await secondPhoneOf(first)];
   const book = first.server.addItem({ kind: "book" });
+  writeNote(first, book, "a note that every phone starts with");
+  await pass(2);
+  const phones = [first, await secondPhoneOf(first), await secondPhoneOf(first)];
   const world = {
     phones,
     member,
