@@ -170,7 +170,7 @@ async function play(steps, faults) {
   };
   for (const phone of phones) {
     phone.wire = (request) => {
-      const fault = request.path.startsWith("/sync") ? faults.pop() : undefined;
+      const fault = /sync|deleted-accounts/.test(request.path) ? faults.pop() : undefined;
       return FAULTS[fault ?? "none"](() => phone.server.handle(request));
     };
   }
