@@ -106,7 +106,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     await phone.photograph("listening-series");
     for (const row of [1, 3]) {
       await menus.nth(row).click();
-      await phone.press(t("upNext.addToEnd"));
+      await phone.press(t("upNext.add"));
     }
     await openTalk(phone, joyOfGiving);
     await phone.press(`${t("upNext.title")}: 2`);
