@@ -5,6 +5,7 @@ import { useAvailableItems } from "../../hooks/downloads/useDownloads";
 import { useUpNext } from "../../hooks/listening/useUpNext";
 import { SectionHeading } from "../common/SectionHeading";
 import { ItemRow } from "../library/ItemRow";
+import { ShortDetails } from "../library/ShortDetails";
 
 const ROWS_SHOWN = 2;
 
@@ -20,7 +21,7 @@ export function UpNextPreview(): ReactNode {
         onSeeAll={() => navigation.navigate("UpNext", {})}
       />
       {queue.slice(0, ROWS_SHOWN).map((item) => (
-        <ItemRow key={item.id} item={item} />
+        <ItemRow key={item.id} item={item} details={<ShortDetails item={item} />} />
       ))}
     </>
   );

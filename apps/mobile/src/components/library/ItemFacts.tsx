@@ -27,7 +27,7 @@ export function Facts({
     <View className="flex-row flex-wrap gap-x-1">
       {shown.slice(0, -1).map((fact, index) => (
         <Text key={index} variant="secondary" tone="muted" className="shrink">
-          {`${fact} ·`}
+          {`${fact}\u00A0·`}
         </Text>
       ))}
       <View className="shrink flex-row items-center gap-x-1">
