@@ -1,6 +1,7 @@
 import { toLocator, toReadingText } from "@savana/core";
 import { screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
+import { aTeacher, replyWithFacets } from "../library/support";
 import { MediaLink } from "../support/downloading";
 import { press, settle, showApp } from "../support/screens";
 import { startPhone } from "../support/testPhone";
@@ -60,6 +61,21 @@ test("the font size and the dark page, with its status bar, outlast a restart", 
   await press(/On patience/);
   expect(await screen.findByText("One.")).toHaveStyle({ fontSize: 20 });
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe("light");
+});
+
+test("a text opened again from its teacher's page keeps one position", async () => {
+  const phone = await openArticle({ bodyEn: "# One\n\nFirst.\n\n# Two\n\nSecond." });
+  replyWithFacets(phone, { teachers: [aTeacher("The Abbot")] });
+  await press("Contents");
+  await press(/^One/);
+  await press(/^The Abbot/, "link");
+  await press(/^On patience/);
+  await press("Contents");
+  await press(/^Two/);
+  await press("Back");
+  await press("Back");
+  expect(screen.getByRole("button", { name: "Contents" })).toBeOnTheScreen();
+  expect(screen.queryByText(/other phone/)).toBeNull();
 });
 
 async function phoneWithBook() {

@@ -1,5 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { type ContentItem, inLanguage, type ReadingText } from "@savana/core";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useReaderLook } from "../../hooks/reader/useReaderLook";
@@ -20,7 +21,8 @@ export function OpenText({ item, text }: { item: ContentItem; text: ReadingText 
   const { ink, quiet, fillColor } = useReaderLook();
   const [isInContents, setIsInContents] = useState(false);
   const bookmark = useMemo(() => reading.bookmarkIn(item.id, text), [item.id, reading, text]);
-  useEffect(() => bookmark.open(), [bookmark]);
+  // Only while it is in front: the same text may be opened again from its teacher's page.
+  useFocusEffect(useCallback(() => bookmark.open(), [bookmark]));
 
   return (
     <View className="flex-1">
