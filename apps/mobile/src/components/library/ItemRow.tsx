@@ -39,7 +39,7 @@ function RowButtons({ item }: { item: ContentSummary }): ReactNode {
   );
 }
 
-/** The row of every list. A linked name shares a line with the buttons, under a full-width title. */
+/** The row of every list. */
 export function ItemRow({
   item,
   onPress,
@@ -53,10 +53,13 @@ export function ItemRow({
   const language = useLanguage();
   const openItem = useOpenItem();
   const names = useNameActions(item);
-  const hasPicture = !useIsTextLarge();
+  const isTextLarge = useIsTextLarge();
 
   const name = byline && names[byline];
   const link = !onPress && name;
+  // Sinhala and large text need the row's whole width, so the buttons move down beside the name.
+  const hasFooter = link && (isTextLarge || language === "si");
+  const hasPicture = !isTextLarge;
   const number = item.seriesPosition;
   const isDateOnTile = hasPicture && !details && hasDateTile(item);
   const facts = [
@@ -66,27 +69,28 @@ export function ItemRow({
   ];
 
   return (
-    <View className={`ml-gutter mr-3 ${byline ? "border-b border-line" : ""}`}>
+    <View className={`ml-gutter mr-3 ${hasFooter ? "border-b border-line" : ""}`}>
       <View className="flex-row items-center">
         {leading}
         <Touchable
           onPress={onPress ?? (() => openItem(item))}
           // Reversed, so that a screen reader says the title before the date on the tile.
-          className={`flex-1 flex-row-reverse items-center gap-3 ${link ? "pt-2.5" : "py-2"}`}
+          className={`flex-1 flex-row-reverse items-center gap-3 ${hasFooter ? "pt-2.5" : "py-2"}`}
         >
           <View className="flex-1">
             <Text strong numberOfLines={3}>
               {inLanguage(item, "title", language)}
             </Text>
             {details ?? <ItemFacts item={item} facts={facts} />}
+            {link && !hasFooter && <RowLink {...link} className="self-start" />}
           </View>
           {hasPicture && <RowPicture item={item} isNumbered={isNumbered} isDated={isDateOnTile} />}
         </Touchable>
-        {!link && trailing}
+        {!hasFooter && trailing}
       </View>
-      {link && (
+      {hasFooter && (
         <View className="flex-row items-center pb-1">
-          <RowLink {...link} />
+          <RowLink {...link} className="mr-auto min-h-target min-w-target shrink justify-center" />
           {trailing}
         </View>
       )}

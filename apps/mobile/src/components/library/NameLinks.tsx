@@ -11,13 +11,9 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 
 /** The name at the foot of a row. It is plainer than the other links, since every row has one. */
-export function RowLink({ label, onPress }: Action): ReactNode {
+export function RowLink({ label, onPress, className }: Action & { className: string }): ReactNode {
   return (
-    <Touchable
-      role="link"
-      onPress={onPress}
-      className="mr-auto min-h-target min-w-target shrink justify-center"
-    >
+    <Touchable role="link" onPress={onPress} className={className}>
       <Text variant="secondary" tone="accentText">
         {label}
       </Text>
