@@ -145,7 +145,12 @@ describe("the search of every kind", () => {
     "finds a talk by %s",
     async (query) => {
       const series = { seriesId: await addSeries("Rains retreat"), seriesPosition: 3 };
-      await addItem({ titleEn: "Joy", ...series, givenOn: "2019-07-01", descriptionEn: "Breathing" });
+      await addItem({
+        titleEn: "Joy",
+        ...series,
+        givenOn: "2019-07-01",
+        descriptionEn: "Breathing",
+      });
       await addItem();
       expect(await titlesFound(query)).toEqual(["Joy"]);
     },

@@ -132,13 +132,17 @@ describe("Unheard, for a guest who has finished one talk of three", () => {
 });
 
 describe("a row", () => {
-  const part = { seriesId: "00000000-0000-4000-8000-000000000001", seriesPosition: 3 };
+  const part = {
+    seriesId: "00000000-0000-4000-8000-000000000001",
+    seriesPosition: 3,
+    speaker: "A nun",
+  };
 
   test.each([
     ["its part number", {}, /Part 3/],
     ["its date", { givenOn: "2019-01-06" }, /6 Jan 2019/],
-    ["a spoken language that is not the app's", { spokenLanguage: "si" }, /Sinhala$/],
-    ["no spoken language that is the app's", { spokenLanguage: "en" }, /60 min$/],
+    ["a spoken language that is not the app's", { spokenLanguage: "si" }, /Sinhala\s*A nun$/],
+    ["no spoken language that is the app's", { spokenLanguage: "en" }, /60 min\s*A nun$/],
   ])("shows %s", async (_what, fields, text) => {
     await openLibrary([{ titleEn: "On patience", ...part, ...fields }]);
     expect(rowOf("On patience")).toHaveTextContent(text);
