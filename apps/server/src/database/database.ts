@@ -31,11 +31,10 @@ export class Database extends Sql implements OnApplicationShutdown {
     super(pool);
     this.pool = pool;
 
-    // An unhandled error event would end the process. The pool replaces a lost connection by itself.
+    // The pool handles only idle connections' errors, and an unhandled one would end the process.
     pool.on("connect", (client) => {
       client.on("error", (error) => log.error("A database connection was lost", error));
     });
-    pool.on("error", () => undefined);
   }
 
   async transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {

@@ -9,10 +9,13 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg
   types.setTypeParser(DATE, (text) => text);
   types.setTypeParser(INT8, Number);
   types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
-  return new pg.Pool({
+  const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
     connectionTimeoutMillis: 10_000,
     ...options,
   });
+  // An unhandled error event would end the process. The pool replaces a lost connection by itself.
+  pool.on("error", () => undefined);
+  return pool;
 }
