@@ -3,8 +3,7 @@ import { askPermission, isAllowed } from "./browserReminders";
 
 /** No system runs the task here, so `runBackgroundTask()` in the browser's console does. */
 export const browserBackgroundTask: BackgroundTask = {
-  define: (work) =>
-    Object.assign(window, { runBackgroundTask: () => work(new AbortController().signal) }),
+  define: (work) => Object.assign(window, { runBackgroundTask: work }),
   setScheduled: async () => undefined,
 };
 
