@@ -1,7 +1,7 @@
 import { aMember } from "../account/support";
 import { pass } from "../support/time";
 
-async function exportNote(arrange = (_talk) => undefined) {
+async function exportNote(arrange = (_talk, _phone) => undefined) {
   const { phone } = await aMember();
   const { notes, notesExport, records } = phone.services;
   const talk = phone.server.addItem({
@@ -10,7 +10,7 @@ async function exportNote(arrange = (_talk) => undefined) {
     givenOn: "2026-12-30",
   });
   notes.save({ ...notes.begin(talk, 310), text: "අනිත්‍ය {{time}} <b>" });
-  arrange(talk);
+  arrange(talk, phone);
   await notesExport.share(records.notes.all());
   const [path] = [...phone.files.stored.keys()];
   expect(phone.sharedFileUrls).toEqual([phone.files.urlOf(path)]);
@@ -34,6 +34,11 @@ test("a note comes out with its talk, teacher, date and a link to its moment", a
 
 test("a note on an unpublished talk comes out under the title it was written with", async () => {
   const { text } = await exportNote((talk) => void (talk.status = "unpublished"));
+  expect(text).toContain("Patience\n\nAt 05:10");
+});
+
+test("offline, a note comes out under the title it was written with", async () => {
+  const { text } = await exportNote((_talk, phone) => void phone.setNetwork("none"));
   expect(text).toContain("Patience\n\nAt 05:10");
 });
 

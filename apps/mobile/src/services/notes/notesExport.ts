@@ -31,14 +31,12 @@ interface Dependencies {
 export class NotesExport {
   constructor(private readonly deps: Dependencies) {}
 
-  /** Needs the server, which knows each talk's teacher and date. */
   async share(notes: Note[]): Promise<void> {
     const { api, device, i18n } = this.deps;
     const groups = groupByTalk(notes);
-    const talks = await fetchItemsById(
-      api,
-      groups.map(({ newest }) => newest.itemId),
-    );
+    const talkIds = groups.map(({ newest }) => newest.itemId);
+    // The server adds only each talk's teacher and date, so the notes come out without it too.
+    const talks = await fetchItemsById(api, talkIds).catch(() => []);
     const talksById = new Map(talks.map((talk) => [talk.id, talk]));
     const title = i18n.t("notes.title");
     const sections = groups.map((group) => this.section(group, talksById.get(group.newest.itemId)));
@@ -54,7 +52,7 @@ export class NotesExport {
     this.deps.device.files.remove(PATH).catch(() => undefined);
   }
 
-  /** `talk` is missing once it is unpublished. Its notes still hold its title. */
+  /** `talk` is missing offline, or once it is unpublished. Its notes still hold its title. */
   private section({ newest, notes }: NoteGroup, talk: ContentSummary | undefined): string {
     const { api, i18n, settings } = this.deps;
     const { language } = settings.getState();
