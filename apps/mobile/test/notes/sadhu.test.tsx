@@ -78,6 +78,20 @@ test("a reflection shows for the minute after its moment", async () => {
   expect(shown).toEqual([false, true, true, false]);
 });
 
+test.each([
+  [320, 1],
+  [null, 0],
+])(
+  "a reflection on moment %s keeps %i frames between passages",
+  async (linkedPositionSec, count) => {
+    const listener = await noteTaker();
+    const { server } = listener.phone;
+    server.addPost(server.addMember(), { linkedItemId: listener.talk.id, linkedPositionSec });
+    await showPlayer(listener);
+    expect(screen.queryAllByText("No reflection on this passage yet")).toHaveLength(count);
+  },
+);
+
 test("a talk's reflections can be ordered by moment", async () => {
   const listener = await noteTaker();
   const { server } = listener.phone;

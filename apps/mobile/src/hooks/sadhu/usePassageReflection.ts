@@ -5,8 +5,14 @@ import { usePosition } from "../player/usePlayer";
 
 const SHOWN_FOR_SEC = 60;
 
-/** The reflection on the latest moment of the last minute, if there is one. */
-export function usePassageReflection(item: ContentSummary): Post | undefined {
+interface PassageReflection {
+  /** The reflection on the latest moment of the last minute, if there is one. */
+  post: Post | undefined;
+  /** Whether any moment of the talk has a reflection. */
+  hasAny: boolean;
+}
+
+export function usePassageReflection(item: ContentSummary): PassageReflection {
   const positionSec = usePosition(item);
   const {
     items = [],
@@ -22,5 +28,8 @@ export function usePassageReflection(item: ContentSummary): Post | undefined {
     if (needsNextPage) loadMore();
   }, [needsNextPage, loadMore]);
 
-  return reached.filter((post) => secondsSince(post) < SHOWN_FOR_SEC).at(-1);
+  return {
+    post: reached.filter((post) => secondsSince(post) < SHOWN_FOR_SEC).at(-1),
+    hasAny: items.some((post) => post.linkedPositionSec !== null),
+  };
 }

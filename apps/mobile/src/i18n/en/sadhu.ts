@@ -10,6 +10,7 @@ export const sadhu = {
   removed: "Sadhu removed",
   bars: "Listeners said Sadhu most often near {{time}}",
   reflectionAt: "A reflection on {{time}}: {{text}}",
+  noReflectionHere: "No reflection on this passage yet",
   newestFirst: "Newest",
   byMoment: "By moment",
   showOthers: "Listen together",

@@ -12,6 +12,7 @@ export const sadhu: typeof english.sadhu = {
   removed: "සාධුකාරය ඉවත් කළා",
   bars: "ශ්‍රාවකයන් වැඩිපුරම සාධු කීවේ {{time}} අසලදීය",
   reflectionAt: "{{time}} ගැන සිතුවිල්ලක්: {{text}}",
+  noReflectionHere: "මේ මොහොත ගැන තවම සිතුවිලි නැත",
   newestFirst: "අලුත්ම",
   byMoment: "මොහොත අනුව",
   showOthers: "එක්ව ශ්‍රවණය",
