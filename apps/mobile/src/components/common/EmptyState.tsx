@@ -1,6 +1,7 @@
 import { type SceneName } from "@savana/core";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Button, type ButtonProps } from "./Button";
 import { Scene } from "./Scene";
 import { Text } from "./Text";
@@ -17,10 +18,13 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ scene, title, message, action }: EmptyStateProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const isTall = useWindowDimensions().height >= LEAST_TALL_HEIGHT;
   return (
     <View className={`items-center gap-2 px-8 ${isTall ? "py-10" : "py-5"}`}>
-      <Scene name={scene} className={`rounded-full ${isTall ? "mb-3 h-36 w-36" : "h-24 w-24"}`} />
+      {!isTextLarge && (
+        <Scene name={scene} className={`rounded-full ${isTall ? "mb-3 h-36 w-36" : "h-24 w-24"}`} />
+      )}
       <Text variant="heading" className="text-center">
         {title}
       </Text>

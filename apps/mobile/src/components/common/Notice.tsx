@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -28,12 +29,13 @@ export function Notice({
   className = "",
   children,
 }: NoticeProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const { fill, tone } = VARIANTS[variant];
   return (
     <View aria-live="polite" className={`gap-2 rounded-control p-3 ${fill} ${className}`}>
-      <View className="flex-row items-center gap-3">
-        <Icon name={icon} tone={tone} />
-        <View className="flex-1">
+      <View className="flex-row gap-3">
+        {!isTextLarge && <Icon name={icon} tone={tone} />}
+        <View className="flex-1 justify-center">
           <Text variant="secondary" strong tone={tone}>
             {title}
           </Text>

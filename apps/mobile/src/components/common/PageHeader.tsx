@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ColorName } from "../../constants/colors";
+import { CompactView } from "./CompactView";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -18,7 +19,7 @@ export function PageHeader({ title, tone, children }: PageHeaderProps): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="min-h-button flex-row items-center gap-1 px-2">
+    <CompactView className="min-h-button flex-row items-center gap-1 px-2">
       <IconButton
         icon="chevron-left"
         iconSize={32}
@@ -30,6 +31,6 @@ export function PageHeader({ title, tone, children }: PageHeaderProps): ReactNod
         {title}
       </Text>
       <View className="min-w-target flex-row items-center justify-end">{children}</View>
-    </View>
+    </CompactView>
   );
 }

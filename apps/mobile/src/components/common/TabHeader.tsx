@@ -6,7 +6,7 @@ import { Text } from "./Text";
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   return (
     <View className="min-h-[60px] flex-row items-center pl-gutter pr-2 pt-2">
-      <Text variant="display" role="heading" className="flex-1">
+      <Text variant="display" role="heading" maxFontSizeMultiplier={1.2} className="flex-1">
         {title}
       </Text>
       {children}

@@ -1,4 +1,4 @@
-import { Children, type ReactNode, useEffect } from "react";
+import { Children, type ReactNode, use, useEffect } from "react";
 import {
   AccessibilityInfo,
   Text as NativeText,
@@ -7,6 +7,7 @@ import {
 import type { ColorName } from "../../constants/colors";
 import { useColors } from "../../hooks/useTheme";
 import { isDisplayVariant, type TextVariant, typefaceFor } from "../../constants/typography";
+import { TextGrowthLimit } from "./CompactView";
 
 // When the system's text size is raised, headings stop here: a little above doubled body text.
 const LARGEST_HEADING = 40;
@@ -30,6 +31,10 @@ export function Text({
     .filter((child) => typeof child === "string")
     .join("");
   const typeface = typefaceFor(text, variant, strong);
+  const mostGrowth = Math.min(
+    use(TextGrowthLimit),
+    isDisplayVariant(variant) ? LARGEST_HEADING / typeface.fontSize : Infinity,
+  );
   const isAlert = props.role === "alert";
 
   // On a phone the role alone makes no screen reader speak.
@@ -39,9 +44,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        isDisplayVariant(variant) ? LARGEST_HEADING / typeface.fontSize : undefined
-      }
+      maxFontSizeMultiplier={Number.isFinite(mostGrowth) ? mostGrowth : undefined}
       style={[typeface, { color: colors[tone] }, style]}
       {...props}
     />

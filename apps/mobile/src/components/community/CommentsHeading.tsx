@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { Discussion } from "../../hooks/community/useDiscussion";
 import { Button } from "../common/Button";
+import { CompactView } from "../common/CompactView";
 import { Text } from "../common/Text";
 
 interface CommentsHeadingProps {
@@ -18,7 +18,7 @@ export function CommentsHeading({
 }: CommentsHeadingProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-target flex-row flex-wrap content-center items-center justify-between bg-surface pl-gutter pr-2">
+    <CompactView className="min-h-target flex-row flex-wrap content-center items-center justify-between bg-surface pl-gutter pr-2">
       <Text strong role="heading">
         {count > 0 ? t("comments.count", { count }) : t("comments.title")}
       </Text>
@@ -35,6 +35,6 @@ export function CommentsHeading({
           onPress={onShowEarlier}
         />
       )}
-    </View>
+    </CompactView>
   );
 }

@@ -14,6 +14,7 @@ import { useComposer } from "../../hooks/community/useComposer";
 import { useSuspendedUntil } from "../../hooks/community/useStanding";
 import { usePosition } from "../../hooks/player/usePlayer";
 import { useColors } from "../../hooks/useTheme";
+import { CompactView } from "../common/CompactView";
 import { IconButton } from "../common/IconButton";
 import { Input } from "../common/Input";
 import { Pill } from "../common/Pill";
@@ -65,7 +66,7 @@ export function Composer({ post, inputRef, onSent }: ComposerProps): ReactNode {
   const oneLineHeight = LINE_HEIGHT * promptScale + 2 * PADDING;
 
   return (
-    <View className="gap-2 border-t border-control px-4 py-2.5">
+    <CompactView className="gap-2 border-t border-control px-4 py-2.5">
       {draft && <ComposerSubject draft={draft} />}
       {problem !== undefined && (
         <Text role="alert" variant="secondary" tone="danger" className="px-1">
@@ -112,6 +113,6 @@ export function Composer({ post, inputRef, onSent }: ComposerProps): ReactNode {
         </Text>
       )}
       {guidelines && <GuidelinesSheet {...guidelines} />}
-    </View>
+    </CompactView>
   );
 }

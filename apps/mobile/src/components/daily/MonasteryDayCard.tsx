@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useMonasteryDays } from "../../hooks/daily/useMonasteryDays";
 import { useOpenItem } from "../../hooks/library/useOpenItem";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useNow } from "../../hooks/useNow";
 import { Icon } from "../common/Icon";
@@ -57,6 +58,7 @@ function DaySheet({ day, onClose }: { day: MonasteryDay; onClose(): void }): Rea
 export function MonasteryDayCard(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isTextLarge = useIsTextLarge();
   const today = useNow(localDay);
   const day = announcedDay(useMonasteryDays(), today);
   const [isOpen, setIsOpen] = useState(false);
@@ -69,7 +71,7 @@ export function MonasteryDayCard(): ReactNode {
         onPress={() => setIsOpen(true)}
         className="mx-gutter min-h-16 flex-row items-center gap-3.5 rounded-card bg-night py-2.5 pl-4 pr-3"
       >
-        <Icon name={day.isPoya ? "moon-full" : "calendar-star"} tone="accent" />
+        {!isTextLarge && <Icon name={day.isPoya ? "moon-full" : "calendar-star"} tone="accent" />}
         <View className="flex-1">
           <Text strong tone="onScene">
             {t(`monasteryDay.${headlineFor(daysUntil(day, today))}`, {

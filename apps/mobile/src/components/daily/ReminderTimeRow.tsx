@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../common/Button";
+import { CompactView } from "../common/CompactView";
 import { ListRow } from "../common/ListRow";
 import { Text } from "../common/Text";
 
@@ -34,11 +35,11 @@ export function ReminderTimeRow({ time }: { time: Date }): ReactNode {
         label={t("reminder.time")}
         onPress={openPicker}
         trailing={
-          <View className="rounded-full bg-soft px-3.5 py-1.5">
+          <CompactView className="rounded-full bg-soft px-3.5 py-1.5">
             <Text strong tone="accentText">
               {formatDate(time, language, "time")}
             </Text>
-          </View>
+          </CompactView>
         }
       />
       {picker.kind === "wheel" && wheelTime && (

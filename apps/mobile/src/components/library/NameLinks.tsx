@@ -23,7 +23,7 @@ export function RowLink({ label, onPress, className }: Action & { className: str
 
 interface TeacherLinkProps {
   item: ContentSummary;
-  /** Takes the room of one line of text. Its target reaches over the lines above and below. */
+  /** Takes only the room of its text. Its target reaches over the lines above and below. */
   isInline?: boolean;
 }
 
@@ -35,7 +35,7 @@ export function TeacherLink({ item, isInline }: TeacherLinkProps): ReactNode {
     <Touchable
       role="link"
       onPress={teacher.onPress}
-      className={`min-h-target max-w-full flex-row items-center self-start ${isInline ? "-my-3" : ""}`}
+      className={`min-h-target max-w-full flex-row items-center self-start ${isInline ? "-my-3 py-3" : ""}`}
     >
       <Text variant="secondary" strong tone="accentText" className="shrink">
         {teacher.label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { Button, type ButtonProps } from "../common/Button";
+import { CompactView } from "../common/CompactView";
 import { Notice } from "../common/Notice";
 
 /** The button that sends a form, with the reason above it if the last try failed. */
@@ -11,9 +11,9 @@ export function FormFooter({
 }: ButtonProps & { problem: string | null }): ReactNode {
   const isOnline = useIsOnline();
   return (
-    <View className="gap-2 px-gutter py-2">
+    <CompactView className="gap-2 px-gutter py-2">
       {problem !== null && <Notice variant="danger" icon="alert-circle-outline" title={problem} />}
       <Button disabled={!isOnline} {...button} />
-    </View>
+    </CompactView>
   );
 }

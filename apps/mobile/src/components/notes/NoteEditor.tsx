@@ -8,6 +8,7 @@ import { useLanguage } from "../../hooks/useLanguage";
 import type { NoteAnchor } from "../../services/notes/notes";
 import { talkTitleOf } from "../../services/notes/noteText";
 import { Button } from "../common/Button";
+import { CompactView } from "../common/CompactView";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
 import { PlayItemButton } from "../library/PlayItemButton";
@@ -25,7 +26,7 @@ export function NoteEditor({ anchor }: { anchor: NoteAnchor }): ReactNode {
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
         <View className="gap-3 px-gutter">
-          <View className="min-h-16 flex-row items-center gap-3 rounded-card bg-faint py-2 pl-3 pr-2">
+          <CompactView className="min-h-16 flex-row items-center gap-3 rounded-card bg-faint py-2 pl-3 pr-2">
             <TimePill positionSec={anchor.positionSec} />
             <Text variant="secondary" strong numberOfLines={2} className="flex-1">
               {talkTitleOf(anchor, language)}
@@ -33,7 +34,7 @@ export function NoteEditor({ anchor }: { anchor: NoteAnchor }): ReactNode {
             {currentTalk?.id === anchor.itemId && (
               <PlayItemButton item={currentTalk} variant="primary" />
             )}
-          </View>
+          </CompactView>
           <TextField
             control={control}
             name="text"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNotedTalk } from "../../hooks/notes/useNotedTalk";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import type { NoteGroup } from "../../services/notes/noteGroups";
@@ -16,6 +17,7 @@ export function NoteGroupHeading({ group }: { group: NoteGroup }): ReactNode {
   const { t } = useTranslation();
   const { device, downloads } = useServices();
   const language = useLanguage();
+  const isTextLarge = useIsTextLarge();
   const { itemId, createdAt } = group.newest;
   const { talk, isUnpublished } = useNotedTalk(itemId);
   const title = talkTitleOf(group.newest, language);
@@ -30,10 +32,12 @@ export function NoteGroupHeading({ group }: { group: NoteGroup }): ReactNode {
   return (
     <View className="mx-2 mb-1 mt-3 gap-2 rounded-card bg-grouped py-3 pl-3">
       <View className="flex-row items-center">
-        <Cover
-          item={talk ?? { id: itemId, coverKey: null }}
-          className="mr-3 h-14 w-14 rounded-thumbnail"
-        />
+        {!isTextLarge && (
+          <Cover
+            item={talk ?? { id: itemId, coverKey: null }}
+            className="mr-3 h-14 w-14 rounded-thumbnail"
+          />
+        )}
         <View className="flex-1">
           <Text strong role="heading" numberOfLines={3}>
             {title}

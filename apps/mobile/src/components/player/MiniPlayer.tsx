@@ -10,6 +10,7 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { useServices } from "../../hooks/useServices";
 import type { NextTalkSource } from "../../services/playback/nextTalk";
 import { isSounding } from "../../services/playback/playerState";
+import { CompactView } from "../common/CompactView";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -32,7 +33,10 @@ function MiniPlayerBar({ item, source }: MiniPlayerProps): ReactNode {
   const action = isSounding(status) ? "pause" : "play";
 
   return (
-    <View className="mx-2 mb-1.5 overflow-hidden rounded-control bg-faint" style={CARD_SHADOW}>
+    <CompactView
+      className="mx-2 mb-1.5 overflow-hidden rounded-control bg-faint"
+      style={CARD_SHADOW}
+    >
       <View className="flex-row items-center pr-1">
         <Touchable
           aria-label={t("player.open", { title })}
@@ -77,7 +81,7 @@ function MiniPlayerBar({ item, source }: MiniPlayerProps): ReactNode {
         />
       </View>
       <TalkProgressBar item={item} />
-    </View>
+    </CompactView>
   );
 }
 

@@ -58,7 +58,7 @@ export function RepeatButton({ item }: { item: ContentSummary }): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {typeof setting?.choice === "number" && (
-        <View className="absolute -bottom-3 self-center" style={{ pointerEvents: "none" }}>
+        <View className="absolute top-9 self-center" style={{ pointerEvents: "none" }}>
           <Badge label={`${setting.round}/${setting.choice}`} />
         </View>
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLanguage } from "../../hooks/useLanguage";
+import { CompactView } from "../common/CompactView";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { PlayItemButton } from "../library/PlayItemButton";
@@ -17,7 +18,7 @@ export function SlimPlayer({ item }: { item: ContentSummary }): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View className="absolute w-full bg-card" style={{ paddingTop: insets.top }}>
+    <CompactView className="absolute w-full bg-card" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center gap-2 px-3 py-1">
         <IconButton
           icon="chevron-down"
@@ -34,6 +35,6 @@ export function SlimPlayer({ item }: { item: ContentSummary }): ReactNode {
         <PlayItemButton item={item} variant="primary" />
       </View>
       <TalkProgressBar item={item} />
-    </View>
+    </CompactView>
   );
 }

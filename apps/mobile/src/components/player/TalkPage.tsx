@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCENES } from "../../constants/scenes";
 import { useSceneScroll } from "../../hooks/useSceneScroll";
 import { useSettings } from "../../hooks/useStored";
+import { CompactView } from "../common/CompactView";
 import { Screen } from "../common/Screen";
 import { DownloadButton } from "../downloads/DownloadButton";
 import { UpNextButton } from "../listening/UpNextButton";
@@ -50,7 +51,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
           setIsPauseHidden(top > panelBottom.current - FROM_PAUSE_TO_TABS);
         }}
       >
-        <View
+        <CompactView
           style={{ minHeight: height - insets.bottom - ROOM_FOR_TABS }}
           onLayout={({ nativeEvent }) => (panelBottom.current = nativeEvent.layout.height)}
         >
@@ -84,7 +85,7 @@ export function TalkPage({ item }: { item: ContentSummary }): ReactNode {
               </View>
             </View>
           </View>
-        </View>
+        </CompactView>
         {showsOthers && <PassageReflection item={item} />}
         <TalkTabs item={item} />
       </ScrollView>

@@ -34,7 +34,7 @@ export function TransportPill({
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           className="shrink"
         >
           {label}

@@ -44,7 +44,7 @@ export function MilestonesCard(): ReactNode {
           {milestones.map(({ code, isEarned, name }) => (
             <View key={code} className="flex-1 items-center gap-1">
               <MilestoneEmblem code={code} isEarned={isEarned} />
-              <Text variant="caption" maxFontSizeMultiplier={1.4} className="text-center">
+              <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-center">
                 {name}
               </Text>
             </View>

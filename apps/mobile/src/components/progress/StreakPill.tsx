@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useStreak } from "../../hooks/progress/useStreak";
+import { CompactView } from "../common/CompactView";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -16,12 +16,12 @@ export function StreakPill(): ReactNode {
       }
       className="min-h-target max-w-full justify-center"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full bg-surface py-2 pl-3 pr-4">
+      <CompactView className="flex-row items-center gap-1.5 rounded-full bg-surface py-2 pl-3 pr-4">
         <Icon name="candle" size={20} tone="accentIcon" />
         <Text variant="secondary" strong className="shrink">
           {title}
         </Text>
-      </View>
+      </CompactView>
     </Touchable>
   );
 }

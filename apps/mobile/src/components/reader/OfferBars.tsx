@@ -7,6 +7,7 @@ import { useNextStep } from "../../hooks/downloads/useDownloadActions";
 import { useDownloads } from "../../hooks/downloads/useDownloads";
 import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import type { Bookmark } from "../../services/reading/bookmark";
+import { CompactView } from "../common/CompactView";
 import { Icon, type IconName } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -34,7 +35,7 @@ function OfferBar({
 }: OfferBarProps): ReactNode {
   const { ink, quiet, fillColor } = useReaderLook();
   return (
-    <View
+    <CompactView
       aria-live="polite"
       className="flex-row items-center pr-2"
       style={{ backgroundColor: fillColor }}
@@ -62,7 +63,7 @@ function OfferBar({
         label={dismissLabel}
         onPress={onDismiss}
       />
-    </View>
+    </CompactView>
   );
 }
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { useReaderLook } from "../../hooks/reader/useReaderLook";
 import type { Bookmark } from "../../services/reading/bookmark";
+import { CompactView } from "../common/CompactView";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { DownloadIconButton } from "../downloads/DownloadIconButton";
@@ -35,7 +36,7 @@ export function ReaderFooter({
       <View aria-hidden className="h-0.5" style={{ backgroundColor: ruleColor }}>
         <View className="h-full bg-progress" style={{ width: `${percent}%` }} />
       </View>
-      <View className="flex-row items-center pl-6 pr-2">
+      <CompactView className="flex-row items-center pl-6 pr-2">
         <Text variant="secondary" tone={quiet} numberOfLines={1} className="flex-1">
           {heading && plainText(heading.markdown)}
         </Text>
@@ -54,7 +55,7 @@ export function ReaderFooter({
           label={t("reader.appearance")}
           onPress={() => setIsSheetOpen(true)}
         />
-      </View>
+      </CompactView>
       {isSheetOpen && <AppearanceSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );

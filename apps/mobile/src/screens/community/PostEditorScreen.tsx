@@ -3,8 +3,9 @@ import { type Post, POST_BODY_LIMITS, POST_TITLE_LIMITS } from "@savana/core";
 import { type ReactNode, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, ScrollView } from "react-native";
 import { Button } from "../../components/common/Button";
+import { CompactView } from "../../components/common/CompactView";
 import { IconButton } from "../../components/common/IconButton";
 import { Notice } from "../../components/common/Notice";
 import { OfflineBanner } from "../../components/common/OfflineBanner";
@@ -99,7 +100,7 @@ export function PostEditorScreen({
         />
         <TalkLinkField control={control} />
       </ScrollView>
-      <View className="gap-2 px-gutter py-2">
+      <CompactView className="gap-2 px-gutter py-2">
         {sending.error && (
           <Notice
             variant="danger"
@@ -123,7 +124,7 @@ export function PostEditorScreen({
           disabled={!canSend}
           onPress={handleSubmit(send)}
         />
-      </View>
+      </CompactView>
       {sending.guidelines && <GuidelinesSheet {...sending.guidelines} />}
     </Screen>
   );
