@@ -91,6 +91,14 @@ test("offline, the teachers are those of the downloads", async () => {
   expect(rowOf("A nun")).toHaveTextContent(/2 talks/);
 });
 
+test("offline with no downloads, the Library does not say that it shows them", async () => {
+  const phone = await startPhone();
+  phone.setNetwork("none");
+  await openTab(phone, "Library");
+  expect(screen.getByText("Nothing downloaded here")).toBeVisible();
+  expect(screen.queryByText("Showing what you have downloaded.")).toBeNull();
+});
+
 describe("Unheard, for a guest who has finished one talk of three", () => {
   let phone, talks;
 

@@ -67,8 +67,12 @@ export function ItemList({ scope, header, onScroll }: ItemListProps): ReactNode 
       ListHeaderComponent={
         <>
           {header}
-          <OfflineBanner message={t("library.offline")} />
-          {(filters.hasChoices || list.items?.length !== 0) && <FilterBar filters={filters} />}
+          {(filters.hasChoices || list.items?.length !== 0) && (
+            <>
+              <OfflineBanner message={t("library.offline")} />
+              <FilterBar filters={filters} />
+            </>
+          )}
         </>
       }
       keyExtractor={(item) => item.id}

@@ -79,6 +79,7 @@ export const search = {
   invitation: "What would you like to find?",
   invitationHint:
     "Type a title, a teacher, a series or a year. Sinhala in English letters works too.",
+  offline: "Only your downloads can be searched.",
   recent: "Recent searches",
   clearRecent: "Clear",
   nearMatches: "Near matches",

@@ -80,6 +80,7 @@ export const search: typeof english.search = {
   title: "සොයන්න",
   invitation: "ඔබ සොයන්නේ කුමක්ද?",
   invitationHint: "මාතෘකාවක්, නමක්, දේශනා මාලාවක් හෝ වර්ෂයක් ලියන්න. ඉංග්‍රීසි අකුරෙන් සිංහල ලිවීමට ද හැක.",
+  offline: "සෙවිය හැක්කේ බාගත කළ දේ පමණි.",
   recent: "මෑතකදී සෙවූ දේ",
   clearRecent: "මකන්න",
   nearMatches: "ආසන්න ගැළපීම්",

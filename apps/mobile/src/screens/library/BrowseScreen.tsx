@@ -33,7 +33,7 @@ export function BrowseScreen({ route }: StaticScreenProps<BrowseParams>): ReactN
     return (
       <PagedList
         list={wholeList(rows, refresh, error)}
-        ListHeaderComponent={<OfflineBanner message={t("library.offline")} />}
+        ListHeaderComponent={rows?.length ? <OfflineBanner message={t("library.offline")} /> : null}
         empty={<EmptyLibrary kind={kind} onCheckAgain={refresh} />}
         renderItem={({ item }) => draw(item)}
       />

@@ -24,7 +24,7 @@ export function SearchScreen(): ReactNode {
           onBack={() => navigation.goBack()}
         />
       </View>
-      <OfflineBanner message={t("library.offline")} />
+      <OfflineBanner message={t("search.offline")} />
       {query ? <SearchResultList query={query} /> : <RecentSearchList onSelect={setText} />}
     </Screen>
   );
