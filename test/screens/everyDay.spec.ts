@@ -40,7 +40,7 @@ for (const options of PHONES_PHOTOGRAPHED) {
     const phone = await openPhone({ ...options, signedInAs: email });
     const { t } = phone;
     await phone.text(t("favourites.title")).waitFor();
-    await phone.text(t("home.resume")).waitFor();
+    await phone.text(t("home.continueListening")).waitFor();
     await phone.photograph("home-resume");
 
     await phone.openLink(`savana://talk/${part.id}`);

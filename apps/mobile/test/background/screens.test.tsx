@@ -25,7 +25,7 @@ test("a kind switched on without permission says that the phone cannot show it",
   phone.newsNotices.willAllow = false;
   await openSettings(phone);
   await press("New talks", "switch");
-  expect(screen.getByText("This phone cannot tell you yet")).toBeOnTheScreen();
+  expect(screen.getByText("This phone cannot notify you yet")).toBeOnTheScreen();
 });
 
 test("where the reminder may ring late, switching it on offers the alarm settings", async () => {

@@ -28,7 +28,7 @@ export function ResumeCard({ item }: { item: ContentSummary }): ReactNode {
         {!isTextLarge && <Cover item={item} className="h-16 w-16 rounded-thumbnail" />}
         <View className="flex-1">
           <Text variant="secondary" strong tone="accentText">
-            {t(isUnderWay ? "home.resume" : "home.nextInSeries")}
+            {t(isUnderWay ? "home.continueListening" : "home.nextInSeries")}
           </Text>
           <Text strong numberOfLines={2}>
             {inLanguage(item, "title", language)}

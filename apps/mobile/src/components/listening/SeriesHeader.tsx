@@ -57,7 +57,7 @@ export function SeriesHeader({ series }: { series: Series }): ReactNode {
         <View className="gap-1.5">
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="secondary" strong>
-              {t("series.finished", { finished: finishedCount, total: talkCount })}
+              {t("library.heardOf", { heard: finishedCount, total: talkCount })}
             </Text>
             {next && <TimeLeft series={series} />}
           </View>

@@ -76,7 +76,7 @@ export const deleteAccount = {
   goes: "Your profile, notes, Sadhu marks, favourites, places in talks and books, listening and meditation history, streak, milestones and reactions.",
   staysTitle: "What stays",
   stays:
-    "Your posts and comments stay, under the name “Former member”. Downloads stay on this phone.",
+    "Your reflections and comments stay, under the name “Former member”. Downloads stay on this phone.",
   action: "Delete my account",
   keep: "Keep my account",
   question: "Delete your account for good?",

@@ -9,7 +9,7 @@ export const news = {
   title: "Notifications",
   channel: "News",
   hint: "They are silent, and never come between 9 at night and 7 in the morning. Your phone decides when Savana may check, so they can be hours late.",
-  cannotShow: "This phone cannot tell you yet",
+  cannotShow: "This phone cannot notify you yet",
   replies: { name: "Replies to you", headline: "There is a new reply in the community" },
   days: { name: "Tomorrow at the monastery", headline: "{{date}}: {{title}}" },
   talks: { name: "New talks", headline: "A new talk: {{title}}", several: "There are new talks" },

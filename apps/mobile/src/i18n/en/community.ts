@@ -1,5 +1,4 @@
 export const community = {
-  title: "Community",
   inbox: "Inbox",
   inboxWithNews: "Inbox, something new",
   all: "All",
@@ -59,7 +58,7 @@ export const community = {
   openLinkQuestion: "Open {{host}}?",
   openLinkHint: "This address was shared in the community. It opens in your browser.",
   openLink: "Open",
-  closed: "This is not open for responses just now.",
+  closed: "This is not open for comments or reactions just now.",
   status: {
     pending: "Waiting for approval",
     hidden: "Hidden",

@@ -27,7 +27,7 @@ export const myDays = {
   emptyHint: "The talks you hear and the sittings you do are listed here, day by day.",
   notLoaded: "Your days have not been loaded yet",
   noMatches: "Nothing you have heard matches",
-  noMatchesHint: "Try one word of its title, or its teacher's name.",
+  noMatchesHint: "Try one word of its title, or its teacher’s name.",
   addSitting: "Add a sitting",
   addSittingHint: "For a sitting that you did without the phone.",
   earlierDay: "Earlier day",

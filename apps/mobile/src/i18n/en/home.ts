@@ -7,7 +7,6 @@ export const home = {
   afternoon: "Good afternoon",
   evening: "Good evening",
   continueListening: "Continue listening",
-  resume: "Continue listening",
   nextInSeries: "Next in your series",
   newTalks: "New talks",
   newArticles: "New articles",

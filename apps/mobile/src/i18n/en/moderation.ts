@@ -105,8 +105,8 @@ export const moderation = {
   },
   record: {
     joined: "Joined {{date}}",
-    approvedPosts_one: "{{count}} approved post",
-    approvedPosts_other: "{{count}} approved posts",
+    approvedPosts_one: "{{count}} approved reflection",
+    approvedPosts_other: "{{count}} approved reflections",
     hiddenItems: "{{count}} hidden",
     removedItems: "{{count}} removed",
     suspensions_one: "{{count}} suspension",

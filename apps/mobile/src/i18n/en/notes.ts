@@ -26,7 +26,7 @@ export const notes = {
   shareAll: "Share these notes: {{title}}",
   shareReflection: "Share a reflection",
   deleteQuestion: "Delete the note at {{time}}?",
-  deleteWarning: "It will be deleted from all your devices.",
+  deleteWarning: "It will be deleted from all your phones.",
   deleted: "Note deleted",
 
   search: "Search your notes",

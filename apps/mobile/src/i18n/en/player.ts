@@ -53,7 +53,7 @@ export const upNext = {
   then: "Then",
   talks_one: "{{count}} talk",
   talks_other: "{{count}} talks",
-  hours: "{{hours}} h {{minutes}} min",
+  hours: "{{hours}}\u00A0h {{minutes}}\u00A0min",
   atSpeed: "{{time}} at {{speed}}×",
   onPhone: "{{count}} on this phone",
   allOnPhone: "All on this phone",
@@ -78,7 +78,6 @@ export const series = {
   partOf: "{{series}} · Part {{number}} of {{total}}",
   keepPlaying: "Keep playing",
   keepPlayingHint: "The next part starts by itself",
-  finished: "{{finished}} of {{total}} finished",
   hoursLeft: "{{hours}} h {{minutes}} min left",
   begin: "Begin",
   goOn: "Continue",
@@ -86,7 +85,7 @@ export const series = {
 
 export const listening = {
   empty: "Nothing left unfinished",
-  emptyOffline: "No unfinished downloads",
+  emptyOffline: "No unfinished talk is on this phone",
   emptyHint: "A talk that you pause part of the way through will wait for you here.",
   openLibrary: "Go to the Library",
   offline: "Only downloaded talks can be played just now.",

@@ -15,7 +15,7 @@ export const common: typeof english.common = {
   loading: "පූරණය වෙමින්",
   clearSearch: "සෙවුම හිස් කරන්න",
   seeAll: "{{title}}: සියල්ල බලන්න",
-  offline: "අන්තර්ජාලය නැතිව",
+  offline: "අන්තර්ජාලය නැත",
   serverDown: "සවනට දැන් පිළිතුරු දිය නොහැක",
   minutes: "විනාඩි {{count}}",
   minutesLeft: "තව විනාඩි {{count}}",

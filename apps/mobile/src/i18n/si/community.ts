@@ -1,13 +1,12 @@
 import type * as english from "../en/community";
 
 export const community: typeof english.community = {
-  title: "කල්‍යාණ මිත්‍රයෝ",
   inbox: "ලැබුණු පණිවිඩ",
   inboxWithNews: "ලැබුණු පණිවිඩ, අලුත් දෙයක් ඇත",
   all: "සියල්ල",
   following: "අනුගමනය කරන",
   answered: "ආරාමය පිළිතුරු දුන්",
-  mine: "මගේ පළ කිරීම්",
+  mine: "මගේ සිතුවිලි",
   share: "සිතුවිල්ලක් බෙදාගන්න",
   sharePrompt: "සිතුවිල්ලක් බෙදාගන්න…",
   continueDraft: "ඔබේ සිතුවිල්ල දිගටම ලියන්න",

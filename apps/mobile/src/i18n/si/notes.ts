@@ -28,7 +28,7 @@ export const notes: typeof english.notes = {
   shareAll: "මෙම සටහන් බෙදාගන්න: {{title}}",
   shareReflection: "සිතුවිල්ලක් බෙදාගන්න",
   deleteQuestion: "{{time}} හි සටහන මකන්නද?",
-  deleteWarning: "එය ඔබේ සියලු උපාංගවලින් මැකී යයි.",
+  deleteWarning: "එය ඔබේ සියලු දුරකථනවලින් මැකී යයි.",
   deleted: "සටහන මැකුණා",
 
   search: "ඔබේ සටහන් සොයන්න",

@@ -38,7 +38,7 @@ export function CommunityScreen(): ReactNode {
   return (
     <Screen background="grouped">
       {typed === null ? (
-        <TabHeader title={t("community.title")}>
+        <TabHeader title={t("tabs.Community")}>
           <IconButton icon="magnify" label={t("community.search")} onPress={() => setTyped("")} />
           <IconButton
             icon="information-outline"
