@@ -9,7 +9,7 @@ const VARIANTS = {
   soft: { fill: "bg-soft", tone: "accentText" },
   neutral: { fill: "bg-control", tone: "ink" },
   surface: { fill: "bg-surface", tone: "ink" },
-  overScene: { fill: "bg-scrim/50", tone: "onScene" },
+  overScene: { fill: "bg-scrim/60", tone: "onScene" },
 } as const;
 
 export interface IconButtonProps {

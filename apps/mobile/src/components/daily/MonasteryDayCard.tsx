@@ -69,7 +69,7 @@ export function MonasteryDayCard(): ReactNode {
     <>
       <Touchable
         onPress={() => setIsOpen(true)}
-        className="mx-gutter min-h-16 flex-row items-center gap-3.5 rounded-card bg-night py-2.5 pl-4 pr-3"
+        className="mx-gutter min-h-16 flex-row items-center gap-3.5 rounded-card border border-onScene/20 bg-night py-2.5 pl-4 pr-3"
       >
         {!isTextLarge && <Icon name={day.isPoya ? "moon-full" : "calendar-star"} tone="accent" />}
         <View className="flex-1">

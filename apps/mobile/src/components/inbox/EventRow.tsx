@@ -29,7 +29,9 @@ export function EventRow({
 }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const content = (
-    <View className={`flex-row gap-3 px-gutter py-3 ${isNew ? "bg-faint" : "bg-transparent"}`}>
+    <View
+      className={`mb-0.5 flex-row gap-3 px-gutter py-3 ${isNew ? "bg-faint" : "bg-transparent"}`}
+    >
       {picture}
       <View className="flex-1 gap-0.5">
         <Text variant="secondary" strong>

@@ -32,10 +32,10 @@ interface ItemRowProps {
 
 function RowButtons({ item }: { item: ContentSummary }): ReactNode {
   return (
-    <>
+    <View className="-ml-2.5 flex-row">
       <ItemMenuButton item={item} />
       {isAudioKind(item.kind) && <PlayItemButton item={item} />}
-    </>
+    </View>
   );
 }
 

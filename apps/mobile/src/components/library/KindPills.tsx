@@ -1,16 +1,19 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import type { ContentKind, Facets } from "@savana/core";
+import { CONTENT_KINDS, type ContentKind, type Facets } from "@savana/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PillRow } from "./PillRow";
 
-/** Chooses the screen's `kind` parameter among the kinds that it has items of. */
+/** Chooses the screen's `kind` parameter among the kinds it has, in the Library's order. */
 export function KindPills({ facets, kind }: { facets?: Facets; kind: ContentKind }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const kinds = CONTENT_KINDS.flatMap(
+    (key) => facets?.kinds.find((each) => each.kind === key) ?? [],
+  );
   return (
     <PillRow
-      options={(facets?.kinds ?? []).map(({ kind: value, count }) => ({
+      options={kinds.map(({ kind: value, count }) => ({
         value,
         label: `${t(`library.kinds.${value}`)} ${count}`,
       }))}

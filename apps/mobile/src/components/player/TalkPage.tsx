@@ -24,8 +24,8 @@ import { TalkScene } from "./TalkScene";
 import { TalkTabs } from "./TalkTabs";
 import { Transport } from "./Transport";
 
-// The tabs, and enough under them to show that the page scrolls.
-const ROOM_FOR_TABS = 110;
+// The tabs, and either a reflection above them or enough under them to show that the page scrolls.
+const ROOM_FOR_TABS = 120;
 // From the middle of the large Pause button down to the tabs.
 const FROM_PAUSE_TO_TABS = 100;
 

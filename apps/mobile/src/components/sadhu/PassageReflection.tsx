@@ -44,7 +44,7 @@ export function PassageReflection({ item }: { item: ContentSummary }): ReactNode
   if (!hasAny) return null;
   return (
     <View
-      className="mx-gutter mt-2 justify-center rounded-card border border-line"
+      className={`mx-gutter mt-2 justify-center rounded-card border border-line ${post ? "border-solid" : "border-dashed"}`}
       style={{ height: TEXT_HEIGHT * fontScale + 2 * PADDING }}
     >
       {post ? (

@@ -44,7 +44,7 @@ export function SadhuBars({ item }: { item: ContentSummary }): ReactNode {
       accessible
       role="img"
       aria-label={t("sadhu.bars", { time: formatClock(Math.round(heights.indexOf(1) * barSec)) })}
-      className="-mb-4 mt-1 flex-row items-end gap-0.5"
+      className="-mb-4 mt-2 flex-row items-end gap-0.5"
     >
       <Bars heights={heights} heardCount={Math.round(positionSec / barSec)} />
     </View>

@@ -5,9 +5,11 @@ import { OnboardingLanguageStep } from "../../components/account/OnboardingLangu
 import { Scene } from "../../components/common/Scene";
 import { Screen } from "../../components/common/Screen";
 import { useServices } from "../../hooks/useServices";
+import { useIsDark } from "../../hooks/useTheme";
 
 export function OnboardingScreen(): ReactNode {
   const { owner, settings } = useServices();
+  const isDark = useIsDark();
   const [hasLanguage, setHasLanguage] = useState(false);
 
   // Someone who closed the app while it asked their name has signed in already.
@@ -19,7 +21,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Screen isFullBleed>
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <Scene name="dawn" className="min-h-[180px] flex-1" />
+        <Scene name={isDark ? "moon" : "dawn"} className="min-h-[180px] flex-1" />
         <View className="-mt-5 gap-6 rounded-t-sheet bg-surface px-gutter py-6">
           {hasLanguage ? (
             <OnboardingAccountStep onBack={() => setHasLanguage(false)} />

@@ -47,7 +47,13 @@ function OfferToQueue({ item }: { item: ContentSummary }): ReactNode {
   return (
     <Notice icon="headphones" title={title} className="mx-gutter mb-2">
       {actions.map((action) => (
-        <Button key={action.label} size="small" className="max-w-full grow" {...action} />
+        <Button
+          key={action.label}
+          variant="plain"
+          size="small"
+          className="grow bg-surface"
+          {...action}
+        />
       ))}
     </Notice>
   );
