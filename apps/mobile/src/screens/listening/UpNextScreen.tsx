@@ -105,6 +105,8 @@ export function UpNextScreen({ route }: StaticScreenProps<{ from?: ContentSummar
               overDrag="vertical"
               activeItemScale={1}
               dragActivationDelay={0}
+              // By default, a drag is dropped if it moves 5 points before its first frame.
+              dragActivationFailOffset={Infinity}
               renderItem={({ item, index }) => (
                 <QueuedRow item={item} index={index} hasPlayButton={!current && index === 0} />
               )}
