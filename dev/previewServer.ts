@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import path from "node:path";
 import sirv from "sirv";
 import { run } from "./build";
-import { UNATTENDED_EXPO } from "./expoEnvironment";
+import { UNATTENDED_EXPO, USE_EVERY_CORE } from "./expoEnvironment";
 import { ROOT } from "./paths";
 
 const PREVIEW_DIRECTORY = path.join(ROOT, "dev/preview");
@@ -19,7 +19,8 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
   // Not minified, so that errors and benchmarks can name the components.
-  await run("npx expo export --platform web --no-minify", PREVIEW_DIRECTORY, UNATTENDED_EXPO);
+  const command = `npx expo export --platform web --no-minify ${USE_EVERY_CORE}`;
+  await run(command, PREVIEW_DIRECTORY, UNATTENDED_EXPO);
   const server = createServer(sirv(path.join(PREVIEW_DIRECTORY, "dist"), { single: true }));
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = server.address() as AddressInfo;

@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
-import { availableParallelism } from "node:os";
 import path from "node:path";
 import { formatBytes } from "@savana/core";
+import { USE_EVERY_CORE } from "../expoEnvironment";
 import { type Finding, MOBILE_DIRECTORY, runExpo } from "./expo";
 import { describeLicences, LICENCES_FILE } from "./licences";
 
@@ -80,9 +80,10 @@ async function checkLicences(bundles: Bundle[]): Promise<Finding> {
 
 /** Exports the release bundles, and reads from their source maps what went into them. */
 export async function exportBundles(directory: string): Promise<Bundle[]> {
-  // Left to itself, Metro uses one core of two.
-  const options = `--source-maps --max-workers ${availableParallelism()}`;
-  await runExpo(`export ${options} --output-dir "${directory}"`, MOBILE_DIRECTORY);
+  await runExpo(
+    `export --source-maps ${USE_EVERY_CORE} --output-dir "${directory}"`,
+    MOBILE_DIRECTORY,
+  );
   return [await readBundle(directory, "android"), await readBundle(directory, "ios")];
 }
 
