@@ -16,7 +16,7 @@ import { Database } from "../database/database";
 import { prepared, SqlValues } from "../database/sql";
 import { readCursor, toPage } from "../http/paging";
 import { DETAIL_COLUMNS, SUMMARY_COLUMNS, SUMMARY_TABLES } from "./contentSql";
-import { filterCondition, sortingOf } from "./filterSql";
+import { filterCondition, keyMatches, sortingOf } from "./filterSql";
 
 const CURSOR_SCHEMAS = {
   instant: z.tuple([instantSchema, idSchema]),
@@ -29,9 +29,22 @@ export class ContentRepository {
   constructor(private readonly database: Database) {}
 
   async page(query: ContentQuery): Promise<Page<ContentSummary>> {
+    if (query.q) {
+      // Descriptions rank last and are slow to search, so first try to fill the page without them.
+      const page = await this.readPage(query, query.q);
+      if (page.nextCursor) return page;
+    }
+    return this.readPage(query);
+  }
+
+  private async readPage(
+    query: ContentQuery,
+    inShortFields?: string,
+  ): Promise<Page<ContentSummary>> {
     const values = new SqlValues();
     const { expression, type, direction } = sortingOf(query, values);
     const conditions = [filterCondition(query, values)];
+    if (inShortFields) conditions.push(keyMatches("search_key", inShortFields, values));
     if (query.ids) conditions.push(`id = ANY (${values.add(query.ids.split(","))})`);
     const after = readCursor<unknown[]>(query.cursor, CURSOR_SCHEMAS[type]);
     if (after) {

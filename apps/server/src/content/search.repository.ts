@@ -1,6 +1,5 @@
 import { Injectable } from "@nestjs/common";
 import {
-  CONTENT_KINDS,
   type ContentSummary,
   ITEMS_PER_SEARCH_GROUP,
   MOST_NEAR_MATCHES,
@@ -20,21 +19,17 @@ export class SearchRepository {
 
   async groups(query: string): Promise<SearchResults["groups"]> {
     const values = new SqlValues();
-    // The LIMIT drops no row. It tells the planner that few are left to join.
     const rows = await this.database.rows<ContentSummary & { count: number }>(
       `WITH matches AS (
          SELECT id, kind, ${searchRank(query, values)} AS rank
          FROM content_items WHERE ${filterCondition({ q: query }, values)}
-       ), numbered AS (
-         SELECT id, rank, count(*) OVER (PARTITION BY kind),
-           row_number() OVER (PARTITION BY kind ORDER BY rank, id)
-         FROM matches
-       ), best AS (
-         SELECT id, rank, count FROM numbered WHERE row_number <= ${ITEMS_PER_SEARCH_GROUP}
-         LIMIT ${ITEMS_PER_SEARCH_GROUP * CONTENT_KINDS.length}
+       ), kinds AS (
+         SELECT count(*), min(rank) AS best_rank,
+           (array_agg(id ORDER BY rank, id))[:${ITEMS_PER_SEARCH_GROUP}] AS best_ids
+         FROM matches GROUP BY kind
        )
-       SELECT ${SUMMARY_COLUMNS}, count FROM best JOIN (${SUMMARY_TABLES}) USING (id)
-       ORDER BY rank, id`,
+       SELECT ${SUMMARY_COLUMNS}, count FROM kinds JOIN (${SUMMARY_TABLES}) ON id = ANY (best_ids)
+       ORDER BY best_rank, best_ids, array_position(best_ids, id)`,
       values.list,
     );
     const counts = new Map(rows.map(({ kind, count }) => [kind, count]));
