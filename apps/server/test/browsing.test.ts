@@ -163,6 +163,19 @@ describe("the search of every kind", () => {
     expect(await titlesFound("patience")).toEqual(["The gift of patience", "By topic", "A"]);
   });
 
+  test.each([1, 2, 3])("pages by %i from titles on into descriptions", async (limit) => {
+    await addItem({ titleEn: "A", descriptionEn: "On patience" });
+    await addItem({ titleEn: "Patience" });
+    await addItem({ titleEn: "The gift of patience" });
+    const titles = [];
+    for (let cursor = ""; cursor !== null;) {
+      const page = await bodyOf(`/content?q=patience&limit=${limit}&cursor=${cursor}`);
+      titles.push(...titlesOf(page.items));
+      cursor = page.nextCursor;
+    }
+    expect(titles).toEqual(["Patience", "The gift of patience", "A"]);
+  });
+
   test("matches a number only as a whole", async () => {
     for (const titleEn of ["MN 100", "MN 110", "Mindfulness (MN 10)"]) await addItem({ titleEn });
     expect(await titlesFound("mn10")).toEqual(["Mindfulness (MN 10)"]);
