@@ -27,7 +27,6 @@ export const downloads = {
   cancelQuestion: "Delete the part of “{{title}}” downloaded so far?",
   keep: "Keep",
   delete: "Delete download",
-  deleteItem: "Delete the download of {{title}}",
   deleteQuestion: "Delete “{{title}}” from this phone?",
   removeHeard: "Remove finished ({{count}})",
   removeHeardQuestion: "Delete the downloads you have finished? Favourites stay.",

@@ -29,7 +29,6 @@ export const downloads: typeof english.downloads = {
   cancelQuestion: "“{{title}}”: මෙතෙක් බාගත වූ කොටස මකන්නද?",
   keep: "තබාගන්න",
   delete: "දුරකථනයෙන් මකන්න",
-  deleteItem: "{{title}}: බාගත කළ පිටපත මකන්න",
   deleteQuestion: "“{{title}}” දුරකථනයෙන් මකන්නද?",
   removeHeard: "අසා අවසන් ඒවා මකන්න ({{count}})",
   removeHeardQuestion: "අසා අවසන් බාගත කිරීම් මකන්නද? ප්‍රියතම ඒවා මැකෙන්නේ නැත.",
