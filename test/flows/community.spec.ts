@@ -64,6 +64,7 @@ test("one tap opens 5,000 comments at the first unread", async ({ openPhone, sta
 
 test("Latest goes to the last of 5,000 comments", async ({ openPhone, stack }) => {
   const phone = await openLongDiscussion(openPhone, stack);
+  await expect(phone.text("Comment 4951")).toBeInViewport();
   await phone.press("Latest");
   await expect(phone.text("Comment 5000")).toBeInViewport();
   await expect(phone.control("button", "Latest")).toBeHidden();

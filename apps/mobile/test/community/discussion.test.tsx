@@ -73,6 +73,11 @@ describe("a discussion of 140 comments, of which four are new,", () => {
     expect(screen.getByText("Comment 140")).toBeOnTheScreen();
   });
 
+  test("keeps offering the latest while it scrolls to the first new comment", async () => {
+    await see(numbered(135, 135));
+    expect(screen.getByRole("button", { name: "Latest" })).toBeOnTheScreen();
+  });
+
   test("leads from old comments to the next new one", async () => {
     await see(numbered(137, 138));
     await see(numbered(135, 135));

@@ -64,7 +64,8 @@ export function useDiscussionVisit(post: Post, commentId: string | undefined): D
     const lowest = onScreen.at(-1);
     const isAtEnd = !hasMore && lowest?.id === items.at(-1)?.id;
     const isAboveOld = lowest !== undefined && !newComments.isNew(lowest);
-    if (nextUnseen && (isAtEnd || isAboveOld)) {
+    // While the list scrolls to that comment by itself, the button must not change under a finger.
+    if (nextUnseen && nextUnseen.id !== target?.id && (isAtEnd || isAboveOld)) {
       return { name: "nextNew", go: () => goTo(nextUnseen) };
     }
     if (isAtEnd) return undefined;
